@@ -1,0 +1,36 @@
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { Day, Start, TimeOfDay } from './records';
+
+/** As date-fns counts: 0 is Sunday. */
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+const NOON = '12:00';
+
+export const dayOf = (instant: Date | number): Day => lightFormat(instant, 'yyyy-MM-dd');
+
+export const timeOf = (instant: Date | number): TimeOfDay => lightFormat(instant, 'HH:mm');
+
+/** A day as a Date for date-fns. Noon keeps it clear of clock changes. */
+export const dateOf = (day: Day, time: TimeOfDay = NOON): Date => new Date(`${day}T${time}`);
+
+export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(dateOf(day), days));
+
+export function isDay(text: string): boolean {
+  const instant = Date.parse(`${text}T00:00Z`);
+  return !Number.isNaN(instant) && new Date(instant).toISOString().slice(0, 10) === text;
+}
+
+export const isTimeOfDay = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+/**
+ * The start that a day and time mean in the device's zone. As Date has it, a time that a clock change
+ * skips moves forward, and one that it repeats is the first.
+ */
+export function startOn(day: Day, time: TimeOfDay | null): Start {
+  const date = dateOf(day, time ?? NOON);
+  return { startAt: date.getTime(), day: dayOf(date), time: time && timeOf(date) };
+}
+
+/** `YYYY-MM-DDTHH:MM`, by which activities sort. One with no time sorts as noon. */
+export const localStartOf = ({ day, time }: Pick<Start, 'day' | 'time'>): string => `${day}T${time ?? NOON}`;

@@ -1,0 +1,58 @@
+import type { DatabaseKey, Sql, Storage } from './driver';
+
+export interface Connection extends Sql {
+  /** Wholly happens or wholly doesn't. Other calls wait, so `work` must use the `Sql` that it is given. */
+  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Finishes what is waiting, and refuses whatever comes after. */
+  close(): Promise<void>;
+}
+
+// The first statement to read a page is the one that finds a wrong key.
+const SETUP = `
+  select count(*) from sqlite_master;
+  pragma temp_store = memory;
+  pragma secure_delete = on;
+  pragma synchronous = full;
+  pragma cache_size = -32000`;
+
+/** Opens a database, and runs the calls made to it one at a time. */
+export async function connect(storage: Storage, folder: string, key: DatabaseKey): Promise<Connection> {
+  const driver = await storage.open(folder, key);
+  try {
+    await driver.exec(SETUP);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+
+  let last: Promise<unknown> = Promise.resolve();
+  let closing: Promise<void> | undefined;
+
+  function enqueue<T>(work: () => Promise<T>): Promise<T> {
+    if (closing) return Promise.reject(new Error('The database is closed'));
+    const result = last.then(work);
+    last = result.catch(() => undefined);
+    return result;
+  }
+
+  async function transact<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    await driver.exec('begin immediate');
+    try {
+      const result = await work(driver);
+      await driver.exec('commit');
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await driver.exec('rollback').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    all: (sql, args) => enqueue(() => driver.all(sql, args)),
+    exec: (script) => enqueue(() => driver.exec(script)),
+    run: (statements) => enqueue(() => transact((sql) => sql.run(statements))),
+    transaction: (work) => enqueue(() => transact(work)),
+    close: () => (closing ??= enqueue(() => driver.close())),
+  };
+}
