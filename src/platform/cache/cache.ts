@@ -1,0 +1,12 @@
+import { Directory, Paths } from 'expo-file-system';
+
+/** Deletes what pickers, shared charts and exports left in the app's cache folder. */
+export async function sweepCache(): Promise<void> {
+  for (const entry of new Directory(Paths.cache).list()) {
+    try {
+      entry.delete();
+    } catch {
+      // The system keeps a few entries of its own here, and they must not shield the rest.
+    }
+  }
+}
