@@ -8,10 +8,13 @@ export interface Connection extends Sql {
 }
 
 // The first statement to read a page is the one that finds a wrong key.
+// A write-ahead log that is synced in full makes a commit durable with one flush.
 const SETUP = `
   select count(*) from sqlite_master;
   pragma temp_store = memory;
   pragma secure_delete = on;
+  pragma journal_mode = wal;
+  pragma journal_size_limit = 0;
   pragma synchronous = full;
   pragma cache_size = -32000`;
 

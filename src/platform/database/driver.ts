@@ -32,3 +32,6 @@ export interface Storage {
   /** Does nothing when the folder is already gone. */
   erase(folder: string): Promise<void>;
 }
+
+/** The name of the database inside its folder. */
+export const DATABASE_FILE = 'data.db';

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3-multiple-ciphers';
-import { keyPragma, SQLCIPHER_PRAGMAS } from './driver';
+import { DATABASE_FILE, keyPragma, SQLCIPHER_PRAGMAS } from './driver';
 import type { DatabaseKey, Driver, SqlValue, Storage } from './driver';
 
 export function openNodeDriver(file: string, key: DatabaseKey): Driver {
@@ -28,7 +28,7 @@ export function openNodeDriver(file: string, key: DatabaseKey): Driver {
 
 /** Real encrypted files under `root`, for tests, benchmarks and commands. */
 export function nodeStorage(root: string): Storage {
-  const fileIn = (folder: string): string => join(root, folder, 'data.db');
+  const fileIn = (folder: string): string => join(root, folder, DATABASE_FILE);
   return {
     async open(folder, key) {
       mkdirSync(join(root, folder), { recursive: true });

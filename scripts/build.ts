@@ -1,0 +1,38 @@
+import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { run } from './command';
+import { filesAt, fingerprint } from './files';
+
+const INPUTS = [
+  'src',
+  'public',
+  'scripts',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
+const STAMP = 'dist/.built-from';
+
+// Metro does not bundle WebAssembly: the app asks for these by name.
+const WASM = [
+  'node_modules/@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm',
+  'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
+];
+
+async function build(): Promise<void> {
+  for (const file of WASM) copyFileSync(file, `public/${basename(file)}`);
+  const sources = fingerprint(INPUTS.flatMap(filesAt).filter((file) => !/\.test\.tsx?$/.test(file)));
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+
+  console.error('Building the web app…');
+  rmSync(STAMP, { force: true });
+  const { ok, output } = await run('expo export --platform web --output-dir dist');
+  if (!ok) {
+    console.error(output);
+    process.exit(1);
+  }
+  writeFileSync(STAMP, sources);
+}
+
+void build();

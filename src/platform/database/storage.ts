@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { Refusal } from '@/domain/failure';
+import { DATABASE_FILE, keyPragma } from './driver';
+import type { Driver, SqlValue, Storage } from './driver';
+
+const directoryOf = (folder: string): Directory => new Directory(Paths.document, 'databases', folder);
+
+function driverFor(database: SQLiteDatabase): Driver {
+  return {
+    all: <T>(sql: string, args: readonly SqlValue[] = []) => database.getAllAsync<T>(sql, [...args]),
+    exec: (script) => database.execAsync(script),
+    async run(statements) {
+      for (const [sql, argumentSets] of statements) {
+        const prepared = await database.prepareAsync(sql);
+        try {
+          for (const args of argumentSets) await prepared.executeAsync([...args]);
+        } finally {
+          await prepared.finalizeAsync();
+        }
+      }
+    },
+    close: () => database.closeAsync(),
+  };
+}
+
+export const storage: Storage = {
+  async open(folder, key) {
+    // expo-sqlite would otherwise hand back a connection to this path that is already keyed.
+    const options = { useNewConnection: true };
+    const driver = driverFor(await openDatabaseAsync(DATABASE_FILE, options, directoryOf(folder).uri));
+    try {
+      await driver.exec(keyPragma(key));
+      // Plain SQLite ignores the key without a word.
+      if ((await driver.all('pragma cipher_version')).length === 0) {
+        throw new Refusal('This build of the app cannot encrypt, so it opens nothing. Install a full build.');
+      }
+      // On iOS an ordinary sync stops at the drive's cache.
+      await driver.exec('pragma fullfsync = on');
+      return driver;
+    } catch (error) {
+      await driver.close();
+      throw error;
+    }
+  },
+  exists: async (folder) => new File(directoryOf(folder), DATABASE_FILE).exists,
+  async erase(folder) {
+    const directory = directoryOf(folder);
+    if (directory.exists) directory.delete();
+  },
+};

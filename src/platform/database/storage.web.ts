@@ -1,0 +1,60 @@
+import { Refusal } from '@/domain/failure';
+import { DATABASE_FILE } from './driver';
+import type { Storage } from './driver';
+import { openInWorker } from './workerDriver';
+
+/** Long enough for the page before a reload to let go. */
+const TAB_WAIT_MS = 2000;
+
+let claim: Promise<void> | undefined;
+
+/** Two tabs would each hold their own cache of one journal, so the first keeps the storage until it closes. */
+function claimStorage(): Promise<void> {
+  claim ??= new Promise<void>((resolve, reject) => {
+    const hold = (): Promise<never> => {
+      resolve();
+      // Asks the browser not to evict the journal when space runs low. Some ask the user, so don't wait.
+      void navigator.storage.persist();
+      return new Promise(() => undefined);
+    };
+    navigator.locks.request('storage', { signal: AbortSignal.timeout(TAB_WAIT_MS) }, hold).catch(() => {
+      claim = undefined;
+      reject(new Refusal('Diary is open in another tab or window. Close that one, then try again.'));
+    });
+  });
+  return claim;
+}
+
+async function root(): Promise<FileSystemDirectoryHandle> {
+  if (!window.isSecureContext) {
+    throw new Refusal('A browser stores a journal only for a page on https or on this computer.');
+  }
+  await claimStorage();
+  return navigator.storage.getDirectory();
+}
+
+/** False when what `work` looked for is not there. */
+async function found(work: () => Promise<unknown>): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'NotFoundError') return false;
+    throw error;
+  }
+}
+
+export const storage: Storage = {
+  async open(folder, key) {
+    await root();
+    return openInWorker(`${folder}/${DATABASE_FILE}`, key);
+  },
+  async exists(folder) {
+    const directory = await root();
+    return found(async () => (await directory.getDirectoryHandle(folder)).getFileHandle(DATABASE_FILE));
+  },
+  async erase(folder) {
+    const directory = await root();
+    await found(() => directory.removeEntry(folder, { recursive: true }));
+  },
+};

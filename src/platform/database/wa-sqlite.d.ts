@@ -1,0 +1,5 @@
+// wa-sqlite ships no types for this file system.
+declare module '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js' {
+  export type OPFSCoopSyncVFS = SQLiteVFS & { lastError: Error | null };
+  export const OPFSCoopSyncVFS: new (name: string, wasm: unknown) => OPFSCoopSyncVFS;
+}

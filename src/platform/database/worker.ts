@@ -1,0 +1,90 @@
+import { Factory, SQLITE_IOERR, SQLITE_ROW } from '@journeyapps/wa-sqlite';
+import loadModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
+import { OPFSCoopSyncVFS } from '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js';
+import { keyPragma, SQLCIPHER_PRAGMAS } from './driver';
+import type { DatabaseKey, Row, SqlValue, Statement } from './driver';
+
+export type Methods = typeof methods;
+export type Call = { method: keyof Methods; args: unknown[] };
+export type Reply = { value: unknown } | { error: string };
+
+// Metro turns `import.meta` into this global, and defines it only on the page.
+Object.assign(globalThis, { __ExpoImportMetaRegistry: { url: self.location.href } });
+
+let sqlite: SQLiteAPI;
+let files: OPFSCoopSyncVFS | undefined;
+let database: number;
+
+async function load(): Promise<void> {
+  const wasm = await loadModule({ locateFile: (file: string) => `/${file}` });
+  sqlite = Factory(wasm);
+  // Its `create` would add a pool of temporary files. Temporary data stays in memory here.
+  files = new OPFSCoopSyncVFS('files', wasm);
+  sqlite.vfs_register(files, true);
+  if (wasm.ccall('sqlite3mc_vfs_create', 'int', ['string', 'int'], ['files', 1]) !== 0) {
+    throw new Error('encryption could not start');
+  }
+}
+
+const methods = {
+  async open(path: string, key: DatabaseKey): Promise<void> {
+    database = await sqlite.open_v2(path);
+    // With no shared memory in a browser, a write-ahead log needs the exclusive mode.
+    await methods.exec(`${SQLCIPHER_PRAGMAS}; ${keyPragma(key)}; pragma locking_mode = exclusive`);
+  },
+  async all(sql: string, args: readonly SqlValue[]): Promise<Row[]> {
+    const rows: Row[] = [];
+    for await (const statement of sqlite.statements(database, sql)) {
+      sqlite.bind_collection(statement, args as SqlValue[]);
+      let columns: string[] | undefined;
+      while ((await sqlite.step(statement)) === SQLITE_ROW) {
+        columns ??= sqlite.column_names(statement);
+        // Unlike `column`, `row` copies a blob out of SQLite's memory.
+        const values = sqlite.row(statement) as SqlValue[];
+        const row: Row = {};
+        columns.forEach((column, index) => (row[column] = values[index] ?? null));
+        rows.push(row);
+      }
+    }
+    return rows;
+  },
+  async exec(script: string): Promise<void> {
+    await sqlite.exec(database, script);
+  },
+  async run(statements: readonly Statement[]): Promise<void> {
+    for (const [sql, argumentSets] of statements) {
+      for await (const statement of sqlite.statements(database, sql)) {
+        for (const args of argumentSets) {
+          sqlite.bind_collection(statement, args as SqlValue[]);
+          await sqlite.step(statement);
+          await sqlite.reset(statement);
+        }
+      }
+    }
+  },
+  async close(): Promise<void> {
+    await sqlite.close(database);
+  },
+};
+
+/** SQLite calls every failed write an I/O error. The browser's own error tells a full disk from the rest. */
+function describe(error: unknown): string {
+  const { message, code } = error as Error & { code?: number };
+  return code === SQLITE_IOERR && files?.lastError ? `${message}: ${files.lastError}` : message;
+}
+
+const loaded = load();
+
+async function answer({ method, args }: Call): Promise<Reply> {
+  try {
+    await loaded;
+    return { value: await Reflect.apply(methods[method], undefined, args) };
+  } catch (error) {
+    return { error: describe(error) };
+  }
+}
+
+let queue: Promise<void> = loaded.catch(() => undefined);
+self.onmessage = ({ data }: MessageEvent<Call>) => {
+  queue = queue.then(async () => self.postMessage(await answer(data)));
+};

@@ -1,0 +1,66 @@
+import type { DatabaseKey, Driver, SqlValue } from './driver';
+import type { Call, Methods, Reply } from './worker';
+
+interface Remote {
+  call<M extends keyof Methods>(method: M, ...args: Parameters<Methods[M]>): Promise<unknown>;
+  /** Ends the worker, and fails whatever waits for it or comes later. */
+  stop(reason: string): void;
+  stopped(): boolean;
+}
+
+function startWorker(): Remote {
+  const worker = new Worker(new URL('./worker', window.location.href));
+  // The worker answers in the order in which it was asked.
+  const waiting: ((reply: Reply) => void)[] = [];
+  let last: Reply | undefined;
+
+  function stop(reason: string): void {
+    worker.terminate();
+    last = { error: reason };
+    for (const answer of waiting.splice(0)) answer(last);
+  }
+
+  worker.onmessage = ({ data }: MessageEvent<Reply>) => waiting.shift()?.(data);
+  worker.onerror = () => stop('the database could not start');
+  return {
+    async call(method, ...args) {
+      const reply =
+        last ??
+        (await new Promise<Reply>((answer) => {
+          worker.postMessage({ method, args } satisfies Call);
+          waiting.push(answer);
+        }));
+      if ('error' in reply) throw new Error(reply.error);
+      return reply.value;
+    },
+    stop,
+    stopped: () => last !== undefined,
+  };
+}
+
+/** Started ahead of need, so that unlocking does not wait for SQLite to load. */
+let spare: Remote | undefined;
+
+/** Each database has a worker of its own, so closing it frees the memory that held its key and pages. */
+export async function openInWorker(path: string, key: DatabaseKey): Promise<Driver> {
+  const remote = spare && !spare.stopped() ? spare : startWorker();
+  spare = undefined;
+  const close = (): Promise<unknown> =>
+    remote.call('close').finally(() => {
+      remote.stop('the database is closed');
+      spare ??= startWorker();
+    });
+  try {
+    await remote.call('open', path, key);
+  } catch (error) {
+    await close().catch(() => undefined);
+    throw error;
+  }
+  spare ??= startWorker();
+  return {
+    all: <T>(sql: string, args: readonly SqlValue[] = []) => remote.call('all', sql, args) as Promise<T[]>,
+    exec: async (script) => void (await remote.call('exec', script)),
+    run: async (statements) => void (await remote.call('run', statements)),
+    close: async () => void (await close()),
+  };
+}
