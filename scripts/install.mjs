@@ -12,7 +12,8 @@ const packagesIn = (lockfile) =>
 
 const installed = packagesIn('node_modules/.package-lock.json');
 const current = Object.entries(packagesIn('package-lock.json')).every(
-  ([path, { version, optional }]) => path === '' || (installed[path] ? installed[path].version === version : optional),
+  ([path, { version, optional }]) =>
+    path === '' || (installed[path] ? installed[path].version === version : optional),
 );
 
 if (!current) {

@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { connect } from '@/platform/database/connection';
+import type { Driver, Storage } from '@/platform/database/driver';
+import { KEY, storageContract } from '@test/support/storageContract';
+import { expect, test } from './support/test';
+
+const bundle = (file: string, globalName?: string) =>
+  buildSync({
+    entryPoints: [`src/platform/database/${file}`],
+    bundle: true,
+    write: false,
+    globalName,
+    define: { 'import.meta.url': 'location.href' },
+  }).outputFiles[0].text;
+
+const script = bundle('storage.web.ts', 'loaded');
+const worker = bundle('worker.ts');
+
+/** Loads the browser's storage on a page of its own, and drives it from here. */
+async function storageIn(page: Page): Promise<Storage> {
+  await page.route('**/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.route('**/worker', (route) => route.fulfill({ contentType: 'text/javascript', body: worker }));
+  await page.goto('/blank');
+  await page.addScriptTag({ content: script });
+  const storage = await page.evaluateHandle<Storage>('loaded.storage');
+  const remote =
+    (handle, method) =>
+    (...args) =>
+      handle.evaluate((target, [name, list]) => target[name](...list), [method, args]);
+  return {
+    exists: remote(storage, 'exists'),
+    erase: remote(storage, 'erase'),
+    async open(folder, key) {
+      const driver = await storage.evaluateHandle((target, args) => target.open(args.folder, args.key), {
+        folder,
+        key,
+      });
+      return Object.fromEntries(
+        ['all', 'exec', 'run', 'close'].map((name) => [name, remote(driver, name)]),
+      ) as unknown as Driver;
+    },
+  };
+}
+
+for (const [name, check] of Object.entries(storageContract)) {
+  test(`the browser's storage ${name}`, async ({ page }) => check(await storageIn(page)));
+}
+
+test('a second tab is refused until the first has closed, and a reload is not', async ({ page, context }) => {
+  const database = await connect(await storageIn(page), 'one', KEY);
+  await database.exec("create table notes (body); insert into notes values ('kept')");
+  await connect(await storageIn(page), 'one', KEY);
+
+  const second = await storageIn(await context.newPage());
+  await expect(second.exists('one')).rejects.toThrow(/Refusal.*open in another tab/);
+  await page.close();
+  expect(await (await connect(second, 'one', KEY)).all('select body from notes')).toEqual([{ body: 'kept' }]);
+});
+
+test('a browser closed in the middle of a write keeps what was committed, encrypted', async ({ profile }) => {
+  const database = await connect(await storageIn(await profile.launch()), 'one', KEY);
+  await database.exec(`
+    create table notes (body);
+    insert into notes values ('a committed secret');
+    pragma cache_size = 1;
+    begin;
+    insert into notes values (zeroblob(1000000))`);
+  const stored = await profile.storedBytes();
+  expect(stored.includes('data.db') || stored.includes('data.db', 0, 'utf16le')).toBe(true);
+  expect(stored.includes('committed secret')).toBe(false);
+
+  const again = await connect(await storageIn(await profile.launch()), 'one', KEY);
+  expect(await again.all('select body from notes')).toEqual([{ body: 'a committed secret' }]);
+});
