@@ -1,0 +1,99 @@
+import type { Activity, ActivityValues, Day, Kind } from '@/domain/records';
+import type { SqlValue } from '@/platform/database/driver';
+import type { Reader } from '../store/access';
+
+export interface ActivityFilter {
+  contactId?: string;
+  tagId?: string;
+  kinds?: readonly Kind[];
+  /** The first and last local day, both included. */
+  from?: Day;
+  to?: Day;
+}
+
+/** A condition on `activities a`, with its arguments. */
+export type Condition = readonly [sql: string, ...args: SqlValue[]];
+
+export const happenedBy = (now: number): Condition => ['not a.cancelled and +a.startAt <= ?', now];
+
+export function conditionsOf({ contactId, tagId, kinds, from, to }: ActivityFilter): Condition[] {
+  const conditions: Condition[] = [];
+  if (contactId)
+    conditions.push(['a.id in (select activityId from activityPeople where contactId = ?)', contactId]);
+  if (tagId) conditions.push(['a.id in (select activityId from activityTags where tagId = ?)', tagId]);
+  if (kinds) conditions.push([`a.kind in (${kinds.map(() => '?').join()})`, ...kinds]);
+  if (from) conditions.push(['a.localStart >= ?', from]);
+  if (to) conditions.push(['a.localStart < ?', `${to}T24`]);
+  return conditions;
+}
+
+export const allOf = (conditions: readonly Condition[]): Condition => [
+  conditions.map(([sql]) => `(${sql})`).join(' and ') || 'true',
+  ...conditions.flatMap(([, ...args]) => args),
+];
+
+/** An activity, with the number that orders it among those of the same start. */
+export interface ListedActivity extends Activity {
+  position: number;
+}
+
+type ActivityRow = Omit<ActivityValues, 'cancelled'> &
+  Record<'id' | 'people' | 'tags', string> &
+  Record<'cancelled' | 'position', number> & { rating: string | null };
+
+/** Whole activities, in one query however many there are. */
+export async function selectActivities(
+  reader: Reader,
+  conditions: readonly Condition[],
+  order: 'asc' | 'desc',
+  limit = -1,
+): Promise<ListedActivity[]> {
+  const [where, ...args] = allOf(conditions);
+  const byStart = `order by a.localStart ${order}, a.rowid ${order}`;
+  // The inner query picks the page, so that people and tags are gathered for its rows alone.
+  const rows = await reader.all<ActivityRow>(
+    `select a.rowid position, a.id, kind, startAt, day, time, durationMin, place, notes, protection, cancelled,
+       (select json_group_array(json_object('id', c.id, 'name', c.name) order by c.nameKey)
+        from activityPeople p join contacts c on c.id = p.contactId where p.activityId = a.id) people,
+       (select json_group_array(json_object('id', t.id, 'name', t.name, 'color', t.color) order by t.nameKey)
+        from activityTags l join tags t on t.id = l.tagId where l.activityId = a.id) tags,
+       (select json_object('overall', overall, 'chemistry', chemistry, 'satisfaction', satisfaction,
+                           'seeAgain', seeAgain, 'note', note)
+        from ratings where activityId = a.id) rating
+     from activities a
+     where a.rowid in (select a.rowid from activities a where ${where} ${byStart} limit ?)
+     ${byStart}`,
+    [...args, limit],
+  );
+  return rows.map((row) => ({
+    ...row,
+    cancelled: row.cancelled === 1,
+    people: JSON.parse(row.people),
+    tags: JSON.parse(row.tags),
+    rating: row.rating && JSON.parse(row.rating),
+  }));
+}
+
+export async function findActivity(reader: Reader, id: string): Promise<Activity | null> {
+  const [activity] = await selectActivities(reader, [['a.id = ?', id]], 'asc');
+  return activity ?? null;
+}
+
+export async function lastTimeWith(reader: Reader, contactId: string, now: number): Promise<Activity | null> {
+  const [activity] = await selectActivities(
+    reader,
+    [...conditionsOf({ contactId }), happenedBy(now)],
+    'desc',
+    1,
+  );
+  return activity ?? null;
+}
+
+/** Whether any activity turned from planned to past, or back, as the clock moved. */
+export async function startsBetween(reader: Reader, before: number, after: number): Promise<boolean> {
+  const found = await reader.all('select 1 from activities where startAt > ? and startAt <= ? limit 1', [
+    Math.min(before, after),
+    Math.max(before, after),
+  ]);
+  return found.length > 0;
+}

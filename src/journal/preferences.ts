@@ -1,0 +1,32 @@
+import type { Weekday } from '@/domain/time';
+import type { Journal } from './journal';
+import type { Reader } from './store/access';
+
+export interface Preferences {
+  /** Null follows the device's region. */
+  weekStartsOn: Weekday | null;
+  appearance: 'system' | 'light' | 'dark';
+}
+
+const DEFAULTS: Preferences = {
+  weekStartsOn: null,
+  appearance: 'system',
+};
+
+export async function readPreferences(reader: Pick<Reader, 'all'>): Promise<Preferences> {
+  const rows = await reader.all<{ name: string; value: string }>('select name, value from preferences');
+  return { ...DEFAULTS, ...Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)])) };
+}
+
+export function setPreference<Name extends keyof Preferences>(
+  journal: Journal,
+  name: Name,
+  value: Preferences[Name],
+  now: number,
+): Promise<void> {
+  return journal.write((writer) =>
+    writer.run([
+      ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
+    ]),
+  );
+}

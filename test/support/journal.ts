@@ -1,0 +1,53 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { nameKey } from '@/domain/text';
+import { startOn } from '@/domain/time';
+import { saveActivity } from '@/journal/activities/write';
+import { createJournal } from '@/journal/journal';
+import { randomId } from '@/platform/crypto/random';
+import { nodeStorage } from '@/platform/database/nodeStorage';
+
+export const NOW = Date.parse('2026-11-18T12:00:00Z');
+export const KEY = { hex: 'ab'.repeat(32) };
+
+const cleanUps = [];
+afterEach(async () => {
+  for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+});
+
+export function scratchFolder() {
+  const root = mkdtempSync(join(tmpdir(), 'diary-'));
+  cleanUps.push(() => rmSync(root, { recursive: true, force: true }));
+  return root;
+}
+
+/** An empty journal on real encrypted SQLite, closed and removed after the test. */
+export async function emptyJournal(storage = nodeStorage(scratchFolder())) {
+  const journal = await createJournal(storage, 'journal', KEY);
+  cleanUps.push(() => journal.close());
+  return journal;
+}
+
+/** Saves an activity as the editor would, and returns its id. A person is a name, and their id is that name in lower case. */
+export async function addActivity(
+  journal,
+  { day = '2026-11-10', time = '19:00', people = ['Sam'], tags = [], rating = null, now = NOW, ...rest } = {},
+) {
+  const entry = {
+    id: randomId(),
+    kind: 'date',
+    ...startOn(day, time),
+    durationMin: null,
+    place: '',
+    notes: '',
+    protection: null,
+    cancelled: false,
+    people: people.map((name) => ({ id: nameKey(name), name })),
+    tagNames: tags,
+    rating: rating && { chemistry: null, satisfaction: null, seeAgain: 'unsure', note: '', ...rating },
+    ...rest,
+  };
+  await saveActivity(journal, entry, now);
+  return entry.id;
+}
