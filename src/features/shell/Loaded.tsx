@@ -1,0 +1,38 @@
+import { useFocusEffect } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useCallback } from 'react';
+import type { ReactNode } from 'react';
+import { explain } from '@/domain/failure';
+import { Button } from '@/ui/Button';
+import { EmptyState, Loading } from '@/ui/states';
+import { goBack } from './routes';
+import { useJournal } from './useJournal';
+
+interface Props<T> {
+  query: { data: T | undefined; error: Error | null; refetch: () => unknown };
+  children: (data: T) => ReactNode;
+}
+
+/** A read's result, or that it is under way or has failed. A failure is never shown as an empty journal. */
+export function Loaded<T>({ query, children }: Props<T>): ReactNode {
+  if (query.error) {
+    return (
+      <EmptyState icon={CircleAlert} title="This could not be read" message={explain(query.error)}>
+        <Button label="Try again" look="plain" onPress={query.refetch} />
+      </EmptyState>
+    );
+  }
+  return query.data === undefined ? <Loading /> : children(query.data);
+}
+
+/** Leaves a screen whose record is not in this journal. A message would hint that there is another. */
+export function Gone({ draftRoute }: { draftRoute?: string }): ReactNode {
+  const { drafts } = useJournal();
+  useFocusEffect(
+    useCallback(() => {
+      if (draftRoute) drafts.drop(draftRoute);
+      goBack();
+    }, [drafts, draftRoute]),
+  );
+  return null;
+}

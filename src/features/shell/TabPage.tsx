@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import type { ScreenProps } from '@/ui/Screen';
+import { routes } from './routes';
+
+/** One of the three tabs, with the buttons that they all have. */
+export function TabPage(props: Pick<ScreenProps, 'title' | 'scroll' | 'children'>): ReactNode {
+  return (
+    <Screen
+      {...props}
+      aboveTabs
+      actions={
+        <>
+          <IconButton label="Search" icon={Search} onPress={() => router.navigate(routes.search)} />
+          <IconButton label="Settings" icon={Settings} onPress={() => router.navigate(routes.settings)} />
+        </>
+      }
+    />
+  );
+}

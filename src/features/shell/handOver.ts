@@ -1,0 +1,19 @@
+import type { Journal } from '@/journal/journal';
+
+interface HandOver<T> {
+  give(journal: Journal, value: T): void;
+  /** The value that was last given, if any. */
+  take(journal: Journal): T | undefined;
+}
+
+/**
+ * Passes the next screen something too private for a URL, such as a day, a name or a file.
+ * It is held by the open journal, and so is gone at a lock.
+ */
+export function handOver<T>(): HandOver<T> {
+  const values = new WeakMap<Journal, T>();
+  return {
+    give: (journal, value) => void values.set(journal, value),
+    take: (journal) => values.get(journal),
+  };
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+// A URL outlives the lock in a browser's history, so it holds random ids and neutral words only.
+
+function withQuery(path: string, query: Record<string, string | undefined>): string {
+  const given = Object.entries(query).filter(([, value]) => value);
+  return given.length ? `${path}?${given.map((pair) => pair.join('=')).join('&')}` : path;
+}
+
+export const routes = {
+  home: '/',
+  activity: (id: string): string => `/entry/${id}`,
+  /** `card` is a contact to start with. */
+  activityEditor: ({ id, card }: { id?: string; card?: string } = {}): string =>
+    withQuery('/entry/edit', { id, card }),
+  rate: (id: string): string => withQuery('/entry/review', { id }),
+  rateInTurn: '/entry/queue',
+  selection: '/entry/list',
+  contact: (id: string): string => `/card/${id}`,
+  contactEditor: (id?: string): string => withQuery('/card/edit', { id }),
+  search: '/find',
+  settings: '/settings',
+};
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(routes.home);
+}

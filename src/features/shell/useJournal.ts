@@ -1,0 +1,20 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+import type { Weekday } from '@/domain/time';
+import type { Journal } from '@/journal/journal';
+import type { Preferences } from '@/journal/preferences';
+import { region } from '@/platform/region/region';
+
+export const JournalContext = createContext<Journal | null>(null);
+
+export function useJournal(): Journal {
+  const journal = use(JournalContext);
+  if (!journal) throw new Error('No journal is open');
+  return journal;
+}
+
+export function usePreferences(): Preferences {
+  const { subscribe, preferences } = useJournal();
+  return useSyncExternalStore(subscribe, preferences);
+}
+
+export const useWeekStart = (): Weekday => usePreferences().weekStartsOn ?? region().weekStartsOn;

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import type { IconShape } from './Icon';
+import type { ColorName } from './palettes';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { FLOATING_SHADOW, radius, space, TARGET } from './tokens';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+
+const LOOKS = {
+  primary: { ground: 'accent', ink: 'onAccent' },
+  secondary: { ground: 'accentTint', ink: 'accent' },
+  neutral: { ground: 'fill', ink: 'text' },
+  danger: { ground: 'dangerTint', ink: 'danger' },
+  plain: { ground: null, ink: 'accent' },
+} satisfies Record<string, { ground: ColorName | null; ink: ColorName }>;
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  look?: keyof typeof LOOKS;
+  icon?: IconShape;
+  /** Shows a spinner, and takes no press. */
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  look = 'primary',
+  icon,
+  busy,
+  onPress,
+  style,
+  ...rest
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { ground, ink } = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      onPress={() => busy || onPress()}
+      {...rest}
+      style={[styles.button, ground && { backgroundColor: colors[ground] }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[ink]} aria-hidden />
+      ) : (
+        icon && <Icon shape={icon} size={20} color={ink} />
+      )}
+      <Text variant="headline" color={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends TouchableProps {
+  label: string;
+  icon: IconShape;
+  color?: ColorName;
+}
+
+export function IconButton({ label, icon, color = 'accent', style, ...rest }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} {...rest} style={[styles.iconButton, style]}>
+      <Icon shape={icon} color={color} />
+    </Touchable>
+  );
+}
+
+/** The room to leave under a list, so that its last row can scroll clear of a FloatingButton. */
+export const FLOATING_CLEARANCE = 96;
+
+export function FloatingButton({ label, icon, ...rest }: Omit<IconButtonProps, 'color'>): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      {...rest}
+      style={[styles.floating, { backgroundColor: useColors().accent }]}
+    >
+      <Icon shape={icon} size={28} color="onAccent" />
+    </Touchable>
+  );
+}
+
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  button: {
+    ...CENTERED,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  label: { flexShrink: 1, minWidth: 0 },
+  iconButton: { ...CENTERED, width: TARGET, height: TARGET, borderRadius: radius.full },
+  floating: {
+    ...CENTERED,
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    width: 58,
+    height: 58,
+    borderRadius: radius.full,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

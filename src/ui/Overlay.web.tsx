@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import type { OverlayProps } from './Overlay';
+
+/** In a browser a Modal is part of the page, and it traps the focus and takes Escape. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,126 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import type { IconShape } from './Icon';
+import type { ColorName } from './palettes';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+
+interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
+  title: string;
+  detail?: string;
+  /** Shown at the end, or under the title when there is no room. */
+  value?: string;
+  icon?: IconShape;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** In place of the chevron that a row gets when it can be pressed. Null for nothing. */
+  trailing?: ReactNode;
+}
+
+/** A row of a Group. Its title alone is its name; the rest is read after it. */
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  color,
+  leading,
+  trailing,
+  onPress,
+  ...rest
+}: RowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <Icon shape={icon} color={color ?? (onPress ? 'accent' : 'muted')} />}
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text color={color} style={styles.wrapping}>
+            {title}
+          </Text>
+          {value ? (
+            <Text color="muted" style={styles.wrapping}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing === undefined ? onPress && <Icon shape={ChevronRight} size={18} color="outline" /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={[value, detail].filter(Boolean).join('. ') || undefined}
+      onPress={onPress}
+      {...rest}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface ChoiceRowProps extends Omit<RowProps, 'trailing' | 'role'> {
+  role: 'radio' | 'checkbox' | 'switch';
+  checked: boolean;
+  onPress: () => void;
+}
+
+/** A row that is on or off as a whole, so that all of it is the target. */
+export function ChoiceRow({ checked, ...rest }: ChoiceRowProps): ReactNode {
+  const styles = useStyles();
+  const mark =
+    rest.role === 'switch' ? (
+      <View style={[styles.track, checked && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    ) : (
+      <View style={[styles.box, rest.role === 'radio' && styles.round, checked && styles.boxOn]}>
+        {checked && <Icon shape={Check} size={16} color="onAccent" />}
+      </View>
+    );
+  return <Row {...rest} aria-checked={checked} trailing={mark} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  wrapping: { maxWidth: '100%' },
+  track: { width: 48, padding: 2, borderRadius: radius.full, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 25, height: 25, borderRadius: radius.full, backgroundColor: colors.surface },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderRadius: 6,
+  },
+  round: { borderRadius: radius.full },
+  boxOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

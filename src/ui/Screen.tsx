@@ -1,0 +1,118 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useCallback, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { RevealContext } from './Field';
+import { AboveKeyboard, FormScrollView } from './keyboard';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { COLUMN, space, TARGET } from './tokens';
+
+export interface ScreenProps {
+  title?: string;
+  /** With it, the header has Back and a small title. Without, the title is large. */
+  onBack?: () => void;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** True when a tab bar beneath already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  scroll = true,
+  aboveTabs,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { top, left, right, bottom: homeBar } = useSafeAreaInsets();
+  const bottom = aboveTabs ? 0 : homeBar;
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.column}>
+        {title ? (
+          <View style={[styles.header, !onBack && styles.largeHeader]}>
+            {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+            <Text
+              variant={onBack ? 'headline' : 'display'}
+              heading={1}
+              centered={Boolean(onBack)}
+              style={onBack ? styles.title : styles.largeTitle}
+            >
+              {title}
+            </Text>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        ) : null}
+        {scroll ? (
+          <Scroller bottom={footer ? 0 : bottom}>{children}</Scroller>
+        ) : (
+          <View style={[styles.fill, !footer && { marginBottom: bottom }]}>{children}</View>
+        )}
+        {footer ? (
+          <AboveKeyboard>
+            <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View>
+          </AboveKeyboard>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+function Scroller({ bottom, children }: { bottom: number; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const revealing = useRef(false);
+
+  // Of the fields that go wrong together, the first is the one to show.
+  const reveal = useCallback((field: View): void => {
+    if (revealing.current || !content.current) return;
+    revealing.current = true;
+    queueMicrotask(() => (revealing.current = false));
+    field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: Math.max(0, y - 120) }));
+  }, []);
+
+  return (
+    <FormScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+      tabIndex={0}
+    >
+      <View ref={content} collapsable={false} style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </FormScrollView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
+  largeHeader: { flexWrap: 'wrap', paddingLeft: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  title: { flex: 1 },
+  largeTitle: { flexGrow: 1, maxWidth: '100%' },
+  actions: { flexDirection: 'row', minWidth: TARGET, justifyContent: 'flex-end' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.xl - space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    backgroundColor: colors.ground,
+  },
+}));

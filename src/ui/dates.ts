@@ -1,0 +1,47 @@
+import type { Birthday, Day, TimeOfDay } from '@/domain/records';
+import { region } from '@/platform/region/region';
+
+const STYLES = {
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  short: { day: 'numeric', month: 'short' },
+  weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  shortMonthAndYear: { month: 'short', year: 'numeric' },
+  month: { month: 'short' },
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Making a formatter costs a hundred times more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Days and times are wall-clock values. Formatting them in UTC keeps any zone from shifting them. */
+function format(style: string, options: Intl.DateTimeFormatOptions, wallClock: string): string {
+  let formatter = formatters.get(style);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat(region().locale, {
+      ...options,
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
+    formatters.set(style, formatter);
+  }
+  return formatter.format(Date.parse(`${wallClock}Z`));
+}
+
+/** A day as the device's region writes it. */
+export const formatDay = (day: Day, style: keyof typeof STYLES = 'medium'): string =>
+  format(style, STYLES[style], `${day}T12:00`);
+
+export const formatTime = (time: TimeOfDay): string =>
+  format(
+    'time',
+    region().uses24Hours
+      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+    `2001-01-10T${time}`,
+  );
+
+export const formatBirthday = (birthday: Birthday): string =>
+  birthday.startsWith('--') ? formatDay(birthday.replace('--', '2000-'), 'dayAndMonth') : formatDay(birthday);

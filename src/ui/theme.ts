@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { palettes } from './palettes';
+import type { Palette } from './palettes';
+
+export type Scheme = keyof typeof palettes;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useScheme = (): Scheme => use(SchemeContext);
+
+export const useColors = (): Palette => palettes[useScheme()];
+
+/** A hook that gives a component its styles in the current colours. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetFor = (scheme: Scheme): T => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+  return function useStyles() {
+    return sheetFor(useScheme());
+  };
+}
