@@ -1,13 +1,54 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const { readdirSync } = require('node:fs');
+
+const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+// A file in test/fakes stands in for the native package that it is named after.
+const fakes = Object.fromEntries(
+  readdirSync(`${__dirname}/test/fakes`, { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => [
+      `^${file.replace(/\.tsx?$/, '').replaceAll('\\', '/')}$`,
+      `<rootDir>/test/fakes/${file}`,
+    ]),
+);
+
+const common = { roots: ['<rootDir>/src', '<rootDir>/test'], moduleNameMapper: { ...aliases, ...fakes } };
 
 const unit = {
+  ...common,
   displayName: 'unit',
-  testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+  testMatch: ['**/*.test.ts'],
   testEnvironment: '<rootDir>/test/support/unitEnvironment.js',
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
-  moduleNameMapper,
 };
 
-module.exports = { projects: [unit] };
+// These ship code that Node cannot run as it is.
+const uncompiled =
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap';
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${uncompiled})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  setupFilesAfterEnv: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/support/phoneSetup.ts',
+  ],
+  fakeTimers: {
+    advanceTimers: 5,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  },
+});
+
+module.exports = { projects: [unit, phone('ios'), phone('android')], testTimeout: 120_000 };

@@ -32,6 +32,7 @@ async function storageIn(page: Page): Promise<Storage> {
       handle.evaluate((target, [name, list]) => target[name](...list), [method, args]);
   return {
     exists: remote(storage, 'exists'),
+    list: remote(storage, 'list'),
     erase: remote(storage, 'erase'),
     async open(folder, key) {
       const driver = await storage.evaluateHandle((target, args) => target.open(args.folder, args.key), {

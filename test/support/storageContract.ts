@@ -78,6 +78,7 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
 
   async 'erases one database and no other'(storage) {
     assert.equal(await storage.exists('one'), false);
+    assert.deepEqual([...(await storage.list())], []);
     for (const folder of ['one', 'two']) {
       const notes = await withNotes(storage, folder);
       await notes.add(folder);
@@ -86,6 +87,7 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
     await storage.erase('one');
     await storage.erase('one');
     assert.deepEqual([await storage.exists('one'), await storage.exists('two')], [false, true]);
+    assert.deepEqual([...(await storage.list())], ['two']);
     const again = await withNotes(storage, 'one', { hex: 'cd'.repeat(32) });
     assert.deepEqual(await again.bodies(), []);
     await again.close();

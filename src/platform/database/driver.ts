@@ -29,6 +29,8 @@ export interface Storage {
   /** Creates the folder and an empty database when there is none. */
   open(folder: string, key: DatabaseKey): Promise<Driver>;
   exists(folder: string): Promise<boolean>;
+  /** The folders that exist, in no order. */
+  list(): Promise<string[]>;
   /** Does nothing when the folder is already gone. */
   erase(folder: string): Promise<void>;
 }

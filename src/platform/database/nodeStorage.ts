@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3-multiple-ciphers';
 import { DATABASE_FILE, keyPragma, SQLCIPHER_PRAGMAS } from './driver';
@@ -35,6 +35,7 @@ export function nodeStorage(root: string): Storage {
       return openNodeDriver(fileIn(folder), key);
     },
     exists: async (folder) => existsSync(fileIn(folder)),
+    list: async () => (existsSync(root) ? readdirSync(root) : []),
     erase: async (folder) => rmSync(join(root, folder), { recursive: true, force: true }),
   };
 }

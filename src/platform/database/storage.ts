@@ -5,7 +5,8 @@ import { Refusal } from '@/domain/failure';
 import { DATABASE_FILE, keyPragma } from './driver';
 import type { Driver, SqlValue, Storage } from './driver';
 
-const directoryOf = (folder: string): Directory => new Directory(Paths.document, 'databases', folder);
+const root = (): Directory => new Directory(Paths.document, 'databases');
+const directoryOf = (folder: string): Directory => new Directory(root(), folder);
 
 function driverFor(database: SQLiteDatabase): Driver {
   return {
@@ -45,6 +46,10 @@ export const storage: Storage = {
     }
   },
   exists: async (folder) => new File(directoryOf(folder), DATABASE_FILE).exists,
+  async list() {
+    const directory = root();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
   async erase(folder) {
     const directory = directoryOf(folder);
     if (directory.exists) directory.delete();

@@ -53,6 +53,11 @@ export const storage: Storage = {
     const directory = await root();
     return found(async () => (await directory.getDirectoryHandle(folder)).getFileHandle(DATABASE_FILE));
   },
+  async list() {
+    const folders: string[] = [];
+    for await (const name of (await root()).keys()) folders.push(name);
+    return folders;
+  },
   async erase(folder) {
     const directory = await root();
     await found(() => directory.removeEntry(folder, { recursive: true }));

@@ -1,0 +1,24 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
+
+let dialog;
+
+/** On iOS the picker is a view. */
+export default function DateTimePicker(props) {
+  return <View {...props} testID={`${props.mode ?? 'date'} picker`} />;
+}
+
+/** On Android it is a dialog, which closes once it is answered. */
+export const DateTimePickerAndroid = {
+  open: (props) => void (dialog = props),
+  dismiss: async () => void (dialog = undefined),
+};
+
+/** Answers the picker that is showing. */
+export async function pick(mode: 'date' | 'time' | 'datetime', date: Date) {
+  const picker = Platform.OS === 'android' ? dialog : screen.getByTestId(`${mode} picker`).props;
+  if (!picker || (picker.mode ?? 'date') !== mode) throw new Error(`No ${mode} picker is open`);
+  dialog = undefined;
+  const nativeEvent = { timestamp: date.getTime(), utcOffset: -date.getTimezoneOffset() };
+  await act(async () => picker.onValueChange({ nativeEvent }, date));
+}

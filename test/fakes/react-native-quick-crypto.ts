@@ -1,0 +1,4 @@
+import { webcrypto } from 'node:crypto';
+
+/** The library implements Node's crypto module, so Node's own stands in for it. */
+export default { subtle: webcrypto.subtle, getRandomValues: webcrypto.getRandomValues.bind(webcrypto) };

@@ -1,0 +1,33 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** All that the faked phone holds. Each test gets a new one. */
+export const device = {
+  /** Holds `documents` and `cache`. */
+  folder: '',
+  /** expo-secure-store's items, with the options of their first write. */
+  keychain: new Map<string, { value: string; options: Record<string, unknown> }>(),
+  openDatabases: new Set<{ closeAsync(): Promise<void> }>(),
+  hasSqlCipher: true,
+  /** While set, every statement that would change a database fails with this message. */
+  writeError: undefined as string | undefined,
+};
+
+/** What the system does when the app's process ends. */
+export async function closeDatabases() {
+  for (const database of device.openDatabases) await database.closeAsync();
+}
+
+export async function discardDevice() {
+  await closeDatabases();
+  if (device.folder) rmSync(device.folder, { recursive: true, force: true });
+}
+
+export async function newDevice() {
+  await discardDevice();
+  // The space shows up any code that takes a file URI for a path.
+  const folder = mkdtempSync(join(tmpdir(), 'a phone-'));
+  for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
+  Object.assign(device, { folder, keychain: new Map(), hasSqlCipher: true, writeError: undefined });
+}

@@ -1,0 +1,28 @@
+import { configure } from '@testing-library/react-native';
+import { discardDevice, newDevice } from './device';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out here, so FlashList is told the size of a phone and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});
+
+// The faked clock runs at its real pace. Left to itself, Testing Library would rush it while real work is under way.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(newDevice);
+afterAll(discardDevice);

@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { NOW, PIN } from './defaults';
+import { closeDatabases } from './device';
+
+/** Starts the real app on this test's device. The clock runs on from `now`, and Jest's timer calls move it. */
+export async function renderApp({ now = NOW as string | number, url = '/' } = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
+  const app = renderRouter('src/app', { initialUrl: url });
+  await act(async () => undefined);
+  return app;
+}
+
+/** Ends the app and starts it again on the same device. */
+export async function restartApp({ now = Date.now() as string | number, url = '/' } = {}) {
+  screen.unmount();
+  await closeDatabases();
+  return renderApp({ now, url });
+}
+
+/** Presses a control, once it is there and enabled. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function fill(label: string | RegExp, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+async function submit(name: string) {
+  await press(name);
+  await waitFor(() => expect(screen.queryAllByRole('button', { name }).length).toBe(0));
+}
+
+/** Goes through First run to an open journal. */
+export async function setPin(pin = PIN) {
+  await fill('PIN', pin);
+  await fill('Confirm PIN', pin);
+  await submit('Set PIN');
+}
+
+/** Goes through the Lock screen to an open journal. */
+export async function unlock(pin = PIN) {
+  await screen.findByRole('button', { name: 'Unlock' });
+  await fill('PIN', pin);
+  await submit('Unlock');
+}
