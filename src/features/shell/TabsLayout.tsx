@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -48,9 +49,20 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
+// A browser only stacks the other tabs behind, where the Tab key would still reach them.
+const OUT_OF_REACH = Platform.select<object>({ web: { visibility: 'hidden' } });
+
+function Scene({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_REACH]}>{children}</View>;
+}
+
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -1,0 +1,3 @@
+export { Root as default } from '@/features/shell/Root';
+
+export const unstable_settings = { anchor: '(tabs)' };
