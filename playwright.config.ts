@@ -7,7 +7,6 @@ const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  tsconfig: 'tsconfig.test.json',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 180_000,
