@@ -1,0 +1,23 @@
+import { File, Paths } from 'expo-file-system';
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { duringTrip } from '../trips/trips';
+import { recipientsOf } from './draft';
+import type { Attachment, HandOff, MailDraft } from './draft';
+
+export const canComposeMail = (): Promise<boolean> => isAvailableAsync().catch(() => false);
+
+/** It stays until the lock sweeps the cache: Android's mail apps read it after the call has returned. */
+function inCache({ name, bytes }: Attachment): string {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  return file.uri;
+}
+
+/** Opens a draft in the owner's mail app. */
+export async function composeMail(draft: MailDraft): Promise<HandOff> {
+  const recipients = recipientsOf(draft);
+  const attachments = draft.attachment ? [inCache(draft.attachment)] : [];
+  await duringTrip(() => composeAsync({ recipients, subject: draft.subject, attachments }));
+  return 'opened';
+}

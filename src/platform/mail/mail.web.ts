@@ -1,0 +1,30 @@
+import { duringTrip } from '../trips/trips';
+import type { Attachment, HandOff, MailDraft } from './draft';
+import { mailtoUrl, unsentMessage } from './formats';
+
+/** A page cannot tell whether there is a mail app. */
+export const canComposeMail = async (): Promise<boolean> => true;
+
+/** False when the browser has no share sheet for this file, or will not open it. */
+async function offerToShareSheet({ name, type, bytes }: Attachment, title?: string): Promise<boolean> {
+  const share = { title, files: [new File([bytes], name, { type })] };
+  if (!navigator.canShare?.(share)) return false;
+  return duringTrip(() => navigator.share(share)).then(
+    () => true,
+    (error: Error) => error.name === 'AbortError',
+  );
+}
+
+/** A mailto: link cannot carry a file, so one goes to the share sheet, or else into a draft that is downloaded. */
+export async function composeMail(draft: MailDraft): Promise<HandOff> {
+  const { attachment } = draft;
+  if (!attachment) {
+    window.open(mailtoUrl(draft), '_blank', 'noopener');
+    return 'opened';
+  }
+  if (await offerToShareSheet(attachment, draft.subject)) return 'opened';
+  const href = URL.createObjectURL(new Blob([unsentMessage(draft, attachment)], { type: 'message/rfc822' }));
+  Object.assign(document.createElement('a'), { href, download: 'draft.eml' }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  return 'downloaded';
+}

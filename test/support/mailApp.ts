@@ -1,0 +1,13 @@
+import { device } from './device';
+
+interface MailApp {
+  hasAccount: boolean;
+  /** While set, opening a draft fails with this message. */
+  error?: string;
+  drafts: { recipients?: string[]; subject?: string; attachments: Buffer[] }[];
+}
+
+const byDevice: Record<string, MailApp> = {};
+
+/** The mail app of this test's device. */
+export const mailApp = () => (byDevice[device.folder] ??= { hasAccount: true, drafts: [] });
