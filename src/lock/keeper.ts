@@ -62,7 +62,8 @@ export function createKeeper(parts: LockParts<Closable>): Keeper {
     current,
     afterWait() {
       const keyring = current();
-      if (keyring.waitMs > 0) throw new Refusal(`Too many tries. Try again in ${waitText(keyring.waitMs / 1000)}.`);
+      if (keyring.waitMs > 0)
+        throw new Refusal(`Too many tries. Try again in ${waitText(keyring.waitMs / 1000)}.`);
       return keyring;
     },
     save,

@@ -49,7 +49,8 @@ export const emptyKeyring = (kdf: Keyring['kdf']): Keyring => ({
 /** Counts a guess. Two made at once wait as long as they would have one after the other. */
 export function withGuess(keyring: Keyring): Keyring {
   const guesses = keyring.guessesSinceTop + 1;
-  const wait = guesses < WAIT_FROM ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (guesses - WAIT_FROM), LONGEST_WAIT_MS);
+  const wait =
+    guesses < WAIT_FROM ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (guesses - WAIT_FROM), LONGEST_WAIT_MS);
   return { ...keyring, guessesSinceTop: guesses, waitMs: keyring.waitMs + wait };
 }
 

@@ -27,6 +27,7 @@ export interface KeyringFile {
 /** The keyring at rest: one row in a database of its own, encrypted under the device's secret. */
 export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
   let connection: Connection | undefined;
+  let checkpointed: Keyring['slots'] | undefined;
 
   async function disconnect(): Promise<void> {
     const closing = connection?.close();
@@ -75,11 +76,17 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
     },
 
     async save(keyring) {
-      connection ??= await connect(storage, FOLDER, { hex: (await keystore.device.read()) ?? (await newSecret()) });
+      connection ??= await connect(storage, FOLDER, {
+        hex: (await keystore.device.read()) ?? (await newSecret()),
+      });
       await connection.transaction(async (sql) => {
         await sql.exec(CREATE);
         await sql.run([['replace into keyring values (1, ?)', [[JSON.stringify(keyring)]]]]);
       });
+      if (keyring.slots === checkpointed) return;
+      // Until then the log still holds a removed slot, or the one that an old PIN unwraps.
+      await connection.exec('pragma wal_checkpoint(truncate)').catch(() => undefined);
+      checkpointed = keyring.slots;
     },
 
     async destroy() {

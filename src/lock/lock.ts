@@ -127,9 +127,11 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
       erase: () =>
         inSession(async () => {
           await owner.erase();
-          const closing = closeSession();
+          // The screens go at once, but First run waits until the files have gone too.
+          unready = { name: 'starting' };
           publish();
-          await closing.then(keeper.tidy);
+          await closeSession().then(keeper.tidy);
+          unready = undefined;
         }),
     };
   }
@@ -154,7 +156,8 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
 
     start: () => step(async () => unready && load()),
     startOver: () => stepAt('stranded', () => keeper.destroy().then(load)),
-    setUp: (pin, decoyPin) => stepAt('firstRun', () => enterByFirstRun(parts, keeper, pin, decoyPin).then(open)),
+    setUp: (pin, decoyPin) =>
+      stepAt('firstRun', () => enterByFirstRun(parts, keeper, pin, decoyPin).then(open)),
     unlock: (pin) => stepAt('locked', () => enterByPin(keeper, pin).then(open)),
     unlockByBiometrics: () => stepAt('locked', () => enterByBiometrics(parts, keeper).then(open)),
     lockNow,

@@ -33,8 +33,13 @@ export async function proveOwner(keeper: Keeper, depth: number, pin: string): Pr
   return match;
 }
 
-export function ownerOf(parts: LockParts<Closable>, keeper: Keeper, { depth, folder, key }: Unwrapped): Owner {
-  const change = (slot: Partial<Slot>): Promise<void> => keeper.save(withSlotChanged(keeper.current(), depth, slot));
+export function ownerOf(
+  parts: LockParts<Closable>,
+  keeper: Keeper,
+  { depth, folder, key }: Unwrapped,
+): Owner {
+  const change = (slot: Partial<Slot>): Promise<void> =>
+    keeper.save(withSlotChanged(keeper.current(), depth, slot));
 
   function requireNoDecoy(): void {
     if (keeper.current().slots[depth + 1]) throw new Refusal('Clear the decoy PIN first.');
@@ -65,6 +70,7 @@ export function ownerOf(parts: LockParts<Closable>, keeper: Keeper, { depth, fol
 
     async enableBiometrics() {
       requireNoDecoy();
+      if (keeper.current().slots[depth]?.biometricWrapped) return;
       const secret = randomSecret();
       await parts.keystore.biometric.write(secret).catch(() => {
         throw new Refusal('Not recognised, so it stays off. Try again.');

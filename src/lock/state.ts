@@ -20,7 +20,10 @@ export type Stage<Journal> =
 
 export type LockState<Journal> = Stage<Journal> & { waitSec: number };
 
-export function stageOf<Journal>(keyring: Keyring, open?: { depth: number; journal: Journal }): Stage<Journal> {
+export function stageOf<Journal>(
+  keyring: Keyring,
+  open?: { depth: number; journal: Journal },
+): Stage<Journal> {
   const { slots } = keyring;
   const slot = open && slots[open.depth];
   if (slot) {

@@ -70,7 +70,10 @@ export async function enterByPin(keeper: Keeper, pin: string): Promise<Unwrapped
   return null;
 }
 
-export async function enterByBiometrics({ keystore }: LockParts<Closable>, keeper: Keeper): Promise<Unwrapped> {
+export async function enterByBiometrics(
+  { keystore }: LockParts<Closable>,
+  keeper: Keeper,
+): Promise<Unwrapped> {
   const before = keeper.afterWait();
   const depth = before.slots.length - 1;
   const slot = before.slots[depth];

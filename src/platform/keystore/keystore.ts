@@ -17,7 +17,10 @@ function secretNamed(name: string, extra: SecureStore.SecureStoreOptions = {}): 
   };
 }
 
-const biometric = secretNamed('biometric', { requireAuthentication: true, authenticationPrompt: 'Unlock Diary' });
+const biometric = secretNamed('biometric', {
+  requireAuthentication: true,
+  authenticationPrompt: 'Unlock Diary',
+});
 
 /** The Keychain on an iPhone, the Keystore on Android. */
 export const keystore: Keystore = {
