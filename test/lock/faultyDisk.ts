@@ -2,6 +2,8 @@ import Database from 'better-sqlite3-multiple-ciphers';
 import type { Keyring } from '@/lock/keyring';
 import type { DatabaseKey, Driver, SqlValue, Storage } from '@/platform/database/driver';
 
+const READ = 'select document from keyring';
+
 export interface Fault {
   /** How many writes succeed first. */
   after: number;
@@ -13,6 +15,7 @@ export interface Fault {
 export function faultyDisk() {
   const folders = new Map<string, { key: string; database?: Database.Database }>();
   let fault: Fault | undefined;
+  let committed: Keyring | undefined;
 
   function enter(folder: string, key: DatabaseKey) {
     if (!folders.has(folder)) {
@@ -33,6 +36,7 @@ export function faultyDisk() {
         async exec(script) {
           if (script === 'commit') disk.write();
           database.exec(script);
+          if (script === 'commit') committed = JSON.parse(database.prepare(READ).pluck().get() as string);
         },
         async run(statements) {
           for (const [sql, sets] of statements) for (const args of sets) database.prepare(sql).run(...args);
@@ -46,6 +50,7 @@ export function faultyDisk() {
       disk.write();
       folders.get(folder)?.database?.close();
       folders.delete(folder);
+      if (folder === 'keyring') committed = undefined;
     },
   };
 
@@ -66,11 +71,7 @@ export function faultyDisk() {
       disk.struck = true;
       throw new Error('disk I/O error');
     },
-    keyring(): Keyring | undefined {
-      const database = folders.get('keyring')?.database;
-      if (!database?.pragma('user_version', { simple: true })) return undefined;
-      return JSON.parse(database.prepare('select document from keyring').pluck().get() as string);
-    },
+    keyring: () => committed,
     async createJournal(_: Storage, folder: string, key: DatabaseKey) {
       enter(folder, key);
       return { folder, close: async () => {} };

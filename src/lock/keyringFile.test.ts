@@ -1,0 +1,177 @@
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { connect } from '@/platform/database/connection';
+import type { Connection } from '@/platform/database/connection';
+import { deviceOnFiles, journalOf } from '@test/lock/onFiles';
+import type { Keyring } from './keyring';
+
+const [PIN, DECOY] = ['48261937', '11112222'];
+
+type Device = ReturnType<typeof deviceOnFiles>;
+
+/** Runs SQL on the keyring, as only someone with the device's secret could. */
+async function inKeyring<T>(device: Device, work: (sql: Connection) => Promise<T>) {
+  const sql = await connect(device.storage, 'keyring', { hex: device.keystore.device.value! });
+  return work(sql).finally(sql.close);
+}
+
+const documentOf = (device: Device) =>
+  inKeyring(
+    device,
+    async (sql) => (await sql.all<{ document: string }>('select * from keyring'))[0]!.document,
+  );
+
+/** A copy of a device with two journals, as it lies on disk while the app is not running. */
+async function atRest() {
+  const running = deviceOnFiles(1);
+  const lock = await running.launch();
+  await lock.setUp(PIN, DECOY);
+  await lock.lockNow();
+  const device = deviceOnFiles(1);
+  cpSync(running.root, device.root, { recursive: true });
+  device.keystore.device.value = running.keystore.device.value;
+  await documentOf(device);
+  return device;
+}
+
+test('a PIN is stretched 100,000 times, and neither it nor a note is stored in the clear', async () => {
+  const device = deviceOnFiles();
+  const lock = await device.launch();
+  await lock.setUp(PIN, DECOY);
+  await journalOf(lock).exec("insert into notes values ('picnic')");
+  const document = await documentOf(device);
+  expect(JSON.parse(document).kdf).toEqual({
+    iterations: 100_000,
+    salt: expect.stringMatching(/^[0-9a-f]{64}$/),
+  });
+  expect(document).not.toMatch(`${PIN}|${DECOY}`);
+  const stored = Buffer.concat(Object.values(device.files()));
+  expect([PIN, DECOY, 'picnic', 'slots', 'SQLite'].filter((word) => stored.includes(word))).toEqual([]);
+});
+
+test('after a change of PIN, no log is left holding the old slot', async () => {
+  const device = deviceOnFiles(1);
+  const lock = await device.launch();
+  await lock.setUp(PIN, '');
+  await (await lock.confirm(PIN)).changePin('2468');
+  expect(device.files()['keyring/data.db-wal']).toHaveLength(0);
+});
+
+test.each([
+  ['gone', null],
+  ['another device’s', 'ab'.repeat(32)],
+])('when the secret is %s, nothing is deleted until the owner starts over', async (_, secret) => {
+  const device = await atRest();
+  const before = device.files();
+  device.keystore.device.value = secret;
+  const lock = await device.launch();
+  expect(lock.state().name).toBe('stranded');
+  await expect(lock.setUp('2468', '')).rejects.toThrow();
+  expect(device.files()).toEqual(before);
+
+  await lock.startOver();
+  expect([lock.state().name, await device.storage.list()]).toEqual(['firstRun', []]);
+});
+
+test('a keystore that cannot be read is an error with a retry', async () => {
+  const device = await atRest();
+  jest
+    .spyOn(device.keystore.device, 'read')
+    .mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  const lock = await device.launch();
+  expect(lock.state().name).toBe('failed');
+  await expect(lock.startOver()).rejects.toThrow();
+  await lock.start();
+  await lock.unlock(PIN);
+  expect(lock.state().name).toBe('open');
+});
+
+test('a secret that the keystore silently drops stops First run before anything is written', async () => {
+  const device = deviceOnFiles(1);
+  device.keystore.device.write = async () => {};
+  await expect((await device.launch()).setUp(PIN, '')).rejects.toThrow('could not store');
+  expect(device.files()).toEqual({});
+});
+
+test('a keyring from a newer version is refused and left untouched', async () => {
+  const device = await atRest();
+  await inKeyring(device, (sql) => sql.exec('pragma user_version = 2'));
+  const before = device.files();
+  const lock = await device.launch();
+  expect(lock.state()).toMatchObject({
+    name: 'failed',
+    error: { message: expect.stringContaining('newer') },
+  });
+  await expect(lock.setUp('2468', '')).rejects.toThrow();
+  expect(device.files()).toMatchObject(before);
+});
+
+test('a keyring that is altered or cut anywhere is never taken for First run, or repaired', async () => {
+  const device = await atRest();
+  const path = join(device.root, 'keyring/data.db');
+  const whole = readFileSync(path);
+  const flipped = (at: number) => Buffer.from(whole.map((byte, index) => (index === at ? byte ^ 1 : byte)));
+  const places = [0, 20, 100, 4095, 4096, 6000, whole.length - 1];
+  for (const bytes of [...places.map(flipped), whole.subarray(0, 4096), whole.subarray(0, 100)]) {
+    writeFileSync(path, bytes);
+    expect(['failed', 'stranded']).toContain((await device.launch()).state().name);
+    expect(readFileSync(path)).toEqual(bytes);
+    expect(await device.storage.list()).toHaveLength(3);
+  }
+});
+
+test.each<[string, (keyring: Keyring) => void]>([
+  ['a slot pointed at another folder', ({ slots: [top, decoy] }) => (decoy!.folder = top!.folder)],
+  ['an altered wrapped key', ({ slots: [, decoy] }) => (decoy!.pinWrapped = `${decoy!.pinWrapped}00`)],
+  ['a changed count', ({ kdf }) => (kdf.iterations = 2)],
+  ['a changed salt', ({ kdf }) => (kdf.salt = '00'.repeat(32))],
+])('%s opens nothing', async (_, tamper) => {
+  const device = await atRest();
+  const keyring = JSON.parse(await documentOf(device));
+  tamper(keyring);
+  await inKeyring(device, (sql) =>
+    sql.run([['update keyring set document = ?', [[JSON.stringify(keyring)]]]]),
+  );
+  await expect((await device.launch()).unlock(DECOY)).rejects.toThrow('Wrong PIN');
+});
+
+test('a damaged journal says so, is left untouched, and its right PIN never counts as a miss', async () => {
+  const device = await atRest();
+  const path = join(device.root, JSON.parse(await documentOf(device)).slots[0].folder, 'data.db');
+  const damaged = readFileSync(path).fill(0, 50, 60);
+  writeFileSync(path, damaged);
+  const lock = await device.launch();
+  for (let tries = 0; tries < 6; tries++) await expect(lock.unlock(PIN)).rejects.toThrow('not a database');
+  expect(lock.state()).toMatchObject({ name: 'locked', waitSec: 0 });
+  expect(readFileSync(path)).toEqual(damaged);
+});
+
+test('the version 1 fixture opens whole', async () => {
+  const device = deviceOnFiles();
+  cpSync('test/fixtures/keyring-1.db', join(device.root, 'keyring/data.db'));
+  device.keystore.device.value = '01'.repeat(32);
+  device.keystore.biometric.value = '02'.repeat(32);
+  const keys: unknown[] = [];
+  device.openJournal = async (storage, folder, key) => (
+    keys.push([folder, key]),
+    connect(storage, folder, key)
+  );
+
+  const lock = await device.launch();
+  expect(lock.state()).toEqual({ name: 'locked', triesBeforeErase: 3, biometrics: true, waitSec: 100 });
+  device.pass(100);
+  const protections = [];
+  for (const enter of [lock.unlockByBiometrics, () => lock.unlock('1111'), () => lock.unlock('4826')]) {
+    await enter();
+    protections.push(Reflect.get(lock.state(), 'protection'));
+    await lock.lockNow();
+  }
+  const decoy = { hasDecoy: false, failSafe: false, biometrics: true, autoLockSec: 300 };
+  expect(protections).toEqual([
+    decoy,
+    decoy,
+    { hasDecoy: true, failSafe: true, biometrics: false, autoLockSec: 0 },
+  ]);
+  const decoyKey = ['decoy', { hex: 'bb'.repeat(32) }];
+  expect(keys).toEqual([decoyKey, decoyKey, ['top', { hex: 'aa'.repeat(32) }]]);
+});
