@@ -1,10 +1,9 @@
-import { Refusal } from '@/domain/failure';
 import { randomSecret } from '@/platform/crypto/wrapping';
 import { emptyKeyring } from './keyring';
 import type { Keyring } from './keyring';
 import { keyringFile } from './keyringFile';
 import type { Closable, LockParts } from './parts';
-import { waitText } from './waitText';
+import { Waiting, waitMessage } from './wait';
 
 const ITERATIONS = 100_000;
 
@@ -21,6 +20,7 @@ export interface Keeper {
   /** Deletes what the keyring no longer holds a key to. What fails stays listed for the next launch. */
   tidy(): Promise<void>;
   destroy(): Promise<void>;
+  close(): Promise<void>;
 }
 
 export function createKeeper(parts: LockParts<Closable>): Keeper {
@@ -62,8 +62,7 @@ export function createKeeper(parts: LockParts<Closable>): Keeper {
     current,
     afterWait() {
       const keyring = current();
-      if (keyring.waitMs > 0)
-        throw new Refusal(`Too many tries. Try again in ${waitText(keyring.waitMs / 1000)}.`);
+      if (keyring.waitMs > 0) throw new Waiting(waitMessage(keyring.waitMs / 1000));
       return keyring;
     },
     save,
@@ -72,5 +71,6 @@ export function createKeeper(parts: LockParts<Closable>): Keeper {
     },
     tidy: () => deleteDiscarded().catch(() => undefined),
     destroy,
+    close: file.close,
   };
 }

@@ -22,6 +22,7 @@ export interface KeyringFile {
   save(keyring: Keyring): Promise<void>;
   /** Deletes every folder, then the keyring, then the secrets. */
   destroy(): Promise<void>;
+  close(): Promise<void>;
 }
 
 /** The keyring at rest: one row in a database of its own, encrypted under the device's secret. */
@@ -57,6 +58,8 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
   }
 
   return {
+    close: disconnect,
+
     async load() {
       await disconnect();
       if (!(await storage.exists(FOLDER))) {

@@ -31,7 +31,7 @@ describe('wrong PINs', () => {
     device.pass(12);
     await lock.tick();
     device.time.wall += 86_400_000;
-    await expect((await device.launch()).unlock(PIN)).rejects.toThrow('Try again in 18 s');
+    await expect((await device.launch()).unlock(PIN)).rejects.toThrow('Wait 18 s');
   });
 
   test('guesses sent together are counted one by one', async () => {

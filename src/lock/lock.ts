@@ -20,6 +20,8 @@ export interface Lock<Journal> {
 
   /** Reads the keyring: at launch, and again after a failure. */
   start(): Promise<void>;
+  /** Locks, and lets go of the keyring's file. */
+  stop(): Promise<void>;
   /** Deletes stranded files, to reach First run. */
   startOver(): Promise<void>;
   setUp(pin: string, decoyPin: string): Promise<void>;
@@ -155,6 +157,7 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     },
 
     start: () => step(async () => unready && load()),
+    stop: () => step(() => closeSession().then(keeper.close)),
     startOver: () => stepAt('stranded', () => keeper.destroy().then(load)),
     setUp: (pin, decoyPin) =>
       stepAt('firstRun', () => enterByFirstRun(parts, keeper, pin, decoyPin).then(open)),

@@ -1,0 +1,62 @@
+import Backspace from 'lucide-react-native/icons/delete';
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+interface Props {
+  onDigit: (digit: string) => void;
+  onBackspace: () => void;
+  onBiometrics?: () => void;
+}
+
+const ROWS = ['123', '456', '789'];
+const TALL_WINDOW = 760;
+
+export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode {
+  const styles = useStyles();
+  const size = useWindowDimensions().height < TALL_WINDOW ? styles.low : styles.round;
+  const key = (digit: string): ReactNode => (
+    <Touchable key={digit} aria-label={digit} onPress={() => onDigit(digit)} style={[styles.key, size]}>
+      <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.digit}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <View role="group" aria-label="Keypad" style={styles.pad}>
+      {ROWS.map((row) => (
+        <View key={row} style={styles.row}>
+          {[...row].map(key)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        {onBiometrics ? (
+          <IconButton label="Use face or fingerprint" icon={Fingerprint} onPress={onBiometrics} style={size} />
+        ) : (
+          <View style={size} />
+        )}
+        {key('0')}
+        <IconButton label="Backspace" icon={Backspace} color="muted" onPress={onBackspace} style={size} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  pad: { gap: space.md },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.xl },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  round: { width: 76, height: 'auto', minHeight: 76 },
+  low: { width: 76, height: 'auto', minHeight: 48 },
+  digit: { fontWeight: '400' },
+}));
