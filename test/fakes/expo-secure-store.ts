@@ -7,9 +7,16 @@ function checked(key: string) {
   return key;
 }
 
-export const canUseBiometricAuthentication = () => false;
+export const canUseBiometricAuthentication = () => device.biometrics !== 'none';
 
-export const getItemAsync = async (key: string) => device.keychain.get(checked(key))?.value ?? null;
+export async function getItemAsync(key: string) {
+  const item = device.keychain.get(checked(key));
+  if (item?.options.requireAuthentication) {
+    if (device.biometrics === 'cancelled') throw new Error('User canceled the operation.');
+    if (device.biometrics !== 'recognised') return null;
+  }
+  return item?.value ?? null;
+}
 
 /** As on iOS, a later write changes the value and keeps the first one's options. */
 export async function setItemAsync(key: string, value: string, options = {}) {

@@ -10,6 +10,9 @@ export const device = {
   keychain: new Map<string, { value: string; options: Record<string, unknown> }>(),
   openDatabases: new Set<{ closeAsync(): Promise<void> }>(),
   hasSqlCipher: true,
+  /** What a face or fingerprint prompt comes to. `changed` is after another was enrolled. */
+  biometrics: 'none' as 'none' | 'recognised' | 'cancelled' | 'changed',
+  hiddenFromSwitcher: false,
   /** While set, every statement that would change a database fails with this message. */
   writeError: undefined as string | undefined,
 };
@@ -30,4 +33,5 @@ export async function newDevice() {
   const folder = mkdtempSync(join(tmpdir(), 'a phone-'));
   for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
   Object.assign(device, { folder, keychain: new Map(), hasSqlCipher: true, writeError: undefined });
+  Object.assign(device, { biometrics: 'none', hiddenFromSwitcher: false });
 }

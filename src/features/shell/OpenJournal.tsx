@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Journal } from '@/journal/journal';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
+import { PinPrompt } from '../unlock/PinPrompt';
 import { JournalProvider } from './JournalProvider';
 import { useJournal, usePreferences } from './useJournal';
 
@@ -26,6 +27,7 @@ function Themed(): ReactNode {
   return (
     <UiProvider appearance={usePreferences().appearance}>
       <Screens />
+      <PinPrompt />
     </UiProvider>
   );
 }

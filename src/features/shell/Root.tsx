@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from '@/ui/keyboard';
-import { UiProvider } from '@/ui/UiProvider';
+import { LockGate } from '../unlock/LockGate';
+import { OpenJournal } from './OpenJournal';
 
 export function Root(): ReactNode {
   return (
     <KeyboardProvider>
-      <UiProvider>{null}</UiProvider>
+      <LockGate>{(journal) => <OpenJournal journal={journal} />}</LockGate>
     </KeyboardProvider>
   );
 }

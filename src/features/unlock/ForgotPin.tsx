@@ -20,8 +20,8 @@ export function ForgotPin(): ReactNode {
       {shown && (
         <Sheet title="The way back" onClose={() => setShown(false)}>
           <Text>
-            Your PIN is the key to your journal, so nobody can reset it. With a backup file and its passphrase you
-            can start again:
+            Your PIN is the key to your journal, so nobody can reset it. With a backup file and its passphrase
+            you can start again:
           </Text>
           <Text>1. {REMOVE} This deletes the journal that is here.</Text>
           <Text>2. On the first screen, choose Restore and set a new PIN.</Text>

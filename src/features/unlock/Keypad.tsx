@@ -36,7 +36,12 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
       ))}
       <View style={styles.row}>
         {onBiometrics ? (
-          <IconButton label="Use face or fingerprint" icon={Fingerprint} onPress={onBiometrics} style={size} />
+          <IconButton
+            label="Use face or fingerprint"
+            icon={Fingerprint}
+            onPress={onBiometrics}
+            style={size}
+          />
         ) : (
           <View style={size} />
         )}

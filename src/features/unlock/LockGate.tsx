@@ -12,9 +12,9 @@ import { UiProvider } from '@/ui/UiProvider';
 import { Cover } from './Cover';
 import { FailedScreen } from './FailedScreen';
 import { FirstRunScreen } from './FirstRunScreen';
+import { ForgetHistory } from './ForgetHistory';
 import { LockScreen } from './LockScreen';
 import { StrandedScreen } from './StrandedScreen';
-import { useForgottenHistory } from './useForgottenHistory';
 import { LockContext, useLockState } from './useLock';
 import { PinRequestContext } from './usePinCheck';
 import type { PinRequest } from './usePinCheck';
@@ -46,7 +46,6 @@ function Stages({ children }: Props): ReactNode {
   const name = useLockState((state) => state.name);
   const journal = useLockState((state) => (state.name === 'open' ? state.journal : null));
   const active = usePresence();
-  useForgottenHistory(journal !== null);
   const Screen = name !== 'open' && SCREENS[name];
 
   // These screens follow the system's theme: a journal's own choice would tell which was last open.
@@ -54,6 +53,7 @@ function Stages({ children }: Props): ReactNode {
     <UiProvider>
       {journal && <Unlocked>{children(journal)}</Unlocked>}
       {Screen && <Screen />}
+      <ForgetHistory open={journal !== null} />
       {!active && <Cover />}
     </UiProvider>
   );

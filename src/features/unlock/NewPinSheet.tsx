@@ -57,7 +57,12 @@ function NewPinForm({ label, save }: Pick<NewPin, 'label' | 'save'>): ReactNode 
   );
 }
 
-export function NewPinSheet({ title, message, onClose, ...form }: NewPin & { onClose: () => void }): ReactNode {
+export function NewPinSheet({
+  title,
+  message,
+  onClose,
+  ...form
+}: NewPin & { onClose: () => void }): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="muted">{message}</Text>
