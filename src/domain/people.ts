@@ -1,0 +1,40 @@
+import type { Day, Person, Status } from './records';
+
+/** What a person's activities add up to, counting only those that happened. */
+export interface Together {
+  activityCount: number;
+  averageRating: number | null;
+  lastSeen: Day | null;
+}
+
+export interface ListedPerson extends Person, Together {
+  nickname: string;
+  howMet: string;
+  status: Status;
+}
+
+export type PeopleOrder = 'lastSeen' | 'rating' | 'name';
+
+export const STATUS_NAMES: Record<Status, string> = { active: 'Active', paused: 'Paused', ended: 'Ended' };
+
+/** The first letters of the first two words, or else the first character, as of a name that is an emoji. */
+export function initialsOf(name: string): string {
+  const words = name.normalize('NFC').trim().split(/\s+/);
+  const letters = words.flatMap((word) => /\p{L}/u.exec(word) ?? []).slice(0, 2);
+  return (letters.join('') || ([...words[0]!][0] ?? '')).toUpperCase();
+}
+
+const descending = <T extends string | number>(a: T, b: T): number => Number(a < b) - Number(a > b);
+
+const ORDERS: Record<PeopleOrder, (a: Together, b: Together) => number> = {
+  lastSeen: (a, b) => descending(a.lastSeen ?? '', b.lastSeen ?? ''),
+  rating: (a, b) => descending(a.averageRating ?? 0, b.averageRating ?? 0),
+  name: () => 0,
+};
+
+/** Takes people in order of name, which is what settles a tie. */
+export const arrangePeople = (
+  byName: readonly ListedPerson[],
+  order: PeopleOrder,
+  status: Status | null,
+): ListedPerson[] => byName.filter((person) => !status || person.status === status).sort(ORDERS[order]);

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { initialsOf } from '@/domain/people';
+import type { Person } from '@/domain/records';
+import { coverPhotoIds } from '@/journal/photos';
+import { Picture } from '@/ui/Picture';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { useJournal } from '../shell/useJournal';
+import { usePhoto } from './usePhoto';
+
+/** A person's first photo, or their initials. Decoration only: the name stands beside it. */
+export function Avatar({ person, size = 44 }: { person: Person; size?: number }): ReactNode {
+  const styles = useStyles();
+  const journal = useJournal();
+  // Not useJournalQuery, which needs a screen around it: an avatar may be in a sheet.
+  const { data: covers } = useQuery({ queryKey: ['coverPhotos'], queryFn: () => coverPhotoIds(journal) });
+  const { data: uri } = usePhoto(covers?.[person.id], 'thumbnail');
+  const letters = { fontSize: size * 0.4, lineHeight: size * 0.6 };
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+      {uri ? (
+        <Picture key={person.id} uri={uri} />
+      ) : (
+        <Text strong color="accent" allowFontScaling={false} style={letters}>
+          {initialsOf(person.name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    backgroundColor: colors.accentTint,
+  },
+}));
