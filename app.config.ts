@@ -1,10 +1,32 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+// A phone treats another identifier as another app, with another journal.
+const IDENTIFIER = 'app.diary.journal';
+// The stores need a higher number for each upload.
+const BUILD = 1;
 
 const config: ExpoConfig = {
   name: 'Diary',
   slug: 'diary',
   scheme: 'diary',
+  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    buildNumber: String(BUILD),
+    supportsTablet: true,
+  },
+  android: {
+    package: IDENTIFIER,
+    versionCode: BUILD,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#086F6B',
+    },
+  },
   web: { output: 'single' },
   plugins: [
     // In a browser each route is its own file, so the Lock screen loads no chart, import or backup code.

@@ -104,5 +104,7 @@ module.exports = defineConfig([
     files: ['src/**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...networkProperties] },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['src/**/node*.ts'], rules: restrictImports() },
 ]);

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
+import { POLICY } from './policy.mjs';
 
 // A browser keeps a journal under the address that served it, so neither of these may change.
 const HOST = '127.0.0.1';
@@ -55,8 +56,15 @@ function serve(port) {
   if (!existsSync(`${folder}/index.html`)) fail('The web app has not been built. Run "npm run build".');
 
   // `dev` reads the folder at each request, so a rebuild needs no restart.
-  const files = sirv(folder, { single: true, dev: true, etag: true });
-  createServer(files)
+  const files = sirv(folder, { single: true, dev: true });
+  createServer((request, response) => {
+    // The app asks for no ranges, and sirv throws on a backward one.
+    delete request.headers.range;
+    // The page carries the policy too, but only a header reaches its workers or can forbid framing.
+    response.setHeader('Content-Security-Policy', `${POLICY}; frame-ancestors 'none'`);
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    files(request, response);
+  })
     .on('error', (/** @type {NodeJS.ErrnoException} */ error) =>
       fail(
         error.code === 'EADDRINUSE'

@@ -9,7 +9,10 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F2F3F5" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0B0C0E" media="(prefers-color-scheme: dark)" />
-    <link rel="icon" href="data:," />
+    <meta name="referrer" content="no-referrer" />
+    <link rel="icon" href="/icons/192.png" />
+    <link rel="apple-touch-icon" href="/icons/full.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Diary</title>
     <style>
       :root {

@@ -1,5 +1,6 @@
 import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
+import { makeInstallable } from './installable';
 import { run } from './command';
 import { filesAt, fingerprint } from './files';
 
@@ -7,6 +8,8 @@ const INPUTS = [
   'src',
   'public',
   'scripts',
+  'web',
+  'bin/policy.mjs',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
@@ -32,6 +35,7 @@ async function build(): Promise<void> {
     console.error(output);
     process.exit(1);
   }
+  makeInstallable('dist');
   writeFileSync(STAMP, sources);
 }
 

@@ -1,0 +1,14 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { run } from './command';
+
+/** Writes the native projects afresh from app.config.ts. Its arguments go to `expo prebuild`. */
+async function main(): Promise<void> {
+  // Expo would add React Native to `dependencies`, and so to the published package.
+  const manifest = readFileSync('package.json');
+  const { ok, output } = await run(`expo prebuild --clean --no-install ${process.argv.slice(2).join(' ')}`);
+  writeFileSync('package.json', manifest);
+  console.log(output);
+  process.exitCode = ok ? 0 : 1;
+}
+
+void main();

@@ -1,0 +1,36 @@
+import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { satisfies } from 'semver';
+import manifest from '../package.json';
+
+const read = (file: string) => JSON.parse(readFileSync(`node_modules/${file}`, 'utf8'));
+const names = Object.keys(manifest.devDependencies);
+
+test('installing the package brings only its file server', () => {
+  expect(Object.keys(manifest.dependencies)).toEqual(['sirv']);
+});
+
+test('every package that the Expo SDK has a version for is at that version', () => {
+  const sdk = read('expo/bundledNativeModules.json');
+  const covered = names.filter((name) => name in sdk);
+  expect(covered).toEqual(expect.arrayContaining(['react-native', 'expo-sqlite']));
+  expect(covered.filter((name) => !satisfies(read(`${name}/package.json`).version, sdk[name]))).toEqual([]);
+});
+
+test('the CanvasKit that is served is the one that Skia was built for', () => {
+  const wanted = read('@shopify/react-native-skia/package.json').dependencies['canvaskit-wasm'];
+  expect(satisfies(read('canvaskit-wasm/package.json').version, wanted)).toBe(true);
+});
+
+test.each(['ios', 'android'])("%s links every native package but WatermelonDB's", (platform) => {
+  const ask = (command: string) =>
+    JSON.parse(execSync(`npx expo-modules-autolinking ${command} --platform ${platform} --json`).toString());
+  const linked = [
+    ...ask('resolve').modules.map((module) => module.packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ];
+  const native = names.filter((name) => existsSync(`node_modules/${name}/${platform}`));
+  expect(native).toContain('expo-sqlite');
+  expect(native.filter((name) => !linked.includes(name))).toEqual([]);
+  expect(linked.filter((name) => name.startsWith('@nozbe/'))).toEqual([]);
+});
