@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { satisfies } from 'semver';
 import manifest from '../package.json';
 
@@ -22,6 +22,13 @@ test('the CanvasKit that is served is the one that Skia was built for', () => {
   expect(satisfies(read('canvaskit-wasm/package.json').version, wanted)).toBe(true);
 });
 
+const hasPodspec = (folder) =>
+  existsSync(folder) && readdirSync(folder).some((file) => file.endsWith('.podspec'));
+const hasNativeHalf = {
+  ios: (folder) => hasPodspec(folder) || hasPodspec(`${folder}/ios`),
+  android: (folder) => existsSync(`${folder}/android/build.gradle`),
+};
+
 test.each(['ios', 'android'])("%s links every native package but WatermelonDB's", (platform) => {
   const ask = (command: string) =>
     JSON.parse(execSync(`npx expo-modules-autolinking ${command} --platform ${platform} --json`).toString());
@@ -29,8 +36,9 @@ test.each(['ios', 'android'])("%s links every native package but WatermelonDB's"
     ...ask('resolve').modules.map((module) => module.packageName),
     ...Object.keys(ask('react-native-config').dependencies),
   ];
-  const native = names.filter((name) => existsSync(`node_modules/${name}/${platform}`));
+  const native = names.filter((name) => hasNativeHalf[platform](`node_modules/${name}`));
   expect(native).toContain('expo-sqlite');
-  expect(native.filter((name) => !linked.includes(name))).toEqual([]);
-  expect(linked.filter((name) => name.startsWith('@nozbe/'))).toEqual([]);
+  const isWatermelon = (name) => name.startsWith('@nozbe/');
+  expect(native.filter((name) => !linked.includes(name) && !isWatermelon(name))).toEqual([]);
+  expect(linked.filter(isWatermelon)).toEqual([]);
 });
