@@ -10,6 +10,8 @@ export const device = {
   keychain: new Map<string, { value: string; options: Record<string, unknown> }>(),
   openDatabases: new Set<{ closeAsync(): Promise<void> }>(),
   hasSqlCipher: true,
+  /** What the share sheet was given, oldest first. */
+  shared: [] as { name: string; type?: string; bytes: Buffer }[],
   /** What a face or fingerprint prompt comes to. `changed` is after another was enrolled. */
   biometrics: 'none' as 'none' | 'recognised' | 'cancelled' | 'changed',
   hiddenFromSwitcher: false,
@@ -32,6 +34,7 @@ export async function newDevice() {
   // The space shows up any code that takes a file URI for a path.
   const folder = mkdtempSync(join(tmpdir(), 'a phone-'));
   for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
+  device.shared = [];
   Object.assign(device, { folder, keychain: new Map(), hasSqlCipher: true, writeError: undefined });
   Object.assign(device, { biometrics: 'none', hiddenFromSwitcher: false });
 }
