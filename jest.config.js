@@ -26,7 +26,7 @@ const unit = {
 
 // These ship code that Node cannot run as it is.
 const uncompiled =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap';
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus';
 
 const phone = (platform) => ({
   ...common,

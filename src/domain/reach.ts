@@ -12,8 +12,6 @@ export function dialable(phone: string): string {
 export const addressFor = (way: Way, { phone, email }: Pick<ContactValues, 'phone' | 'email'>): string =>
   way === 'email' ? email : dialable(phone);
 
-/** The address is encoded, so that nothing in it can add a recipient, a header or a parameter. */
-export function urlFor(way: Way, address: string): string {
-  if (way === 'email') return `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
-  return `${way === 'call' ? 'tel' : 'sms'}:${dialable(address)}`;
-}
+/** The number alone: the systems differ on how anything else is attached. */
+export const phoneUrl = (way: Exclude<Way, 'email'>, phone: string): string =>
+  `${way === 'call' ? 'tel' : 'sms'}:${dialable(phone)}`;

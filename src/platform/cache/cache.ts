@@ -1,7 +1,9 @@
 import { Directory, Paths } from 'expo-file-system';
+import { rescueInterruptedPick } from '../photos/pickPhotos';
 
 /** Deletes what pickers, shared charts and exports left in the app's cache folder. */
 export async function sweepCache(): Promise<void> {
+  await rescueInterruptedPick();
   for (const entry of new Directory(Paths.cache).list()) {
     try {
       entry.delete();

@@ -1,10 +1,12 @@
-import { urlFor } from '@/domain/reach';
+import { phoneUrl } from '@/domain/reach';
 import type { Way } from '@/domain/reach';
+import { composeMail } from '../mail/mail';
 
 /** A browser does not tell which kinds of link have an app behind them. */
 export const canReach = async (_way: Way): Promise<boolean> => true;
 
 export async function reach(way: Way, address: string): Promise<void> {
-  // In this tab: a new one would stay behind, with the address in its bar, after the lock.
-  window.open(urlFor(way, address), '_self');
+  if (way === 'email') await composeMail({ to: address });
+  // In this tab: a new one would stay behind after the lock, with the number in its bar.
+  else window.open(phoneUrl(way, address), '_self');
 }

@@ -1,0 +1,57 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { device, discardDevice, newDevice } from '@test/support/device';
+import { photoApps, pickResult } from '@test/support/photoApps';
+import { jpegFrame, LOCATION, shownSize, takenSideways } from '@test/support/pictures';
+import { sweepCache } from '../cache/cache';
+import { claimPick } from './picked';
+import { pickPhotos } from './pickPhotos';
+import { preparePhoto } from './preparePhoto';
+
+beforeEach(newDevice);
+afterAll(discardDevice);
+
+const pick = (room = 10, ticket = 'one') => pickPhotos({ source: 'library', room, ticket });
+
+const picturesInCache = () =>
+  readdirSync(join(device.folder, 'cache'), { recursive: true, withFileTypes: true }).filter(
+    (entry) => entry.isFile() && entry.name !== 'ticket',
+  );
+
+test('a picked photo is encoded again, smaller and without its location, and no plain copy stays', async () => {
+  photoApps().picks = [takenSideways(jpegFrame(4000, 3000))];
+  const [{ image, thumbnail }] = (await pick()).photos;
+  expect([shownSize(image), shownSize(thumbnail)]).toEqual([
+    { width: 1200, height: 1600 },
+    { width: 240, height: 320 },
+  ]);
+  expect(Buffer.from(image).includes(LOCATION)).toBe(false);
+  expect(picturesInCache()).toEqual([]);
+});
+
+test('bytes are prepared like a file, and a small picture is not enlarged', async () => {
+  expect(shownSize((await preparePhoto(jpegFrame(90, 60))).image)).toEqual({ width: 90, height: 60 });
+  await expect(preparePhoto(Buffer.from('hello'))).rejects.toThrow('not a picture');
+  expect(picturesInCache()).toEqual([]);
+});
+
+test('each file that is left out has its cause, and the others are kept', async () => {
+  const good = jpegFrame(8, 8);
+  photoApps().picks = [Buffer.from('hello'), good, Buffer.alloc(50 * 2 ** 20 + 1), good, good];
+  const { photos, problems } = await pick(2);
+  expect(photos).toHaveLength(2);
+  expect(problems.join(' ')).toMatch(/not a picture.*over 50 MB.*up to 10 photos/);
+  expect(picturesInCache()).toEqual([]);
+});
+
+test('a pick that outlived the app survives the sweep, and goes only to the draft that asked last', async () => {
+  photoApps().picks = new Promise(() => undefined);
+  void pick(10, 'earlier');
+  void pick(10, 'last');
+  photoApps().pending = pickResult([jpegFrame(8, 8)]);
+  await sweepCache();
+  expect(readdirSync(join(device.folder, 'cache'))).toEqual([]);
+  expect(claimPick('earlier')).toBeUndefined();
+  expect(claimPick('last').photos).toHaveLength(1);
+  expect(claimPick('last')).toBeUndefined();
+});
