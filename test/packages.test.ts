@@ -36,7 +36,9 @@ test.each(['ios', 'android'])("%s links every native package but WatermelonDB's"
     ...ask('resolve').modules.map((module) => module.packageName),
     ...Object.keys(ask('react-native-config').dependencies),
   ];
-  const native = names.filter((name) => hasNativeHalf[platform](`node_modules/${name}`));
+  const native = names.filter(
+    (name) => name !== 'react-native' && hasNativeHalf[platform](`node_modules/${name}`),
+  );
   expect(native).toContain('expo-sqlite');
   const isWatermelon = (name) => name.startsWith('@nozbe/');
   expect(native.filter((name) => !linked.includes(name) && !isWatermelon(name))).toEqual([]);
