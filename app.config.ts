@@ -21,6 +21,11 @@ const config: ExpoConfig = {
   android: {
     package: IDENTIFIER,
     versionCode: BUILD,
+    permissions: ['android.permission.USE_BIOMETRIC'],
+    // Expo's template and libraries ask for these, and nothing here uses them.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'READ_MEDIA_IMAGES'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -32,6 +37,19 @@ const config: ExpoConfig = {
     // In a browser each route is its own file, so the Lock screen loads no chart, import or backup code.
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Diary adds the photos that you choose to a contact.',
+        cameraPermission: 'Diary adds the photo that you take to a contact.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-secure-store',
+      { faceIDPermission: 'Diary can unlock with Face ID.', configureAndroidBackup: false },
+    ],
+    './plugins/withPrivacy',
   ],
 };
 

@@ -1,0 +1,133 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const node = (cwd: string, script: string, command: string) =>
+  execFileSync(process.execPath, [resolve('node_modules', script), ...command.split(' ')], {
+    cwd,
+    env,
+  }).toString();
+
+const manifestAt = async (folder: string) =>
+  (await AndroidConfig.Manifest.readAndroidManifestAsync(join(folder, 'AndroidManifest.xml'))).manifest;
+
+const appManifest = (variant = 'main') => manifestAt(join(project, 'android/app/src', variant));
+
+function permissions(manifest: Awaited<ReturnType<typeof manifestAt>>, removed = false) {
+  return [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])]
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+}
+
+/** The Android folders of the libraries that a build links. */
+function linkedLibraries(): string[] {
+  const ask = (command: string) =>
+    JSON.parse(node('.', 'expo/bin/autolinking', `${command} --platform android --json`));
+  const { modules } = ask('resolve');
+  const { dependencies } = ask('react-native-config');
+  return [
+    ...modules.flatMap((module: any) => module.projects.map((part: any) => part.sourceDir)),
+    ...Object.values(dependencies).map((library: any) => library.platforms.android.sourceDir),
+    resolve('node_modules/react-native/ReactAndroid'),
+  ];
+}
+
+beforeAll(() => {
+  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets'].filter(existsSync)) {
+    cpSync(name, join(project, name), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  node(project, 'expo/bin/cli', 'prebuild --no-install');
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('Android', () => {
+  test('a release build, with all that its libraries ask for, has no network and no microphone', async () => {
+    const folders = linkedLibraries()
+      .flatMap((library) => [join(library, 'src/main'), join(library, 'src/release')])
+      .filter((folder) => existsSync(join(folder, 'AndroidManifest.xml')));
+    const fromLibraries = (await Promise.all(folders.map(manifestAt))).flatMap((each) => permissions(each));
+    expect(fromLibraries).toContain('INTERNET');
+
+    const app = await appManifest();
+    const asked = new Set([...permissions(app), ...fromLibraries]);
+    expect([...asked].filter((name) => !permissions(app, true).includes(name)).sort()).toEqual([
+      'CAMERA',
+      // expo-screen-capture crashes without it from Android 14. It is granted unasked, and reads nothing.
+      'DETECT_SCREEN_CAPTURE',
+      // Up to Android 12 the picker and the camera need these two.
+      'READ_EXTERNAL_STORAGE',
+      'USE_BIOMETRIC',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+    // Removed outright, so that no library fetched at build time can bring them back.
+    expect(permissions(app, true)).toEqual(expect.arrayContaining(['INTERNET', 'RECORD_AUDIO']));
+  });
+
+  test('a debug build can reach Metro', async () => {
+    expect(permissions(await appManifest('debug'))).toContain('INTERNET');
+  });
+
+  test('nothing is backed up, or carried to a new phone', async () => {
+    expect((await appManifest()).application![0]!.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/no_extraction',
+    });
+    const rules = await XML.readXMLAsync({
+      path: join(project, 'android/app/src/main/res/xml/no_extraction.xml'),
+    });
+    const domains = ['root', 'file', 'sharedpref'].map((domain) => ({ $: { domain, path: '.' } }));
+    const nothing = [{ exclude: expect.arrayContaining(domains) }];
+    expect(rules).toEqual({
+      'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing },
+    });
+  });
+
+  test('it may ask who can call, text and mail', async () => {
+    const intents = (await appManifest()).queries.flatMap(({ intent }) => intent ?? []);
+    expect(intents.map(({ data }) => data?.[0]?.$['android:scheme'])).toEqual(['tel', 'sms', 'mailto']);
+  });
+
+  test('it is called Diary, and its SQLite can encrypt', () => {
+    const read = (file: string) => readFileSync(join(project, 'android', file), 'utf8');
+    expect(read('app/src/main/res/values/strings.xml')).toContain('<string name="app_name">Diary</string>');
+    expect(read('gradle.properties')).toContain('expo.sqlite.useSQLCipher=true');
+  });
+});
+
+describe('iOS', () => {
+  const read = (file: string) => readFileSync(join(project, 'ios', file), 'utf8');
+  const info = () => require('@expo/plist').default.parse(read('Diary/Info.plist'));
+
+  test('it explains the camera, photos and Face ID in neutral words, and asks for no microphone', () => {
+    const reasons = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'));
+    expect(reasons.map(([key]) => key).sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+      // The development client's, which its own build phase strips from a release.
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+    expect(read('Diary/Info.plist')).not.toMatch(/dating|intima|sex|tracker|decoy/i);
+  });
+
+  test('it is called Diary, may ask who can call, text and mail, and shares no files', () => {
+    expect(info().CFBundleDisplayName).toBe('Diary');
+    expect(info().LSApplicationQueriesSchemes).toEqual(expect.arrayContaining(['tel', 'sms', 'mailto']));
+    expect(info().UIFileSharingEnabled).toBeFalsy();
+    expect(info().LSSupportsOpeningDocumentsInPlace).toBeFalsy();
+  });
+
+  test('its databases are marked as not for backup, and its SQLite can encrypt', () => {
+    expect(IOSConfig.Paths.getAppDelegate(project).contents).toMatch(
+      /"databases"[^]*isExcludedFromBackup = true/,
+    );
+    expect(JSON.parse(read('Podfile.properties.json'))).toMatchObject({ 'expo.sqlite.useSQLCipher': 'true' });
+  });
+});
