@@ -1,0 +1,75 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { dateOf, shiftDay } from '../time';
+import { sumOf } from './figures';
+import { addUp, meanOverall, totalsPer } from './totals';
+import type { DayTotals, Period, Totals } from './totals';
+
+export interface Change {
+  /** `unclear` could well be chance. `tooFew` has too little to compare. */
+  verdict: 'up' | 'down' | 'unclear' | 'tooFew';
+  earlier: Period & Totals;
+  later: Period & Totals;
+}
+
+/** In standard errors. Chance alone goes further about 1 time in 17. */
+const CLEAR = 1.9;
+export const FEWEST_RATINGS = 3;
+export const FEWEST_DAYS = 14;
+const SLICES = 16;
+
+const lengthOf = ({ from, to }: Period): number => differenceInCalendarDays(dateOf(to), dateOf(from)) + 1;
+
+/** Spare days go to later parts, since today is not over yet. */
+function split(span: Period, parts: number): Period[] {
+  const days = lengthOf(span);
+  const offset = (part: number): number => Math.floor((part * days) / parts);
+  return Array.from({ length: parts }, (_, part) => ({
+    from: shiftDay(span.from, offset(part)),
+    to: shiftDay(span.from, offset(part + 1) - 1),
+  }));
+}
+
+function halves(days: readonly DayTotals[], span: Period): Omit<Change, 'verdict'> {
+  const [earlier, later] = totalsPer(split(span, 2), days);
+  return { earlier: earlier!, later: later! };
+}
+
+function verdictOn(difference: number, variance: number): Change['verdict'] {
+  if (variance <= 0 || Math.abs(difference) <= CLEAR * Math.sqrt(variance)) return 'unclear';
+  return difference > 0 ? 'up' : 'down';
+}
+
+const sampleVariance = (count: number, sum: number, squares: number): number =>
+  (squares - sum ** 2 / count) / (count - 1);
+
+/** Whether the later half's dates are rated differently, beyond what shuffling the ratings would give. */
+export function ratingChange(days: readonly DayTotals[], span: Period): Change {
+  const { earlier, later } = halves(days, span);
+  if (Math.min(earlier.ratedDates, later.ratedDates) < FEWEST_RATINGS)
+    return { verdict: 'tooFew', earlier, later };
+  const { ratedDates, overallSum, overallSquares } = addUp([earlier, later]);
+  const spread = sampleVariance(ratedDates, overallSum, overallSquares);
+  const verdict = verdictOn(
+    meanOverall(later)! - meanOverall(earlier)!,
+    spread * (1 / earlier.ratedDates + 1 / later.ratedDates),
+  );
+  return { verdict, earlier, later };
+}
+
+/** Whether the later half has more or less than its share of the sex. */
+export function frequencyChange(days: readonly DayTotals[], span: Period): Change {
+  const { earlier, later } = halves(days, span);
+  const total = earlier.sex + later.sex;
+  const length = lengthOf(span);
+  if (total === 0 || length < FEWEST_DAYS) return { verdict: 'tooFew', earlier, later };
+
+  // Sex comes in spells, and one busy holiday is no trend. The slices measure how uneven it is.
+  const slices = totalsPer(split(span, Math.min(SLICES, length)), days);
+  const squares = sumOf(slices, ({ sex }) => sex ** 2);
+  const spread = Math.max(total, slices.length * sampleVariance(slices.length, total, squares));
+  const share = lengthOf(later) / length;
+  const excess = later.sex - total * share;
+  // Counts are whole, so half of one is no evidence.
+  const beyondRounding = Math.sign(excess) * Math.max(0, Math.abs(excess) - 0.5);
+  return { verdict: verdictOn(beyondRounding, spread * share * (1 - share)), earlier, later };
+}

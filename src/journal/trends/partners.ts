@@ -1,0 +1,46 @@
+import type { Contact, Day } from '@/domain/records';
+import type { ProtectionCounts } from '@/domain/trends/protection';
+import type { Reader } from '../store/access';
+import { counted } from './scope';
+
+export interface Encounters extends ProtectionCounts {
+  /** Null when there were none. */
+  lastDay: Day | null;
+}
+
+export type Partner = Encounters & Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'phone' | 'email'>;
+
+export interface SexHistory {
+  all: Encounters;
+  /** Latest first. */
+  partners: Partner[];
+  /** Those with nobody recorded. */
+  unnamed: Encounters;
+}
+
+const ENCOUNTERS = `max(a.day) lastDay,
+  count(*) filter (where a.protection = 'yes') yes,
+  count(*) filter (where a.protection = 'no') no,
+  count(*) filter (where coalesce(a.protection, 'unknown') = 'unknown') unknown`;
+
+/** From the start of the day `from`, since a test cannot show what happened on its own day. */
+export async function readSexHistory(reader: Reader, from: Day | undefined, now: number): Promise<SexHistory> {
+  const [where, ...args] = counted({ kinds: ['sex', 'both'], from }, now);
+  const everything = `select ${ENCOUNTERS} from activities a where ${where}`;
+  const [[all], [unnamed], partners] = await Promise.all([
+    reader.all<Encounters>(everything, args),
+    reader.all<Encounters>(
+      `${everything} and not exists (select 1 from activityPeople where activityId = a.id)`,
+      args,
+    ),
+    reader.all<Partner>(
+      `select c.id, c.name, c.nickname, c.howMet, c.phone, c.email, sums.*
+       from (select p.contactId, ${ENCOUNTERS}
+             from activities a join activityPeople p on p.activityId = a.id
+             where ${where} group by p.contactId) sums
+       join contacts c on c.id = sums.contactId order by sums.lastDay desc, c.nameKey`,
+      args,
+    ),
+  ]);
+  return { all: all!, unnamed: unnamed!, partners };
+}
