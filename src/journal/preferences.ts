@@ -1,4 +1,6 @@
+import type { Day } from '@/domain/records';
 import type { Weekday } from '@/domain/time';
+import type { Chart } from '@/domain/trends/trends';
 import type { Journal } from './journal';
 import type { Reader } from './store/access';
 
@@ -6,11 +8,18 @@ export interface Preferences {
   /** Null follows the device's region. */
   weekStartsOn: Weekday | null;
   appearance: 'system' | 'light' | 'dark';
+  foldedCharts: Chart[];
+  /** In the compatibility ranking. */
+  hideEnded: boolean;
+  lastTestDay: Day | null;
 }
 
 const DEFAULTS: Preferences = {
   weekStartsOn: null,
   appearance: 'system',
+  foldedCharts: [],
+  hideEnded: false,
+  lastTestDay: null,
 };
 
 export async function readPreferences(reader: Pick<Reader, 'all'>): Promise<Preferences> {

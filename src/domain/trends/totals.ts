@@ -33,7 +33,10 @@ export const addUp = (parts: readonly Totals[]): Totals => ({
 });
 
 /** Both lists are oldest first, and the periods do not overlap. */
-export function totalsPer<P extends Period>(periods: readonly P[], days: readonly DayTotals[]): (P & Totals)[] {
+export function totalsPer<P extends Period>(
+  periods: readonly P[],
+  days: readonly DayTotals[],
+): (P & Totals)[] {
   let next = 0;
   return periods.map((period) => {
     while (next < days.length && days[next]!.day < period.from) next++;

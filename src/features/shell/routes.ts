@@ -18,6 +18,9 @@ export const routes = {
   selection: '/entry/list',
   contact: (id: string): string => `/card/${id}`,
   contactEditor: (id?: string): string => withQuery('/card/edit', { id }),
+  standouts: '/more/highlights',
+  year: '/more/year',
+  clinic: '/more/summary',
   search: '/find',
   settings: '/settings',
 };

@@ -58,7 +58,13 @@ export function Answers({ trends: { dates, sex, span }, ranking }: Props): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.md, paddingLeft: space.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    padding: space.md,
+    paddingLeft: space.lg,
+  },
   disc: { marginTop: 2, padding: 7, borderRadius: radius.full },
   texts: { flex: 1, gap: 2 },
 });

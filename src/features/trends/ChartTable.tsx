@@ -29,7 +29,13 @@ function TableRow({ cells, head }: { cells: string[]; head?: boolean }): ReactNo
   );
 }
 
-export function ChartTable({ trends: { buckets, unit }, chart }: { trends: Trends; chart: Chart }): ReactNode {
+export function ChartTable({
+  trends: { buckets, unit },
+  chart,
+}: {
+  trends: Trends;
+  chart: Chart;
+}): ReactNode {
   const { title, line, bars } = PLOTS[chart];
   return (
     <View role="table" aria-label={`${title} chart`}>

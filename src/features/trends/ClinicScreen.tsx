@@ -46,13 +46,24 @@ function LastTest(): ReactNode {
   }
 
   return (
-    <Group padded footer="A test can miss a recent infection, so a clinic may also ask about the weeks before it.">
+    <Group
+      padded
+      footer="A test can miss a recent infection, so a clinic may also ask about the weeks before it."
+    >
       <Field label="Last test" problem={problemOf(typed)}>
-        <WhenInput mode="date" label="Last test" value={typed} onChange={change} wrong={Boolean(problemOf(typed))} />
+        <WhenInput
+          mode="date"
+          label="Last test"
+          value={typed}
+          onChange={change}
+          wrong={Boolean(problemOf(typed))}
+        />
       </Field>
       <View style={styles.buttons}>
         <Button look="secondary" label="Tested today" onPress={() => change(today)} style={styles.button} />
-        {typed ? <Button look="neutral" label="Clear" onPress={() => change('')} style={styles.button} /> : null}
+        {typed ? (
+          <Button look="neutral" label="Clear" onPress={() => change('')} style={styles.button} />
+        ) : null}
       </View>
     </Group>
   );

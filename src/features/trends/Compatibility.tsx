@@ -82,7 +82,10 @@ export function Compatibility({ ranking }: { ranking: RankedContact[] }): ReactN
   const current = withoutEnded(ranking);
   const [shown, more] = useFirstFew(hideEnded ? current : ranking);
   return (
-    <Group title="Compatibility" footer="Scores take all of a person’s ratings, whatever the timeframe or filter.">
+    <Group
+      title="Compatibility"
+      footer="Scores take all of a person’s ratings, whatever the timeframe or filter."
+    >
       {shown.length === 0 ? (
         <Row title="Nobody to rank yet" detail={`A person needs ${FEWEST_TO_RANK} rated activities.`} />
       ) : (

@@ -63,7 +63,9 @@ export function TouchChart({ trends, chart, selected, onSelect, reading }: Props
       onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
       {...Platform.select<object>({ web: { onKeyDown } })}
       // A screen under another has no width in a browser, and its chart need not be drawn again.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(Math.floor(nativeEvent.layout.width))}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width && setWidth(Math.floor(nativeEvent.layout.width))
+      }
       onStartShouldSetResponder={() => true}
       onResponderGrant={({ nativeEvent: { pageX, locationX } }) => {
         touch.current = { left: pageX - locationX, startX: pageX, dragging: false };

@@ -6,6 +6,8 @@ export interface ActivityFilter {
   contactId?: string;
   tagId?: string;
   kinds?: readonly Kind[];
+  /** Any of these, exactly as written. */
+  places?: readonly string[];
   /** The first and last local day, both included. */
   from?: Day;
   to?: Day;
@@ -16,12 +18,13 @@ export type Condition = readonly [sql: string, ...args: SqlValue[]];
 
 export const happenedBy = (now: number): Condition => ['not a.cancelled and +a.startAt <= ?', now];
 
-export function conditionsOf({ contactId, tagId, kinds, from, to }: ActivityFilter): Condition[] {
+export function conditionsOf({ contactId, tagId, kinds, places, from, to }: ActivityFilter): Condition[] {
   const conditions: Condition[] = [];
   if (contactId)
     conditions.push(['a.id in (select activityId from activityPeople where contactId = ?)', contactId]);
   if (tagId) conditions.push(['a.id in (select activityId from activityTags where tagId = ?)', tagId]);
   if (kinds) conditions.push([`a.kind in (${kinds.map(() => '?').join()})`, ...kinds]);
+  if (places) conditions.push([`a.place in (${places.map(() => '?').join()})`, ...places]);
   if (from) conditions.push(['a.localStart >= ?', from]);
   if (to) conditions.push(['a.localStart < ?', `${to}T24`]);
   return conditions;

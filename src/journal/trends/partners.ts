@@ -24,7 +24,11 @@ const ENCOUNTERS = `max(a.day) lastDay,
   count(*) filter (where coalesce(a.protection, 'unknown') = 'unknown') unknown`;
 
 /** From the start of the day `from`, since a test cannot show what happened on its own day. */
-export async function readSexHistory(reader: Reader, from: Day | undefined, now: number): Promise<SexHistory> {
+export async function readSexHistory(
+  reader: Reader,
+  from: Day | undefined,
+  now: number,
+): Promise<SexHistory> {
   const [where, ...args] = counted({ kinds: ['sex', 'both'], from }, now);
   const everything = `select ${ENCOUNTERS} from activities a where ${where}`;
   const [[all], [unnamed], partners] = await Promise.all([

@@ -37,13 +37,10 @@ export async function readStandouts(reader: Reader, now: number): Promise<Stando
      join tags t on t.id = sums.tagId order by t.nameKey`,
     args,
   );
-  return standoutsOf(
-    [
-      ...tags,
-      ...mergePlaces(places.filter(({ name }) => name)),
-    ],
-    { count: sumOf(places, ({ count }) => count), sum: sumOf(places, ({ sum }) => sum) },
-  );
+  return standoutsOf([...tags, ...mergePlaces(places.filter(({ name }) => name))], {
+    count: sumOf(places, ({ count }) => count),
+    sum: sumOf(places, ({ sum }) => sum),
+  });
 }
 
 export interface DatedRating {

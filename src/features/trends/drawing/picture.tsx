@@ -45,7 +45,11 @@ function panel({ trends, filtered }: PictureContent, chart: Chart, typeface: SkT
       <Text text={PLOTS[chart].title} x={0} y={42} font={large} color={colors.text} />
       <Text text={subtitle} x={0} y={64} font={small} color={colors.muted} />
       <Group transform={[{ translateY: 78 }]}>
-        <PlotDrawing {...{ trends, chart, colors, typeface }} width={WIDTH - 2 * MARGIN} height={PLOT_HEIGHT} />
+        <PlotDrawing
+          {...{ trends, chart, colors, typeface }}
+          width={WIDTH - 2 * MARGIN}
+          height={PLOT_HEIGHT}
+        />
       </Group>
       {legend.map(({ label, color, shape }, index) => {
         const x = sumOf(legend.slice(0, index), (before) => textWidth(small, before.label) + 36);

@@ -1,1 +1,0 @@
-export { StandoutsScreen as default } from '@/features/trends/StandoutsScreen';
