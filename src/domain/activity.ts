@@ -19,3 +19,6 @@ export function stateOf(
 
 export const namesOf = (people: readonly Pick<Person, 'name'>[]): string =>
   people.map(({ name }) => name).join(', ') || 'unknown person';
+
+export const canTakeRating = (activity: Pick<Activity, 'startAt' | 'cancelled'>, now: number): boolean =>
+  !activity.cancelled && !isPlanned(activity, now);

@@ -74,6 +74,16 @@ export interface Activity extends ActivityValues {
   rating: RatingValues | null;
 }
 
+/** An activity as it is saved. */
+export interface ActivityEntry extends ActivityValues {
+  /** Chosen before the first save, so that saving twice stores one activity. */
+  id: string;
+  /** One who is not in the journal yet becomes a contact. */
+  people: Person[];
+  tagNames: string[];
+  rating: RatingValues | null;
+}
+
 export const BLANK_CONTACT: ContactValues = {
   name: '',
   nickname: '',

@@ -61,6 +61,7 @@ const PLAIN_TABLES = `
 
 const INDEXES = `
   create index contacts_by_name on contacts (nameKey);
+  create index contacts_by_birth_month on contacts (substr(birthday, -5, 2));
   create index activities_by_local_start on activities (localStart);
   create index activities_by_instant on activities (startAt);
   create unique index ratings_by_activity on ratings (activityId);

@@ -70,6 +70,11 @@ export function IconButton({ label, icon, color = 'accent', style, ...rest }: Ic
   );
 }
 
+/** A word as a button, at the end of a screen's header. */
+export function HeaderButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
+  return <Button look="plain" {...props} style={styles.header} />;
+}
+
 /** The room to leave under a list, so that its last row can scroll clear of a FloatingButton. */
 export const FLOATING_CLEARANCE = 96;
 
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
+  header: { minHeight: TARGET, paddingHorizontal: space.md },
   label: { flexShrink: 1, minWidth: 0 },
   iconButton: { ...CENTERED, width: TARGET, height: TARGET, borderRadius: radius.full },
   floating: {

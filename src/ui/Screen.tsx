@@ -41,12 +41,12 @@ export function Screen({
   return (
     <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.column}>
-        {title ? (
+        {title || onBack ? (
           <View style={[styles.header, !onBack && styles.largeHeader]}>
             {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
             <Text
               variant={onBack ? 'headline' : 'display'}
-              heading={1}
+              heading={title ? 1 : undefined}
               centered={Boolean(onBack)}
               style={onBack ? styles.title : styles.largeTitle}
             >

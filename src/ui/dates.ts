@@ -11,6 +11,7 @@ const STYLES = {
   shortMonthAndYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
   weekday: { weekday: 'short' },
+  weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Making a formatter costs a hundred times more than using one.

@@ -8,13 +8,13 @@ import { EmptyState, Loading } from '@/ui/states';
 import { goBack } from './routes';
 import { useJournal } from './useJournal';
 
-interface Props<T> {
+export interface LoadedProps<T> {
   query: { data: T | undefined; error: Error | null; refetch: () => unknown };
   children: (data: T) => ReactNode;
 }
 
 /** A read's result, or that it is under way or has failed. A failure is never shown as an empty journal. */
-export function Loaded<T>({ query, children }: Props<T>): ReactNode {
+export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
   if (query.error) {
     return (
       <EmptyState icon={CircleAlert} title="This could not be read" message={explain(query.error)}>

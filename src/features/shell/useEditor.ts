@@ -33,7 +33,17 @@ export interface Editor<Draft> {
   failure: string | null;
   /** Drops the draft and goes elsewhere without asking. */
   leave: (go: () => void) => void;
+  /** Asks, if there are changes. */
+  mayDiscard: () => Promise<boolean>;
 }
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  destructive: true,
+};
 
 /** What every editor does: checks, saves once, keeps its draft through a lock, and asks before it is left. */
 export function useEditor<Draft extends object>({
@@ -89,16 +99,12 @@ export function useEditor<Draft extends object>({
     [drafts, route, draft, unsaved],
   );
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    const discard = await confirm({
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    });
-    if (discard) leave(() => navigation.dispatch(data.action));
-  });
+  const mayDiscard = async (): Promise<boolean> => !unsaved || confirm(DISCARD);
+
+  usePreventRemove(
+    unsaved,
+    async ({ data }) => (await mayDiscard()) && leave(() => navigation.dispatch(data.action)),
+  );
 
   // After the render in which the guard above was lifted.
   useEffect(() => void exit?.go(), [exit]);
@@ -109,6 +115,7 @@ export function useEditor<Draft extends object>({
     saving: saving || exit !== null,
     failure,
     leave,
+    mayDiscard,
     change(changes) {
       for (const [name, value] of Object.entries(changes))
         form.setFieldValue(name as DeepKeys<Draft>, value as never);

@@ -82,16 +82,6 @@ export async function findActivity(reader: Reader, id: string): Promise<Activity
   return activity ?? null;
 }
 
-export async function lastTimeWith(reader: Reader, contactId: string, now: number): Promise<Activity | null> {
-  const [activity] = await selectActivities(
-    reader,
-    [...conditionsOf({ contactId }), happenedBy(now)],
-    'desc',
-    1,
-  );
-  return activity ?? null;
-}
-
 /** Whether any activity turned from planned to past, or back, as the clock moved. */
 export async function startsBetween(reader: Reader, before: number, after: number): Promise<boolean> {
   const found = await reader.all('select 1 from activities where startAt > ? and startAt <= ? limit 1', [

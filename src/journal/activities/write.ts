@@ -1,22 +1,13 @@
 import { Q } from '@nozbe/watermelondb';
 import { Refusal } from '@/domain/failure';
 import { BLANK_CONTACT } from '@/domain/records';
-import type { ActivityValues, Person, RatingValues } from '@/domain/records';
+import type { ActivityEntry, Person, RatingValues } from '@/domain/records';
 import { randomId } from '@/platform/crypto/random';
 import type { Journal, Undo } from '../journal';
 import { activityColumns, contactColumns, newRow, ratingColumns } from '../rows';
 import type { Rows } from '../schema';
 import type { Writer } from '../store/access';
 import { ensureTags } from '../tagsByName';
-
-export interface ActivityEntry extends ActivityValues {
-  /** Chosen before the first save, so that saving twice stores one activity. */
-  id: string;
-  /** One who is not in the journal yet becomes a contact. */
-  people: Person[];
-  tagNames: string[];
-  rating: RatingValues | null;
-}
 
 async function findRow(writer: Writer, id: string): Promise<Rows['activities']> {
   const [activity] = await writer.select('activities', Q.where('id', id));

@@ -1,0 +1,1 @@
+export { ActivityEditorScreen as default } from '@/features/activities/editor/ActivityEditorScreen';

@@ -1,0 +1,1 @@
+export { RateInTurnScreen as default } from '@/features/activities/rate/RateInTurnScreen';

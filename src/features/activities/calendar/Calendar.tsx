@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Cake from 'lucide-react-native/icons/cake';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { daysOfMonth } from '@/domain/calendar';
+import type { Month } from '@/domain/calendar';
+import type { Day } from '@/domain/records';
+import { readMonth } from '@/journal/activities/month';
+import type { ActivityFilter } from '@/journal/activities/read';
+import { formatDay } from '@/ui/dates';
+import { Group, GroupTitle } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { Loaded } from '../../shell/Loaded';
+import { routes } from '../../shell/routes';
+import { useJournalQuery } from '../../shell/useJournalQuery';
+import { Timeline } from '../Timeline';
+import { MonthCard } from './MonthCard';
+
+/** The month that is shown, and the day chosen in it. With no day, the whole month is listed. */
+export interface CalendarPlace {
+  month: Month;
+  day: Day | null;
+}
+
+interface Props {
+  filter: ActivityFilter;
+  place: CalendarPlace;
+  /** Null goes to today. */
+  onMove: (place: CalendarPlace | null) => void;
+}
+
+export function Calendar({ filter, place, onMove }: Props): ReactNode {
+  const { month, day } = place;
+  const query = useJournalQuery(['month', month, filter], (reader, now) =>
+    readMonth(reader, month, filter, now),
+  );
+  const birthdays = query.data?.birthdays.filter((birthday) => !day || birthday.day === day) ?? [];
+
+  return (
+    <Timeline
+      filter={{ ...filter, ...(day ? { from: day, to: day } : daysOfMonth(month)) }}
+      headings={false}
+      header={
+        <View style={styles.header}>
+          {query.error ? (
+            <Loaded query={query}>{() => null}</Loaded>
+          ) : (
+            <MonthCard marks={query.data} place={place} onMove={onMove} />
+          )}
+          <View style={styles.title}>
+            <GroupTitle>{day ? formatDay(day, 'full') : 'The whole month'}</GroupTitle>
+          </View>
+          {birthdays.length > 0 && (
+            <Group>
+              {birthdays.map((person) => (
+                <Row
+                  key={person.id}
+                  icon={Cake}
+                  title={`${person.name}’s birthday`}
+                  value={day ? undefined : formatDay(person.day, 'short')}
+                  onPress={() => router.push(routes.contact(person.id))}
+                />
+              ))}
+            </Group>
+          )}
+        </View>
+      }
+      empty={
+        <Text variant="detail" color="muted" style={styles.empty}>
+          {day ? 'Nothing on this day. Tap + to add something.' : 'Nothing in this month.'}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  title: { paddingTop: space.md },
+  empty: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,57 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shiftMonth } from '@/domain/calendar';
+import type { Month } from '@/domain/calendar';
+import { Button, IconButton } from '@/ui/Button';
+import { formatDay } from '@/ui/dates';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+
+interface Props {
+  month: Month;
+  onPick: (month: Month) => void;
+  onClose: () => void;
+}
+
+export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
+  const [year, setYear] = useState(Number(month.slice(0, 4)));
+  const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
+  return (
+    <Sheet title="Go to a month" onClose={onClose}>
+      <View style={styles.year}>
+        <IconButton
+          label="Previous year"
+          icon={ChevronLeft}
+          disabled={year <= 1970}
+          onPress={() => setYear(year - 1)}
+        />
+        <Text variant="headline" aria-live="polite">
+          {year}
+        </Text>
+        <IconButton label="Next year" icon={ChevronRight} onPress={() => setYear(year + 1)} />
+      </View>
+      <View style={styles.months}>
+        {months.map((each) => (
+          <Button
+            key={each}
+            label={formatDay(`${each}-01`, 'month')}
+            aria-label={formatDay(`${each}-01`, 'monthAndYear')}
+            look={each === month ? 'primary' : 'neutral'}
+            onPress={() => onPick(each)}
+            style={styles.month}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  year: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  month: { flexGrow: 1, minWidth: '30%' },
+});

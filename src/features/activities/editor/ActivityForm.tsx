@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { namesOf } from '@/domain/activity';
+import {
+  againLike,
+  canBeRated,
+  checkActivityDraft,
+  entryOf,
+  hasStars,
+  lastNight,
+  lossFromSaving,
+  tomorrow,
+} from '@/domain/activityDraft';
+import type { ActivityDraft } from '@/domain/activityDraft';
+import { KINDS } from '@/domain/records';
+import type { Activity } from '@/domain/records';
+import type { Suggestions } from '@/journal/activities/suggestions';
+import { saveActivity } from '@/journal/activities/write';
+import { Button } from '@/ui/Button';
+import { Chip, Chips } from '@/ui/Chip';
+import { useConfirm } from '@/ui/confirm';
+import { Group } from '@/ui/Group';
+import { Segmented } from '@/ui/Segmented';
+import { space } from '@/ui/tokens';
+import { Page } from '../../shell/Page';
+import { goBack } from '../../shell/routes';
+import { SaveFooter } from '../../shell/SaveFooter';
+import { useEditor } from '../../shell/useEditor';
+import { useJournal } from '../../shell/useJournal';
+import { useNow } from '../../shell/useNow';
+import { KIND_ICONS } from '../kinds';
+import { StarsFields } from '../rate/StarsFields';
+import { useActivityScreens } from '../useActivityScreens';
+import { useDeleteActivity } from '../useDeleteActivity';
+import { DetailFields } from './DetailFields';
+import { PeopleField } from './PeopleField';
+import { WhenField } from './WhenField';
+
+const KIND_LABELS = { date: 'Date', sex: 'Sex', both: 'Both' };
+const KIND_OPTIONS = KINDS.map((kind) => ({
+  value: kind,
+  label: KIND_LABELS[kind],
+  icon: KIND_ICONS[kind],
+  color: kind,
+}));
+const NO_STARS = { overall: null, chemistry: null, satisfaction: null };
+
+export interface ActivityFormProps {
+  route: string;
+  initial: ActivityDraft;
+  /** Null for a new activity. */
+  stored: Activity | null;
+  suggestions: Suggestions;
+}
+
+export function ActivityForm({ route, initial, stored, suggestions }: ActivityFormProps): ReactNode {
+  const journal = useJournal();
+  const confirm = useConfirm();
+  const now = useNow();
+  const countScreens = useActivityScreens(initial.id);
+  const deleteActivity = useDeleteActivity(initial.id);
+  const backToList = (): void => (countScreens() > 1 ? router.dismiss(countScreens()) : goBack());
+
+  const editor = useEditor({
+    route,
+    initial,
+    check: (draft) => checkActivityDraft(draft, stored, Date.now()),
+    async save(draft) {
+      const loss = lossFromSaving(draft, stored, Date.now());
+      const question = {
+        title: 'Save and remove?',
+        message: loss,
+        action: 'Save anyway',
+        cancel: 'Keep editing',
+        destructive: true,
+      };
+      if (loss && !(await confirm(question))) return false;
+      await saveActivity(journal, entryOf(draft, stored, Date.now()), Date.now());
+      return true;
+    },
+    onSaved: backToList,
+  });
+  const { draft, change } = editor;
+  const { last } = suggestions;
+
+  return (
+    <Page title={stored ? 'Edit activity' : 'New activity'} footer={<SaveFooter editor={editor} />}>
+      <View style={{ gap: space.sm }}>
+        <Segmented
+          label="Type"
+          options={KIND_OPTIONS}
+          value={draft.kind}
+          onChange={(kind) => change({ kind })}
+        />
+        {!stored && (
+          <Chips>
+            <Chip label="Last night" icon={RotateCcw} onPress={() => change(lastNight(Date.now()))} />
+            {last && (
+              <Chip
+                label={`Again with ${namesOf(last.people)}`}
+                icon={Repeat}
+                onPress={() => change(againLike(last))}
+              />
+            )}
+            <Chip label="Tomorrow" icon={Sunrise} onPress={() => change(tomorrow(Date.now()))} />
+          </Chips>
+        )}
+        <Group padded>
+          <PeopleField editor={editor} recent={suggestions.people} />
+          <WhenField editor={editor} />
+          {canBeRated(draft, stored, now) && (
+            <View>
+              <StarsFields kind={draft.kind} {...editor} />
+              {hasStars(draft) && (
+                <Button label="Clear stars" look="plain" onPress={() => change(NO_STARS)} />
+              )}
+            </View>
+          )}
+        </Group>
+      </View>
+      <DetailFields editor={editor} suggestions={suggestions} />
+      {stored && (
+        <Button
+          label="Delete"
+          look="danger"
+          onPress={async () => (await deleteActivity()) && editor.leave(backToList)}
+        />
+      )}
+    </Page>
+  );
+}

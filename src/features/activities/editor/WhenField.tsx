@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ActivityDraft } from '@/domain/activityDraft';
+import { Field } from '@/ui/Field';
+import { space } from '@/ui/tokens';
+import { WhenInput } from '@/ui/WhenInput';
+import type { Editor } from '../../shell/useEditor';
+
+export function WhenField({
+  editor: { draft, problems, change },
+}: {
+  editor: Editor<ActivityDraft>;
+}): ReactNode {
+  return (
+    <Field label="When" problem={problems.day ?? problems.time}>
+      <View style={styles.row}>
+        <View style={styles.day}>
+          <WhenInput
+            mode="date"
+            label="Day"
+            value={draft.day}
+            wrong={Boolean(problems.day)}
+            onChange={(day) => change({ day })}
+          />
+        </View>
+        <View style={styles.time}>
+          <WhenInput
+            mode="time"
+            label="Time"
+            value={draft.time}
+            wrong={Boolean(problems.time)}
+            onChange={(time) => change({ time })}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  day: { flexGrow: 3, maxWidth: '100%' },
+  time: { flexGrow: 2, maxWidth: '100%' },
+});

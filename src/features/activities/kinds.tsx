@@ -1,0 +1,63 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Moon from 'lucide-react-native/icons/moon';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KIND_NAMES } from '@/domain/activity';
+import type { ActivityState } from '@/domain/activity';
+import type { Kind } from '@/domain/records';
+import { Icon } from '@/ui/Icon';
+import type { IconShape } from '@/ui/Icon';
+import { useColors } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+
+export const KIND_ICONS: Record<Kind, IconShape> = { date: Coffee, sex: Moon, both: Sparkles };
+
+interface KindBadgeProps {
+  kind: Kind;
+  state: ActivityState;
+  size?: number;
+}
+
+/** Filled once it has happened, and outlined while it is a plan. */
+export function KindBadge({ kind, state, size = 40 }: KindBadgeProps): ReactNode {
+  const colors = useColors();
+  const cancelled = state === 'cancelled';
+  const look =
+    state === 'planned'
+      ? { borderWidth: 1.5, borderColor: colors[kind] }
+      : { backgroundColor: colors[cancelled ? 'fill' : (`${kind}Tint` as const)] };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={KIND_NAMES[kind]}
+      style={[styles.badge, { width: size, height: size }, look]}
+    >
+      <Icon shape={KIND_ICONS[kind]} size={size / 2} color={cancelled ? 'muted' : kind} />
+    </View>
+  );
+}
+
+/** A calendar's dot. Each kind has its own shape, for those who cannot tell the colours apart. */
+export function KindDot({ kind, planned }: { kind: Kind; planned?: boolean }): ReactNode {
+  const color = useColors()[kind];
+  return (
+    <View
+      testID={`dot-${kind}`}
+      style={[
+        styles.dot,
+        styles[kind],
+        { borderColor: color, backgroundColor: planned ? 'transparent' : color },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  dot: { width: 8, height: 8, borderWidth: 1.5, borderRadius: radius.full },
+  date: {},
+  sex: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
+  both: { width: 13 },
+});
