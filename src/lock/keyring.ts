@@ -1,7 +1,6 @@
 // The keyring as a value, and every change to it as a pure function.
 
-export const AUTO_LOCK_CHOICES = [0, 60, 300] as const;
-export type AutoLockSec = (typeof AUTO_LOCK_CHOICES)[number];
+export type AutoLockSec = 0 | 60 | 300;
 
 /** One journal's place in the keyring. */
 export interface Slot {

@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/failure';
+import { explain, Refusal } from '@/domain/failure';
 import { absenceFrom, isTooLong } from './absence';
 import type { Absence } from './absence';
 import { createKeeper } from './keeper';
@@ -94,7 +94,11 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
 
   async function open(entered: Unwrapped | null): Promise<void> {
     if (!entered) return void (await Promise.all([keeper.tidy(), sweep()]));
-    const journal = await parts.openJournal(parts.storage, entered.folder, { hex: entered.key });
+    const journal = await parts
+      .openJournal(parts.storage, entered.folder, { hex: entered.key })
+      .catch((error) => {
+        throw new Refusal(`The journal could not be opened, and is left as it was. ${explain(error)}`);
+      });
     session = { depth: entered.depth, journal };
     if (isAwayTooLong()) await closeSession();
   }

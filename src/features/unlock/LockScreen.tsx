@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import type { TextInput } from 'react-native';
 import { LONGEST_PIN, plainDigits } from '@/lock/pin';
 import { Button } from '@/ui/Button';
@@ -31,6 +31,15 @@ export function LockScreen(): ReactNode {
   const { submit, busy, failure, clearFailure } = useSubmit();
   const [pin, setPin] = useState('');
   const input = useRef<TextInput>(null);
+
+  // A PIN that was typed and left would open the journal for whoever came next.
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      (status) => status === 'background' && setPin(''),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function edit(change: (pin: string) => string): void {
     setPin(change);
@@ -95,10 +104,11 @@ const useStyles = makeStyles((colors) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 276,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.surface,
-    fontSize: typeScale.title.fontSize,
-    letterSpacing: 8,
+    fontSize: typeScale.display.fontSize,
+    letterSpacing: 6,
     textAlign: 'center',
   },
   // Room for a line, so that "Wrong PIN" does not move the keys from under a thumb.
