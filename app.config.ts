@@ -5,6 +5,7 @@ import { version } from './package.json';
 const IDENTIFIER = 'app.diary.journal';
 // The stores need a higher number for each upload.
 const BUILD = 1;
+const ACCENT = '#086F6B';
 
 const config: ExpoConfig = {
   name: 'Diary',
@@ -12,6 +13,7 @@ const config: ExpoConfig = {
   scheme: 'diary',
   version,
   icon: './assets/icon.png',
+  primaryColor: ACCENT,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: IDENTIFIER,
@@ -29,13 +31,22 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#086F6B',
+      backgroundColor: ACCENT,
     },
   },
   web: { output: 'single' },
   plugins: [
     // In a browser each route is its own file, so the Lock screen loads no chart, import or backup code.
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#F2F3F5',
+        dark: { backgroundColor: '#0B0C0E' },
+      },
+    ],
     ['expo-sqlite', { useSQLCipher: true }],
     [
       'expo-image-picker',

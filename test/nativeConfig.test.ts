@@ -3,6 +3,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+import { palettes } from '@/ui/palettes';
+import { version } from '../package.json';
 
 const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -130,4 +132,22 @@ describe('iOS', () => {
     );
     expect(JSON.parse(read('Podfile.properties.json'))).toMatchObject({ 'expo.sqlite.useSQLCipher': 'true' });
   });
+});
+
+test("both systems get the app's identifier, version, icon and splash, in its own colours", () => {
+  const read = (file: string) => readFileSync(join(project, file), 'utf8');
+  const res = 'android/app/src/main/res';
+  expect(read('android/app/build.gradle')).toContain("applicationId 'app.diary.journal'");
+  expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
+  expect(read(`${res}/mipmap-anydpi-v26/ic_launcher.xml`)).toContain('monochrome');
+  expect(read(`${res}/values/colors.xml`)).toContain(`"iconBackground">${palettes.light.accent}`);
+  expect(read(`${res}/values/colors.xml`)).toContain(`"splashscreen_background">${palettes.light.ground}`);
+  expect(read(`${res}/values-night/colors.xml`)).toContain(
+    `"splashscreen_background">${palettes.dark.ground}`,
+  );
+
+  expect(read('ios/Diary.xcodeproj/project.pbxproj')).toContain('BUNDLE_IDENTIFIER = "app.diary.journal"');
+  expect(read('ios/Diary/Info.plist')).toContain(`<string>${version}</string>`);
+  expect(read('ios/Diary/Images.xcassets/AppIcon.appiconset/Contents.json')).toContain('.png');
+  expect(read('ios/Diary/SplashScreen.storyboard')).toContain('SplashScreenLogo');
 });
