@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
+import { explain } from '@/domain/failure';
 import { connect } from '@/platform/database/connection';
 import type { Driver, Storage } from '@/platform/database/driver';
 import { KEY, storageContract } from '@test/support/storageContract';
@@ -75,4 +76,25 @@ test('a browser closed in the middle of a write keeps what was committed, encryp
 
   const again = await connect(await storageIn(await profile.launch()), 'one', KEY);
   expect(await again.all('select body from notes')).toEqual([{ body: 'a committed secret' }]);
+});
+
+test.describe('with no space left', () => {
+  // wa-sqlite logs the browser's error as it passes it on.
+  test.use({ expectedErrors: /quota|space/i });
+
+  test('a write says so, loses nothing, and works once there is room', async ({ profile, baseURL }) => {
+    const page = await profile.launch();
+    const browser = await page.context().newCDPSession(page);
+    const storage = await storageIn(page);
+    await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 5_000_000 });
+    const database = await connect(storage, 'one', KEY);
+    await database.exec("create table notes (body); insert into notes values ('kept')");
+    const write = () => database.run([['insert into notes values (zeroblob(?))', [[9_000_000]]]]);
+
+    expect(await write().catch(explain)).toMatch('out of space');
+    expect(await database.all('select body from notes')).toEqual([{ body: 'kept' }]);
+    await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
+    await write();
+    expect(await database.all('select count(*) as count from notes')).toEqual([{ count: 2 }]);
+  });
 });
