@@ -22,6 +22,7 @@ const unit = {
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
+  transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
 };
 
 // These ship code that Node cannot run as it is.

@@ -27,7 +27,8 @@ export interface Rows {
   tags: Stored & Tag & Stamps & { nameKey: string; importId: string | null };
   activityPeople: { id: string; activityId: string; contactId: string };
   activityTags: { id: string; activityId: string; tagId: string };
-  imports: { id: string; createdAt: number };
+  /** `filled` is JSON: which details it gave to contacts who were already there, for its undo. */
+  imports: { id: string; createdAt: number; filled: string };
 }
 
 export type Table = keyof Rows;
@@ -124,7 +125,7 @@ export const schema = appSchema({
     }),
     table('activityPeople', { activityId: 'string', contactId: 'string' }),
     table('activityTags', { activityId: 'string', tagId: 'string' }),
-    table('imports', { createdAt: 'number' }),
+    table('imports', { createdAt: 'number', filled: 'string' }),
   ],
   unsafeSql: (sql, kind) => (kind === 'setup' ? sql + PLAIN_TABLES + INDEXES : sql),
 });

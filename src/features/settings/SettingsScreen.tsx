@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { Group } from '@/ui/Group';
+import { ImportRow } from '../import/ImportRow';
 import { Page } from '../shell/Page';
 import { EraseSetting } from '../unlock/EraseSetting';
 import { LockSettings } from '../unlock/LockSettings';
@@ -7,6 +9,9 @@ import { DisplaySettings } from './DisplaySettings';
 export function SettingsScreen(): ReactNode {
   return (
     <Page title="Settings">
+      <Group title="Your data">
+        <ImportRow />
+      </Group>
       <DisplaySettings />
       <LockSettings />
       <EraseSetting />

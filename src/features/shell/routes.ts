@@ -9,6 +9,7 @@ function withQuery(path: string, query: Record<string, string | undefined>): str
 
 export const routes = {
   home: '/',
+  people: '/people',
   activity: (id: string): string => `/entry/${id}`,
   /** `card` is a contact to start with. */
   activityEditor: ({ id, card }: { id?: string; card?: string } = {}): string =>
@@ -23,6 +24,7 @@ export const routes = {
   clinic: '/more/summary',
   search: '/find',
   settings: '/settings',
+  importPreview: '/settings/add',
 };
 
 export function goBack(): void {

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Group } from '@/ui/Group';
+import { ChoiceRow } from '@/ui/Row';
+
+interface Props {
+  question: string;
+  /** False in a sheet, whose own title asks. */
+  titled?: boolean;
+  options: readonly { value: string; label: string; detail?: string }[];
+  value: string | undefined;
+  onChange: (value: string) => void;
+}
+
+export function Choices({ question, titled = true, options, value, onChange }: Props): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={question}>
+      <Group title={titled ? question : undefined}>
+        {options.map((option) => (
+          <ChoiceRow
+            key={option.value}
+            role="radio"
+            title={option.label}
+            detail={option.detail}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Group>
+    </View>
+  );
+}

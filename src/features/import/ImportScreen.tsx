@@ -1,0 +1,91 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { explain } from '@/domain/failure';
+import type { PickedFile } from '@/platform/files/pickedFile';
+import type { Preview } from '@/transfer/import/preview';
+import type { Answers } from '@/transfer/import/reading';
+import { Button } from '@/ui/Button';
+import { EmptyState, Progress } from '@/ui/states';
+import { space } from '@/ui/tokens';
+import { Page } from '../shell/Page';
+import { useJournal } from '../shell/useJournal';
+import { chosenFile, useChooseFile } from './chosenFile';
+import { PreviewPage } from './PreviewPage';
+import { useLongJob } from './useLongJob';
+
+function ChooseButton({ label }: { label: string }): ReactNode {
+  return <Button label={label} onPress={useChooseFile('replace')} />;
+}
+
+function FilePage({ file }: { file: PickedFile }): ReactNode {
+  const journal = useJournal();
+  const { share, start } = useLongJob();
+  const [answers, setAnswers] = useState<Answers>({});
+  const [outcome, setOutcome] = useState<{ preview?: Preview; failure?: string }>({});
+
+  useEffect(() => {
+    start(async (onProgress) => {
+      const { previewImport } = await import('@/transfer/import/preview');
+      return previewImport(journal, file, { now: Date.now(), answers, onProgress });
+    }).then(
+      (preview) => setOutcome({ preview }),
+      (error) => setOutcome({ failure: explain(error) }),
+    );
+  }, [journal, file, answers, start]);
+
+  useEffect(
+    () => () => {
+      if (chosenFile.take(journal) === file) chosenFile.give(journal, undefined);
+      file.close();
+    },
+    [journal, file],
+  );
+
+  function answer(id: string, value: string): void {
+    // Another sheet or file has other columns. Otherwise the latest answer goes last, where it wins.
+    const kept = Object.entries(answers).filter(
+      ([key]) => key !== id && (key === 'file' || !/^(file|sheet)$/.test(id)),
+    );
+    setAnswers(Object.fromEntries([...kept, [id, value]]));
+  }
+
+  if (outcome.preview) {
+    return <PreviewPage name={file.name} preview={outcome.preview} rereading={share} onAnswer={answer} />;
+  }
+  if (outcome.failure) {
+    return (
+      <Page title="Import" footer={<ChooseButton label="Choose another file" />}>
+        <View role="alert" style={{ flexGrow: 1 }}>
+          <EmptyState icon={FileX} title={`Nothing was added from ${file.name}`} message={outcome.failure} />
+        </View>
+      </Page>
+    );
+  }
+  return (
+    <Page title="Import">
+      <EmptyState icon={FileInput} title={`Reading ${file.name}`} message="The file stays on this device.">
+        <View style={{ alignSelf: 'stretch', marginTop: space.md }}>
+          <Progress label="Reading" share={share ?? 0} />
+        </View>
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const journal = useJournal();
+  const [file] = useState(() => chosenFile.take(journal));
+  if (file) return <FilePage file={file} />;
+  return (
+    <Page title="Import" footer={<ChooseButton label="Choose a file" />}>
+      <EmptyState
+        icon={FileInput}
+        title="Bring your history"
+        message="Choose a spreadsheet, a contacts file, a calendar or an Apple Health export. You see what it holds before anything is added."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import type { Contact } from '@/domain/records';
+import { countOf } from '@/domain/text';
+import { LEFT_OUT, NEW_CONTACT, type PeopleChoices } from '@/journal/imports/add';
+import { ChoiceRow } from '@/ui/Row';
+import { Choices } from './Choices';
+import type { Mention } from './selection';
+import { ShortGroup } from './ShortGroup';
+
+interface Props {
+  mentions: Mention[];
+  choices: PeopleChoices;
+  onChoose: (key: string, choice: string | undefined) => void;
+}
+
+function optionFor(
+  { id, name, nickname, howMet, phone, email }: Contact,
+  index: number,
+): { value: string; label: string; detail: string } {
+  const [mark = String(index + 1), ...rest] = [nickname, howMet, phone, email].filter(Boolean);
+  return { value: id, label: `${name} (${mark})`, detail: rest.join(' · ') };
+}
+
+/** Which names match a contact and which are new. A name that several contacts share is a question. */
+export function NamesInFile({ mentions, choices, onChoose }: Props): ReactNode {
+  return (
+    <>
+      {mentions
+        .filter(({ namesakes }) => namesakes.length > 1)
+        .map(({ key, name, namesakes }) => (
+          <Choices
+            key={key}
+            question={`${namesakes.length} contacts are called ${name}. Which one is in this file?`}
+            options={[
+              ...namesakes.map(optionFor),
+              { value: NEW_CONTACT, label: `Another ${name}` },
+              { value: LEFT_OUT, label: `Leave ${name} out` },
+            ]}
+            value={choices.get(key)}
+            onChange={(choice) => onChoose(key, choice)}
+          />
+        ))}
+      <ShortGroup
+        title="People"
+        what="people"
+        first={4}
+        items={mentions.filter(({ namesakes }) => namesakes.length < 2)}
+      >
+        {({ key, name, count, namesakes }) => {
+          const isLeftOut = choices.get(key) === LEFT_OUT;
+          const match = namesakes.length > 0 ? 'Matches your contact' : 'New contact';
+          return (
+            <ChoiceRow
+              key={key}
+              role="checkbox"
+              title={name}
+              detail={`${isLeftOut ? 'Left out of' : `${match} ·`} ${countOf(count, 'activity', 'activities')}`}
+              checked={!isLeftOut}
+              onPress={() => onChoose(key, isLeftOut ? undefined : LEFT_OUT)}
+            />
+          );
+        }}
+      </ShortGroup>
+    </>
+  );
+}

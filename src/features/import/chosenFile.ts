@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { explain } from '@/domain/failure';
+import { pickFile } from '@/platform/files/pickFile';
+import type { PickedFile } from '@/platform/files/pickedFile';
+import { useToast } from '@/ui/toast';
+import { handOver } from '../shell/handOver';
+import { routes } from '../shell/routes';
+import { useJournal } from '../shell/useJournal';
+
+export const chosenFile = handOver<PickedFile | undefined>();
+
+/** Opens the file chooser, and then the preview of what was chosen. */
+export function useChooseFile(navigate: 'push' | 'replace'): () => Promise<void> {
+  const journal = useJournal();
+  const toast = useToast();
+  return async () => {
+    try {
+      const file = await pickFile();
+      if (!file) return;
+      chosenFile.give(journal, file);
+      router[navigate](routes.importPreview);
+    } catch (error) {
+      toast({ message: `The file could not be opened. ${explain(error)}` });
+    }
+  };
+}

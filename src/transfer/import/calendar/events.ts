@@ -1,0 +1,108 @@
+import { allOf, firstOf, textIn, type Component, type Property } from '../contentLines';
+import { quoted } from '../reading';
+import { DAY_MS, partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
+import { instantIn, UTC, type Zone } from './zones';
+
+export interface Moment {
+  wall: WallTime;
+  zone: Zone;
+  instant: number;
+  isAllDay: boolean;
+}
+
+export interface Calendar {
+  /** The zone of times that name none. */
+  home: Zone;
+  findZone: (label: string) => Zone | undefined;
+  /** The last instant that the journal takes. */
+  horizon: number;
+  effort: Effort;
+}
+
+export const momentAt = (wall: WallTime, { zone, isAllDay }: Pick<Moment, 'zone' | 'isAllDay'>): Moment => ({
+  wall,
+  zone,
+  isAllDay,
+  instant: instantIn(zone, wall),
+});
+
+export function momentOf(
+  calendar: Calendar,
+  property: Property | undefined,
+  usual = calendar.home,
+): Moment | undefined {
+  const value = property?.value.trim() ?? '';
+  const wall = wallTimeOf(value);
+  if (Number.isNaN(wall)) return undefined;
+  const label = property?.parameters.TZID;
+  const zone = /Z$/i.test(value) ? UTC : ((label ? calendar.findZone(label) : undefined) ?? usual);
+  return momentAt(wall, { zone, isAllDay: !/T/i.test(value) });
+}
+
+/** Whether two properties mean the same occurrence, whatever zones they are written in. */
+export const occurrenceKey = ({ wall, instant, isAllDay }: Moment): string =>
+  isAllDay ? new Date(wall).toISOString().slice(0, 10) : String(instant);
+
+/** An occurrence can also be named by its day alone. */
+export const keysOf = (moment: Moment): string[] => [
+  occurrenceKey(moment),
+  occurrenceKey({ ...moment, isAllDay: true }),
+];
+
+export function minutesOf(calendar: Calendar, event: Component, start: Moment): number | null {
+  const end = momentOf(calendar, firstOf(event, 'DTEND'), start.zone);
+  const [, weeks = 0, days = 0, hours = 0, minutes = 0, seconds = 0] =
+    /^\+?P(?:(\d+)W)?(?:(\d+)D)?(?:T(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?)?$/i.exec(textIn(event, 'DURATION')) ??
+    [];
+  const stated = ((+weeks * 7 + +days) * 24 + +hours) * 60 + +minutes + +seconds / 60;
+  return Math.round(end ? (end.instant - start.instant) / 60_000 : stated) || null;
+}
+
+/** Every start of an event that the journal could take, less those that the calendar took out. */
+export function startsOf(
+  calendar: Calendar,
+  event: Component,
+  start: Moment,
+  report: (reason: string) => void,
+): Moment[] {
+  const listed = (name: string): Moment[] =>
+    allOf(event, name).flatMap((property) =>
+      property.value.split(',').flatMap((value) => {
+        const moment = momentOf(calendar, { ...property, value: value.split('/')[0]! }, start.zone);
+        if (!moment && value.trim()) report(`${quoted(value)} among its repeats is not a date.`);
+        return moment ?? [];
+      }),
+    );
+  const repeated = allOf(event, 'RRULE').flatMap(({ value: rule }) => {
+    const until = momentOf(
+      calendar,
+      { name: 'UNTIL', parameters: {}, value: partOf(rule, 'UNTIL') ?? '' },
+      start.zone,
+    );
+    const last = Math.min(
+      calendar.horizon,
+      until ? until.instant + (until.isAllDay ? DAY_MS - 1 : 0) : Infinity,
+    );
+    const times = repeatsOf(rule, start.wall, last + DAY_MS, calendar.effort);
+    if (!times)
+      report(
+        `Only the first is read, because the repeat ${quoted(rule)} is not a daily, weekly, monthly or yearly one.`,
+      );
+    // An all-day UNTIL is a day, even where it is written as an instant.
+    const isInTime = (moment: Moment): boolean =>
+      start.isAllDay && until
+        ? moment.wall <= Math.min(until.wall, calendar.horizon) || moment.instant <= last
+        : moment.instant <= last;
+    return (times ?? []).map((wall) => momentAt(wall, start)).filter(isInTime);
+  });
+  const all = [start, ...repeated, ...listed('RDATE')];
+  if (all.length === 1 && !firstOf(event, 'EXDATE')) return all;
+  const excluded = new Set(
+    listed('EXDATE').map((moment) =>
+      occurrenceKey({ ...moment, isAllDay: moment.isAllDay || start.isAllDay }),
+    ),
+  );
+  return [...new Map(all.map((moment) => [occurrenceKey(moment), moment])).values()].filter(
+    (moment) => moment.instant > 0 && !keysOf(moment).some((key) => excluded.has(key)),
+  );
+}

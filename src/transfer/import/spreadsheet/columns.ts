@@ -1,0 +1,110 @@
+import { ask, type Job } from '../reading';
+import { readDate } from './dates';
+import { FIELD_CHOICES, matchesOf, type Column, type Field } from './fields';
+import type { Table } from './table';
+import { readDuration, readOffset, readTime } from './times';
+import { isNothing, readCancelled, readProtection, readScore, readSeeAgain, readYesOrNo } from './words';
+
+const SAMPLE_SIZE = 200;
+
+/** A heading counts only if something under it can be read that way: `Day` may hold weekdays, and `Sex` M or F. */
+const READERS: Partial<Record<Field, (cell: string) => unknown>> = {
+  date: readDate,
+  time: (cell) => readTime(cell) ?? (readDate(cell)?.clock || undefined),
+  end: (cell) => readTime(cell) ?? (readDate(cell)?.clock || undefined),
+  duration: readDuration,
+  sex: readYesOrNo,
+  protection: readProtection,
+  overall: readScore,
+  chemistry: readScore,
+  satisfaction: readScore,
+  seeAgain: readSeeAgain,
+  cancelled: readCancelled,
+  offset: readOffset,
+};
+
+/** Fields that several columns can fill together. */
+const SHARED: Field[] = ['people', 'tags', 'notes', 'other', 'omitted'];
+
+const lettersOf = (index: number): string =>
+  (index < 26 ? '' : lettersOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+function sampleOf({ rows }: Table, index: number): string[] {
+  const sample: string[] = [];
+  for (const { cells } of rows) {
+    if (cells[index] && sample.push(cells[index]) >= SAMPLE_SIZE) break;
+  }
+  return sample;
+}
+
+function matchByHeading(table: Table, columns: Column[], samples: string[][]): void {
+  const candidates = columns
+    .flatMap((column) => matchesOf(table.headings[column.index]!).map((match) => ({ ...match, column })))
+    .filter(({ field, column }) => {
+      const values = samples[column.index]!.filter((cell) => !isNothing(cell));
+      const read = READERS[field];
+      return (
+        !read || (values.length === 0 ? field !== 'date' : values.some((cell) => read(cell) !== undefined))
+      );
+    })
+    .sort((a, b) => Number(b.field === 'date') - Number(a.field === 'date') || a.rank - b.rank);
+  const taken = new Map<Field, number>();
+  for (const { field, rank, column } of candidates) {
+    // `Partner 1` and `Partner 2` are both people, where `Name` beside `Partner` is something else.
+    const isFree =
+      !taken.has(field) || field === 'notes' || (SHARED.includes(field) && taken.get(field) === rank);
+    if (column.field !== 'other' || !isFree) continue;
+    column.field = field;
+    taken.set(field, rank);
+  }
+}
+
+function findDates(job: Job, table: Table, columns: Column[], samples: string[][]): void {
+  const free = columns.filter(({ id }) => !job.answers[id]);
+  const dated = free.filter(
+    ({ index }) => samples[index]!.filter(readDate).length > samples[index]!.length / 2,
+  );
+  const named = free.filter(({ index }) => matchesOf(table.headings[index]!)[0]?.field === 'date');
+  const likely = dated.length > 0 ? dated : named;
+  const choices = likely.length > 0 ? likely : columns;
+  const id =
+    likely.length === 1
+      ? likely[0]!.id
+      : ask(job, {
+          id: 'dates',
+          text: 'Which column holds the dates?',
+          options: choices.map(({ id: value, heading, example }) => ({
+            value,
+            label: `${heading} (${example})`,
+          })),
+        });
+  const column = columns.find((candidate) => candidate.id === id);
+  if (column) column.field = 'date';
+}
+
+/** What each column holds: as the owner said, else by its heading, and for the dates by its values. */
+export function matchColumns(job: Job, table: Table): Column[] {
+  const samples = table.headings.map((_, index) => sampleOf(table, index));
+  const columns = table.headings
+    .map((heading, index): Column => ({
+      id: `column-${lettersOf(index)}`,
+      index,
+      heading: heading || `Column ${lettersOf(index)}`,
+      example: samples[index]![0]?.slice(0, 60) ?? '',
+      field: 'other',
+    }))
+    .filter(({ example }) => example);
+  matchByHeading(table, columns, samples);
+  for (const column of columns) {
+    const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(column.heading) && /^\d+$/.test(column.example);
+    if (isRowNumber) column.field = 'omitted';
+  }
+  for (const column of columns) {
+    const field = FIELD_CHOICES.find(({ value }) => value === job.answers[column.id])?.value;
+    if (!field) continue;
+    for (const other of columns) if (other.field === field && !SHARED.includes(field)) other.field = 'other';
+    column.field = field;
+  }
+  if (!columns.some(({ field }) => field === 'date')) findDates(job, table, columns, samples);
+  return columns;
+}

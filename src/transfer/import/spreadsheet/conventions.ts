@@ -1,0 +1,152 @@
+import { addYears } from 'date-fns/addYears';
+import { format } from 'date-fns/format';
+import { dateOf, dayOf } from '@/domain/time';
+import { CSV_COLUMNS } from '@/transfer/csvCells';
+import { ask, quoted, type Job } from '../reading';
+import { DATE_ORDERS, readDate, type DateOrder } from './dates';
+import type { Column, Field } from './fields';
+import type { Table } from './table';
+import { readNumber } from './times';
+import { readKind, readScore } from './words';
+
+// What a single cell cannot say is settled by its whole column, or else asked.
+
+export const STAR_FIELDS = ['overall', 'chemistry', 'satisfaction'] as const;
+export type StarField = (typeof STAR_FIELDS)[number];
+
+export interface Conventions {
+  dateOrder: DateOrder;
+  /** The top of each rating's scale. */
+  scales: Partial<Record<Field, number>>;
+  /** The minutes in one unit of a bare duration. */
+  durationUnit: number;
+  /** The type column describes dates freely (coffee, dinner), so an unknown word there is no mistake. */
+  hasFreeTypes: boolean;
+}
+
+const cellsIn = ({ rows }: Table, column: Column | undefined): { line: number; cell: string }[] =>
+  column
+    ? rows
+        .map(({ line, cells }) => ({ line, cell: cells[column.index]?.trim() ?? '' }))
+        .filter(({ cell }) => cell)
+    : [];
+
+const hasOwnColumns = ({ headings }: Table): boolean =>
+  CSV_COLUMNS.slice(0, 13).every((name) =>
+    headings.some((heading) => heading.toLowerCase() === name.toLowerCase()),
+  );
+
+function orderInHeading(heading: string): DateOrder | undefined {
+  const first = /\b(d|m|y)\1*[/. -](?:d+|m+)[/. -][dy]+\b/i.exec(heading)?.[1]?.toLowerCase();
+  return DATE_ORDERS.find((order) => order[0] === first);
+}
+
+function settleDateOrder(job: Job, table: Table, column: Column): DateOrder {
+  const dates = cellsIn(table, column).flatMap(({ line, cell }) => {
+    const days = /^\d{4}-/.test(cell) ? undefined : readDate(cell)?.days;
+    return days ? [{ line, cell, days }] : [];
+  });
+  const lastDay = dayOf(addYears(job.now, 2));
+  const readsAll = (order: DateOrder): boolean => dates.every(({ days }) => days[order]);
+  const fitting = DATE_ORDERS.filter(readsAll).filter(
+    // `24-01-31` may start with its year. With slashes or dots that is considered only when nothing else is in range.
+    (order, _, all) =>
+      order !== 'year-first' ||
+      (dates.every(({ days }) => days[order]! <= lastDay) &&
+        (dates.some(({ cell }) => cell.includes('-')) ||
+          !all.some((other) => other !== order && dates.every(({ days }) => days[other]! <= lastDay)))),
+  );
+  const orders = fitting.length > 0 ? fitting : DATE_ORDERS.slice(0, 2);
+  const unclear = dates.find(
+    ({ days }) => new Set(orders.map((order) => days[order]).filter(Boolean)).size > 1,
+  );
+  if (!unclear) return orders[0]!;
+  const stated = orderInHeading(column.heading);
+  const possible = orders.filter((order) => unclear.days[order]);
+  const answer = ask(job, {
+    id: 'date-order',
+    text: `Which day is ${quoted(unclear.cell)} on line ${unclear.line}?`,
+    options: possible.map((order) => ({
+      value: order,
+      label: format(dateOf(unclear.days[order]!), 'd MMMM yyyy'),
+    })),
+    answer: possible.find((order) => order === stated),
+  });
+  return (answer as DateOrder | undefined) ?? orders[0]!;
+}
+
+function settleScales(job: Job, table: Table, columns: Column[]): Conventions['scales'] {
+  const rated = columns
+    .filter(({ field }) => STAR_FIELDS.some((star) => star === field))
+    .map((column) => {
+      const scores = cellsIn(table, column).flatMap((found) => {
+        const score = readScore(found.cell);
+        return score ? [{ ...found, ...score }] : [];
+      });
+      const bare = scores.filter(({ outOf }) => !outOf);
+      const high = bare.filter(({ value }) => value > 5);
+      // In the journal's own columns, a few high numbers are slips and not another scale.
+      const areSlips = hasOwnColumns(table) && high.length <= Math.max(1, bare.length / 10);
+      const isHigh = (high.length > 0 && !areSlips) || scores.some(({ outOf = 5 }) => outOf !== 5);
+      const stated = Number(/(?:\/|out of|\b[01] ?(?:[-–]|to)) ?([1-9]\d*)/i.exec(column.heading)?.[1]);
+      return {
+        column,
+        stated,
+        isHigh,
+        example: high[0] ?? bare[0],
+        top: high.reduce((top, { value }) => Math.max(top, value), 5),
+      };
+    });
+  const scales: Conventions['scales'] = {};
+  let hasOtherScale = false;
+  // Beside a column that is out of 10, one with only low numbers may be too.
+  for (const { column, stated, isHigh, example, top } of rated.sort(
+    (a, b) => Number(b.isHigh) - Number(a.isHigh),
+  )) {
+    const answer: string | undefined =
+      !stated && example && (isHigh || hasOtherScale)
+        ? ask(job, {
+            id: `${column.field}-scale`,
+            text: `${column.heading} is ${quoted(example.cell)} on line ${example.line}. What is it out of?`,
+            options: ['5', '10', ...(top > 10 ? ['20', '100'] : [])].map((value) => ({
+              value,
+              label: `Out of ${value}`,
+            })),
+          })
+        : undefined;
+    scales[column.field] = stated || Number(answer ?? 5);
+    hasOtherScale ||= !stated && Number(answer ?? 5) !== 5;
+  }
+  return scales;
+}
+
+function settleDurationUnit(job: Job, table: Table, column: Column | undefined): number {
+  if (!column || /min/i.test(column.heading)) return 1;
+  if (/hour|\bhrs?\b|\(h\)/i.test(column.heading)) return 60;
+  const bare = cellsIn(table, column).filter(({ cell }) => (readNumber(cell) ?? 0) > 0);
+  const small = bare.filter(({ cell }) => readNumber(cell)! <= 12);
+  if (hasOwnColumns(table) || small.length <= bare.length / 2) return 1;
+  const answer = ask(job, {
+    id: 'duration-unit',
+    text: `${column.heading} is ${quoted(small[0]!.cell)} on line ${small[0]!.line}. Is that hours or minutes?`,
+    options: [
+      { value: 'hours', label: 'Hours' },
+      { value: 'minutes', label: 'Minutes' },
+    ],
+  });
+  return answer === 'hours' ? 60 : 1;
+}
+
+export function settleConventions(job: Job, table: Table, columns: Column[]): Conventions {
+  const columnOf = (wanted: Field): Column | undefined => columns.find(({ field }) => field === wanted);
+  const types = cellsIn(table, columnOf('kind'));
+  return {
+    dateOrder: settleDateOrder(job, table, columnOf('date')!),
+    scales: settleScales(job, table, columns),
+    durationUnit: settleDurationUnit(job, table, columnOf('duration')),
+    hasFreeTypes:
+      !hasOwnColumns(table) &&
+      types.filter(({ cell }) => !readKind(cell)).length >
+        Math.min(types.length / 2, Math.max(1, types.length / 10)),
+  };
+}

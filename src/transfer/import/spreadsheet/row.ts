@@ -1,0 +1,160 @@
+import { Refusal } from '@/domain/failure';
+import type { ImportedActivity } from '@/domain/imported';
+import type { Kind, RatingValues, Start } from '@/domain/records';
+import { nameKey } from '@/domain/text';
+import { dayOf, localStartOf, startOn, timeOf } from '@/domain/time';
+import { BLANK_ACTIVITY, keepInNotes, ratingInWords } from '../admit';
+import { joinLines, quoted } from '../reading';
+import { STAR_FIELDS, type Conventions, type StarField } from './conventions';
+import { readDate } from './dates';
+import type { Column, Field, Row } from './fields';
+import { minutesBetween, readDuration, readOffset, readTime, type WrittenTime } from './times';
+import {
+  isNothing,
+  readCancelled,
+  readKind,
+  readProtection,
+  readScore,
+  readSeeAgain,
+  readYesOrNo,
+} from './words';
+
+export interface Layout extends Conventions {
+  columns: Partial<Record<Field, Column[]>>;
+  peopleIn: (row: Row) => string[];
+  tagsIn: (row: Row) => string[];
+}
+
+/** A row as it is being read, with what had to be put aside so far. */
+interface Cursor {
+  row: Row;
+  layout: Layout;
+  aside: { notes: string; remarks: string[] };
+}
+
+const textsOf = ({ row, layout }: Cursor, field: Field): string[] =>
+  (layout.columns[field] ?? []).map(({ index }) => row.cells[index] ?? '');
+
+const cellOf = (cursor: Cursor, field: Field): string => textsOf(cursor, field)[0]?.trim() ?? '';
+
+const headingOf = ({ layout }: Cursor, field: Field): string => layout.columns[field]?.[0]?.heading ?? '';
+
+/** A cell's value. One that cannot be read is kept in the notes, as it was typed. */
+function valueOf<Value>(
+  cursor: Cursor,
+  field: Field,
+  read: (cell: string) => Value | undefined,
+  what: string,
+): Value | undefined {
+  const cell = cellOf(cursor, field);
+  const value = cell ? read(cell) : undefined;
+  if (value === undefined && !isNothing(cell)) {
+    const heading = headingOf(cursor, field);
+    keepInNotes(cursor.aside, `${heading}: ${cell}`, `${heading} ${quoted(cell)} is not ${what}`);
+  }
+  return value;
+}
+
+function timeIn(cell: string): WrittenTime | undefined {
+  const time = readTime(cell) ?? readTime(readDate(cell)?.clock ?? '');
+  if (!time && /^\d+:\d+(:\d+)?( ?[ap]m)?$/i.test(cell))
+    throw new Refusal(`${quoted(cell)} is not a real time.`);
+  return time;
+}
+
+function readStart(cursor: Cursor): Start & { minutes: number | null } {
+  const cell = cellOf(cursor, 'date');
+  const date = readDate(cell);
+  const day =
+    date && (date.days[cursor.layout.dateOrder] ?? date.days['day-first'] ?? date.days['month-first']);
+  if (!day)
+    throw new Refusal(
+      cell ? `The date ${quoted(cell)} is not a real day with its month and year.` : 'This row has no date.',
+    );
+  const own = valueOf(cursor, 'time', timeIn, 'a clear time of day');
+  const clock = own ?? (date.clock ? readTime(date.clock) : undefined);
+  if (date.clock && !clock) throw new Refusal(`The time in ${quoted(cell)} cannot be read.`);
+  const time = clock?.time ?? null;
+  const end =
+    valueOf(cursor, 'end', (text) => (time ? timeIn(text)?.time : undefined), 'the end of a clear start') ??
+    clock?.end;
+  const minutes = time && end ? minutesBetween(time, end) || null : null;
+  const offset = valueOf(cursor, 'offset', readOffset, 'an offset from UTC') ?? clock?.offset;
+  if (offset === undefined) return { ...startOn(day, time), minutes };
+  const startAt = Date.parse(`${localStartOf({ day, time })}Z`) - offset * 60_000;
+  // A stamp in UTC is nobody's clock, so the device's stands in.
+  return clock?.isUtc
+    ? { startAt, day: dayOf(startAt), time: timeOf(startAt), minutes }
+    : { startAt, day, time, minutes };
+}
+
+function readType(cursor: Cursor): Kind {
+  const cell = cellOf(cursor, 'kind');
+  const kind = readKind(cell);
+  if (!kind && !isNothing(cell) && !cursor.layout.hasFreeTypes)
+    throw new Refusal(`The type ${quoted(cell)} is not date, sex or both.`);
+  valueOf(cursor, 'kind', readKind, 'date, sex or both');
+  const hadSex = valueOf(cursor, 'sex', readYesOrNo, 'yes or no') === 'yes';
+  return hadSex && kind !== 'sex' ? 'both' : (kind ?? 'date');
+}
+
+/** Whole stars out of 5, with the score as it was written where that is something else. */
+function readStars(cursor: Cursor, field: StarField): { stars: number | null; written: string } {
+  const score = valueOf(cursor, field, readScore, 'a rating');
+  if (!score) return { stars: null, written: '' };
+  const { value, outOf = cursor.layout.scales[field] ?? 5 } = score;
+  const heading = headingOf(cursor, field);
+  if (value > outOf || value < (outOf === 5 ? 0.5 : 0)) {
+    throw new Refusal(`${heading} is ${quoted(cellOf(cursor, field))}, and must be from 1 to ${outOf}.`);
+  }
+  const stars = Math.max(1, Math.round((value * 5) / outOf));
+  if (outOf === 5 && stars === value) return { stars, written: '' };
+  cursor.aside.remarks.push(`${heading} ${value}/${outOf} becomes ${stars} of 5 stars.`);
+  return { stars, written: `${heading}: ${value}/${outOf}` };
+}
+
+function readRating(cursor: Cursor): RatingValues | null {
+  const scores = STAR_FIELDS.map((field) => readStars(cursor, field));
+  const [overall, chemistry = null, satisfaction = null] = scores.map(({ stars }) => stars);
+  const seeAgain = valueOf(cursor, 'seeAgain', readSeeAgain, 'yes, no or unsure') ?? 'unsure';
+  const note = joinLines([...textsOf(cursor, 'ratingNote'), ...scores.map(({ written }) => written)]);
+  if (overall) return { overall, chemistry, satisfaction, seeAgain, note };
+  const rest = ratingInWords({ chemistry, satisfaction, seeAgain, note });
+  if (rest) keepInNotes(cursor.aside, rest, 'This rating has no overall score');
+  return null;
+}
+
+/** The activity in a row. Throws a Refusal when the row cannot be one. */
+export function readRow(row: Row, layout: Layout): ImportedActivity {
+  const cursor: Cursor = { row, layout, aside: { notes: '', remarks: [] } };
+  const { minutes, ...start } = readStart(cursor);
+  const values = {
+    kind: readType(cursor),
+    durationMin:
+      valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.durationUnit), 'a duration') ?? minutes,
+    place: textsOf(cursor, 'place')[0] ?? '',
+    notes: joinLines(textsOf(cursor, 'notes')),
+    protection: valueOf(cursor, 'protection', readProtection, 'yes, no or unknown') ?? null,
+    cancelled: valueOf(cursor, 'cancelled', readCancelled, 'yes or no') === 'yes',
+    people: layout.peopleIn(row),
+    tags: layout.tagsIn(row),
+    rating: readRating(cursor),
+  };
+  const others = (layout.columns.other ?? []).map(({ heading, index }) =>
+    row.cells[index] ? `${heading}: ${row.cells[index]}` : '',
+  );
+  return {
+    ...BLANK_ACTIVITY,
+    ...start,
+    ...values,
+    notes: joinLines([values.notes, cursor.aside.notes, ...others]),
+    line: row.line,
+    // By its values and not its spelling, so that a file saved again by another program is still the same.
+    source: JSON.stringify([
+      start.day,
+      start.time,
+      { ...values, people: values.people.map(nameKey), tags: values.tags.map(nameKey) },
+    ]),
+    remarks: cursor.aside.remarks,
+  };
+}

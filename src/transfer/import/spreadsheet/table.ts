@@ -1,0 +1,82 @@
+import { Refusal } from '@/domain/failure';
+import { CSV_COLUMNS, unescapeCell } from '@/transfer/csvCells';
+import { readDate } from './dates';
+import { fieldsNamedIn, matchesOf, MOST_COLUMNS, type Row, type Sheet } from './fields';
+
+export interface Table {
+  name: string;
+  headings: string[];
+  /** Titles and the like above the header. */
+  above: Row[];
+  rows: Row[];
+  /** Export wrote it, so every cell is taken to the letter. */
+  isExport: boolean;
+}
+
+const ROWS_TO_SEARCH = 50;
+
+const tidy = (cell: string): string =>
+  /^[!-&(-~]([ -~]*[!-~])?$|^$/.test(cell)
+    ? cell
+    : unescapeCell(cell.trim())
+        .normalize('NFC')
+        .replace(/\r\n?/g, '\n')
+        .replace(/[\u00a0\u202f]/g, ' ')
+        .replace(/[\u200b\ufeff]/g, '');
+
+const hasDate = ({ cells }: Row): boolean =>
+  cells.slice(0, MOST_COLUMNS).some((cell) => readDate(cell.trim()));
+
+const filledIn = (row: Row | undefined): number => row?.cells.filter((cell) => cell.trim()).length ?? 0;
+
+/** The index of the header, -1 when the rows start without one, or undefined when this is no table of dates. */
+function headerIndex(rows: Row[]): number | undefined {
+  const top = rows.slice(0, ROWS_TO_SEARCH);
+  const dated = top.map(hasDate);
+  const widest = Math.max(0, ...top.map(filledIn));
+  const first = top.findIndex((row, index) => dated[index] && filledIn(row) > Math.min(widest / 2, 2));
+  // Below the first full row of values, a row that lacks its date is no header, whatever words it holds.
+  const scores = top.map((row, index) =>
+    dated[index] ? 0 : fieldsNamedIn(row.cells) * (first >= 0 && index > first ? 0.4 : 1),
+  );
+  const best = Math.max(0, ...scores);
+  if (best > 1) return scores.lastIndexOf(best, first > scores.indexOf(best) ? first : undefined);
+  const start = first >= 0 ? first : dated.indexOf(true);
+  if (start < 0) {
+    const named = top.findIndex(({ cells }) => cells.some((cell) => matchesOf(cell)[0]?.field === 'date'));
+    return named < 0 ? undefined : named;
+  }
+  const named = scores.lastIndexOf(1, start);
+  if (named >= 0 && filledIn(top[named]) >= filledIn(top[start - 1])) return named;
+  return start > 0 && !dated[start - 1] && filledIn(top[start - 1]) >= Math.min(2, widest) ? start - 1 : -1;
+}
+
+export function tableIn({ name, rows }: Sheet): Table | undefined {
+  const index = headerIndex(rows);
+  if (index === undefined) return undefined;
+  const header = rows[index]?.cells ?? [];
+  const isExport = CSV_COLUMNS.every((column) => header.includes(column));
+  const body = rows
+    .slice(index + 1)
+    .map(({ line, cells }) => ({ line, cells: cells.map(isExport ? unescapeCell : tidy) }));
+  const widths = body.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  const width = Math.max(
+    header.length,
+    widths[index < 0 ? widths.length >> 1 : (widths.length - 1) >> 2] ?? 0,
+  );
+  if (width > MOST_COLUMNS)
+    throw new Refusal(`A spreadsheet can have up to ${MOST_COLUMNS} columns. Delete some.`);
+  const headings = Array.from({ length: width }, (_, column) =>
+    tidy(header[column] ?? '').replace(/\s+/g, ' '),
+  );
+  const isHeaderAgain = ({ cells }: Row): boolean =>
+    index >= 0 && headings.every((heading, column) => heading === (cells[column] ?? ''));
+  const isRuledLine = ({ cells }: Row): boolean => cells.every((cell) => /^[\s`:=_-]*$/.test(cell));
+  return {
+    name,
+    headings,
+    above: rows.slice(0, Math.max(index, 0)),
+    rows: body.filter((row) => !isHeaderAgain(row) && !isRuledLine(row)),
+    isExport,
+  };
+}

@@ -1,0 +1,98 @@
+import type { TimeOfDay } from '@/domain/records';
+import { fold } from '@/domain/text';
+import { isTimeOfDay } from '@/domain/time';
+import { clockOfSerial } from './xlsxNumbers';
+
+export interface WrittenTime {
+  time: TimeOfDay;
+  /** The end of a range such as `19:00–21:30`. */
+  end?: TimeOfDay;
+  /** Minutes ahead of UTC. */
+  offset?: number;
+  isUtc?: boolean;
+}
+
+const CLOCK = /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.]\d\d(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m?\.?|(h|hrs?|uhr))?$/;
+
+function clockIn(text: string): TimeOfDay | undefined {
+  if (/^(noon|midday)$/.test(text)) return '12:00';
+  if (text === 'midnight') return '00:00';
+  // A spreadsheet's fraction of a day. Two decimals could as well be minutes past midnight.
+  if (/^0[.,](\d|\d{3,}|[6-9]\d)$/.test(text)) return clockOfSerial(Number(text.replace(',', '.')));
+  const [, hours, minutes, half, unit] = CLOCK.exec(text) ?? [];
+  const hour = Number(hours);
+  // A bare 8 or 830 may be morning or evening.
+  const isBare = /^(\d|1[0-2]|\d{3})$/.test(text) && !unit;
+  if (!hours || isBare || (half && hour > 12 && half === 'a')) return undefined;
+  const time = `${String(half && hour <= 12 ? (hour % 12) + (half === 'p' ? 12 : 0) : hour).padStart(2, '0')}:${minutes ?? '00'}`;
+  return isTimeOfDay(time) ? time : undefined;
+}
+
+/** `+01:00`, `-0530` or `UTC+1` in minutes. */
+export function readOffset(cell: string): number | undefined {
+  if (/^(z|utc|gmt)$/i.test(cell)) return 0;
+  const [, sign, hours, minutes = 0] =
+    /^(?:utc|gmt)? ?([+−-]?)(\d{1,2})(?::?([0-5]\d))?(?::00)?$/i.exec(cell) ?? [];
+  const offset = Number(hours) * 60 + Number(minutes);
+  if (!(offset <= 14 * 60)) return undefined;
+  return sign && sign !== '+' ? -offset : offset;
+}
+
+/** A time in any usual spelling, perhaps with an end or an offset. */
+export function readTime(cell: string): WrittenTime | undefined {
+  if (isTimeOfDay(cell)) return { time: cell };
+  if (cell.length > 60) return undefined;
+  // A time that went through a spreadsheet may have gained its day zero.
+  const text = fold(cell)
+    .trim()
+    .replace(/^(1899-12-3[01]|1900-01-0[01])[ t]/, '');
+  const [, clock = '', zone = ''] =
+    /^(.*?) ?(z|(?:utc|gmt)(?:[+-].*)?|\+[\d:]+)$/.exec(text) ??
+    /^(\d\d:\d\d:[\d.]+) ?(-[\d:]{2,5})$/.exec(text) ??
+    [];
+  if (zone) {
+    const [time, offset] = [clockIn(clock), readOffset(zone)];
+    return time && offset !== undefined ? { time, offset, isUtc: !/\d/.test(zone) } : undefined;
+  }
+  const [from = '', to, extra] = text.split(/ ?(?:[-–—]|\bto\b|\bbis\b) ?/);
+  const end = to === undefined ? undefined : clockIn(to);
+  if (extra !== undefined || (to !== undefined && !end)) return undefined;
+  // In `7–9pm` the start takes the end's half of the day, unless that would put it after the end.
+  const half = /[ap]\.?m/.test(from) ? undefined : /[ap]\.?m/.exec(to ?? '')?.[0];
+  const shared = half && clockIn(from + half);
+  const other = half && clockIn(from + (half.startsWith('a') ? 'pm' : 'am'));
+  const hourOf = (time: TimeOfDay): number => Number(time.replace(':', '.'));
+  const time = shared && end ? (hourOf(shared) <= hourOf(end) ? shared : other) : clockIn(from);
+  return time ? { time, end } : undefined;
+}
+
+export function minutesBetween(start: TimeOfDay, end: TimeOfDay): number {
+  const minutesOf = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return (minutesOf(end) - minutesOf(start) + 1440) % 1440;
+}
+
+/** `90`, `1,5` or `9e1`. `1,440` is a thousand and more. */
+export function readNumber(cell: string): number | undefined {
+  const text = cell
+    .normalize('NFKC')
+    .replace(/^([1-9]\d?),(\d{3})$/, '$1$2')
+    .replace(',', '.');
+  return text.length < 30 && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
+}
+
+/** A duration in minutes. A bare number counts in `unit` minutes. */
+export function readDuration(cell: string, unit = 1): number | undefined {
+  const number = readNumber(cell);
+  if (number !== undefined) return Math.round(number * unit);
+  if (cell.length > 40) return undefined;
+  const text = fold(cell)
+    .replace(',', '.')
+    .replace(/^(about|approx\.?|ca\.?|~) ?/, '');
+  const [whole, hours = 0, minutes = 0] =
+    /^(\d+):([0-5]\d)(?::\d\d)?(?: ?h)?$/.exec(text) ??
+    /^(?:(\d*\.?\d+) ?(?:h|hrs?|hours?|std|stunden?|heures?|horas?)\.? ?)?(?:(?:and )?(\d+) ?(?:m|mins?|minutes?|minuten|minutos)?\.?)?$/.exec(
+      text,
+    ) ??
+    [];
+  return whole ? Math.round(Number(hours) * 60 + Number(minutes)) : undefined;
+}

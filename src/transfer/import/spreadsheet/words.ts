@@ -1,0 +1,65 @@
+import type { Kind, Protection, SeeAgain } from '@/domain/records';
+import { fold } from '@/domain/text';
+import { readNumber } from './times';
+
+/** Reads a cell as one of a few meanings, each with the words that people use for it. */
+function vocabulary<Meaning extends string>(
+  words: Record<Meaning, string>,
+): (cell: string) => Meaning | undefined {
+  const meanings = new Map(
+    (Object.keys(words) as Meaning[]).flatMap((meaning) =>
+      words[meaning].split(', ').map((word) => [fold(word), meaning] as const),
+    ),
+  );
+  return (cell) =>
+    meanings.get(cell) ??
+    meanings.get(
+      fold(cell.slice(0, 60))
+        .replace(/[.!\ufe0f]+$/, '')
+        .replace(/ ?[+&/,] ?/g, ' and ')
+        .replace(/[\s_-]+/g, ' '),
+    );
+}
+
+const YES = 'yes, y, true, 1, x, ✓, ✔, ✅, 👍, yep, yeah, definitely, ja, oui, si, sim, wahr, vrai, да, はい';
+const NO = 'no, n, false, 0, ✗, ❌, 👎, nope, never, nein, non, nao, nee, falsch, faux, нет, いいえ';
+const UNSURE = 'unsure, unknown, maybe, perhaps, not sure, undecided, ?, vielleicht, peut etre, quizas';
+
+/** What people type to say that a cell has no value. */
+export const isNothing = (cell: string): boolean => /^(|[-–—?]+|n\/?a|none|null)$/i.test(cell);
+
+export const readYesOrNo = vocabulary({ yes: YES, no: NO });
+
+export const readCancelled = vocabulary({ yes: `${YES}, cancelled, canceled`, no: NO });
+
+export const readSeeAgain = vocabulary<SeeAgain>({ yes: YES, no: NO, unsure: UNSURE });
+
+export const readProtection = vocabulary<Protection>({
+  yes: `${YES}, protected, condom, condoms, used`,
+  no: `${NO}, unprotected, none, not used`,
+  unknown: UNSURE,
+});
+
+export const readKind = vocabulary<Kind>({
+  date: 'date, dates, cita, rendez vous, treffen, свидание',
+  sex: 'sex, hookup, hook up, intercourse, intimacy, intimate, one night stand, sexual activity, sexo, sexe, sesso, seks, секс',
+  both: 'both, date with sex, date and sex, sex and date, beides, ambos, les deux',
+});
+
+export interface Score {
+  value: number;
+  /** The top of the scale, where the cell states it. */
+  outOf?: number;
+}
+
+/** `4`, `3,5`, `8/10`, `4 stars`, `80%` or `★★★★☆`. */
+export function readScore(cell: string): Score | undefined {
+  const plain = readNumber(cell);
+  if (plain !== undefined) return { value: plain };
+  if (cell.length > 30) return undefined;
+  if (/^[★⭐*][★⭐*☆\ufe0f ]*$/.test(cell)) return { value: cell.match(/[★⭐*]/g)!.length };
+  const [, number = '', outOf, percent] =
+    /^([\d.,]+) ?(?:(?:\/|out of|of) ?([1-9]\d*)|(%))? ?(?:stars?|[★⭐*]\ufe0f?)?$/i.exec(cell) ?? [];
+  const value = readNumber(number);
+  return value === undefined ? undefined : { value, outOf: percent ? 100 : Number(outOf) || undefined };
+}
