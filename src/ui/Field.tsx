@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Text } from './Text';
-import { space } from './tokens';
 
 /** How a field asks the screen around it to scroll it into view. */
 export const RevealContext = createContext<(field: View) => void>(() => undefined);

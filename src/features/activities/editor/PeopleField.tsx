@@ -26,11 +26,13 @@ export function PeopleField({
   const name = typedName.trim();
   const isRecent = ({ id }: Person): boolean => recent.some((person) => person.id === id);
   const isChosen = ({ id }: Person): boolean => people.some((person) => person.id === id);
-  const everyone = usePersonChoices(name !== '' || !people.every(isRecent)).data;
+  const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
+  const choices = usePersonChoices(name !== '' || !people.every(isRecent));
+  const everyone = choices.data;
   const known = everyone ?? recent;
 
   const matches = name ? peopleMatching(known, name) : [];
-  const namesakes = matches.filter((person) => nameKey(person.name) === nameKey(name));
+  const namesakes = matches.filter(isNamesake);
   const nameProblem = name ? checkName(name) : undefined;
   const offered: Person[] = name ? [...new Set([...namesakes, ...matches.slice(0, MOST_MATCHES)])] : recent;
   const shown = [...offered, ...people.filter(({ id }) => !offered.some((person) => person.id === id))];
@@ -42,10 +44,12 @@ export function PeopleField({
     });
   }
 
-  function submit(): void {
-    if (!name || nameProblem || !everyone) return;
-    if (namesakes.length === 0) choose({ id: randomId(), name });
-    else if (namesakes.length === 1) choose(namesakes[0]!);
+  async function submit(): Promise<void> {
+    if (!name || nameProblem) return;
+    // Return may be pressed before the contacts have been read.
+    const all = everyone ?? (await choices.refetch()).data;
+    const same = all?.filter(isNamesake);
+    if (same && same.length <= 1) choose(same[0] ?? { id: randomId(), name });
   }
 
   return (
