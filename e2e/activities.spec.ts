@@ -158,13 +158,13 @@ test.describe('in a new journal', () => {
     await button(page, 'Tomorrow').click();
     await button(page, 'Save').click();
     await activityRow(page, /Sam.*Planned.*Night market/).click();
-    await expect(button(page, 'Last time')).toContainText('Loves dumplings');
-    await expect(stars(button(page, 'Last time'), 4)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Last time' })).toContainText('Loves dumplings');
+    await expect(stars(page.getByRole('button', { name: 'Last time' }), 4)).toBeVisible();
     await expectAccessible(page);
 
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      button(page, 'Add to my calendar').click(),
+      page.getByRole('button', { name: 'Add to my calendar' }).click(),
     ]);
     const ics = readFileSync(await download.path(), 'utf8');
     expect(ics).toMatch(/DTSTART:20261119T190000Z.*SUMMARY:Appointment.*BEGIN:VALARM/s);

@@ -46,6 +46,9 @@
       :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px var(--ground);
       }
+      [data-letters]::after {
+        content: attr(data-letters);
+      }
     </style>
   </head>
   <body>

@@ -23,7 +23,7 @@ interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
   trailing?: ReactNode;
 }
 
-/** A row of a Group. Its title alone is its name; the rest is read after it. */
+/** A row of a Group. Its name is all the text that it shows. */
 export function Row({
   title,
   detail,
@@ -62,13 +62,7 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={[value, detail].filter(Boolean).join('. ') || undefined}
-      onPress={onPress}
-      {...rest}
-      style={styles.row}
-    >
+    <Touchable onPress={onPress} {...rest} style={styles.row}>
       {content}
     </Touchable>
   );

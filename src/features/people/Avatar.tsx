@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { initialsOf } from '@/domain/people';
 import type { Person } from '@/domain/records';
 import { coverPhotoIds } from '@/journal/photos';
+import { decorative } from '@/ui/decorative';
 import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -24,9 +25,13 @@ export function Avatar({ person, size = 44 }: { person: Person; size?: number })
       {uri ? (
         <Picture key={person.id} uri={uri} />
       ) : (
-        <Text strong color="accent" allowFontScaling={false} style={letters}>
-          {initialsOf(person.name)}
-        </Text>
+        <Text
+          strong
+          color="accent"
+          allowFontScaling={false}
+          style={letters}
+          {...decorative(initialsOf(person.name))}
+        />
       )}
     </View>
   );

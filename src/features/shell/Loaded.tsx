@@ -9,9 +9,13 @@ import { goBack } from './routes';
 import { useJournal } from './useJournal';
 
 export interface LoadedProps<T> {
-  query: { data: T | undefined; error: Error | null; refetch: () => unknown };
+  query: { data: T | undefined; error: Error | null; isFetching: boolean; refetch: () => unknown };
   children: (data: T) => ReactNode;
 }
+
+/** A null from the cache means "no such record", which an Undo may since have changed: wait for the new read. */
+export const isReady = <T,>(query: LoadedProps<T>['query']): query is typeof query & { data: T } =>
+  !query.error && query.data !== undefined && !(query.data === null && query.isFetching);
 
 /** A read's result, or that it is under way or has failed. A failure is never shown as an empty journal. */
 export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
@@ -22,7 +26,7 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
       </EmptyState>
     );
   }
-  return query.data === undefined ? <Loading /> : children(query.data);
+  return isReady(query) ? children(query.data) : <Loading />;
 }
 
 /** Leaves a screen whose record is not in this journal. A message would hint that there is another. */

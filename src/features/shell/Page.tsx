@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/ui/Screen';
 import type { ScreenProps } from '@/ui/Screen';
-import { Loaded } from './Loaded';
+import { isReady, Loaded } from './Loaded';
 import type { LoadedProps } from './Loaded';
 import { goBack } from './routes';
 
@@ -12,7 +12,7 @@ export function Page(props: Omit<ScreenProps, 'onBack' | 'aboveTabs'> & { title:
 
 /** For a screen whose title depends on what it reads: it has Back while that loads, or if it fails. */
 export function LoadedPage<T>({ query, children }: LoadedProps<T>): ReactNode {
-  if (query.data !== undefined && !query.error) return children(query.data);
+  if (isReady(query)) return children(query.data);
   return (
     <Screen onBack={goBack}>
       <Loaded query={query}>{children}</Loaded>
