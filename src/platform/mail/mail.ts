@@ -1,5 +1,5 @@
-import { File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { cacheFile } from '../files/shareSheet';
 import { duringTrip } from '../trips/trips';
 import { recipientsOf } from './draft';
 import type { Attachment, HandOff, MailDraft } from './draft';
@@ -8,8 +8,7 @@ export const canComposeMail = (): Promise<boolean> => isAvailableAsync().catch((
 
 /** It stays until the lock sweeps the cache: Android's mail apps read it after the call has returned. */
 function inCache({ name, bytes }: Attachment): string {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = cacheFile(name);
   file.write(bytes);
   return file.uri;
 }

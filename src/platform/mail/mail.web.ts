@@ -1,3 +1,4 @@
+import { download } from '../files/download.web';
 import { duringTrip } from '../trips/trips';
 import type { Attachment, HandOff, MailDraft } from './draft';
 import { mailtoUrl, unsentMessage } from './formats';
@@ -23,8 +24,6 @@ export async function composeMail(draft: MailDraft): Promise<HandOff> {
     return 'opened';
   }
   if (await offerToShareSheet(attachment, draft.subject)) return 'opened';
-  const href = URL.createObjectURL(new Blob([unsentMessage(draft, attachment)], { type: 'message/rfc822' }));
-  Object.assign(document.createElement('a'), { href, download: 'draft.eml' }).click();
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  download(unsentMessage(draft, attachment), 'draft.eml', 'message/rfc822');
   return 'downloaded';
 }

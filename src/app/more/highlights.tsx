@@ -1,0 +1,1 @@
+export { StandoutsScreen as default } from '@/features/trends/StandoutsScreen';

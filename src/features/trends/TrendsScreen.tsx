@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TIMEFRAMES } from '@/domain/trends/timeframes';
+import type { Timeframe } from '@/domain/trends/timeframes';
+import { readTrends } from '@/journal/trends/days';
+import { readRanking } from '@/journal/trends/ratings';
+import { Chips } from '@/ui/Chip';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { Segmented } from '@/ui/Segmented';
+import { space } from '@/ui/tokens';
+import { PersonFilter, TagFilter } from '../activities/filters';
+import { Loaded } from '../shell/Loaded';
+import { routes } from '../shell/routes';
+import { TabPage } from '../shell/TabPage';
+import { useWeekStart } from '../shell/useJournal';
+import { useJournalQuery } from '../shell/useJournalQuery';
+import { Answers } from './Answers';
+import { Charts } from './Charts';
+import { Compatibility } from './Compatibility';
+
+const OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));
+
+export function TrendsScreen(): ReactNode {
+  const [timeframe, setTimeframe] = useState<Timeframe>('6M');
+  const [contactId, setContactId] = useState<string>();
+  const [tagId, setTagId] = useState<string>();
+  const query = { timeframe, weekStartsOn: useWeekStart(), filter: { contactId, tagId } };
+  // The filter comes back with its result, since the last result stays up while the next is read.
+  const trends = useJournalQuery(
+    ['trends', query],
+    async (reader, now) => ({ trends: await readTrends(reader, query, now), filter: query.filter }),
+    { keepPrevious: true },
+  );
+  const ranking = useJournalQuery(['ranking'], readRanking);
+
+  return (
+    <TabPage title="Trends">
+      <View style={{ gap: space.xs, marginBottom: -space.sm }}>
+        <Segmented
+          role="button"
+          label="Timeframe"
+          options={OPTIONS}
+          value={timeframe}
+          onChange={setTimeframe}
+        />
+        <Chips>
+          <PersonFilter value={contactId} onChange={setContactId} />
+          <TagFilter value={tagId} onChange={setTagId} />
+        </Chips>
+      </View>
+      <Loaded query={trends}>
+        {(shown) => (
+          <>
+            <Answers trends={shown.trends} ranking={ranking.data} />
+            <Charts {...shown} />
+            <Loaded query={ranking}>{(contacts) => <Compatibility ranking={contacts} />}</Loaded>
+            <Group>
+              <Row
+                icon={Sparkles}
+                title="What goes with your best dates"
+                onPress={() => router.push(routes.standouts)}
+              />
+              <Row icon={CalendarRange} title="A year at a glance" onPress={() => router.push(routes.year)} />
+              <Row icon={Stethoscope} title="For a clinic visit" onPress={() => router.push(routes.clinic)} />
+            </Group>
+          </>
+        )}
+      </Loaded>
+    </TabPage>
+  );
+}
