@@ -19,6 +19,7 @@ import { Progress } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
+import { joined } from '../activities/wording';
 import { ReachButtons } from '../people/ReachButtons';
 import { Loaded } from '../shell/Loaded';
 import { Page } from '../shell/Page';
@@ -90,7 +91,7 @@ function PartnerRow({ partner }: { partner: Partner }): ReactNode {
       />
       <View style={styles.reach}>
         <Text variant="detail" color="muted" selectable>
-          {[phone, email].filter(Boolean).join(' · ') || 'No phone or e-mail saved'}
+          {joined(phone, email) || 'No phone or e-mail saved'}
         </Text>
         <ReachButtons contact={partner} />
       </View>

@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { joined } from '../activities/wording';
 import { routes } from '../shell/routes';
 import { useAttempt } from '../shell/useAttempt';
 import { useJournal, usePreferences } from '../shell/useJournal';
@@ -53,14 +54,13 @@ function Ranked({ contact, namesake }: { contact: RankedContact; namesake: boole
   const [open, setOpen] = useState(false);
   const { name, nickname, howMet, status, rated, score } = contact;
   const ended = status === 'ended';
-  const details = [countOf(rated, 'rating'), namesake && (nickname || howMet), ended && 'Ended'];
   return (
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
         <View style={styles.name}>
           <Text color={ended ? 'muted' : 'text'}>{name}</Text>
           <Text variant="caption" color="muted">
-            {details.filter(Boolean).join(' · ')}
+            {joined(countOf(rated, 'rating'), namesake && (nickname || howMet), ended && 'Ended')}
           </Text>
         </View>
         <View style={[styles.track, styles.scoreTrack]}>

@@ -10,6 +10,7 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { ANSWER_NAMES } from '../activities/wording';
 import { Loaded } from '../shell/Loaded';
 import { useJournalQuery } from '../shell/useJournalQuery';
 
@@ -17,7 +18,6 @@ const MOST_POINTS = 40;
 const STARS = [5, 4, 3, 2, 1];
 const STEP = 22;
 const INSET = 5;
-const ANSWERS = { yes: 'Yes', no: 'No', unsure: 'Unsure' };
 
 function RatingsLine({ ratings }: { ratings: DatedRating[] }): ReactNode {
   const { accent, line } = useColors();
@@ -92,7 +92,7 @@ export function RatingsOverTime({ contactId }: { contactId: string }): ReactNode
             {ratings.length > 1 && <RatingsLine ratings={ratings.slice(-MOST_POINTS)} />}
             <Row
               title="Would see again"
-              value={ANSWERS[ratings.at(-1)!.seeAgain]}
+              value={ANSWER_NAMES[ratings.at(-1)!.seeAgain]}
               detail={`After ${formatDay(ratings.at(-1)!.day)}`}
             />
           </Group>

@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { countOf } from '@/domain/text';
@@ -58,7 +58,7 @@ export function StandoutsScreen(): ReactNode {
             </>
           ) : (
             <EmptyState
-              icon={Sparkles}
+              icon={Star}
               title="Nothing stands out yet"
               message={`Give your dates tags and places. One shows here once ${FEWEST_DATES} or more of its dates are rated clearly above or below your average.`}
             />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -62,7 +62,7 @@ export function TrendsScreen(): ReactNode {
             <Loaded query={ranking}>{(contacts) => <Compatibility ranking={contacts} />}</Loaded>
             <Group>
               <Row
-                icon={Sparkles}
+                icon={Star}
                 title="What goes with your best dates"
                 onPress={() => router.push(routes.standouts)}
               />

@@ -31,11 +31,11 @@ import { useNow } from '../shell/useNow';
 const CELL = 10;
 const disc = (r: number): string => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
-// Each is drawn from its cell's centre. Kinds differ in shape, for those who cannot tell the colours apart.
+// Each is drawn from its cell's centre. The kinds have the shapes of the calendar's dots.
 const SHAPES: Record<Kind | 'none', string> = {
-  date: disc(4),
-  sex: 'm-3.5 -3.5h7v7h-7z',
-  both: 'm0 -4.7l4.7 4.7l-4.7 4.7l-4.7 -4.7z',
+  date: disc(3.6),
+  sex: 'm0 -4.4l4.4 4.4l-4.4 4.4l-4.4 -4.4z',
+  both: 'm-2 -2.7h4a2.7 2.7 0 0 1 0 5.4h-4a2.7 2.7 0 0 1 0 -5.4z',
   none: disc(1.8),
 };
 
