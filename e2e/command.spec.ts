@@ -17,7 +17,7 @@ async function request(port: string, path: string, headers = {}) {
   return { status: response.statusCode, body: await text(response) };
 }
 
-test('the package holds the built app, its command, and nothing else', ({ packedFiles }) => {
+test('the package holds the built app, its command and server, and nothing else', ({ packedFiles }) => {
   expect(packedFiles).toEqual(
     expect.arrayContaining([
       'bin/diary.mjs',
@@ -27,7 +27,12 @@ test('the package holds the built app, its command, and nothing else', ({ packed
     ]),
   );
   expect(
-    packedFiles.filter((file) => !/^(bin\/|dist\/[^.]|package\.json$|README|LICENSE)/.test(file)),
+    packedFiles.filter(
+      (file) =>
+        !/^(bin\/|dist\/[^.]|node_modules\/(sirv|@polka|mrmime|totalist)\/|package\.json$|README|LICENSE)/.test(
+          file,
+        ),
+    ),
   ).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 // `npm install --global <git URL>` builds in a temporary clone, links that clone in place of the package's folder,
 // unpacks through the link and then deletes the clone, which leaves nothing. This puts the folder back in time.
+// The link also displaces the dependencies, which is why package.json bundles them.
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join } from 'node:path';
 

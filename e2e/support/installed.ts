@@ -1,7 +1,7 @@
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdirSync, symlinkSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { test as base } from './test';
 
 interface Installed {
@@ -34,8 +34,6 @@ export const test = base.extend<{ installed: Installed }, { packedFiles: string[
   installed: async ({ packedFiles, baseURL }, provide, testInfo) => {
     const folder = testInfo.outputPath('package');
     for (const file of packedFiles) cpSync(file, join(folder, file));
-    mkdirSync(join(folder, 'node_modules'));
-    symlinkSync(resolve('node_modules/sirv'), join(folder, 'node_modules/sirv'), 'junction');
 
     const command = join(folder, 'bin/diary.mjs');
     const { port } = new URL(baseURL!);
