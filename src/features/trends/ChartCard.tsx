@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { figure } from '@/domain/trends/figures';
 import { addUp } from '@/domain/trends/totals';
-import type { Totals } from '@/domain/trends/totals';
+import type { Period, Totals } from '@/domain/trends/totals';
 import type { Chart, Trends } from '@/domain/trends/trends';
 import type { TrendsQuery } from '@/journal/trends/days';
 import { IconButton } from '@/ui/Button';
@@ -48,9 +48,10 @@ function ExploredChart({ trends, chart, filter }: ChartProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const journal = useJournal();
-  const [selected, setSelected] = useState<number | null>(null);
+  const [touched, setTouched] = useState<Period>();
   const { title, kinds } = PLOTS[chart];
-  const bucket = selected === null ? undefined : trends.buckets[selected];
+  const selected = trends.buckets.findIndex(({ from, to }) => from === touched?.from && to === touched.to);
+  const bucket = trends.buckets[selected];
   const { from, to } = bucket ?? trends.span;
   const period = bucket ? fullName(from, trends.unit) : spanName(trends.span);
   const figures = figuresOf(chart, bucket ?? addUp(trends.buckets));
@@ -91,7 +92,7 @@ function ExploredChart({ trends, chart, filter }: ChartProps): ReactNode {
         trends={trends}
         chart={chart}
         selected={bucket ? selected : null}
-        onSelect={setSelected}
+        onSelect={(index) => setTouched(index === null ? undefined : trends.buckets[index])}
         reading={`${period}: ${figures.map((pair) => pair.join(' ').replace('–', 'no')).join(', ')}`}
       />
       <View style={styles.figures}>
@@ -136,7 +137,7 @@ export function ChartCard({ asTable, folded, onFold, ...props }: Props): ReactNo
           {asTable ? (
             <ChartTable trends={trends} chart={chart} />
           ) : trends[chart].enough ? (
-            <ExploredChart key={trends.timeframe} {...props} />
+            <ExploredChart {...props} />
           ) : (
             <View style={styles.empty}>
               <Text variant="headline" color="muted" centered>

@@ -25,8 +25,8 @@ const RATING_HEADLINES = {
 const FREQUENCY_HEADLINES = {
   up: 'Sex is becoming more frequent',
   down: 'Sex is becoming less frequent',
-  unclear: 'Sex shows no clear change in frequency',
-  tooFew: 'Too little to tell how often you have sex',
+  unclear: 'Sex shows no clear change',
+  tooFew: 'Too little recorded to tell',
 };
 
 export function ratingAnswer({ verdict, earlier, later }: Change, today: Day): Answer {
@@ -36,8 +36,8 @@ export function ratingAnswer({ verdict, earlier, later }: Change, today: Day): A
     headline: RATING_HEADLINES[verdict],
     figures:
       verdict === 'tooFew'
-        ? `It takes ${FEWEST_RATINGS} in each half of the timeframe. These have ${earlier.ratedDates} and ${later.ratedDates}.`
-        : `An average of ${half(later)} since ${nearDay(later.from, today)}, against ${half(earlier)} in as long before.`,
+        ? `It takes ${FEWEST_RATINGS} in each half of the timeframe. So far there are ${earlier.ratedDates} and ${later.ratedDates}.`
+        : `${half(later)} since ${nearDay(later.from, today)}, against ${half(earlier)} before.`,
   };
 }
 
@@ -45,10 +45,10 @@ export const frequencyAnswer = ({ verdict, earlier, later }: Change, today: Day)
   headline: FREQUENCY_HEADLINES[verdict],
   figures:
     verdict !== 'tooFew'
-      ? `${countOf(later.sex, 'time')} since ${nearDay(later.from, today)}, against ${earlier.sex} in as long before.`
+      ? `${countOf(later.sex, 'time')} since ${nearDay(later.from, today)}, against ${earlier.sex} in the same length of time before.`
       : earlier.sex + later.sex
-        ? `It takes a journal of ${FEWEST_DAYS} days or more.`
-        : 'None is recorded in this timeframe.',
+        ? `How often you have sex shows once the journal spans ${FEWEST_DAYS} days.`
+        : 'No sex is recorded in this timeframe.',
 });
 
 export const bestAnswer = (best: RankedContact | undefined): Answer =>

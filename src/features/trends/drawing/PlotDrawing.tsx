@@ -31,6 +31,13 @@ function countStep(highest: number): number {
   return Math.ceil(step / round) * round;
 }
 
+export function fontOf(typeface: SkTypeface, size: number): SkFont {
+  const font = Skia.Font(typeface, size);
+  // Else each letter's width is rounded to a whole point, which shows once the drawing is scaled.
+  font.setLinearMetrics(true);
+  return font;
+}
+
 export const textWidth = (font: SkFont, text: string): number =>
   sumOf(font.getGlyphWidths(font.getGlyphIDs(text)), Number);
 
@@ -42,7 +49,7 @@ export const drawable = (font: SkFont, text: string, digits: string): string =>
 export function PlotDrawing({ trends, chart, width, height, colors, typeface }: PlotProps): ReactNode {
   const { buckets, unit } = trends;
   const { line, bars } = PLOTS[chart];
-  const font = useMemo(() => Skia.Font(typeface, LABEL_SIZE), [typeface]);
+  const font = useMemo(() => fontOf(typeface, LABEL_SIZE), [typeface]);
   const step = countStep(Math.max(...buckets.map((bucket) => bars?.of(bucket) ?? 0)));
   const data = buckets.map((bucket, index) => {
     const stars = line.of(bucket);

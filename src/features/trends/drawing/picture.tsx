@@ -1,4 +1,4 @@
-import { Circle, Fill, Group, RoundedRect, Skia, Text } from '@shopify/react-native-skia';
+import { Circle, Fill, Group, RoundedRect, Text } from '@shopify/react-native-skia';
 import type { SkTypeface } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { sumOf } from '@/domain/trends/figures';
@@ -7,7 +7,7 @@ import type { Chart, Trends } from '@/domain/trends/trends';
 import { palettes } from '@/ui/palettes';
 import { spanName } from '../periodNames';
 import { legendOf, PLOTS } from '../plot';
-import { drawable, PlotDrawing, textWidth } from './PlotDrawing';
+import { drawable, fontOf, PlotDrawing, textWidth } from './PlotDrawing';
 import { snapshot } from './snapshot';
 
 /** It holds sums alone, so no name can reach the picture. */
@@ -35,7 +35,7 @@ const SCALE = 2;
 const colors = palettes.light;
 
 function panel({ trends, filtered }: PictureContent, chart: Chart, typeface: SkTypeface): ReactNode {
-  const [large, small] = [Skia.Font(typeface, 22), Skia.Font(typeface, 13)];
+  const [large, small] = [fontOf(typeface, 22), fontOf(typeface, 13)];
   const { timeframe, unit, span } = trends;
   const days = drawable(small, spanName(span), `${span.from} – ${span.to}`);
   const subtitle = `${TIMEFRAME_NAMES[timeframe]}, by ${unit} · ${days}${filtered ? ' · Filtered' : ''}`;
