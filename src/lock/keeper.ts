@@ -30,9 +30,9 @@ export function createKeeper(parts: LockParts<Closable>): Keeper {
   let saved = fresh();
   let savedAt = 0;
 
-  function adopt(keyring: Keyring): void {
+  function adopt(keyring: Keyring, at = clock.monotonicMs()): void {
     saved = keyring;
-    savedAt = clock.monotonicMs();
+    savedAt = at;
   }
 
   const current = (): Keyring => ({
@@ -41,8 +41,10 @@ export function createKeeper(parts: LockParts<Closable>): Keeper {
   });
 
   async function save(keyring: Keyring): Promise<void> {
+    // Taken first, or each save would add its own length to the wait.
+    const at = clock.monotonicMs();
     await file.save(keyring);
-    adopt(keyring);
+    adopt(keyring, at);
   }
 
   async function destroy(): Promise<void> {

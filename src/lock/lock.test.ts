@@ -34,6 +34,17 @@ describe('wrong PINs', () => {
     await expect((await device.launch()).unlock(PIN)).rejects.toThrow('Wait 18 s');
   });
 
+  test('the time that saving the wait takes counts toward it', async () => {
+    const { device, lock, miss } = await opened();
+    await lock.lockNow();
+    await miss(5);
+    const saving = lock.tick();
+    await Promise.resolve();
+    device.pass(10);
+    await saving;
+    expect(lock.state().waitSec).toBe(20);
+  });
+
   test('guesses sent together are counted one by one', async () => {
     const { lock } = await opened();
     await lock.lockNow();

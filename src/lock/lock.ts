@@ -54,6 +54,7 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
   let state: LockState<Journal> = { name: 'starting', waitSec: 0 };
   let session: Session<Journal> | undefined;
   let absence: Absence | undefined;
+  let nextTick: Promise<void> | undefined;
   let last: Promise<unknown> = Promise.resolve();
 
   function publish(): void {
@@ -187,8 +188,12 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     },
     tick() {
       lockIfAwayTooLong();
-      // A failed save only means that a restart would find a little more of the wait left.
-      return step(keeper.saveWait).catch(() => undefined);
+      // Ticks that pile up behind a slow disk share one save. If it fails, a restart finds a little more to wait.
+      nextTick ??= step(() => {
+        nextTick = undefined;
+        return keeper.saveWait().catch(() => undefined);
+      });
+      return nextTick;
     },
   };
 }
