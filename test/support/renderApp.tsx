@@ -21,7 +21,8 @@ export async function restartApp({ now = Date.now() as string | number, url = '/
 /** Presses a control, once it is there and enabled. */
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // A handler that waits for a dialog returns a promise, which must not be awaited here.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fill(label: string | RegExp, text: string) {
