@@ -1,0 +1,88 @@
+import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { pick } from '@test/fakes/@react-native-community/datetimepicker';
+import { device } from '@test/support/device';
+import { fill, press, renderApp, setPin } from '@test/support/renderApp';
+
+beforeEach(async () => {
+  await renderApp();
+  await setPin();
+});
+
+async function startWithSam(day) {
+  await press('Add activity');
+  await fill('Find or add a person', 'Sam');
+  await press('New contact “Sam”');
+  await press('Day');
+  await pick('date', new Date(`${day}T12:00`));
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+async function save() {
+  await press('Save');
+  await screen.findByRole('button', { name: 'Add activity' });
+}
+
+test('Acceptance 3: Add an activity', async () => {
+  await startWithSam('2026-11-19');
+  await save();
+  expect(await screen.findByText('Planned')).toBeOnTheScreen();
+  await press('Calendar');
+  const day = await screen.findByRole('button', { name: /19.*planned date$/ });
+  expect(within(day).getByTestId('dot-date')).toHaveStyle({
+    backgroundColor: 'transparent',
+    borderColor: '#1D5FD1',
+  });
+});
+
+test('Acceptance 4: Rating blocked for future', async () => {
+  await startWithSam('2026-11-19');
+  await save();
+  await press(/Sam/);
+  expect(await screen.findByText('Planned date')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /rat(e|ing)/i })).toBeNull();
+});
+
+test('Acceptance 5: Rate a past activity', async () => {
+  await startWithSam('2026-11-17');
+  await press('Both', 'radio');
+  await save();
+  await press(/Sam/);
+  await press('Overall 5', 'radio');
+  await press('Chemistry 3', 'radio');
+  await press('Save');
+  expect(await screen.findByText('Choose 1 to 5 stars for satisfaction.')).toBeOnTheScreen();
+  await press('Satisfaction 4', 'radio');
+  await press('Save');
+  await screen.findByText('Change rating');
+  await press('Back');
+  expect(
+    within(await screen.findByRole('button', { name: /Sam/ })).getByLabelText('5 of 5 stars'),
+  ).toBeOnTheScreen();
+});
+
+test('a rated date with a recent person takes five taps', async () => {
+  await startWithSam('2026-11-10');
+  await save();
+  await press('Add activity');
+  await press('Sam');
+  await press('Overall 4', 'radio');
+  await press('Chemistry 5', 'radio');
+  await press('Save');
+  expect(await screen.findByLabelText('4 of 5 stars')).toBeOnTheScreen();
+});
+
+test('a failed save says so, and keeps what was typed', async () => {
+  await startWithSam('2026-11-17');
+  await fill('Notes', 'Every word of this');
+  device.writeError = 'database or disk is full';
+  await press('Save');
+  expect(await screen.findByText(/Not saved. The device is out of space/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Every word of this');
+
+  device.writeError = undefined;
+  await save();
+  await press(/Sam/);
+  await press('Edit');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Every word of this');
+});

@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { countAwaitingRating } from './awaitingRating';
+import { readMonth } from './month';
+import { readSuggestions } from './suggestions';
+import { readTimeline } from './timeline';
+
+afterEach(() => setTimeZone('UTC'));
+
+async function everyPage(journal, filter = {}) {
+  const activities = [];
+  for (let cursor = { now: NOW }; cursor;) {
+    const page = await readTimeline(journal, filter, cursor);
+    activities.push(...page.activities);
+    cursor = page.next;
+  }
+  return activities;
+}
+
+test('pages list each activity once: upcoming soonest first, then past newest first', async () => {
+  const journal = await emptyJournal();
+  const start = fc.record({
+    day: fc.integer({ min: 15, max: 21 }).map((day) => `2026-11-${day}`),
+    time: fc.constantFrom('08:00', '12:00', '12:01', '23:59', null),
+    people: fc.constantFrom(['Ana'], ['Ana', 'Ben'], []),
+  });
+  const added = [];
+  for (const entry of fc.sample(start, { seed: 1, numRuns: 130 })) {
+    added.push({
+      ...entry,
+      id: await addActivity(journal, entry),
+      at: `${entry.day}T${entry.time ?? '12:00'}`,
+    });
+  }
+  added.sort((a, b) => a.at.localeCompare(b.at));
+  const isAhead = ({ at }) => at > '2026-11-18T12:00';
+  const expected = [...added.filter(isAhead), ...added.filter((entry) => !isAhead(entry)).reverse()];
+  const ids = (list) => list.map(({ id }) => id);
+
+  expect(ids(await everyPage(journal))).toEqual(ids(expected));
+  expect(ids(await everyPage(journal, { contactId: 'ana', from: '2026-11-16', to: '2026-11-20' }))).toEqual(
+    ids(
+      expected.filter(
+        ({ people, day }) => people.includes('Ana') && day >= '2026-11-16' && day <= '2026-11-20',
+      ),
+    ),
+  );
+});
+
+test('an activity stays on the day that it was entered, wherever it is read', async () => {
+  const journal = await emptyJournal();
+  setTimeZone('Pacific/Auckland');
+  await addActivity(journal, { day: '2026-03-01', time: '08:00' });
+  setTimeZone('Europe/Berlin');
+  await addActivity(journal, { day: '2026-06-01', time: '01:30' });
+  setTimeZone('Europe/London');
+  const daysIn = async (month) => (await readMonth(journal, month, {}, NOW)).marks.map(({ day }) => day);
+  expect(await Promise.all(['2026-02', '2026-03', '2026-05', '2026-06'].map(daysIn))).toEqual([
+    [],
+    ['2026-03-01'],
+    [],
+    ['2026-06-01'],
+  ]);
+});
+
+test('a cancelled activity is listed, and counts nowhere', async () => {
+  const journal = await emptyJournal();
+  await addActivity(journal, { cancelled: true });
+  expect(await everyPage(journal)).toHaveLength(1);
+  expect((await readMonth(journal, '2026-11', {}, NOW)).marks).toEqual([]);
+  expect(await countAwaitingRating(journal, NOW)).toBe(0);
+  expect((await readSuggestions(journal, NOW)).last).toBeNull();
+});
+
+test('a month has the birthdays of those born by then, and not ended', async () => {
+  const journal = await emptyJournal();
+  await addActivity(journal, { people: ['Ana', 'Ben', 'Jo'] });
+  await journal.write(async (writer) => {
+    await writer.update('contacts', 'ana', { birthday: '1994-07-01' });
+    await writer.update('contacts', 'ben', { birthday: '--07-20' });
+    await writer.update('contacts', 'jo', { birthday: '--07-21', status: 'ended' });
+  });
+  const daysIn = async (month) => (await readMonth(journal, month, {}, NOW)).birthdays.map(({ day }) => day);
+  expect(await daysIn('2026-07')).toEqual(['2026-07-01', '2026-07-20']);
+  expect(await daysIn('1990-07')).toEqual(['1990-07-20']);
+});
+
+test('the editor is offered recent people, places and tags, and nobody who is ended', async () => {
+  const journal = await emptyJournal();
+  await addActivity(journal, { day: '2026-11-12', people: ['Ben'], place: 'Park', tags: ['walk'] });
+  await addActivity(journal, { day: '2026-11-11', people: ['Ana'], place: 'Bell', tags: ['gig'] });
+  await addActivity(journal, { day: '2026-11-13', people: ['Jo'] });
+  await journal.write((writer) => writer.update('contacts', 'jo', { status: 'ended' }));
+  expect(await readSuggestions(journal, NOW)).toMatchObject({
+    people: [{ name: 'Ben' }, { name: 'Ana' }],
+    places: ['Park', 'Bell'],
+    tags: [{ name: 'walk' }, { name: 'gig' }],
+    last: null,
+  });
+});
