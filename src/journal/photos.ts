@@ -5,6 +5,8 @@ import { randomId } from '@/platform/crypto/random';
 import type { Journal } from './journal';
 import type { Reader, Writer } from './store/access';
 
+const NEXT_PLACE = '(select coalesce(max(sortOrder) + 1, 0) from photos where contactId = ?)';
+
 /** Adds a photo after the contact's others, and returns its id. With no contact it belongs to an editor's draft. */
 export async function storePhoto(
   writer: Writer,
@@ -16,7 +18,7 @@ export async function storePhoto(
   await writer.run([
     [
       `insert into photos (id, contactId, sortOrder, createdAt, thumbnail, image)
-       values (?, ?, (select coalesce(max(sortOrder) + 1, 0) from photos where contactId = ?), ?, ?, ?)`,
+       values (?, ?, ${NEXT_PLACE}, ?, ?, ?)`,
       [[id, contactId, contactId, now, thumbnail, image]],
     ],
   ]);
@@ -75,6 +77,27 @@ export async function setPhotos(writer: Writer, contactId: string, ids: readonly
       ids.map((id, order) => [contactId, order, id, contactId, order]),
     ],
   ]);
+}
+
+/** Puts these photos after the contact's own. */
+export const movePhotos = (writer: Writer, ids: readonly string[], contactId: string): Promise<void> =>
+  writer.run([
+    [
+      `update photos set contactId = ?, sortOrder = ${NEXT_PLACE} where id = ?`,
+      ids.map((id) => [contactId, contactId, id]),
+    ],
+  ]);
+
+/** Deletes a contact's photos, and returns how to put them back. */
+export async function deletePhotos(
+  writer: Writer,
+  contactId: string,
+): Promise<(writer: Writer) => Promise<void>> {
+  const columns = ['id', 'contactId', 'sortOrder', 'createdAt', 'thumbnail', 'image'];
+  const photos = await writer.all(`select ${columns.join()} from photos where contactId = ?`, [contactId]);
+  await writer.run([['delete from photos where contactId = ?', [[contactId]]]]);
+  const insert = `insert into photos (${columns.join()}) values (${columns.map(() => '?').join()})`;
+  return (undo) => undo.run([[insert, photos.map((photo) => columns.map((column) => photo[column]!))]]);
 }
 
 /** Deletes the photos that were picked for a draft which no longer holds them. */

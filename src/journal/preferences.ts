@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/records';
+import type { PeopleOrder } from '@/domain/people';
 import type { Weekday } from '@/domain/time';
 import type { Chart } from '@/domain/trends/trends';
 import type { Journal } from './journal';
@@ -12,6 +13,7 @@ export interface Preferences {
   /** In the compatibility ranking. */
   hideEnded: boolean;
   lastTestDay: Day | null;
+  peopleOrder: PeopleOrder;
 }
 
 const DEFAULTS: Preferences = {
@@ -20,6 +22,7 @@ const DEFAULTS: Preferences = {
   foldedCharts: [],
   hideEnded: false,
   lastTestDay: null,
+  peopleOrder: 'lastSeen',
 };
 
 export async function readPreferences(reader: Pick<Reader, 'all'>): Promise<Preferences> {

@@ -38,7 +38,7 @@ export function contactColumns(contact: ContactValues, now: number): Columns<'co
     howMet: howMet.trim(),
     status,
     notes,
-    searchText: searchable(name, nickname, howMet, notes),
+    searchText: searchable(name.replaceAll('\n', ' ').trim(), nickname, howMet, phone, email, notes),
     updatedAt: now,
   };
 }

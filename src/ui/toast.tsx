@@ -7,9 +7,16 @@ import { Text } from './Text';
 import { makeStyles, SchemeContext, useScheme } from './theme';
 import { FLOATING_SHADOW, radius, space } from './tokens';
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** A further thing to do, shown before the action. */
+  offer?: ToastAction;
 }
 
 const SHOWN_MS = 4000;
@@ -48,22 +55,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-function ToastBody({ message, action, onDone }: Toast & { onDone: () => void }): ReactNode {
+function ToastBody({ message, action, offer, onDone }: Toast & { onDone: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.toast, !action && styles.passThrough]}>
       <Text variant="detail" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Button
-          look="plain"
-          label={action.label}
-          onPress={() => {
-            onDone();
-            action.onPress();
-          }}
-        />
+      {[offer, action].map(
+        (each) =>
+          each && (
+            <Button
+              key={each.label}
+              look="plain"
+              label={each.label}
+              onPress={() => {
+                onDone();
+                each.onPress();
+              }}
+            />
+          ),
       )}
     </View>
   );

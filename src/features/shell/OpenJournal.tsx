@@ -2,6 +2,7 @@ import { router, Stack, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Journal } from '@/journal/journal';
+import { sweepDraftPhotos } from '@/journal/photos';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
 import { PinPrompt } from '../unlock/PinPrompt';
@@ -10,10 +11,13 @@ import { useJournal, usePreferences } from './useJournal';
 
 /** Opens again the editors that held something at the last lock or crash. */
 function useReopenedDrafts(): void {
-  const { drafts } = useJournal();
+  const journal = useJournal();
+  const { drafts } = journal;
   const pathname = usePathname();
   const [waiting] = useState(() => drafts.routes().filter((route) => route.split('?')[0] !== pathname));
   useEffect(() => waiting.forEach((route) => router.push(route)), [waiting]);
+  // What cannot be swept now is swept at the next opening.
+  useEffect(() => void sweepDraftPhotos(journal).catch(() => undefined), [journal]);
 }
 
 function Screens(): ReactNode {

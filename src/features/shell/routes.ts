@@ -24,6 +24,7 @@ export const routes = {
   clinic: '/more/summary',
   search: '/find',
   settings: '/settings',
+  tags: '/settings/tags',
   importPreview: '/settings/add',
 };
 

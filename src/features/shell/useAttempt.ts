@@ -1,6 +1,7 @@
 import { explain } from '@/domain/failure';
 import type { Undo } from '@/journal/journal';
 import { useToast } from '@/ui/toast';
+import type { ToastAction } from '@/ui/toast';
 
 /** Runs a write. If it fails a toast says why, and the answer is false. */
 export function useAttempt(): (write: () => Promise<unknown>) => Promise<boolean> {
@@ -17,12 +18,16 @@ export function useAttempt(): (write: () => Promise<unknown>) => Promise<boolean
 }
 
 /** Runs a write that can be taken back, and offers that for as long as its toast shows. */
-export function useUndoable(): (message: string, write: () => Promise<Undo>) => Promise<boolean> {
+export function useUndoable(): (
+  message: string,
+  write: () => Promise<Undo>,
+  offer?: ToastAction,
+) => Promise<boolean> {
   const toast = useToast();
   const attempt = useAttempt();
-  return (message, write) =>
+  return (message, write, offer) =>
     attempt(async () => {
       const undo = await write();
-      toast({ message, action: { label: 'Undo', onPress: () => void attempt(undo) } });
+      toast({ message, offer, action: { label: 'Undo', onPress: () => void attempt(undo) } });
     });
 }

@@ -6,8 +6,6 @@ import { holdPick, prepareEach } from './picked';
 import type { Picked, PickRequest } from './picked';
 import { preparePhoto } from './preparePhoto';
 
-const DENIED: Picked = { photos: [], problems: [], denied: true };
-
 export const hasCamera = (): boolean => true;
 
 // Android may end the app while its picker is open. This file then says whose pick the result is.
@@ -40,7 +38,9 @@ async function launch({ source, room }: PickRequest): Promise<Picker.ImagePicker
 export async function pickPhotos(request: PickRequest): Promise<Picked> {
   ticketFile().write(request.ticket);
   const result = await duringTrip(() => launch(request));
-  return result ? prepareAssets(result.assets ?? [], request.room) : DENIED;
+  if (!result) return { photos: [], problems: [], denied: request.source };
+  request.onChosen?.();
+  return prepareAssets(result.assets ?? [], request.room);
 }
 
 /** Takes into memory a pick that outlived the app, before the sweep of the cache deletes the camera's file. */

@@ -7,7 +7,9 @@ import { preparePhoto } from './preparePhoto.web';
 export const hasCamera = (): boolean => 'capture' in HTMLInputElement.prototype;
 
 // expo-image-picker's web half never lets go of the files it opens, and decodes each before its size is known.
-export async function pickPhotos({ source, room }: PickRequest): Promise<Picked> {
+export async function pickPhotos({ source, room, onChosen }: PickRequest): Promise<Picked> {
   const how = source === 'camera' ? { capture: 'environment' } : { multiple: true };
-  return prepareEach(await chooseFiles({ accept: 'image/*', ...how }), room, preparePhoto);
+  const files = await chooseFiles({ accept: 'image/*', ...how });
+  onChosen?.();
+  return prepareEach(files, room, preparePhoto);
 }

@@ -10,14 +10,16 @@ export interface PickRequest {
   room: number;
   /** A random id that the asking draft keeps, by which it alone can claim a pick that was interrupted. */
   ticket: string;
+  /** The owner is back, and the slow part begins. */
+  onChosen?: () => void;
 }
 
 export interface Picked {
   photos: Photo[];
   /** Why any file was left out. */
   problems: string[];
-  /** The owner refused access. */
-  denied?: boolean;
+  /** What the owner refused access to. */
+  denied?: PhotoSource;
 }
 
 /** One at a time, since a decoded photo is large. A file that is refused does not cost the others. */

@@ -1,0 +1,1 @@
+export { ContactEditorScreen as default } from '@/features/people/ContactEditorScreen';

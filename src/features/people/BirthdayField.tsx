@@ -1,0 +1,103 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { partsOf } from '@/domain/birthdayParts';
+import type { BirthdayParts } from '@/domain/birthdayParts';
+import { Button } from '@/ui/Button';
+import { formatDay } from '@/ui/dates';
+import { Field } from '@/ui/Field';
+import { Icon } from '@/ui/Icon';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { Input, useInputStyles } from '@/ui/TextField';
+import { textSize } from '@/ui/textSize';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+interface Props {
+  value: BirthdayParts;
+  problem?: string;
+  onChange: (value: BirthdayParts) => void;
+}
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+
+const monthName = (month: string): string => formatDay(`2000-${month}-15`, 'month');
+
+/** Three parts, because a date picker insists on a year. The month goes by name, so no order can be misread. */
+export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
+  const input = useInputStyles();
+  const [choosing, setChoosing] = useState(false);
+  const wrong = Boolean(problem);
+
+  function choose(changes: Partial<BirthdayParts>): void {
+    setChoosing(false);
+    onChange({ ...value, ...changes });
+  }
+
+  return (
+    <Field label="Birthday" problem={problem} hint="The year is optional.">
+      <View style={styles.row}>
+        <Input
+          label="Day of birth"
+          placeholder="Day"
+          inputMode="numeric"
+          maxLength={2}
+          wrong={wrong}
+          value={value.day}
+          onChangeText={(day) => onChange({ ...value, day })}
+          style={styles.part}
+        />
+        <Touchable
+          aria-label={value.month ? `Month of birth: ${monthName(value.month)}` : 'Month of birth'}
+          onPress={() => setChoosing(true)}
+          style={[input.box, wrong && input.wrong, styles.month]}
+        >
+          <Text color={value.month ? 'text' : 'muted'}>{value.month ? monthName(value.month) : 'Month'}</Text>
+          <Icon shape={ChevronDown} size={16} color="muted" />
+        </Touchable>
+        <Input
+          label="Year of birth"
+          placeholder="Year"
+          inputMode="numeric"
+          maxLength={4}
+          wrong={wrong}
+          value={value.year}
+          onChangeText={(year) => onChange({ ...value, year })}
+          style={styles.part}
+        />
+      </View>
+      {choosing && (
+        <Sheet title="Month" onClose={() => setChoosing(false)}>
+          <View style={styles.row}>
+            {MONTHS.map((month) => (
+              <Button
+                key={month}
+                label={monthName(month)}
+                look={month === value.month ? 'primary' : 'neutral'}
+                pressed={month === value.month}
+                onPress={() => choose({ month })}
+                style={styles.choice}
+              />
+            ))}
+          </View>
+          <Button label="No birthday" look="plain" onPress={() => choose(partsOf(null))} />
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  part: { flexGrow: 1, width: textSize(68) },
+  month: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  choice: { flexGrow: 1, minWidth: '30%' },
+});

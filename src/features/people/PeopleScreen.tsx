@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { arrangePeople, STATUS_NAMES } from '@/domain/people';
+import type { ListedPerson, PeopleOrder } from '@/domain/people';
+import { STATUSES } from '@/domain/records';
+import type { Status } from '@/domain/records';
+import { listPeople } from '@/journal/contacts/read';
+import { setPreference } from '@/journal/preferences';
+import { Button, FLOATING_CLEARANCE, FloatingButton } from '@/ui/Button';
+import { Chips } from '@/ui/Chip';
+import { GroupItem } from '@/ui/Group';
+import { MenuChip } from '@/ui/MenuChip';
+import type { Option } from '@/ui/Segmented';
+import { EmptyState } from '@/ui/states';
+import { space } from '@/ui/tokens';
+import { Loaded } from '../shell/Loaded';
+import { routes } from '../shell/routes';
+import { TabPage } from '../shell/TabPage';
+import { useAttempt } from '../shell/useAttempt';
+import { useJournal, usePreferences } from '../shell/useJournal';
+import { useJournalQuery } from '../shell/useJournalQuery';
+import { PersonRow } from './PersonRow';
+
+const ORDERS: Option<PeopleOrder>[] = [
+  { value: 'lastSeen', label: 'Last seen' },
+  { value: 'rating', label: 'Rating' },
+  { value: 'name', label: 'Name' },
+];
+
+const FILTERS: Option<Status | null>[] = [
+  { value: null, label: 'Everyone' },
+  ...STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
+];
+
+const openProfile = ({ id }: ListedPerson): void => router.push(routes.contact(id));
+
+function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
+  const journal = useJournal();
+  const attempt = useAttempt();
+  const order = usePreferences().peopleOrder;
+  const [status, setStatus] = useState<Status | null>(null);
+  const people = useMemo(() => arrangePeople(everyone, order, status), [everyone, order, status]);
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <Chips>
+          <MenuChip
+            label="Sort by"
+            icon={ArrowUpDown}
+            options={ORDERS}
+            value={order}
+            onChange={(value) => attempt(() => setPreference(journal, 'peopleOrder', value, Date.now()))}
+          />
+          <MenuChip label="Show" icon={ListFilter} options={FILTERS} value={status} onChange={setStatus} />
+        </Chips>
+      </View>
+      {people.length === 0 ? (
+        <EmptyState icon={Users} title={`Nobody is marked ${status}`}>
+          <Button label="Show everyone" look="plain" onPress={() => setStatus(null)} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          // A new arrangement starts from its top.
+          key={`${order} ${status}`}
+          data={people}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          renderItem={({ item, index }) => (
+            <GroupItem first={index === 0} last={index === people.length - 1}>
+              <PersonRow person={item} onPress={openProfile} />
+            </GroupItem>
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+export function PeopleScreen(): ReactNode {
+  const query = useJournalQuery(['people'], listPeople);
+  return (
+    <TabPage title="People" scroll={false}>
+      <Loaded query={query}>
+        {(everyone) =>
+          everyone.length > 0 ? (
+            <PeopleList everyone={everyone} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title="No one here yet"
+              message="Add someone with the + button, or name them when you add an activity."
+            />
+          )
+        }
+      </Loaded>
+      <FloatingButton
+        label="Add contact"
+        icon={Plus}
+        onPress={() => router.navigate(routes.contactEditor())}
+      />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+});

@@ -1,0 +1,43 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/ui/Button';
+import { Overlay } from '@/ui/Overlay';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { PhotoPager } from './PhotoPager';
+
+/** A profile's photos. Pressing one shows it over the whole screen. */
+export function PhotoCarousel({ ids }: { ids: readonly string[] }): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [viewed, view] = useState<number | null>(null);
+  return (
+    <View style={styles.frame}>
+      <PhotoPager key={ids.join()} ids={ids} onOpen={view} />
+      {viewed !== null && (
+        <Overlay label="Photos" onClose={() => view(null)}>
+          <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom + space.sm }]}>
+            <IconButton label="Close" icon={X} color="text" onPress={() => view(null)} style={styles.close} />
+            <PhotoPager ids={ids} startAt={viewed} />
+          </View>
+        </Overlay>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: {
+    width: '100%',
+    maxWidth: 420,
+    aspectRatio: 8 / 7,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  viewer: { flex: 1, backgroundColor: colors.ground },
+  close: { alignSelf: 'flex-end', margin: space.xs },
+}));

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Activity } from '@/domain/records';
+import { explainMatch, highlight, textsOf } from '@/domain/search';
+import { fold } from '@/domain/text';
+import type { FoundPerson } from '@/journal/search';
+import { Text } from '@/ui/Text';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { ActivityRow } from '../activities/ActivityRow';
+import { Avatar } from '../people/Avatar';
+import { routes } from '../shell/routes';
+import { Highlighted } from './Highlighted';
+
+interface Searched {
+  terms: readonly string[];
+}
+
+export const PersonResult = memo(function PersonResult({
+  person,
+  terms,
+}: Searched & { person: FoundPerson }): ReactNode {
+  const { id, name, nickname, howMet, phone, email, notes } = person;
+  const beyondName = terms.filter((term) => !fold(name).includes(term));
+  const reason = explainMatch([nickname, howMet, notes, phone, email], beyondName);
+  const about = nickname || howMet;
+  return (
+    <Touchable onPress={() => router.push(routes.contact(id))} style={styles.person}>
+      <Avatar person={person} size={40} />
+      <View style={styles.texts}>
+        <Text variant="headline">
+          <Highlighted pieces={highlight(name, terms)} />
+        </Text>
+        {reason.length > 0 || about ? (
+          <Text variant="detail" color="muted">
+            {reason.length > 0 ? <Highlighted pieces={reason} /> : about}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+});
+
+export const ActivityResult = memo(function ActivityResult({
+  activity,
+  terms,
+}: Searched & { activity: Activity }): ReactNode {
+  return (
+    <ActivityRow
+      activity={activity}
+      excerpt={
+        <Text variant="detail">
+          <Highlighted pieces={explainMatch(textsOf(activity), terms)} />
+        </Text>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,44 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import type { Activity } from '@/domain/records';
+import { searchActivities, searchPeople } from '@/journal/search';
+import type { FoundActivities, FoundPerson, SearchCursor } from '@/journal/search';
+import type { LoadedProps } from '../shell/Loaded';
+import { useJournal } from '../shell/useJournal';
+
+export interface Results {
+  /** The words that these results are for. They trail the field while a search is under way. */
+  terms: readonly string[];
+  people: FoundPerson[];
+  activities: Activity[];
+}
+
+type ResultsPage = Results & FoundActivities;
+
+const joinPages = ({ pages }: { pages: ResultsPage[] }): Results => ({
+  ...pages[0]!,
+  activities: pages.flatMap((page) => page.activities),
+});
+
+/** Everyone who matches, and the activities a page at a time. It follows each write. */
+export function useSearch(terms: readonly string[]): {
+  query: LoadedProps<Results>['query'];
+  readMore: () => void;
+} {
+  const journal = useJournal();
+  const query = useInfiniteQuery({
+    queryKey: ['search', terms],
+    async queryFn({ pageParam: after, signal }): Promise<ResultsPage> {
+      const people = after ? [] : await searchPeople(journal, terms);
+      // Quick typing must not queue a pass over all activities for each letter.
+      if (signal.aborted) throw new Error('A later search took over');
+      return { terms, people, ...(await searchActivities(journal, terms, after)) };
+    },
+    initialPageParam: null as SearchCursor | null,
+    getNextPageParam: (page) => page.next,
+    select: joinPages,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
+  return { query, readMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })) };
+}

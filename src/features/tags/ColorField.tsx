@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TAG_COLORS } from '@/domain/tags';
+import { Dot } from '@/ui/Chip';
+import { Field } from '@/ui/Field';
+import { makeStyles } from '@/ui/theme';
+import { radius, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+export function ColorField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field label="Colour">
+      <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
+        {Object.entries(TAG_COLORS).map(([name, color]) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={[styles.swatch, color === value && styles.chosen]}
+          >
+            <Dot color={color} size={32} />
+          </Touchable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  swatch: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  chosen: { borderWidth: 2, borderColor: colors.text },
+}));

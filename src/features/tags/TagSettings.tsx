@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactNode } from 'react';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { routes } from '../shell/routes';
+
+export function TagSettings(): ReactNode {
+  return (
+    <Group>
+      <Row
+        title="Tags"
+        detail="Rename, recolour, merge or delete"
+        icon={Tags}
+        onPress={() => router.navigate(routes.tags)}
+      />
+    </Group>
+  );
+}

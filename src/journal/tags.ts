@@ -1,0 +1,69 @@
+import { Q } from '@nozbe/watermelondb';
+import { Refusal } from '@/domain/failure';
+import type { Tag } from '@/domain/records';
+import type { Journal, Undo } from './journal';
+import { link, moveLinks, unlink } from './links';
+import { tagColumns } from './rows';
+import type { Rows } from './schema';
+import type { Reader, Writer } from './store/access';
+
+export interface UsedTag extends Tag {
+  activityCount: number;
+}
+
+export const listUsedTags = (reader: Reader): Promise<UsedTag[]> =>
+  reader.all<UsedTag>(
+    `select id, name, color, (select count(*) from activityTags where tagId = t.id) activityCount
+     from tags t order by searchText, nameKey`,
+  );
+
+async function findRow(writer: Writer, id: string): Promise<Rows['tags']> {
+  const [tag] = await writer.select('tags', Q.where('id', id));
+  if (!tag) throw new Refusal('This tag is no longer in the journal.');
+  return tag;
+}
+
+/** Brings a tag back, unless its name was used again meanwhile. Returns the id that now has the name. */
+async function reinstate(writer: Writer, tag: Rows['tags']): Promise<string> {
+  const [namesake] = await writer.select('tags', Q.where('nameKey', tag.nameKey));
+  if (!namesake) await writer.create('tags', [tag]);
+  return (namesake ?? tag).id;
+}
+
+export function saveTag(journal: Journal, tag: Tag, now: number): Promise<void> {
+  return journal.write(async (writer) => {
+    const columns = tagColumns(tag, now);
+    const [namesake] = await writer.select('tags', Q.where('nameKey', columns.nameKey));
+    if (namesake && namesake.id !== tag.id) throw new Refusal(`There is already a tag “${namesake.name}”.`);
+    await writer.update('tags', (await findRow(writer, tag.id)).id, columns);
+  });
+}
+
+export function deleteTag(journal: Journal, id: string): Promise<Undo> {
+  return journal.write(async (writer) => {
+    const tag = await findRow(writer, id);
+    const activityIds = await unlink(writer, 'activityTags', id);
+    await writer.destroy('tags', Q.where('id', id));
+    return () =>
+      journal.write(async (undo) => {
+        await link(undo, 'activityTags', await reinstate(undo, tag), activityIds);
+      });
+  });
+}
+
+/** The kept tag takes over the other's activities, and the other goes. */
+export function mergeTags(journal: Journal, keptId: string, otherId: string): Promise<Undo> {
+  return journal.write(async (writer) => {
+    if (keptId === otherId) throw new Refusal('Choose another tag to merge.');
+    await findRow(writer, keptId);
+    const other = await findRow(writer, otherId);
+    const moveBack = await moveLinks(writer, 'activityTags', otherId, keptId);
+    await writer.destroy('tags', Q.where('id', otherId));
+    return () =>
+      journal.write(async (undo) => {
+        const id = await reinstate(undo, other);
+        await moveBack(undo);
+        if (id !== otherId) await moveLinks(undo, 'activityTags', otherId, id);
+      });
+  });
+}
