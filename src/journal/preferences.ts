@@ -3,7 +3,7 @@ import type { PeopleOrder } from '@/domain/people';
 import type { Weekday } from '@/domain/time';
 import type { Chart } from '@/domain/trends/trends';
 import type { Journal } from './journal';
-import type { Reader } from './store/access';
+import type { Reader, Writer } from './store/access';
 
 export interface Preferences {
   /** Null follows the device's region. */
@@ -14,6 +14,8 @@ export interface Preferences {
   hideEnded: boolean;
   lastTestDay: Day | null;
   peopleOrder: PeopleOrder;
+  lastBackupAt: number | null;
+  reminderDismissedAt: number | null;
 }
 
 const DEFAULTS: Preferences = {
@@ -23,11 +25,24 @@ const DEFAULTS: Preferences = {
   hideEnded: false,
   lastTestDay: null,
   peopleOrder: 'lastSeen',
+  lastBackupAt: null,
+  reminderDismissedAt: null,
 };
 
 export async function readPreferences(reader: Pick<Reader, 'all'>): Promise<Preferences> {
   const rows = await reader.all<{ name: string; value: string }>('select name, value from preferences');
   return { ...DEFAULTS, ...Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)])) };
+}
+
+export function writePreference<Name extends keyof Preferences>(
+  writer: Writer,
+  name: Name,
+  value: Preferences[Name],
+  now: number,
+): Promise<void> {
+  return writer.run([
+    ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
+  ]);
 }
 
 export function setPreference<Name extends keyof Preferences>(
@@ -36,9 +51,5 @@ export function setPreference<Name extends keyof Preferences>(
   value: Preferences[Name],
   now: number,
 ): Promise<void> {
-  return journal.write((writer) =>
-    writer.run([
-      ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
-    ]),
-  );
+  return journal.write((writer) => writePreference(writer, name, value, now));
 }

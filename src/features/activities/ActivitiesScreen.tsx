@@ -12,6 +12,7 @@ import { Chips } from '@/ui/Chip';
 import { Segmented } from '@/ui/Segmented';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
+import { BackupReminder } from '../backup/BackupReminder';
 import { TabPage } from '../shell/TabPage';
 import { useJournal } from '../shell/useJournal';
 import { useNow } from '../shell/useNow';
@@ -77,6 +78,7 @@ export function ActivitiesScreen(): ReactNode {
             !filtered && (
               <View style={styles.lines}>
                 <AwaitingRating />
+                <BackupReminder />
               </View>
             )
           }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Group } from '@/ui/Group';
+import { DataSettings } from '../backup/DataSettings';
 import { ImportRow } from '../import/ImportRow';
 import { Page } from '../shell/Page';
 import { TagSettings } from '../tags/TagSettings';
@@ -10,9 +10,9 @@ import { DisplaySettings } from './DisplaySettings';
 export function SettingsScreen(): ReactNode {
   return (
     <Page title="Settings">
-      <Group title="Your data">
+      <DataSettings>
         <ImportRow />
-      </Group>
+      </DataSettings>
       <TagSettings />
       <DisplaySettings />
       <LockSettings />

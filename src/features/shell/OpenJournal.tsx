@@ -5,6 +5,7 @@ import type { Journal } from '@/journal/journal';
 import { sweepDraftPhotos } from '@/journal/photos';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
+import { useWaitingBackup } from '../backup/chosenBackup';
 import { PinPrompt } from '../unlock/PinPrompt';
 import { JournalProvider } from './JournalProvider';
 import { useJournal, usePreferences } from './useJournal';
@@ -22,6 +23,7 @@ function useReopenedDrafts(): void {
 
 function Screens(): ReactNode {
   useReopenedDrafts();
+  useWaitingBackup();
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }} />
   );

@@ -25,6 +25,7 @@ export const routes = {
   search: '/find',
   settings: '/settings',
   tags: '/settings/tags',
+  data: (task: 'backup' | 'restore' | 'export'): string => `/settings/data/${task}`,
   importPreview: '/settings/add',
 };
 

@@ -6,6 +6,7 @@ import { Button } from '@/ui/Button';
 import { Group } from '@/ui/Group';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
+import { FirstRunRestore } from '../backup/FirstRunRestore';
 import { PinField } from './PinField';
 import { useLock } from './useLock';
 import { useSubmit } from './useSubmit';
@@ -35,6 +36,7 @@ export function FirstRunScreen(): ReactNode {
           {failure ? <Notice problem>{failure}</Notice> : null}
           <WaitNotice />
           <Button label="Set PIN" busy={busy} onPress={setUp} />
+          <FirstRunRestore />
         </>
       }
     >

@@ -3,6 +3,7 @@ import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
+import { useEarlyChoice } from '../backup/chosenBackup';
 import { useLock } from './useLock';
 import { useSubmit } from './useSubmit';
 import { Welcome } from './Welcome';
@@ -11,9 +12,10 @@ import { Welcome } from './Welcome';
 export function StrandedScreen(): ReactNode {
   const lock = useLock();
   const confirm = useConfirm();
+  const chooseBackup = useEarlyChoice();
   const { submit, busy, failure } = useSubmit();
 
-  async function startOver(): Promise<void> {
+  async function startOver(): Promise<boolean> {
     const sure = await confirm({
       title: 'Delete the unreadable copy?',
       message: 'Only the copy on this device goes. Your old device and your backup files are not touched.',
@@ -21,6 +23,7 @@ export function StrandedScreen(): ReactNode {
       destructive: true,
     });
     if (sure) await submit(lock.startOver);
+    return sure;
   }
 
   return (
@@ -28,7 +31,8 @@ export function StrandedScreen(): ReactNode {
       footer={
         <>
           {failure ? <Notice problem>{failure}</Notice> : null}
-          <Button label="Start over" onPress={startOver} />
+          <Button label="Restore" onPress={() => chooseBackup(startOver)} />
+          <Button label="Start over" look="secondary" onPress={startOver} />
           <Button label="Try again" look="plain" busy={busy} onPress={() => submit(lock.start)} />
         </>
       }

@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { Refusal } from '@/domain/failure';
 import { DATABASE_FILE, keyPragma } from './driver';
-import type { Driver, SqlValue, Storage } from './driver';
+import type { DatabaseKey, Driver, SqlValue, Storage } from './driver';
 
 const root = (): Directory => new Directory(Paths.document, 'databases');
 const directoryOf = (folder: string): Directory => new Directory(root(), folder);
@@ -26,25 +26,27 @@ function driverFor(database: SQLiteDatabase): Driver {
   };
 }
 
-export const storage: Storage = {
-  async open(folder, key) {
-    // expo-sqlite would otherwise hand back a connection to this path that is already keyed.
-    const options = { useNewConnection: true };
-    const driver = driverFor(await openDatabaseAsync(DATABASE_FILE, options, directoryOf(folder).uri));
-    try {
-      await driver.exec(keyPragma(key));
-      // Plain SQLite ignores the key without a word.
-      if ((await driver.all('pragma cipher_version')).length === 0) {
-        throw new Refusal('This build of the app cannot encrypt, so it opens nothing. Install a full build.');
-      }
-      // On iOS an ordinary sync stops at the drive's cache.
-      await driver.exec('pragma fullfsync = on');
-      return driver;
-    } catch (error) {
-      await driver.close();
-      throw error;
+export async function openPhoneDriver(directory: Directory, name: string, key: DatabaseKey): Promise<Driver> {
+  // expo-sqlite would otherwise hand back a connection to this path that is already keyed.
+  const options = { useNewConnection: true };
+  const driver = driverFor(await openDatabaseAsync(name, options, directory.uri));
+  try {
+    await driver.exec(keyPragma(key));
+    // Plain SQLite ignores the key without a word.
+    if ((await driver.all('pragma cipher_version')).length === 0) {
+      throw new Refusal('This build of the app cannot encrypt, so it opens nothing. Install a full build.');
     }
-  },
+    // On iOS an ordinary sync stops at the drive's cache.
+    await driver.exec('pragma fullfsync = on');
+    return driver;
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}
+
+export const storage: Storage = {
+  open: (folder, key) => openPhoneDriver(directoryOf(folder), DATABASE_FILE, key),
   exists: async (folder) => new File(directoryOf(folder), DATABASE_FILE).exists,
   async list() {
     const directory = root();

@@ -6,6 +6,9 @@ import { openInWorker } from './workerDriver';
 /** Long enough for the page before a reload to let go. */
 const TAB_WAIT_MS = 2000;
 
+/** Holds files in passing, and is no database's folder. */
+export const CACHE_FOLDER = 'cache';
+
 let claim: Promise<void> | undefined;
 
 /** Two tabs would each hold their own cache of one journal, so the first keeps the storage until it closes. */
@@ -25,7 +28,7 @@ function claimStorage(): Promise<void> {
   return claim;
 }
 
-async function root(): Promise<FileSystemDirectoryHandle> {
+export async function root(): Promise<FileSystemDirectoryHandle> {
   if (!window.isSecureContext) {
     throw new Refusal('A browser stores a journal only for a page on https or on this computer.');
   }
@@ -34,7 +37,7 @@ async function root(): Promise<FileSystemDirectoryHandle> {
 }
 
 /** False when what `work` looked for is not there. */
-async function found(work: () => Promise<unknown>): Promise<boolean> {
+export async function found(work: () => Promise<unknown>): Promise<boolean> {
   try {
     await work();
     return true;
@@ -55,7 +58,7 @@ export const storage: Storage = {
   },
   async list() {
     const folders: string[] = [];
-    for await (const name of (await root()).keys()) folders.push(name);
+    for await (const name of (await root()).keys()) if (name !== CACHE_FOLDER) folders.push(name);
     return folders;
   },
   async erase(folder) {

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import type { ReactNode } from 'react';
+import { dayOf } from '@/domain/time';
+import { pickFile } from '@/platform/files/pickFile';
+import { formatDay } from '@/ui/dates';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { routes } from '../shell/routes';
+import { useAttempt } from '../shell/useAttempt';
+import { useJournal, usePreferences } from '../shell/useJournal';
+import { startRestore } from './chosenBackup';
+
+/** `children` are rows that go first. */
+export function DataSettings({ children }: { children?: ReactNode }): ReactNode {
+  const journal = useJournal();
+  const attempt = useAttempt();
+  const { lastBackupAt } = usePreferences();
+
+  async function chooseBackup(): Promise<void> {
+    const file = await pickFile();
+    if (file) startRestore(journal, file);
+  }
+
+  return (
+    <Group
+      title="Your data"
+      footer={
+        lastBackupAt === null
+          ? 'No backup yet. This journal is only on this device, and would be lost with it.'
+          : `Last backup: ${formatDay(dayOf(lastBackupAt))}.`
+      }
+    >
+      {children}
+      <Row icon={Archive} title="Back up" onPress={() => router.push(routes.data('backup'))} />
+      <Row icon={ArchiveRestore} title="Restore" onPress={() => attempt(chooseBackup)} />
+      <Row icon={FileOutput} title="Export" onPress={() => router.push(routes.data('export'))} />
+    </Group>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Refusal } from '@/domain/failure';
+import { saveFile } from '@/platform/files/saveFile';
+import { exportActivities } from '@/transfer/export/csv';
+import { exportPeople } from '@/transfer/export/vcard';
+import { Group } from '@/ui/Group';
+import { ChoiceRow } from '@/ui/Row';
+import { Notice } from '@/ui/states';
+import { useToast } from '@/ui/toast';
+import { Page } from '../shell/Page';
+import { useJournal } from '../shell/useJournal';
+import { usePinCheck } from '../unlock/usePinCheck';
+import { JobFooter } from './JobFooter';
+import { useJob } from './useJob';
+
+const FORMATS = [
+  {
+    title: 'Activities as CSV',
+    detail: 'A spreadsheet with names, notes and ratings',
+    write: exportActivities,
+  },
+  { title: 'People as vCard', detail: 'Contact cards with notes and a picture', write: exportPeople },
+] as const;
+
+export function ExportScreen(): ReactNode {
+  const journal = useJournal();
+  const checkPin = usePinCheck();
+  const toast = useToast();
+  const job = useJob();
+  const [format, setFormat] = useState<(typeof FORMATS)[number]>(FORMATS[0]);
+
+  async function save(): Promise<void> {
+    if (!(await checkPin('Enter your PIN to export.'))) return;
+    await job.run(async (report) => {
+      const file = await format.write(journal, Date.now());
+      if (file.bytes.length === 0) throw new Refusal('There are no people to export yet.');
+      // Stops here if the journal was locked in the meantime.
+      report(1);
+      await saveFile(file);
+      toast({ message: `Made ${file.name}.` });
+    });
+  }
+
+  return (
+    <Page title="Export" footer={<JobFooter job={job} doing="Exporting" action="Save" onPress={save} />}>
+      <Notice>
+        This file is not encrypted: anyone who gets it can read it. To keep a private copy, use Back up
+        instead.
+      </Notice>
+      <Group title="What to export">
+        {FORMATS.map((each) => (
+          <ChoiceRow
+            key={each.title}
+            role="radio"
+            title={each.title}
+            detail={each.detail}
+            checked={each === format}
+            onPress={() => setFormat(each)}
+          />
+        ))}
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { explain, Refusal } from '@/domain/failure';
+import type { Report } from '@/journal/merge/contents';
+import { changesNothing } from '@/journal/merge/plan';
+import type { MergeSummary } from '@/journal/merge/plan';
+import { newLooseDatabase } from '@/platform/database/loose';
+import { pickFile } from '@/platform/files/pickFile';
+import type { Backup } from '@/transfer/backup/read';
+import { openBackup, previewRestore, restore } from '@/transfer/backup/restore';
+import { Button } from '@/ui/Button';
+import { Group } from '@/ui/Group';
+import { ChoiceRow, Row } from '@/ui/Row';
+import { useToast } from '@/ui/toast';
+import { Gone } from '../shell/Loaded';
+import { Page } from '../shell/Page';
+import { routes } from '../shell/routes';
+import { useJournal } from '../shell/useJournal';
+import { chosenBackup } from './chosenBackup';
+import { JobFooter } from './JobFooter';
+import { PassphraseField } from './PassphraseField';
+import { RestorePreview } from './RestorePreview';
+import { useJob } from './useJob';
+import { sizeOf } from './wording';
+
+interface Opened {
+  backup: Backup;
+  summary: MergeSummary;
+}
+
+const letGo = (backup: Backup | undefined): void => void backup?.close().catch(() => undefined);
+
+export function RestoreScreen(): ReactNode {
+  const journal = useJournal();
+  const job = useJob();
+  const [file, setFile] = useState(() => chosenBackup.take(journal));
+  const [passphrase, setPassphrase] = useState('');
+  const [shown, setShown] = useState(false);
+  const [opened, setOpened] = useState<Opened | null>(null);
+
+  useEffect(() => chosenBackup.give(journal, undefined), [journal]);
+  useEffect(() => () => file?.close(), [file]);
+  useEffect(() => () => letGo(opened?.backup), [opened]);
+
+  if (!file) return <Gone />;
+  if (opened) return <Merge {...opened} />;
+
+  const open = (): Promise<void> =>
+    job.run(async (report) => {
+      if (!passphrase) throw new Refusal('Enter the passphrase that this backup was made with.');
+      report(0);
+      const backup = await openBackup(file, newLooseDatabase, passphrase, Date.now(), report);
+      try {
+        const summary = await previewRestore(journal, backup);
+        report(1);
+        setOpened({ backup, summary });
+      } catch (error) {
+        letGo(backup);
+        throw error;
+      }
+    });
+
+  const chooseAnother = (): Promise<void> => job.run(async () => setFile((await pickFile()) ?? file));
+
+  return (
+    <Page title="Restore" footer={<JobFooter job={job} doing="Checking" action="Open" onPress={open} />}>
+      <Group>
+        <Row icon={FileLock} title={file.name} detail={sizeOf(file.size)} />
+        <Button label="Choose another file" look="plain" disabled={job.busy} onPress={chooseAnother} />
+      </Group>
+      <Group padded>
+        <PassphraseField
+          label="Passphrase"
+          hint="The one chosen when this backup was made. You will see what it holds before anything is added."
+          shown={shown}
+          editable={!job.busy}
+          value={passphrase}
+          onChangeText={(typed) => {
+            setPassphrase(typed);
+            job.clearFailure();
+          }}
+          onSubmitEditing={open}
+        />
+      </Group>
+      <Group>
+        <ChoiceRow role="switch" title="Show what I type" checked={shown} onPress={() => setShown(!shown)} />
+      </Group>
+    </Page>
+  );
+}
+
+function Merge({ backup, summary }: Opened): ReactNode {
+  const journal = useJournal();
+  const toast = useToast();
+  const job = useJob();
+
+  async function add(report: Report): Promise<void> {
+    report(0);
+    const done = await restore(journal, backup, report).catch((error: unknown) => {
+      throw new Refusal(`Nothing was changed. ${explain(error)}`);
+    });
+    toast({ message: changesNothing(done) ? 'There was nothing new to add.' : 'Backup restored.' });
+    router.dismissTo(routes.home);
+  }
+
+  return (
+    <Page
+      title="Restore"
+      footer={<JobFooter job={job} doing="Restoring" action="Add to journal" onPress={() => job.run(add)} />}
+    >
+      <RestorePreview backup={backup} summary={summary} />
+    </Page>
+  );
+}

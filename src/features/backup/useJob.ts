@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+import { explain } from '@/domain/failure';
+import type { Report } from '@/journal/merge/contents';
+import { Waiting } from '@/lock/wait';
+
+export interface Job {
+  /** Does nothing while the last one is still under way. */
+  run: (work: (report: Report) => Promise<unknown>) => Promise<void>;
+  /** Stops the work at its next report. So does leaving the screen, or a lock. */
+  cancel: () => void;
+  busy: boolean;
+  /** From 0 to 1, once the work has reported. */
+  share: number | null;
+  failure: string | undefined;
+  clearFailure: () => void;
+}
+
+class Cancelled extends Error {}
+
+/** One long piece of work, with its progress and its failure. */
+export function useJob(): Job {
+  const [busy, setBusy] = useState(false);
+  const [share, setShare] = useState<number | null>(null);
+  const [failure, setFailure] = useState<string>();
+  const running = useRef<{ cancelled: boolean } | null>(null);
+
+  function cancel(): void {
+    if (running.current) running.current.cancelled = true;
+  }
+  useEffect(() => cancel, []);
+
+  async function run(work: (report: Report) => Promise<unknown>): Promise<void> {
+    if (running.current) return;
+    const current = (running.current = { cancelled: false });
+    setBusy(true);
+    setFailure(undefined);
+    try {
+      await work((done) => {
+        if (current.cancelled) throw new Cancelled();
+        setShare(Math.floor(done * 100) / 100);
+      });
+    } catch (error) {
+      // A wait has its own countdown on screen.
+      if (!current.cancelled && !(error instanceof Waiting)) setFailure(explain(error));
+    }
+    running.current = null;
+    setBusy(false);
+    setShare(null);
+  }
+
+  return { run, cancel, busy, share, failure, clearFailure: () => setFailure(undefined) };
+}

@@ -1,0 +1,137 @@
+import { includesSex, isPlanned } from '@/domain/activity';
+import type { Origin, Rows, Stamps } from '../schema';
+import { isAsImported, noChanges } from './changes';
+import type { Changes, Union } from './changes';
+import { byId, groupBy } from './contents';
+import type { Link } from './contents';
+
+type ActivityRow = Rows['activities'];
+type RatingRow = Rows['ratings'];
+
+/** As much of an activity here as a merge needs. */
+export type Outline = Pick<ActivityRow, 'id' | 'kind' | 'startAt'> & Stamps & Origin;
+
+interface Side<Activity> {
+  activities: Activity[];
+  ratings: RatingRow[];
+}
+
+interface Version {
+  activity: Outline;
+  editedAt: number;
+  rating?: RatingRow;
+  ratedAt: number;
+}
+
+type Winner = 'ours' | 'theirs' | 'both';
+
+export interface ActivityChanges {
+  activities: Changes<ActivityRow>;
+  ratings: Changes<RatingRow>;
+  /** For each of the backup's activities: its id after the merge, and whose people and tags it takes. */
+  outcomes: Map<string, { id: string; winner: Winner }>;
+}
+
+/** Importing is no edit: a row that was imported again today must not win over last year's changes to it. */
+function versionOf(activity: Outline, rating: RatingRow | undefined, importedTwice: boolean): Version {
+  const cameWithImport = importedTwice && rating?.ratedAt === activity.createdAt;
+  return {
+    activity,
+    editedAt: importedTwice && isAsImported(activity) ? 0 : activity.updatedAt,
+    rating,
+    ratedAt: !rating ? -1 : cameWithImport ? 0 : rating.ratedAt,
+  };
+}
+
+/** The later edit and the later rating, each by its own time, unless the one was put off to after the other. */
+function settle(ours: Version, theirs: Version): { winner: Winner; rating?: RatingRow } {
+  const edited = theirs.editedAt > ours.editedAt ? theirs : ours;
+  const rated = theirs.ratedAt > ours.ratedAt ? theirs : ours;
+  const sideOf = (version: Version): Winner => (version === ours ? 'ours' : 'theirs');
+  const lastChange = Math.max(edited.activity.updatedAt, rated.ratedAt);
+
+  if (rated.rating && rated !== edited && isPlanned(edited.activity, lastChange)) {
+    const later = rated.ratedAt > edited.editedAt ? rated : edited;
+    return { winner: sideOf(later), rating: later.rating };
+  }
+  return { winner: ours.editedAt === theirs.editedAt ? 'both' : sideOf(edited), rating: rated.rating };
+}
+
+export function mergeActivities(ours: Side<Outline>, theirs: Side<ActivityRow>): ActivityChanges {
+  const changes: ActivityChanges = { activities: noChanges(), ratings: noChanges(), outcomes: new Map() };
+  const { activities, ratings, outcomes } = changes;
+  const [here, there] = [byId(ours.activities), byId(theirs.activities)];
+  const ratingsOf = (side: Side<unknown>): Map<string, RatingRow> =>
+    new Map(side.ratings.map((rating) => [rating.activityId, rating]));
+  const [ratingsHere, ratingsThere] = [ratingsOf(ours), ratingsOf(theirs)];
+  const importedOnlyHere = groupBy(
+    ours.activities.filter(({ id, fingerprint }) => fingerprint !== null && !there.has(id)),
+    ({ fingerprint }) => fingerprint!,
+  );
+
+  for (const activity of theirs.activities) {
+    const theirRating = ratingsThere.get(activity.id);
+    const same = here.get(activity.id) ?? importedOnlyHere.get(activity.fingerprint ?? '')?.shift();
+    if (!same) {
+      activities.added.push(activity);
+      if (theirRating) ratings.added.push(theirRating);
+      outcomes.set(activity.id, { id: activity.id, winner: 'theirs' });
+      continue;
+    }
+
+    const { id } = same;
+    const ourRating = ratingsHere.get(id);
+    const { winner, rating } = settle(
+      versionOf(same, ourRating, id !== activity.id),
+      versionOf(activity, theirRating, id !== activity.id),
+    );
+    outcomes.set(activity.id, { id, winner });
+    if (winner === 'theirs') activities.updated.push({ ...activity, id });
+
+    const { kind } = winner === 'theirs' ? activity : same;
+    const satisfaction = includesSex(kind) ? (rating?.satisfaction ?? null) : null;
+    if (!rating) {
+      if (ourRating) ratings.removedIds.push(ourRating.id);
+    } else if (!ourRating) ratings.added.push({ ...rating, activityId: id, satisfaction });
+    else if (rating !== ourRating || satisfaction !== rating.satisfaction)
+      ratings.updated.push({ ...rating, id: ourRating.id, activityId: id, satisfaction });
+  }
+  return changes;
+}
+
+export interface LinkChanges {
+  added: Link[];
+  removed: Link[];
+}
+
+const keyOf = ({ activityId, targetId }: Link): string => `${activityId}\n${targetId}`;
+
+/**
+ * An activity takes the links of its later edit. It also keeps the other side's links to people or tags that
+ * the later side lacks, so one that was deleted comes back with its links.
+ */
+export function mergeLinks(
+  ours: Link[],
+  theirs: Link[],
+  targets: Union<{ id: string }>,
+  outcomes: ActivityChanges['outcomes'],
+): LinkChanges {
+  const winners = new Map([...outcomes.values()].map(({ id, winner }) => [id, winner]));
+  const knownThere = new Set(targets.idOf.values());
+  const newHere = byId(targets.added);
+  for (const id of targets.successorOf.values()) newHere.delete(id);
+
+  const wanted = new Map<string, Link>();
+  const want = (link: Link): unknown => wanted.set(keyOf(link), link);
+  for (const link of ours) {
+    const targetId = targets.successorOf.get(link.targetId) ?? link.targetId;
+    if (winners.get(link.activityId) !== 'theirs' || !knownThere.has(targetId)) want({ ...link, targetId });
+  }
+  for (const link of theirs) {
+    const { id: activityId, winner } = outcomes.get(link.activityId)!;
+    const targetId = targets.idOf.get(link.targetId)!;
+    if (winner !== 'ours' || newHere.has(targetId)) want({ activityId, targetId });
+  }
+  const removed = ours.filter((link) => !wanted.delete(keyOf(link)));
+  return { added: [...wanted.values()], removed };
+}

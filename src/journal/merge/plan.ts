@@ -1,0 +1,108 @@
+import type { Rows } from '../schema';
+import type { Reader } from '../store/access';
+import { mergeActivities, mergeLinks } from './activities';
+import type { LinkChanges, Outline } from './activities';
+import type { Changes } from './changes';
+import { mergeContacts, mergePhotos } from './contacts';
+import type { PhotoChanges } from './contacts';
+import { LINK_TARGETS, rowsOf } from './contents';
+import type { Contents, Link, LinkTable, PhotoEntry, PreferenceRow } from './contents';
+import { mergeTags } from './tags';
+
+export const MERGED_TABLES = ['contacts', 'tags', 'activities', 'ratings'] as const;
+export type MergedTable = (typeof MERGED_TABLES)[number];
+
+/** All that a merge would change. */
+export type Plan = { [T in MergedTable]: Changes<Rows[T]> } & Record<LinkTable, LinkChanges> & {
+    photos: PhotoChanges;
+    preferences: PreferenceRow[];
+  };
+
+const OUTLINE = 'id, kind, startAt, createdAt, updatedAt, importId, fingerprint';
+const RATING = 'id, activityId, overall, chemistry, satisfaction, seeAgain, note, searchText, ratedAt';
+
+export async function planMerge(reader: Reader, theirs: Contents): Promise<Plan> {
+  const photos = await reader.all<PhotoEntry>(
+    'select id, contactId, sortOrder, createdAt from photos where contactId in (select id from contacts)',
+  );
+  const contacts = mergeContacts(await reader.select('contacts'), theirs.contacts, [
+    ...photos,
+    ...theirs.photos,
+  ]);
+  const tags = mergeTags(await reader.select('tags'), theirs.tags);
+  const { activities, ratings, outcomes } = mergeActivities(
+    {
+      activities: await rowsOf<Outline>(reader, 'activities', OUTLINE),
+      ratings: await rowsOf<Rows['ratings']>(reader, 'ratings', RATING),
+    },
+    theirs,
+  );
+  const linksIn = (table: LinkTable): Promise<Link[]> =>
+    rowsOf(reader, table, `activityId, ${LINK_TARGETS[table]} targetId`);
+  const activityPeople = mergeLinks(
+    await linksIn('activityPeople'),
+    theirs.activityPeople,
+    contacts,
+    outcomes,
+  );
+  const activityTags = mergeLinks(await linksIn('activityTags'), theirs.activityTags, tags, outcomes);
+
+  const preferences = await reader.all<PreferenceRow>('select name, updatedAt from preferences');
+  const setAt = new Map(preferences.map(({ name, updatedAt }) => [name, updatedAt]));
+
+  return {
+    contacts,
+    tags,
+    activities,
+    ratings,
+    activityPeople,
+    activityTags,
+    photos: mergePhotos(photos, theirs.photos, contacts),
+    preferences: theirs.preferences.filter(({ name, updatedAt }) => updatedAt > (setAt.get(name) ?? -1)),
+  };
+}
+
+/** A plan as its owner is told it. */
+export interface MergeSummary {
+  newPeople: string[];
+  changedPeople: string[];
+  newActivities: number;
+  /** Those already here whose details, rating, people or tags change. */
+  changedActivities: number;
+  newPhotos: number;
+  photosLeftOut: number;
+  newTags: number;
+  changedTags: number;
+  preferences: number;
+}
+
+export function summarise(plan: Plan): MergeSummary {
+  const { contacts, tags, activities, ratings, activityPeople, activityTags, photos } = plan;
+  const namesOf = (rows: Rows['contacts'][]): string[] =>
+    [...rows].sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1)).map(({ name }) => name);
+  const parts = [ratings.added, ratings.updated, activityPeople.added, activityTags.added].flat();
+  const touched = new Set([
+    ...activities.updated.map(({ id }) => id),
+    ...parts.map((part) => part.activityId),
+  ]);
+  for (const { id } of activities.added) touched.delete(id);
+  return {
+    newPeople: namesOf(contacts.added),
+    changedPeople: namesOf(contacts.updated),
+    newActivities: activities.added.length,
+    changedActivities: touched.size,
+    newPhotos: photos.added.length,
+    photosLeftOut: photos.leftOut,
+    newTags: tags.added.length,
+    changedTags: tags.updated.length + tags.removedIds.length,
+    preferences: plan.preferences.length,
+  };
+}
+
+export const changesNothing = ({
+  photosLeftOut,
+  newPeople,
+  changedPeople,
+  ...counts
+}: MergeSummary): boolean =>
+  [newPeople.length, changedPeople.length, ...Object.values(counts)].every((count) => count === 0);
