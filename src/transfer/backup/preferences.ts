@@ -17,6 +17,7 @@ const CHECKS: Record<keyof Preferences, Check | null> = {
   foldedCharts: (value) => Array.isArray(value) && value.every(oneOf(...CHARTS)),
   hideEnded: oneOf(true, false),
   lastTestDay: (value) => value === null || (typeof value === 'string' && isDay(value)),
+  peopleOrder: oneOf('lastSeen', 'rating', 'name'),
   lastBackupAt: null,
   reminderDismissedAt: null,
 };
