@@ -25,10 +25,18 @@ export function Chip({ label, detail, icon, leading, ...rest }: ChipProps): Reac
   return (
     <Touchable aria-label={detail ? `${label}, ${detail}` : label} {...rest} style={styles.target}>
       <View style={[styles.chip, rest.pressed && styles.on]}>
-        {rest.pressed ? (
-          <Icon shape={Check} size={16} color={ink} />
-        ) : (
-          (leading ?? (icon && <Icon shape={icon} size={16} color="accent" />))
+        {(leading || icon || rest.pressed) && (
+          // What the tick replaces keeps its room, so that the chips do not shift under a thumb.
+          <View style={styles.slot}>
+            <View style={rest.pressed && styles.unseen}>
+              {leading ?? (icon && <Icon shape={icon} size={16} color="accent" />)}
+            </View>
+            {rest.pressed && (
+              <View style={styles.tick}>
+                <Icon shape={Check} size={16} color={ink} />
+              </View>
+            )}
+          </View>
         )}
         <Text variant="detail" color={ink} style={styles.label}>
           {label}
@@ -65,11 +73,15 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md - 2,
+    paddingRight: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.lg,
     backgroundColor: colors.fill,
   },
+  slot: { minWidth: 16, alignItems: 'center', justifyContent: 'center' },
+  unseen: { opacity: 0 },
+  tick: { position: 'absolute' },
   on: { backgroundColor: colors.accent },
   label: { flexShrink: 1, minWidth: 0 },
 }));

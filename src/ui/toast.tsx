@@ -24,9 +24,10 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 // Above a tab bar and its floating button, or a footer.
 const LIFT = 144;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const ToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
 
-export const useToast = (): ((toast: Toast) => void) => use(ToastContext);
+/** Null takes the toast away. */
+export const useToast = (): ((toast: Toast | null) => void) => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);

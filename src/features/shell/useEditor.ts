@@ -6,6 +6,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Problem } from '@/domain/checks';
 import { explain } from '@/domain/failure';
 import { useConfirm } from '@/ui/confirm';
+import { useToast } from '@/ui/toast';
 import { useJournal } from './useJournal';
 
 export type Problems<Draft> = Partial<Record<keyof Draft, Problem>>;
@@ -55,6 +56,7 @@ export function useEditor<Draft extends object>({
 }: Options<Draft>): Editor<Draft> {
   const { drafts } = useJournal();
   const confirm = useConfirm();
+  const toast = useToast();
   const navigation = useNavigation();
   const [start] = useState(() => ({
     untouched: JSON.stringify(initial),
@@ -105,6 +107,9 @@ export function useEditor<Draft extends object>({
     unsaved,
     async ({ data }) => (await mayDiscard()) && leave(() => navigation.dispatch(data.action)),
   );
+
+  // An Undo from the screen before would lie over the form, where a thumb could hit it.
+  useEffect(() => toast(null), [toast]);
 
   // After the render in which the guard above was lifted.
   useEffect(() => void exit?.go(), [exit]);

@@ -1,27 +1,13 @@
 import { router } from 'expo-router';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { namesOf } from '@/domain/activity';
-import {
-  againLike,
-  canBeRated,
-  checkActivityDraft,
-  entryOf,
-  hasStars,
-  lastNight,
-  lossFromSaving,
-  tomorrow,
-} from '@/domain/activityDraft';
+import { canBeRated, checkActivityDraft, entryOf, hasStars, lossFromSaving } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { KINDS } from '@/domain/records';
 import type { Activity } from '@/domain/records';
 import type { Suggestions } from '@/journal/activities/suggestions';
 import { saveActivity } from '@/journal/activities/write';
 import { Button } from '@/ui/Button';
-import { Chip, Chips } from '@/ui/Chip';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
@@ -85,33 +71,19 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
     onSaved: backToList,
   });
   const { draft, change } = editor;
-  const { last } = suggestions;
 
   return (
     <Page title={stored ? 'Edit activity' : 'New activity'} footer={<SaveFooter editor={editor} />}>
-      <View style={{ gap: space.sm }}>
+      <View style={{ gap: space.md }}>
         <Segmented
           label="Type"
           options={KIND_OPTIONS}
           value={draft.kind}
           onChange={(kind) => change({ kind })}
         />
-        {!stored && (
-          <Chips>
-            <Chip label="Last night" icon={RotateCcw} onPress={() => change(lastNight(Date.now()))} />
-            {last && (
-              <Chip
-                label={`Again with ${namesOf(last.people)}`}
-                icon={Repeat}
-                onPress={() => change(againLike(last))}
-              />
-            )}
-            <Chip label="Tomorrow" icon={Sunrise} onPress={() => change(tomorrow(Date.now()))} />
-          </Chips>
-        )}
         <Group padded>
-          <PeopleField editor={editor} recent={suggestions.people} />
-          <WhenField editor={editor} />
+          <PeopleField editor={editor} recent={suggestions.people} last={stored ? null : suggestions.last} />
+          <WhenField editor={editor} shortcuts={!stored} />
           {canBeRated(draft, stored, now) && (
             <View>
               <StarsFields kind={draft.kind} {...editor} />

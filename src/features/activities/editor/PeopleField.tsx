@@ -1,8 +1,11 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
+import { namesOf } from '@/domain/activity';
+import { againLike } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { checkName } from '@/domain/checks';
-import type { Person } from '@/domain/records';
+import type { Activity, Person } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import type { PersonChoice } from '@/journal/activities/suggestions';
 import { randomId } from '@/platform/crypto/random';
@@ -15,13 +18,14 @@ import { distinction, peopleMatching, usePersonChoices } from '../personChoices'
 
 const MOST_MATCHES = 8;
 
-export function PeopleField({
-  editor,
-  recent,
-}: {
+interface Props {
   editor: Editor<ActivityDraft>;
   recent: PersonChoice[];
-}): ReactNode {
+  /** The activity that one tap repeats. */
+  last: Activity | null;
+}
+
+export function PeopleField({ editor, recent, last }: Props): ReactNode {
   const { people, typedName } = editor.draft;
   const name = typedName.trim();
   const isRecent = ({ id }: Person): boolean => recent.some((person) => person.id === id);
@@ -79,7 +83,7 @@ export function PeopleField({
               key={person.id}
               label={person.name}
               detail={choice ? distinction(choice) : everyone && 'new'}
-              leading={<Avatar person={person} size={22} />}
+              leading={<Avatar person={person} size={24} />}
               pressed={isChosen(person)}
               onPress={() =>
                 isChosen(person)
@@ -94,6 +98,13 @@ export function PeopleField({
             label={`New contact “${name}”`}
             icon={UserPlus}
             onPress={() => choose({ id: randomId(), name })}
+          />
+        ) : null}
+        {last && !name ? (
+          <Chip
+            label={`Again with ${namesOf(last.people)}`}
+            icon={Repeat}
+            onPress={() => editor.change(againLike(last))}
           />
         ) : null}
       </Chips>

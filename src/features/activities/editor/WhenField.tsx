@@ -1,16 +1,21 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { lastNight, tomorrow } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
+import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
 import type { Editor } from '../../shell/useEditor';
 
-export function WhenField({
-  editor: { draft, problems, change },
-}: {
+interface Props {
   editor: Editor<ActivityDraft>;
-}): ReactNode {
+  shortcuts: boolean;
+}
+
+export function WhenField({ editor: { draft, problems, change }, shortcuts }: Props): ReactNode {
   return (
     <Field label="When" problem={problems.day ?? problems.time}>
       <View style={styles.row}>
@@ -33,6 +38,12 @@ export function WhenField({
           />
         </View>
       </View>
+      {shortcuts && (
+        <Chips>
+          <Chip label="Last night" icon={RotateCcw} onPress={() => change(lastNight(Date.now()))} />
+          <Chip label="Tomorrow" icon={Sunrise} onPress={() => change(tomorrow(Date.now()))} />
+        </Chips>
+      )}
     </Field>
   );
 }
