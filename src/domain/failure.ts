@@ -10,5 +10,8 @@ export function explain(error: unknown): string {
   if (/disk is full|SQLITE_FULL|quota|ENOSPC|no space/i.test(detail)) {
     return 'The device is out of space. Free some, then try again.';
   }
+  if (/malformed|not a database/i.test(detail)) {
+    return `A file is damaged (${detail}). If this goes on, a backup is the way back.`;
+  }
   return `The device reported a problem (${detail}). Try again.`;
 }

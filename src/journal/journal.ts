@@ -9,7 +9,7 @@ import type { Preferences } from './preferences';
 import { migrations, schema } from './schema';
 import { readerOn, writerOn } from './store/access';
 import type { Reader, Writer } from './store/access';
-import { createTables, migrate } from './store/migrate';
+import { createTables, migrate, pendingMigration } from './store/migrate';
 
 /** One open journal. */
 export interface Journal extends Reader {
@@ -73,6 +73,6 @@ export async function createJournal(storage: Storage, folder: string, key: Datab
 /** Never creates: a journal that is missing, damaged or too new is refused and left as it is. */
 export async function openJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
   if (!(await storage.exists(folder))) throw new Refusal('The journal’s file is missing from this device.');
-  const connection = await connect(storage, folder, key);
+  const connection = await connect(storage, folder, key, (sql) => pendingMigration(sql, schema, migrations));
   return journalOn(connection, () => migrate(connection, schema, migrations));
 }

@@ -19,7 +19,13 @@ import type { Origin, Rows, Stamps, Table } from './schema';
 /** The columns that an edit sets. A new row also needs `newRow`'s. */
 type Columns<T extends Table> = Omit<Rows[T], 'id' | 'createdAt' | keyof Origin>;
 
-const searchable = (...texts: string[]): string => fold(texts.filter(Boolean).join('\n'));
+const searchable = (...texts: string[]): string =>
+  fold(
+    texts
+      .map((text) => text.trim())
+      .filter(Boolean)
+      .join('\n'),
+  );
 
 export function newRow(now: number, id = randomId()): { id: string } & Pick<Stamps, 'createdAt'> & Origin {
   return { id, createdAt: now, importId: null, fingerprint: null };

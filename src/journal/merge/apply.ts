@@ -62,8 +62,7 @@ function linkSteps(writer: Writer, table: LinkTable, { [table]: { added, removed
 }
 
 function photoSteps(writer: Writer, { photos }: Plan, readPhoto: ReadPhoto): Step[] {
-  // A deleted contact's photo may still be here, waiting for an Undo.
-  const insert = `insert or replace into photos (id, contactId, sortOrder, createdAt, thumbnail, image)
+  const insert = `insert into photos (id, contactId, sortOrder, createdAt, thumbnail, image)
                   values (?, ?, ?, ?, ?, ?)`;
   const reorder = 'update photos set sortOrder = ? where id = ?';
   return [

@@ -23,7 +23,7 @@ const RATING = 'id, activityId, overall, chemistry, satisfaction, seeAgain, note
 
 export async function planMerge(reader: Reader, theirs: Contents): Promise<Plan> {
   const photos = await reader.all<PhotoEntry>(
-    'select id, contactId, sortOrder, createdAt from photos where contactId in (select id from contacts)',
+    'select id, contactId, sortOrder, createdAt from photos where contactId is not null',
   );
   const contacts = mergeContacts(await reader.select('contacts'), theirs.contacts, [
     ...photos,

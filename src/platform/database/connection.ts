@@ -7,10 +7,8 @@ export interface Connection extends Sql {
   close(): Promise<void>;
 }
 
-// The first statement to read a page is the one that finds a wrong key.
 // A write-ahead log that is synced in full makes a commit durable with one flush.
 const SETUP = `
-  select count(*) from sqlite_master;
   pragma temp_store = memory;
   pragma secure_delete = on;
   pragma journal_mode = wal;
@@ -18,10 +16,18 @@ const SETUP = `
   pragma synchronous = full;
   pragma cache_size = -32000`;
 
-/** Opens a database, and runs the calls made to it one at a time. */
-export async function connect(storage: Storage, folder: string, key: DatabaseKey): Promise<Connection> {
+/** Opens a database, and runs the calls made to it one at a time. `vet` may refuse it before anything is written. */
+export async function connect(
+  storage: Storage,
+  folder: string,
+  key: DatabaseKey,
+  vet?: (sql: Sql) => Promise<unknown>,
+): Promise<Connection> {
   const driver = await storage.open(folder, key);
   try {
+    // The first statement to read a page is the one that finds a wrong key.
+    await driver.exec('select count(*) from sqlite_master');
+    await vet?.(driver);
     await driver.exec(SETUP);
   } catch (error) {
     await driver.close();

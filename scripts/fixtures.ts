@@ -1,0 +1,42 @@
+import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createJournal } from '@/journal/journal';
+import { setPreference } from '@/journal/preferences';
+import { schema } from '@/journal/schema';
+import { DATABASE_FILE } from '@/platform/database/driver';
+import { nodeLoose } from '@/platform/database/nodeLoose';
+import { nodeStorage } from '@/platform/database/nodeStorage';
+import { backUp } from '@/transfer/backup/backUp';
+import { BACKUP_VERSION } from '@/transfer/backup/format';
+import { NOW, PASSPHRASE } from '@test/support/defaults';
+import { dumpOf } from '@test/support/dump';
+import { generateJournal } from '../bench/generateJournal';
+
+// Writes the fixtures of the current formats, each with what it holds. Those of a released version never change.
+
+async function main(formats: string[]): Promise<void> {
+  process.env.TZ = 'Europe/London';
+  const now = Date.parse(NOW);
+  const root = mkdtempSync(join(tmpdir(), 'diary-'));
+  const journal = await createJournal(nodeStorage(root), 'journal', { hex: 'ab'.repeat(32) });
+  await generateJournal(journal, { seed: 1, activities: 12, people: 5, photos: 3, photoBytes: 5000, now });
+  await setPreference(journal, 'weekStartsOn', 0, now);
+  journal.drafts.keep('/entry/edit', { notes: 'Half a thought' });
+  const contents = `${JSON.stringify(await dumpOf(journal))}\n`;
+  const backup = await backUp(journal, nodeLoose(root), PASSPHRASE, now, () => undefined);
+  await backup.save();
+  await journal.close();
+
+  for (const [format, name, file] of [
+    ['journal', `journal-${schema.version}.db`, join(root, 'journal', DATABASE_FILE)],
+    ['backup', `backup-${BACKUP_VERSION}.bak`, join(root, backup.name)],
+  ] as const) {
+    if (formats.length > 0 && !formats.includes(format)) continue;
+    copyFileSync(file, `test/fixtures/${name}`);
+    writeFileSync(`test/fixtures/${name}.json`, contents);
+  }
+  rmSync(root, { recursive: true });
+}
+
+void main(process.argv.slice(2));

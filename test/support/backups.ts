@@ -1,0 +1,42 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { nodeLoose } from '@/platform/database/nodeLoose';
+import { openNodeDriver } from '@/platform/database/nodeStorage';
+import { backUp } from '@/transfer/backup/backUp';
+import { openBackup, restore } from '@/transfer/backup/restore';
+import { PASSPHRASE } from './defaults';
+import { bytesAsFile } from './files';
+import { NOW, scratchFolder } from './journal';
+import { RAW_KEY, withRawKey } from './rawKey';
+
+export const quietly = () => undefined;
+
+const looseIn = (root, stretched) => (stretched ? nodeLoose(root) : withRawKey(nodeLoose(root)));
+
+/** The bytes of a backup. Unless `stretched`, a raw key stands in for the passphrase. */
+export async function backupOf(journal, { passphrase = PASSPHRASE, stretched = false, now = NOW } = {}) {
+  const root = scratchFolder();
+  const made = await backUp(journal, looseIn(root, stretched), passphrase, now, quietly);
+  await made.save();
+  return readFileSync(join(root, made.name));
+}
+
+export const opened = (
+  bytes,
+  { passphrase = PASSPHRASE, stretched = false, now = NOW, root = scratchFolder() } = {},
+) => openBackup(bytesAsFile('chosen', bytes), looseIn(root, stretched), passphrase, now, quietly);
+
+export async function restoreInto(journal, bytes, { report = quietly, ...options } = {}) {
+  const backup = await opened(bytes, options);
+  return restore(journal, backup, report).finally(backup.close);
+}
+
+/** A backup after someone who has its key ran SQL on it. */
+export async function edited(bytes, script) {
+  const file = join(scratchFolder(), 'edited');
+  writeFileSync(file, bytes);
+  const driver = openNodeDriver(file, RAW_KEY);
+  await driver.exec(script);
+  await driver.close();
+  return readFileSync(file);
+}
