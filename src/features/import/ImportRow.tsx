@@ -28,12 +28,7 @@ function UndoRow(): ReactNode {
 export function ImportRow(): ReactNode {
   return (
     <>
-      <Row
-        title="Import"
-        detail="A spreadsheet, contacts, a calendar or Apple Health"
-        icon={FileInput}
-        onPress={useChooseFile('push')}
-      />
+      <Row title="Import" icon={FileInput} onPress={useChooseFile('push')} />
       <UndoRow />
     </>
   );
