@@ -22,10 +22,8 @@ export function PersonRow({ person, onPress }: Props): ReactNode {
   const rating = averageRating?.toFixed(1);
   const count = lastSeen ? countOf(activityCount, 'activity', 'activities') : 'Not seen yet';
   const seen = lastSeen && `last seen ${formatDay(lastSeen)}`;
-  const spoken = [name, about, count, seen, rating && `average rating ${rating}`];
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onPress(person)}
       style={styles.row}
     >
@@ -36,7 +34,7 @@ export function PersonRow({ person, onPress }: Props): ReactNode {
             {name}
           </Text>
           {rating ? (
-            <View style={styles.rating}>
+            <View role="img" aria-label={`Average rating ${rating}`} style={styles.rating}>
               <Icon shape={Star} size={14} color="accent" filled />
               <Text variant="detail" strong>
                 {rating}

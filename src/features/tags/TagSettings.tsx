@@ -10,7 +10,6 @@ export function TagSettings(): ReactNode {
     <Group>
       <Row
         title="Tags"
-        detail="Rename, recolour, merge or delete"
         icon={Tags}
         onPress={() => router.navigate(routes.tags)}
       />

@@ -42,8 +42,6 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
               <Row
                 title={item.name}
                 value={count}
-                aria-label={`${item.name}, ${count}`}
-                accessibilityHint={undefined}
                 leading={<Dot color={item.color} size={14} />}
                 onPress={() => choose(item)}
               />
