@@ -58,14 +58,21 @@ test('Acceptance 12: Delete a contact', async ({ page }) => {
   await expect(activityRow(page, 'unknown person')).toHaveCount(2);
 });
 
-test('the editor names each problem, takes a birthday without a year, and warns of a name in use', async ({ page }) => {
+test('the editor names each problem, takes a birthday without a year, and warns of a name in use', async ({
+  page,
+}) => {
   await addContact(page, { Name: 'Sam' });
   await button(page, 'Add contact').click();
   await textbox(page, 'Phone').fill('12345');
   await textbox(page, 'E-mail').fill('sam@');
   await textbox(page, 'Day of birth').fill('29');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText([/Enter a name/, /6 to 20/, /one address/, /day and the month/]);
+  await expect(page.getByRole('alert')).toHaveText([
+    /Enter a name/,
+    /6 to 20/,
+    /one address/,
+    /day and the month/,
+  ]);
   await expectAccessible(page);
 
   await textbox(page, 'Name').fill(' sam');
@@ -84,9 +91,9 @@ test('People sort, filter and merge', async ({ page }) => {
   await importSample(page);
   await addContact(page, { Name: 'Aaa', Notes: 'Likes jazz' });
   const figure = async (pattern: RegExp) =>
-    (await personRow(page).evaluateAll((rows) => rows.map((row) => (row as HTMLElement).innerText.trim()))).flatMap(
-      (label) => pattern.exec(label)?.[1] ?? [],
-    );
+    (
+      await personRow(page).evaluateAll((rows) => rows.map((row) => (row as HTMLElement).innerText.trim()))
+    ).flatMap((label) => pattern.exec(label)?.[1] ?? []);
   const choose = async (menu: RegExp, option: string) => {
     await page.getByRole('button', { name: menu }).click();
     await radio(page, option).click();

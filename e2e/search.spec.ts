@@ -7,7 +7,8 @@ import { button, setPin } from './support/steps';
 import { expect, test } from './support/test';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const inDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const inDialog = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 test.beforeEach(({ page }) => setPin(page));
 
@@ -26,8 +27,13 @@ test('Acceptance 8: Search by tag', async ({ page }) => {
   expect(page.url()).toMatch(/\/find$/);
 });
 
-test('search from People groups its results, reads further pages, and follows a rename at once', async ({ page }) => {
-  const rows = Array.from({ length: 70 }, (_, n) => `${1975 + (n >> 1)}-0${1 + (n % 2)}-15,Émile,Walk number ${n}.`);
+test('search from People groups its results, reads further pages, and follows a rename at once', async ({
+  page,
+}) => {
+  const rows = Array.from(
+    { length: 70 },
+    (_, n) => `${1975 + (n >> 1)}-0${1 + (n % 2)}-15,Émile,Walk number ${n}.`,
+  );
   await importFile(page, { name: 'walks.csv', content: ['date,people,notes', ...rows].join('\n') });
   await tab(page, 'People').click();
   await button(page, 'Search').click();

@@ -15,10 +15,28 @@ test.each([
 ])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
 
 test('people sort with the unseen and unrated last, and ties by name', () => {
-  const person = (name, lastSeen, averageRating, status = 'active') => ({ name, lastSeen, averageRating, status });
-  const people = [person('A', null, null), person('B', '2026-01-02', 4, 'ended'), person('C', '2026-03-01', 3), person('D', '2025-12-31', 4)];
-  const names = (order, status = null) => arrangePeople(people as never, order, status).map(({ name }) => name).join('');
-  expect([names('lastSeen'), names('rating'), names('name'), names('rating', 'active')]).toEqual(['CBDA', 'BDCA', 'ABCD', 'DCA']);
+  const person = (name, lastSeen, averageRating, status = 'active') => ({
+    name,
+    lastSeen,
+    averageRating,
+    status,
+  });
+  const people = [
+    person('A', null, null),
+    person('B', '2026-01-02', 4, 'ended'),
+    person('C', '2026-03-01', 3),
+    person('D', '2025-12-31', 4),
+  ];
+  const names = (order, status = null) =>
+    arrangePeople(people as never, order, status)
+      .map(({ name }) => name)
+      .join('');
+  expect([names('lastSeen'), names('rating'), names('name'), names('rating', 'active')]).toEqual([
+    'CBDA',
+    'BDCA',
+    'ABCD',
+    'DCA',
+  ]);
 });
 
 describe('a phone number', () => {
@@ -35,7 +53,10 @@ describe('a phone number', () => {
 
   test('can add no recipient or parameter', () => {
     const typed = fc.string({ unit: fc.constantFrom(...'0123+,;?&=#*% body\n') });
-    fc.assert(fc.property(typed, (phone) => /^sms:[\d+]*$/.test(phoneUrl('text', phone))), { seed: 9 });
+    fc.assert(
+      fc.property(typed, (phone) => /^sms:[\d+]*$/.test(phoneUrl('text', phone))),
+      { seed: 9 },
+    );
   });
 });
 
@@ -58,9 +79,29 @@ describe('a birthday', () => {
 
 describe('a merge', () => {
   test('fills blanks, repeats nothing, and moves what differs into the notes', () => {
-    const kept = { ...BLANK_CONTACT, name: 'Sam', phone: '020 7946 0000', birthday: '--07-01', howMet: 'Gym', notes: 'Vegan' };
-    const other = { ...kept, name: 'sam', nickname: 'S', phone: '02079460000', birthday: '1994-07-01', howMet: 'App', notes: 'Has a dog' };
-    expect(mergeContactValues(kept, other)).toEqual({ ...kept, nickname: 'S', birthday: '1994-07-01', notes: 'Vegan\n\nHas a dog\n\nAlso met: App' });
+    const kept = {
+      ...BLANK_CONTACT,
+      name: 'Sam',
+      phone: '020 7946 0000',
+      birthday: '--07-01',
+      howMet: 'Gym',
+      notes: 'Vegan',
+    };
+    const other = {
+      ...kept,
+      name: 'sam',
+      nickname: 'S',
+      phone: '02079460000',
+      birthday: '1994-07-01',
+      howMet: 'App',
+      notes: 'Has a dog',
+    };
+    expect(mergeContactValues(kept, other)).toEqual({
+      ...kept,
+      nickname: 'S',
+      birthday: '1994-07-01',
+      notes: 'Vegan\n\nHas a dog\n\nAlso met: App',
+    });
   });
 
   test('loses no word', () => {

@@ -18,7 +18,9 @@ test('a long note is cut to the words around its match', () => {
 });
 
 test('each word is shown once, from the first text that has it', () => {
-  expect(marked(explainMatch(['Rain', 'A picnic', 'Park', 'picnic'], termsOf('park pic')))).toBe('A [pic]nic · [Park]');
+  expect(marked(explainMatch(['Rain', 'A picnic', 'Park', 'picnic'], termsOf('park pic')))).toBe(
+    'A [pic]nic · [Park]',
+  );
 });
 
 test('a search has a bounded number of words, and none when it is blank', () => {

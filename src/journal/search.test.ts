@@ -34,7 +34,17 @@ test.each([
 ])('%s finds %s alone, and their activity', async (query, name) => {
   const journal = await emptyJournal();
   const ids = {};
-  for (const each of ['Émile', 'Лена', 'Sam Smith', '寿司屋', '100%', 'a_b', 'Al "Ace"', 'back\\slash', 'O’Neil']) {
+  for (const each of [
+    'Émile',
+    'Лена',
+    'Sam Smith',
+    '寿司屋',
+    '100%',
+    'a_b',
+    'Al "Ace"',
+    'back\\slash',
+    'O’Neil',
+  ]) {
     ids[each] = await addActivity(journal, { people: [each] });
   }
   expect(await search(journal, query)).toEqual({ people: [name], activities: [ids[name]] });

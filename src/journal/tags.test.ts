@@ -1,7 +1,8 @@
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { deleteTag, listUsedTags, mergeTags, saveTag } from './tags';
 
-const counts = async (journal) => (await listUsedTags(journal)).map(({ name, activityCount }) => `${name} ${activityCount}`);
+const counts = async (journal) =>
+  (await listUsedTags(journal)).map(({ name, activityCount }) => `${name} ${activityCount}`);
 
 async function tagged() {
   const journal = await emptyJournal();

@@ -23,10 +23,7 @@ export function PersonRow({ person, onPress }: Props): ReactNode {
   const count = lastSeen ? countOf(activityCount, 'activity', 'activities') : 'Not seen yet';
   const seen = lastSeen && `last seen ${formatDay(lastSeen)}`;
   return (
-    <Touchable
-      onPress={() => onPress(person)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => onPress(person)} style={styles.row}>
       <Avatar person={person} size={48} />
       <View style={styles.texts}>
         <View style={styles.top}>

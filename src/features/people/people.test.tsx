@@ -18,11 +18,12 @@ async function openNewSam(fields) {
   await press('Add contact');
   for (const [label, text] of Object.entries({ Name: 'Sam', ...fields })) await fill(label, text as string);
   await press('Save');
-  await press(/Sam.*Not seen yet/);
+  await press('Not seen yet');
   await screen.findByRole('button', { name: 'Plan a date' });
 }
 
-const reachButtons = () => ['Call', 'Text', 'E-mail'].filter((name) => screen.queryByRole('button', { name }));
+const reachButtons = () =>
+  ['Call', 'Text', 'E-mail'].filter((name) => screen.queryByRole('button', { name }));
 
 test('Acceptance 9: Call and text buttons', async () => {
   await openNewSam({ Phone: '+44 (0)20 7946-0000' });

@@ -8,11 +8,7 @@ import { routes } from '../shell/routes';
 export function TagSettings(): ReactNode {
   return (
     <Group>
-      <Row
-        title="Tags"
-        icon={Tags}
-        onPress={() => router.navigate(routes.tags)}
-      />
+      <Row title="Tags" icon={Tags} onPress={() => router.navigate(routes.tags)} />
     </Group>
   );
 }

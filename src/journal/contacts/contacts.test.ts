@@ -10,9 +10,14 @@ const save = (journal, id, values = {}, now = NOW) =>
   saveContact(journal, { ...BLANK_CONTACT, id, name: id, photoIds: [], ...values }, now);
 
 const draftPhotos = (journal, count) =>
-  storeDraftPhotos(journal, Array.from({ length: count }, (_, n) => ({ image: Uint8Array.of(n, 1), thumbnail: Uint8Array.of(n) })), NOW);
+  storeDraftPhotos(
+    journal,
+    Array.from({ length: count }, (_, n) => ({ image: Uint8Array.of(n, 1), thumbnail: Uint8Array.of(n) })),
+    NOW,
+  );
 
-const storedPhotoIds = async (journal) => (await journal.all('select id from photos order by id')).map(({ id }) => id);
+const storedPhotoIds = async (journal) =>
+  (await journal.all('select id from photos order by id')).map(({ id }) => id);
 
 const everything = async (journal) => [
   await journal.select('contacts').then((rows) => rows.sort((a, b) => a.id.localeCompare(b.id))),
@@ -36,7 +41,10 @@ test('the figures take only activities that happened', async () => {
     sam,
   ]);
   expect(await findProfile(journal, 'sam', NOW)).toMatchObject({ ...sam, linkCount: 5 });
-  expect([await isNameTaken(journal, ' ÉMILE', 'new'), await isNameTaken(journal, 'Sam', 'sam')]).toEqual([true, false]);
+  expect([await isNameTaken(journal, ' ÉMILE', 'new'), await isNameTaken(journal, 'Sam', 'sam')]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('photos are saved in order, and those removed are gone', async () => {
@@ -51,7 +59,9 @@ test('photos are saved in order, and those removed are gone', async () => {
 
 test('an eleventh photo is refused, and nothing is saved', async () => {
   const journal = await emptyJournal();
-  await expect(save(journal, 'sam', { photoIds: await draftPhotos(journal, 11) })).rejects.toThrow('up to 10');
+  await expect(save(journal, 'sam', { photoIds: await draftPhotos(journal, 11) })).rejects.toThrow(
+    'up to 10',
+  );
   expect(await listPeople(journal, NOW)).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { File, Paths } from 'expo-file-system';
 import { device, discardDevice, newDevice } from '@test/support/device';
 import { photoApps, pickResult } from '@test/support/photoApps';
 import { jpegFrame, LOCATION, shownSize, takenSideways } from '@test/support/pictures';
@@ -44,10 +45,17 @@ test('each file that is left out has its cause, and the others are kept', async 
   expect(picturesInCache()).toEqual([]);
 });
 
+test('a sweep spares a pick that is under way, and nothing else', async () => {
+  new File(Paths.cache, 'export.csv').write('Sam');
+  photoApps().picks = [jpegFrame(8, 8), jpegFrame(9, 9)];
+  const onChosen = () => void sweepCache();
+  expect((await pickPhotos({ source: 'library', room: 2, ticket: 'one', onChosen })).photos).toHaveLength(2);
+  expect(picturesInCache()).toEqual([]);
+});
+
 test('a pick that outlived the app survives the sweep, and goes only to the draft that asked last', async () => {
-  photoApps().picks = new Promise(() => undefined);
-  void pick(10, 'earlier');
-  void pick(10, 'last');
+  await pick(10, 'earlier');
+  await pick(10, 'last');
   photoApps().pending = pickResult([jpegFrame(8, 8)]);
   await sweepCache();
   expect(readdirSync(join(device.folder, 'cache'))).toEqual([]);

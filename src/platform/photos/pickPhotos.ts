@@ -11,6 +11,19 @@ export const hasCamera = (): boolean => true;
 // Android may end the app while its picker is open. This file then says whose pick the result is.
 const ticketFile = (): File => new File(Paths.cache, 'ticket');
 
+const WORKING_ENTRIES = ['ticket', 'ImagePicker', 'ImageManipulator'];
+
+let underWay = 0;
+
+async function whileSpared<T>(work: () => Promise<T>): Promise<T> {
+  underWay++;
+  return work().finally(() => underWay--);
+}
+
+/** A long trip to the camera ends in a lock, whose sweep must not take the photo. The pick deletes its own files. */
+export const isNeededByPick = (cacheEntry: string): boolean =>
+  underWay > 0 && WORKING_ENTRIES.includes(cacheEntry);
+
 async function prepareAssets(assets: Picker.ImagePickerAsset[], room: number): Promise<Picked> {
   const copies = assets.map(({ uri }) => new File(uri));
   const picked = await prepareEach(copies, room, preparePhoto);
@@ -35,13 +48,14 @@ async function launch({ source, room }: PickRequest): Promise<Picker.ImagePicker
 }
 
 /** Opens the library or the camera, and prepares what the owner picks. */
-export async function pickPhotos(request: PickRequest): Promise<Picked> {
-  ticketFile().write(request.ticket);
-  const result = await duringTrip(() => launch(request));
-  if (!result) return { photos: [], problems: [], denied: request.source };
-  request.onChosen?.();
-  return prepareAssets(result.assets ?? [], request.room);
-}
+export const pickPhotos = (request: PickRequest): Promise<Picked> =>
+  whileSpared(async () => {
+    ticketFile().write(request.ticket);
+    const result = await duringTrip(() => launch(request));
+    if (!result) return { photos: [], problems: [], denied: request.source };
+    request.onChosen?.();
+    return prepareAssets(result.assets ?? [], request.room);
+  });
 
 /** Takes into memory a pick that outlived the app, before the sweep of the cache deletes the camera's file. */
 export async function rescueInterruptedPick(): Promise<void> {
@@ -49,9 +63,8 @@ export async function rescueInterruptedPick(): Promise<void> {
     if (!ticketFile().exists) return;
     const ticket = await ticketFile().text();
     const result = await Picker.getPendingResultAsync();
-    if (result && 'assets' in result && result.assets) {
-      holdPick(ticket, await prepareAssets(result.assets, MOST_PHOTOS));
-    }
+    const assets = result && 'assets' in result && result.assets;
+    if (assets) holdPick(ticket, await whileSpared(() => prepareAssets(assets, MOST_PHOTOS)));
   } catch {
     // The photo can be picked again, and the sweep must go on.
   }
