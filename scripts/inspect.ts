@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import type { ImportedActivity, ImportedContact } from '@/domain/imported';
 import type { PickedFile } from '@/platform/files/pickedFile';
 import { readImport } from '@/transfer/import/readImport';
-import { isSettled, type Answers, type Question } from '@/transfer/import/reading';
+import { isSettled, type Answers, type Format, type Question } from '@/transfer/import/reading';
 
 const USAGE = 'Usage: npm run -s inspect -- FILE [--answer ID=VALUE]...';
 
@@ -21,7 +21,7 @@ function openFile(path: string): PickedFile {
   };
 }
 
-const activityJson = (activity: ImportedActivity): object => ({
+const activityJson = (activity: ImportedActivity, format: Format): object => ({
   day: activity.day,
   time: activity.time,
   kind: activity.kind,
@@ -37,7 +37,8 @@ const activityJson = (activity: ImportedActivity): object => ({
   durationMin: activity.durationMin,
   protection: activity.protection,
   cancelled: activity.cancelled,
-  startAt: new Date(activity.startAt).toISOString(),
+  // A spreadsheet's instants depend on the zone that it is read in.
+  ...(format !== 'spreadsheet' && { startAt: new Date(activity.startAt).toISOString() }),
 });
 
 const contactJson = ({ line, source, remarks, photos, ...values }: ImportedContact): object => ({
@@ -68,12 +69,15 @@ async function inspect(path: string, answers: Answers): Promise<void> {
     remarks.map((reason) => ({ line, reason })),
   );
   const json = {
-    activities: activities.map(activityJson),
+    activities: activities.map((activity) => activityJson(activity, reading.format)),
     contacts: contacts.map(contactJson),
     skipped,
     changed,
   };
   console.log(JSON.stringify(json, null, 2));
+  for (const question of questions.filter(({ id }) => !answers[id])) {
+    console.error(`Read as ${question.answer}. ${asText(question)}`);
+  }
   for (const { id, heading } of columns.filter(({ field }) => field === 'other')) {
     console.error(
       `“${heading}” matches nothing, so it went into the notes. To change that: --answer ${id}=FIELD`,

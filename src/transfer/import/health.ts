@@ -11,6 +11,7 @@ import { quoted, type Job } from './reading';
 // and just the few records that are wanted go through an XML parser.
 
 const WANTED = 'HKCategoryTypeIdentifierSexualActivity';
+const LONGEST_TAG = 2000;
 const LONGEST_RECORD = 20_000;
 const PROTECTION: Record<string, Protection> = { 0: 'no', 1: 'yes' };
 
@@ -79,7 +80,8 @@ export async function readHealth(job: Job, content: Content): Promise<void> {
   function consume(limit: number): void {
     let counted = 0;
     for (let at = text.indexOf(WANTED); at >= 0; at = text.indexOf(WANTED, Math.max(counted, at + 1))) {
-      const start = text.lastIndexOf('<', at);
+      const near = Math.max(0, at - LONGEST_TAG);
+      const start = near + text.slice(near, at).lastIndexOf('<');
       if (start >= limit) break;
       if (start < counted || !text.startsWith('<Record', start)) continue;
       line += countLines(text, counted, start);

@@ -10,7 +10,7 @@ const LIMITS = {
   health: { bytes: 20_000 * MB, what: 'A Health export' },
 } as const;
 
-export const MOST_RECORDS = 200_000;
+const MOST_RECORDS = 200_000;
 
 export function refuseIfLarger(size: number, kind: keyof typeof LIMITS): void {
   const { bytes, what } = LIMITS[kind];

@@ -18,7 +18,7 @@ const OLDER_ENCODINGS = {
 };
 
 /** Western text has no run of accented letters, and no symbol inside a word. */
-const NOT_WESTERN = /[\u00c0-\u00ff]{3}|[\u0080-\u009f]|[ƒ†‡ˆ‰‹›˜¤¦¨¬¯¸Ž¿¹³][a-z]|[a-z][ƒ†‡ˆ‰‹˜¤¦¨¬¯¸ŽŸ‘¿¹³]/;
+const NOT_WESTERN = /[\u00c0-\u00ff]{3}|[\u0080-\u009f]|[ƒ†‡ˆ‰‹›˜¤¦¨¬¯¸Ž£¹³][a-z]|[a-z][ƒ†‡ˆ‰‹˜¤¦¨¬¯¸ŽŸ‘¿¹³]/;
 /** UTF-8 as it looks when read as Western. */
 const MISREAD_UTF8 = /[ÂÃ][\u00a0-\u00bf]|â€|ï¿½|ðŸ/;
 

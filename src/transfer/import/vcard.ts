@@ -128,7 +128,7 @@ function contactOn(card: Component): ImportedContact {
   );
   contact.notes = joinLines([contact.notes, ...new Set(details)]);
   contact.name =
-    nameOn(card).replace(/[\n\t]+/g, ' ') ||
+    nameOn(card).replace(/[\n\t\u00a0]+/g, ' ') ||
     contact.email ||
     contact.phone ||
     contact.nickname ||

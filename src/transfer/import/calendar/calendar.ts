@@ -19,11 +19,17 @@ import {
 import { DAY_MS, fullEffort } from './repeats';
 import { DEVICE_ZONE, UTC, zoneFinder } from './zones';
 
-/** An event that stands in for one occurrence of a repeating one, or for that and all after it. */
+/** An event that stands in for one occurrence of a repeating one, and all after it. */
 interface Change {
   event: Component;
   replaces: Moment;
-  isOnward: boolean;
+}
+
+/** The changes to one repeating event. */
+interface Series {
+  /** The keys of the occurrences that were replaced. */
+  replaced: Set<string>;
+  onward: Change[];
 }
 
 /** The day and time on the event's own clock. UTC is nobody's clock, so the calendar's zone stands in. */
@@ -68,7 +74,7 @@ function adderFor(
     ...BLANK_ACTIVITY,
     line: event.line,
     durationMin: first.isAllDay ? null : minutes,
-    place: textIn(event, 'LOCATION').replace(/\n+/g, ', '),
+    place: textIn(event, 'LOCATION').replace(/\n+/g, ', ').replaceAll('\u00a0', ' '),
     notes: notesOf(event),
     cancelled: /^CANCEL/i.test(textIn(event, 'STATUS')),
   };
@@ -87,13 +93,39 @@ function adderFor(
 const sourceKey = (moment: Moment): string =>
   moment.zone === DEVICE_ZONE && !moment.isAllDay ? `at ${moment.wall}` : occurrenceKey(moment);
 
-function readEvent(job: Job, calendar: Calendar, event: Component, changes: Change[]): void {
-  const report = (reason: string): void =>
-    void job.reading.skipped.push({
+const replacedBy = (calendar: Calendar, event: Component): Moment | undefined => {
+  const property = firstOf(event, 'RECURRENCE-ID');
+  return property && momentOf(calendar, property, momentOf(calendar, firstOf(event, 'DTSTART'))?.zone);
+};
+
+function seriesByUid(calendar: Calendar, events: Component[]): Map<string, Series> {
+  const found = new Map<string, Series>();
+  for (const event of events) {
+    const replaces = replacedBy(calendar, event);
+    if (!replaces) continue;
+    const series = found.get(textIn(event, 'UID')) ?? { replaced: new Set(), onward: [] };
+    found.set(textIn(event, 'UID'), series);
+    // Outlook names a day of an all-day event by its midnight.
+    for (const key of keysOf(replaces))
+      series.replaced.add(key === occurrenceKey(replaces) ? key : `on ${key}`);
+    if (/THISANDFUTURE/i.test(firstOf(event, 'RECURRENCE-ID')?.parameters.RANGE ?? ''))
+      series.onward.push({ event, replaces });
+  }
+  for (const { onward } of found.values()) onward.sort((a, b) => b.replaces.instant - a.replaces.instant);
+  return found;
+}
+
+const isReplaced = (start: Moment, { replaced }: Series): boolean =>
+  keysOf(start).some((key) => replaced.has(key) || (start.isAllDay && replaced.has(`on ${key}`)));
+
+function readEvent(job: Job, calendar: Calendar, event: Component, series: Series | undefined): void {
+  function report(cause: string): void {
+    job.reading.skipped.push({
       line: event.line,
-      reason: `${quoted(textIn(event, 'SUMMARY') || 'Untitled')}: ${reason}`,
+      reason: `${quoted(textIn(event, 'SUMMARY') || 'Untitled')}: ${cause}`,
     });
-  const replaces = changes.find((change) => change.event === event)?.replaces;
+  }
+  const replaces = replacedBy(calendar, event);
   const written = firstOf(event, 'DTSTART');
   const first = written ? momentOf(calendar, written) : replaces;
   if (!event.isWhole) return report('This event is cut short.');
@@ -102,17 +134,9 @@ function readEvent(job: Job, calendar: Calendar, event: Component, changes: Chan
   const add = adderFor(job, calendar, event, first);
   if (replaces) return add(first, sourceKey(replaces));
 
-  const replaced = new Set(
-    changes.map(({ replaces: moment }) =>
-      occurrenceKey({ ...moment, isAllDay: moment.isAllDay || first.isAllDay }),
-    ),
-  );
-  const onward = changes
-    .filter(({ isOnward }) => isOnward)
-    .sort((a, b) => b.replaces.instant - a.replaces.instant);
   for (const start of startsOf(calendar, event, first, report)) {
-    if (replaced.size > 0 && keysOf(start).some((key) => replaced.has(key))) continue;
-    const change = onward.find((candidate) => candidate.replaces.instant < start.instant);
+    if (series && isReplaced(start, series)) continue;
+    const change = series?.onward.find((candidate) => candidate.replaces.instant < start.instant);
     const moved = change && momentOf(calendar, firstOf(change.event, 'DTSTART'));
     if (!change || !moved) add(start, sourceKey(start));
     else {
@@ -134,17 +158,9 @@ export async function readCalendar(job: Job, text: string): Promise<void> {
   const home = (/^(|(Etc\/)?UTC)$/.test(homeLabel) ? undefined : findZone(homeLabel)) ?? DEVICE_ZONE;
   const calendar = { home, findZone, horizon, effort };
 
-  const changes = new Map<string, Change[]>();
-  for (const event of events) {
-    const property = firstOf(event, 'RECURRENCE-ID');
-    const replaces = momentOf(calendar, property, momentOf(calendar, firstOf(event, 'DTSTART'))?.zone);
-    if (!replaces) continue;
-    const series = changes.get(textIn(event, 'UID')) ?? [];
-    series.push({ event, replaces, isOnward: /THISANDFUTURE/i.test(property?.parameters.RANGE ?? '') });
-    changes.set(textIn(event, 'UID'), series);
-  }
+  const series = seriesByUid(calendar, events);
   await forEachWithProgress(job, events, (event) =>
-    readEvent(job, calendar, event, changes.get(textIn(event, 'UID')) ?? []),
+    readEvent(job, calendar, event, series.get(textIn(event, 'UID'))),
   );
   job.reading.activities.sort((a, b) => a.startAt - b.startAt);
 }

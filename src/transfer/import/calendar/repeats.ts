@@ -22,7 +22,7 @@ export interface Effort {
   left: number;
 }
 
-export const fullEffort = (): Effort => ({ left: 2_000_000 });
+export const fullEffort = (): Effort => ({ left: 600_000 });
 
 class PastTheEnd extends Error {}
 

@@ -2,16 +2,19 @@ import { ask, type Job } from '../reading';
 import { readDate } from './dates';
 import { FIELD_CHOICES, matchesOf, type Column, type Field } from './fields';
 import type { Table } from './table';
-import { readDuration, readOffset, readTime } from './times';
+import { readDuration, readFractionOfDay, readOffset, readTime } from './times';
 import { isNothing, readCancelled, readProtection, readScore, readSeeAgain, readYesOrNo } from './words';
 
 const SAMPLE_SIZE = 200;
 
+const anyTime = (cell: string): unknown =>
+  readTime(cell) ?? readFractionOfDay(cell) ?? (readDate(cell)?.clock || undefined);
+
 /** A heading counts only if something under it can be read that way: `Day` may hold weekdays, and `Sex` M or F. */
 const READERS: Partial<Record<Field, (cell: string) => unknown>> = {
   date: readDate,
-  time: (cell) => readTime(cell) ?? (readDate(cell)?.clock || undefined),
-  end: (cell) => readTime(cell) ?? (readDate(cell)?.clock || undefined),
+  time: anyTime,
+  end: anyTime,
   duration: readDuration,
   sex: readYesOrNo,
   protection: readProtection,

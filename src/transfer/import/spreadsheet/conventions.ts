@@ -6,7 +6,7 @@ import { ask, quoted, type Job } from '../reading';
 import { DATE_ORDERS, readDate, type DateOrder } from './dates';
 import type { Column, Field } from './fields';
 import type { Table } from './table';
-import { readNumber } from './times';
+import { readFractionOfDay, readNumber, readTime } from './times';
 import { readKind, readScore } from './words';
 
 // What a single cell cannot say is settled by its whole column, or else asked.
@@ -16,6 +16,10 @@ export type StarField = (typeof STAR_FIELDS)[number];
 
 export interface Conventions {
   dateOrder: DateOrder;
+  /** False when every date ends in midnight, which is how programs write a day with no time. */
+  hasTimesInDates: boolean;
+  /** The times are a spreadsheet's fractions of a day. */
+  hasFractionTimes: boolean;
   /** The top of each rating's scale. */
   scales: Partial<Record<Field, number>>;
   /** The minutes in one unit of a bare duration. */
@@ -47,14 +51,13 @@ function settleDateOrder(job: Job, table: Table, column: Column): DateOrder {
     return days ? [{ line, cell, days }] : [];
   });
   const lastDay = dayOf(addYears(job.now, 2));
-  const readsAll = (order: DateOrder): boolean => dates.every(({ days }) => days[order]);
-  const fitting = DATE_ORDERS.filter(readsAll).filter(
-    // `24-01-31` may start with its year. With slashes or dots that is considered only when nothing else is in range.
-    (order, _, all) =>
-      order !== 'year-first' ||
-      (dates.every(({ days }) => days[order]! <= lastDay) &&
-        (dates.some(({ cell }) => cell.includes('-')) ||
-          !all.some((other) => other !== order && dates.every(({ days }) => days[other]! <= lastDay)))),
+  const isInRange = (order: DateOrder): boolean => dates.every(({ days }) => (days[order] ?? '9') <= lastDay);
+  // `24-01-31` may start with its year. With slashes or dots that is thought of only when nothing else fits.
+  const mayStartWithYear =
+    isInRange('year-first') &&
+    (dates.some(({ cell }) => cell.includes('-')) || !DATE_ORDERS.slice(0, 2).some(isInRange));
+  const fitting = DATE_ORDERS.slice(0, mayStartWithYear ? 3 : 2).filter((order) =>
+    dates.every(({ days }) => days[order]),
   );
   const orders = fitting.length > 0 ? fitting : DATE_ORDERS.slice(0, 2);
   const unclear = dates.find(
@@ -139,9 +142,15 @@ function settleDurationUnit(job: Job, table: Table, column: Column | undefined):
 
 export function settleConventions(job: Job, table: Table, columns: Column[]): Conventions {
   const columnOf = (wanted: Field): Column | undefined => columns.find(({ field }) => field === wanted);
+  const times = cellsIn(table, columnOf('time'));
   const types = cellsIn(table, columnOf('kind'));
   return {
     dateOrder: settleDateOrder(job, table, columnOf('date')!),
+    hasTimesInDates: cellsIn(table, columnOf('date')).some(({ cell }) => {
+      const clock = readDate(cell)?.clock;
+      return clock && readTime(clock)?.time !== '00:00';
+    }),
+    hasFractionTimes: times.filter(({ cell }) => readFractionOfDay(cell)).length > times.length / 2,
     scales: settleScales(job, table, columns),
     durationUnit: settleDurationUnit(job, table, columnOf('duration')),
     hasFreeTypes:

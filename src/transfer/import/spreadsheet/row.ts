@@ -8,7 +8,14 @@ import { joinLines, quoted } from '../reading';
 import { STAR_FIELDS, type Conventions, type StarField } from './conventions';
 import { readDate } from './dates';
 import type { Column, Field, Row } from './fields';
-import { minutesBetween, readDuration, readOffset, readTime, type WrittenTime } from './times';
+import {
+  minutesBetween,
+  readDuration,
+  readFractionOfDay,
+  readOffset,
+  readTime,
+  type WrittenTime,
+} from './times';
 import {
   isNothing,
   readCancelled,
@@ -55,7 +62,9 @@ function valueOf<Value>(
   return value;
 }
 
-function timeIn(cell: string): WrittenTime | undefined {
+function timeIn(cell: string, { hasFractionTimes }: Layout): WrittenTime | undefined {
+  const fraction = hasFractionTimes && readFractionOfDay(cell);
+  if (fraction) return { time: fraction };
   const time = readTime(cell) ?? readTime(readDate(cell)?.clock ?? '');
   if (!time && /^\d+:\d+(:\d+)?( ?[ap]m)?$/i.test(cell))
     throw new Refusal(`${quoted(cell)} is not a real time.`);
@@ -71,13 +80,18 @@ function readStart(cursor: Cursor): Start & { minutes: number | null } {
     throw new Refusal(
       cell ? `The date ${quoted(cell)} is not a real day with its month and year.` : 'This row has no date.',
     );
-  const own = valueOf(cursor, 'time', timeIn, 'a clear time of day');
-  const clock = own ?? (date.clock ? readTime(date.clock) : undefined);
-  if (date.clock && !clock) throw new Refusal(`The time in ${quoted(cell)} cannot be read.`);
+  const own = valueOf(cursor, 'time', (text) => timeIn(text, cursor.layout), 'a clear time of day');
+  const inDate = cursor.layout.hasTimesInDates ? date.clock : '';
+  const clock = own ?? (inDate ? readTime(inDate) : undefined);
+  if (inDate && !clock) throw new Refusal(`The time in ${quoted(cell)} cannot be read.`);
   const time = clock?.time ?? null;
   const end =
-    valueOf(cursor, 'end', (text) => (time ? timeIn(text)?.time : undefined), 'the end of a clear start') ??
-    clock?.end;
+    valueOf(
+      cursor,
+      'end',
+      (text) => (time ? timeIn(text, cursor.layout)?.time : undefined),
+      'the end of a clear start',
+    ) ?? clock?.end;
   const minutes = time && end ? minutesBetween(time, end) || null : null;
   const offset = valueOf(cursor, 'offset', readOffset, 'an offset from UTC') ?? clock?.offset;
   if (offset === undefined) return { ...startOn(day, time), minutes };

@@ -17,8 +17,7 @@ const CLOCK = /^(\d{1,2})(?:[:.h]?(\d\d)(?:[:.]\d\d(?:[.,]\d+)?)?)? ?(?:([ap])\.
 function clockIn(text: string): TimeOfDay | undefined {
   if (/^(noon|midday)$/.test(text)) return '12:00';
   if (text === 'midnight') return '00:00';
-  // A spreadsheet's fraction of a day. Two decimals could as well be minutes past midnight.
-  if (/^0[.,](\d|\d{3,}|[6-9]\d)$/.test(text)) return clockOfSerial(Number(text.replace(',', '.')));
+
   const [, hours, minutes, half, unit] = CLOCK.exec(text) ?? [];
   const hour = Number(hours);
   // A bare 8 or 830 may be morning or evening.
@@ -78,6 +77,12 @@ export function readNumber(cell: string): number | undefined {
     .replace(/^([1-9]\d?),(\d{3})$/, '$1$2')
     .replace(',', '.');
   return text.length < 30 && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
+}
+
+/** A spreadsheet's own form of a time. Alone, 0.25 could as well be 00:25, so the whole column decides. */
+export function readFractionOfDay(cell: string): TimeOfDay | undefined {
+  const days = readNumber(cell) ?? -1;
+  return days >= 0 && days < 0.9999 ? clockOfSerial(days) : undefined;
 }
 
 /** A duration in minutes. A bare number counts in `unit` minutes. */
