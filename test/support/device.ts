@@ -12,6 +12,8 @@ export const device = {
   hasSqlCipher: true,
   /** What the share sheet was given, oldest first. */
   shared: [] as { name: string; type?: string; bytes: Buffer }[],
+  /** What the owner picks in the file chooser. Undefined is backing out. */
+  chosenFile: undefined as { name: string; content: Uint8Array | string } | undefined,
   /** What a face or fingerprint prompt comes to. `changed` is after another was enrolled. */
   biometrics: 'none' as 'none' | 'recognised' | 'cancelled' | 'changed',
   hiddenFromSwitcher: false,
@@ -35,6 +37,7 @@ export async function newDevice() {
   const folder = mkdtempSync(join(tmpdir(), 'a phone-'));
   for (const name of ['documents', 'cache']) mkdirSync(join(folder, name));
   device.shared = [];
+  device.chosenFile = undefined;
   Object.assign(device, { folder, keychain: new Map(), hasSqlCipher: true, writeError: undefined });
   Object.assign(device, { biometrics: 'none', hiddenFromSwitcher: false });
 }

@@ -54,12 +54,12 @@ export function ItemRow({ item, isEvent, hasNamesake, checked, onPress }: Props)
   const [title, facts] = isCard(item) ? cardWording(item, hasNamesake) : activityWording(item, isEvent);
   const remarks = item.remarks.map((remark) => `Line ${item.line}: ${remark}`);
   const detail = [facts.filter(Boolean).join(' · '), ...remarks].filter(Boolean).join('\n');
-  // Repeats of an event share a title, so the name also says when.
+
   return (
     <ChoiceRow
       role="checkbox"
       title={title}
-      aria-label={isEvent ? `${title}, ${facts[0]}` : title}
+
       detail={detail}
       checked={checked}
       onPress={onPress}
