@@ -64,7 +64,7 @@ export function LockSettings(): ReactNode {
           onPress={() => actions.setFailSafe(!failSafe)}
         />
       </Group>
-      <Group title="Auto-lock" footer="How long Diary may stay in the background before it locks." padded>
+      <Group title="Auto-lock" footer="Time in the background before Diary locks." padded>
         <Segmented
           label="Auto-lock"
           options={TIMEOUTS}

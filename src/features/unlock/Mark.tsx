@@ -1,18 +1,9 @@
-import BookText from 'lucide-react-native/icons/book-text';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/ui/Icon';
-import { makeStyles } from '@/ui/theme';
+import { Image, StyleSheet } from 'react-native';
 
-/** The app's plain emblem. */
+/** The app's plain icon. */
 export function Mark(): ReactNode {
-  return (
-    <View style={useStyles().tile}>
-      <Icon shape={BookText} size={32} color="onAccent" />
-    </View>
-  );
+  return <Image source={require('../../../assets/icon.png')} fadeDuration={0} aria-hidden style={styles.icon} />;
 }
 
-const useStyles = makeStyles((colors) => ({
-  tile: { alignSelf: 'center', padding: 14, borderRadius: 16, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ icon: { alignSelf: 'center', width: 64, height: 64, borderRadius: 16 } });

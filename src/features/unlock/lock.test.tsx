@@ -56,10 +56,10 @@ test('Acceptance 2: Lockout and erase', async () => {
   await renderApp();
   await setPin();
   await press('Settings');
-  await press('Fail-safe erase', 'switch');
+  await press(/^Fail-safe erase/, 'switch');
   await press('Turn on');
   await provePin();
-  await screen.findByRole('switch', { name: 'Fail-safe erase', checked: true });
+  await screen.findByRole('switch', { name: /^Fail-safe erase/, checked: true });
   await lockFromSettings();
 
   for (let miss = 1; miss <= 4; miss++) await tryPin('0000');
@@ -84,7 +84,7 @@ test('Acceptance 11: Decoy vault', async () => {
   await setPin();
   await addDateWith('Sam');
   await press('Settings');
-  await press('Set decoy PIN');
+  await press(/^Set decoy PIN/);
   await provePin();
   for (const label of ['Decoy PIN', 'Confirm PIN']) await fill(label, DECOY);
   await press('Save');
@@ -149,9 +149,9 @@ test('a face or finger opens the journal only while it is turned on and unchange
   await renderApp();
   await setPin();
   await press('Settings');
-  await press('Face or fingerprint', 'switch');
+  await press(/^Face or fingerprint/, 'switch');
   await provePin();
-  await screen.findByRole('switch', { name: 'Face or fingerprint', checked: true });
+  await screen.findByRole('switch', { name: /^Face or fingerprint/, checked: true });
   await lockFromSettings();
   await press('Use face or fingerprint');
   await press('Lock now');

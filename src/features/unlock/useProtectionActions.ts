@@ -4,7 +4,7 @@ import { useConfirm } from '@/ui/confirm';
 import { useToast } from '@/ui/toast';
 import { useAttempt } from '../shell/useAttempt';
 import type { NewPin } from './NewPinSheet';
-import { useLock } from './useLock';
+import { useLock, useLockState } from './useLock';
 import { useOwner } from './usePinCheck';
 
 interface ProtectionActions {
@@ -18,6 +18,7 @@ interface ProtectionActions {
 /** The questions that stand before each change to the lock. */
 export function useProtectionActions(showSheet: (sheet: NewPin | null) => void): ProtectionActions {
   const lock = useLock();
+  const biometrics = useLockState((state) => state.name === 'open' && state.protection.biometrics);
   const askOwner = useOwner();
   const confirm = useConfirm();
   const attempt = useAttempt();
@@ -46,8 +47,8 @@ export function useProtectionActions(showSheet: (sheet: NewPin | null) => void):
 
     setDecoy: () =>
       asOwner('set a decoy', ({ setDecoy: save }) => {
-        const message =
-          'It opens a separate, empty journal that looks like the only one. Face or fingerprint unlock stays off while you have one.';
+        const loses = biometrics ? ' Face or fingerprint unlock is turned off while you have one.' : '';
+        const message = `It opens a separate, empty journal that looks like the only one.${loses}`;
         askNewPin({ title: 'Set decoy PIN', message, label: 'Decoy PIN', save }, 'Decoy PIN set');
       }),
 
