@@ -4,6 +4,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { becomes, stayAway } from '@test/support/appState';
 import { PIN } from '@test/support/defaults';
 import { device } from '@test/support/device';
+import { photoApps } from '@test/support/photoApps';
+import { jpegFrame } from '@test/support/pictures';
 import { fill, press, renderApp, restartApp, setPin, unlock } from '@test/support/renderApp';
 
 const DECOY = '1357';
@@ -177,4 +179,32 @@ test('on a phone that lacks the secret, the files stay until the owner agrees to
   await press('Delete and continue');
   await screen.findByRole('button', { name: 'Set PIN' });
   expect(filesIn('documents/databases')).toEqual([]);
+});
+
+test('when auto-lock is immediate, choosing a photo keeps both the draft and the photo', async () => {
+  await renderApp();
+  await setPin();
+  await press('Settings');
+  await press('Immediate', 'radio');
+  await screen.findByRole('radio', { name: 'Immediate', checked: true });
+  await press('Back');
+  await press('People', 'tab');
+  await press('Add contact');
+  await fill('Name', 'Sam');
+
+  let choose!: (files: Uint8Array[]) => void;
+  photoApps().picks = new Promise((resolve) => (choose = resolve));
+  await press('Add photos');
+  await stayAway(90);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+  await act(async () => choose([jpegFrame(800, 600)]));
+  await screen.findByRole('button', { name: 'Photo 1' });
+
+  // With the trip over, leaving locks at once.
+  await becomes('background');
+  await lockScreen();
+  await becomes('active');
+  await unlock();
+  await screen.findByRole('button', { name: 'Photo 1' });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
 });
