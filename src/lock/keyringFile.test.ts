@@ -44,7 +44,7 @@ test('a PIN is stretched 100,000 times, and neither it nor a note is stored in t
     iterations: 100_000,
     salt: expect.stringMatching(/^[0-9a-f]{64}$/),
   });
-  expect(document).not.toMatch(`${PIN}|${DECOY}`);
+  expect(document).not.toMatch(new RegExp(`${PIN}|${DECOY}`));
   const stored = Buffer.concat(Object.values(device.files()));
   expect([PIN, DECOY, 'picnic', 'slots', 'SQLite'].filter((word) => stored.includes(word))).toEqual([]);
 });

@@ -18,6 +18,9 @@ export function usePresence(): boolean {
       // An iPhone is only "inactive" under its own Face ID and permission prompts: covered, but not away.
       if (status === 'background') lock.leave(tripAllowanceMs());
       if (status === 'active') lock.comeBack();
+      // The system may end the app without another word, and Android stops its timers meanwhile.
+      const state = lock.state();
+      if (status !== 'active' && state.name === 'open') void state.journal.drafts.flush();
       setActive(status !== 'background' && status !== 'inactive');
     }
     follow(AppState.currentState);
