@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { palettes } from '@/ui/palettes';
 import { version } from '../package.json';
@@ -105,7 +106,7 @@ describe('Android', () => {
 
 describe('iOS', () => {
   const read = (file: string) => readFileSync(join(project, 'ios', file), 'utf8');
-  const info = () => require('@expo/plist').default.parse(read('Diary/Info.plist'));
+  const info = () => plist.parse(read('Diary/Info.plist'));
 
   test('it explains the camera, photos and Face ID in neutral words, and asks for no microphone', () => {
     const reasons = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'));

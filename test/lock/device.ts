@@ -2,7 +2,7 @@ import { createLock } from '@/lock/lock';
 import type { Closable, LockParts } from '@/lock/parts';
 import type { Secret } from '@/platform/keystore/secrets';
 
-export function memorySecret() {
+function memorySecret() {
   const secret = {
     value: null as string | null,
     read: async (): Promise<string | null> => secret.value,
