@@ -9,6 +9,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// @exodus/bytes takes a Buffer, which a phone lacks, to mean that TextDecoder knows more than UTF-8.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/utf8.js');
+globalThis.Buffer = nodeBuffer;
+
 // Nothing is laid out here, so FlashList is told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -44,7 +44,8 @@ test('a name that two contacts share is asked about before anything can be added
   await press('Add to journal');
   await screen.findByText('Added 2 people.');
 
-  await choose('dates.csv', 'Date,Who\n2026-10-01,Sam');
+  // As UTF-16, which a phone's own decoder does not know.
+  await choose('dates.txt', Buffer.from('\ufeffDate\tWho\n2026-10-01\tSam', 'utf16le'));
   expect(await screen.findByRole('button', { name: 'Add to journal' })).toBeDisabled();
   await press('Sam (Climber)', 'radio');
   await press('Add to journal');
