@@ -124,10 +124,11 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   score: { fontVariant: ['tabular-nums'] },
   track: { height: 6, borderRadius: radius.full, backgroundColor: colors.fill },
-  scoreTrack: { width: '22%' },
+  // The bar gives way first to a long name or large text.
+  scoreTrack: { width: '22%', flexShrink: 1000 },
   bar: { height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
   endedBar: { backgroundColor: colors.outline },
   parts: { paddingHorizontal: space.lg, paddingTop: space.xs },

@@ -54,7 +54,7 @@ function MonthGrid({ month }: { month: Month }): ReactNode {
   const title = formatDay(from, 'monthAndYear');
   return (
     <Touchable
-      aria-label={`${title}: ${summary(month)}`}
+      aria-label={`${formatDay(from, 'shortMonthAndYear')}: ${summary(month)}`}
       onPress={() => showActivities(journal, { title, filter: { from, to } })}
       style={styles.month}
     >

@@ -29,15 +29,18 @@ const FREQUENCY_HEADLINES = {
   tooFew: 'Too little recorded to tell',
 };
 
+/** Explains "no clear change" beside two figures that differ. */
+const caveat = (verdict: Change['verdict'], earlier: unknown, later: unknown): string =>
+  verdict === 'unclear' && earlier !== later ? ' That could be chance.' : '';
+
 export function ratingAnswer({ verdict, earlier, later }: Change, today: Day): Answer {
-  const half = (totals: Change['later']): string =>
-    `${figure(meanOverall(totals), 1)} over ${countOf(totals.ratedDates, 'date')}`;
+  const [then, lately] = [earlier, later].map((half) => figure(meanOverall(half), 1));
   return {
     headline: RATING_HEADLINES[verdict],
     figures:
       verdict === 'tooFew'
         ? `It takes ${FEWEST_RATINGS} in each half of the timeframe. So far there are ${earlier.ratedDates} and ${later.ratedDates}.`
-        : `${half(later)} since ${nearDay(later.from, today)}, against ${half(earlier)} before.`,
+        : `Rated ${lately} over ${later.ratedDates} dates since ${nearDay(later.from, today)}, against ${then} over ${earlier.ratedDates} before.${caveat(verdict, then, lately)}`,
   };
 }
 
@@ -45,7 +48,7 @@ export const frequencyAnswer = ({ verdict, earlier, later }: Change, today: Day)
   headline: FREQUENCY_HEADLINES[verdict],
   figures:
     verdict !== 'tooFew'
-      ? `${countOf(later.sex, 'time')} since ${nearDay(later.from, today)}, against ${earlier.sex} in the same length of time before.`
+      ? `${countOf(later.sex, 'time')} since ${nearDay(later.from, today)}, against ${earlier.sex} in the same span before.${caveat(verdict, earlier.sex, later.sex)}`
       : earlier.sex + later.sex
         ? `How often you have sex shows once the journal spans ${FEWEST_DAYS} days.`
         : 'No sex is recorded in this timeframe.',

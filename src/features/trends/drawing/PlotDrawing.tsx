@@ -90,6 +90,7 @@ export function PlotDrawing({ trends, chart, width, height, colors, typeface }: 
               (buckets.length - 1 - index) % labelEvery === 0 &&
               label(drawable(font, shortName(from, unit), from), xScale(index), bottom + 20, 0.5),
           )}
+          {bars && <Line points={points.line} color={colors.surface} strokeWidth={4} strokeJoin="round" />}
           <Line points={points.line} color={colors[line.color]} strokeWidth={2} strokeJoin="round" />
           <Scatter points={points.line} color={colors.surface} radius={radius + 1.25} />
           <Scatter points={points.line} color={colors[line.color]} radius={radius} />
