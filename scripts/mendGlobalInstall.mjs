@@ -4,11 +4,9 @@
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-const {
-  npm_config_global_prefix: prefix = '',
-  npm_package_name: name = '',
-  _PACOTE_NO_PREPARE_: nested,
-} = process.env;
+const prefix = process.env.npm_config_global_prefix ?? '';
+const name = process.env.npm_package_name ?? '';
+const nested = process.env._PACOTE_NO_PREPARE_;
 const folder = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', name);
 const here = realpathSync('.');
 
