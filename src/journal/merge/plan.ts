@@ -79,7 +79,7 @@ export interface MergeSummary {
 export function summarise(plan: Plan): MergeSummary {
   const { contacts, tags, activities, ratings, activityPeople, activityTags, photos } = plan;
   const namesOf = (rows: Rows['contacts'][]): string[] =>
-    [...rows].sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1)).map(({ name }) => name);
+    [...rows].sort((a, b) => (a.searchText < b.searchText ? -1 : 1)).map(({ name }) => name);
   const parts = [ratings.added, ratings.updated, activityPeople.added, activityTags.added].flat();
   const touched = new Set([
     ...activities.updated.map(({ id }) => id),
