@@ -26,6 +26,9 @@ export async function fillBackUp(page: Page, pin = PIN) {
 }
 
 export async function downloadBy(page: Page, name: string): Promise<Download> {
-  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 600_000 }), button(page, name).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 600_000 }),
+    button(page, name).click(),
+  ]);
   return download;
 }

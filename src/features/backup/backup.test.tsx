@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { PASSPHRASE, PIN } from '@test/support/defaults';
 import { device } from '@test/support/device';
-import { chooseNext } from '@test/support/fileChooser';
 import { fill, press, renderApp, restartApp, setPin } from '@test/support/renderApp';
 
 const FIXTURE = readFileSync('test/fixtures/backup-1.bak');
@@ -25,12 +24,12 @@ test('a journal moves to a new phone, whose copy came without its key', async ()
   await renderApp();
   await setPin();
   await press('Settings');
-  chooseNext('old.bak', FIXTURE);
+  device.chosenFile = { name: 'old.bak', content: FIXTURE };
   await press('Restore');
   await open('not the passphrase');
   await screen.findByText(/^Wrong passphrase/);
   await open();
-  await screen.findByText("Ana, Ben, Émile, Sam, Лена");
+  await screen.findByText('Ana, Ben, Émile, Sam, Лена');
 
   device.writeError = 'database or disk is full';
   await press('Add to journal');
@@ -59,7 +58,7 @@ test('a journal moves to a new phone, whose copy came without its key', async ()
   device.keychain.clear();
   await restartApp();
   expect(cached()).toEqual([]);
-  chooseNext(name, bytes);
+  device.chosenFile = { name, content: bytes };
   await press('Restore');
   await press('Delete and continue');
   await screen.findByText(/First set a PIN/);
@@ -73,7 +72,7 @@ test('a journal moves to a new phone, whose copy came without its key', async ()
 
 test('Export warns, needs the PIN, and leaves no readable file past a lock', async () => {
   await renderApp();
-  chooseNext('old.bak', FIXTURE);
+  device.chosenFile = { name: 'old.bak', content: FIXTURE };
   await press('Restore');
   await screen.findByText(/First set a PIN/);
   await setPin();

@@ -11,6 +11,19 @@ export type Reply = { value: unknown } | { error: string };
 // Metro turns `import.meta` into this global, and defines it only on the page.
 Object.assign(globalThis, { __ExpoImportMetaRegistry: { url: self.location.href } });
 
+/**
+ * The stock file system lets go of a file after any read made without a lock, and the cipher reads its salt
+ * that way. It would take zeros for the salt: no other SQLCipher's file would open, and ours would be unsalted.
+ */
+class HeldFiles extends OPFSCoopSyncVFS {
+  override jOpen(name: string, id: number, flags: number, outFlags: DataView): number {
+    const result = super.jOpen(name, id, flags, outFlags);
+    const file = this.mapIdToFile.get(id)?.persistentFile;
+    if (file) file.isFileLocked = true;
+    return result;
+  }
+}
+
 let sqlite: SQLiteAPI;
 let files: OPFSCoopSyncVFS | undefined;
 let database: number;
@@ -19,7 +32,7 @@ async function load(): Promise<void> {
   const wasm = await loadModule({ locateFile: (file: string) => `/${file}` });
   sqlite = Factory(wasm);
   // Its `create` would add a pool of temporary files. Temporary data stays in memory here.
-  files = new OPFSCoopSyncVFS('files', wasm);
+  files = new HeldFiles('files', wasm);
   sqlite.vfs_register(files, true);
   if (wasm.ccall('sqlite3mc_vfs_create', 'int', ['string', 'int'], ['files', 1]) !== 0) {
     throw new Error('encryption could not start');
