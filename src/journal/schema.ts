@@ -2,6 +2,7 @@ import { appSchema, tableSchema } from '@nozbe/watermelondb/Schema';
 import type { ColumnSchema, ColumnType, TableSchema } from '@nozbe/watermelondb/Schema';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { ActivityValues, ContactValues, RatingValues, Tag } from '@/domain/records';
+import { SUMMARIES } from './summaries/triggers';
 
 export interface Stamps {
   createdAt: number;
@@ -64,6 +65,8 @@ const INDEXES = `
   create index contacts_by_name on contacts (nameKey);
   create index contacts_by_birth_month on contacts (substr(birthday, -5, 2));
   create index activities_by_local_start on activities (localStart);
+  create index activities_by_text on activities (localStart, searchText);
+  create index ratings_by_text on ratings (searchText, activityId) where searchText <> '';
   create index activities_by_instant on activities (startAt);
   create unique index ratings_by_activity on ratings (activityId);
   create unique index tags_by_name on tags (nameKey);
@@ -127,7 +130,7 @@ export const schema = appSchema({
     table('activityTags', { activityId: 'string', tagId: 'string' }),
     table('imports', { createdAt: 'number', filled: 'string' }),
   ],
-  unsafeSql: (sql, kind) => (kind === 'setup' ? sql + PLAIN_TABLES + INDEXES : sql),
+  unsafeSql: (sql, kind) => (kind === 'setup' ? sql + PLAIN_TABLES + INDEXES + SUMMARIES : sql),
 });
 
 /** Each later version adds its steps here, and a fixture of its own. */

@@ -1,8 +1,7 @@
 import type { Activity, Person } from '@/domain/records';
-import { fold } from '@/domain/text';
 import { localStartOf } from '@/domain/time';
-import { selectActivities } from './activities/read';
-import type { Condition } from './activities/read';
+import { anyOf, beyond, selectActivities } from './activities/read';
+import type { Condition, Place } from './activities/read';
 import type { Reader } from './store/access';
 
 // instr, unlike LIKE, has no wildcards: what was typed matches only itself.
@@ -15,8 +14,7 @@ export interface FoundPerson extends Person {
   notes: string;
 }
 
-/** Where a page of activities ended. */
-export type SearchCursor = readonly [localStart: string, position: number];
+export type SearchCursor = Place;
 
 export interface FoundActivities {
   activities: Activity[];
@@ -25,32 +23,52 @@ export interface FoundActivities {
 
 const PAGE_SIZE = 30;
 
-/** By name, and first those whose own name holds a word. */
-export async function searchPeople(reader: Reader, terms: readonly string[]): Promise<FoundPerson[]> {
-  const people = await reader.all<FoundPerson>(
-    `select id, name, nickname, howMet, phone, email, notes from contacts
-     where ${terms.map(() => 'instr(searchText, ?)').join(' and ')} order by searchText, id`,
-    terms,
-  );
-  const named = new Set(people.filter(({ name }) => terms.some((term) => fold(name).includes(term))));
-  return [...named, ...people.filter((person) => !named.has(person))];
-}
+// That index is a third of the table's size, and a rare word reads all of it.
+const BY_TEXT: Condition = ['activities a indexed by activities_by_text'];
 
-function mentioning(term: string): Condition {
-  // A contact's searchable text has their name as its first line.
-  return [
-    `instr(a.searchText, ?)
-     or a.id in (select activityId from ratings where instr(searchText, ?))
-     or a.id in (select activityId from activityTags
-                 where tagId in (select id from tags where instr(searchText, ?)))
-     or a.id in (select activityId from activityPeople where contactId in (
-                   select id from contacts
-                   where instr(searchText, ?) between 1 and instr(searchText || char(10), char(10))))`,
-    term,
-    term,
-    term,
-    term,
-  ];
+// A contact's searchable text has their name as its first line.
+const IN_NAME = 'instr(searchText, ?) between 1 and instr(searchText || char(10), char(10))';
+
+/** By name, and first those whose own name holds a word. */
+export const searchPeople = (reader: Reader, terms: readonly string[]): Promise<FoundPerson[]> =>
+  reader.all<FoundPerson>(
+    `select id, name, nickname, howMet, phone, email, notes from contacts
+     where ${terms.map(() => 'instr(searchText, ?)').join(' and ')}
+     order by ${terms.map(() => IN_NAME).join(' or ')} desc, searchText, id`,
+    [...terms, ...terms],
+  );
+
+/** The rows through which an activity is found, beside its own text. */
+const MENTIONS = [
+  { table: 'ratings', where: "searchText <> '' and instr(searchText, ?)" },
+  { table: 'activityTags', where: 'tagId in (select id from tags where instr(searchText, ?))' },
+  { table: 'activityPeople', where: `contactId in (select id from contacts where ${IN_NAME})` },
+];
+
+const MANY = 200;
+
+/**
+ * A few such rows are listed beforehand, which spares a look-up for every activity in the journal.
+ * Where there are many, looking up fills a page sooner than listing them would.
+ */
+async function mentioning(reader: Reader, term: string): Promise<Condition> {
+  const lists = await reader.all<{ count: number; ids: string | null }>(
+    MENTIONS.map(
+      ({ table, where }) =>
+        `select count(*) count, iif(count(*) < ${MANY}, json_group_array(activityId), null) ids
+         from (select activityId from ${table} where ${where} limit ${MANY})`,
+    ).join(' union all '),
+    MENTIONS.map(() => term),
+  );
+  const ways = MENTIONS.flatMap(({ table, where }, index): Condition[] => {
+    const { count, ids } = lists[index]!;
+    // The + keeps SQLite from trying each tag or person in turn.
+    if (!ids) return [[`exists (select 1 from ${table} where activityId = a.id and +${where})`, term]];
+    return count
+      ? [['+a.rowid in (select rowid from activities where id in (select value from json_each(?)))', ids]]
+      : [];
+  });
+  return anyOf([['instr(a.searchText, ?)', term], ...ways]);
 }
 
 /** Newest first, a page at a time. */
@@ -59,9 +77,9 @@ export async function searchActivities(
   terms: readonly string[],
   after: SearchCursor | null,
 ): Promise<FoundActivities> {
-  const conditions = terms.map(mentioning);
-  if (after) conditions.unshift(['(a.localStart, a.rowid) < (?, ?)', ...after]);
-  const activities = await selectActivities(reader, conditions, 'desc', PAGE_SIZE);
+  const conditions = await Promise.all(terms.map((term) => mentioning(reader, term)));
+  if (after) conditions.unshift(beyond(after, 'desc'));
+  const activities = await selectActivities(reader, conditions, 'desc', PAGE_SIZE, BY_TEXT);
   const last = activities[PAGE_SIZE - 1];
   return { activities, next: last ? [localStartOf(last), last.position] : null };
 }

@@ -21,8 +21,12 @@ export const happenedBy = (now: number): Condition => ['not a.cancelled and +a.s
 export function conditionsOf({ contactId, tagId, kinds, places, from, to }: ActivityFilter): Condition[] {
   const conditions: Condition[] = [];
   if (contactId)
-    conditions.push(['a.id in (select activityId from activityPeople where contactId = ?)', contactId]);
-  if (tagId) conditions.push(['a.id in (select activityId from activityTags where tagId = ?)', tagId]);
+    conditions.push([
+      'exists (select 1 from activityPeople where activityId = a.id and contactId = ?)',
+      contactId,
+    ]);
+  if (tagId)
+    conditions.push(['exists (select 1 from activityTags where activityId = a.id and tagId = ?)', tagId]);
   if (kinds) conditions.push([`a.kind in (${kinds.map(() => '?').join()})`, ...kinds]);
   if (places) conditions.push([`a.place in (${places.map(() => '?').join()})`, ...places]);
   if (from) conditions.push(['a.localStart >= ?', from]);
@@ -30,10 +34,41 @@ export function conditionsOf({ contactId, tagId, kinds, places, from, to }: Acti
   return conditions;
 }
 
-export const allOf = (conditions: readonly Condition[]): Condition => [
-  conditions.map(([sql]) => `(${sql})`).join(' and ') || 'true',
-  ...conditions.flatMap(([, ...args]) => args),
-];
+/** Where to look for a filter's activities, named `a`. A person's or a tag's are read in their order, and no others. */
+export function sourceOf({ contactId, tagId }: ActivityFilter): Condition {
+  const ownerId = contactId || tagId;
+  if (!ownerId) return ['activities a'];
+  return [
+    `(select a.rowid rowid, o.localStart, a.id, a.kind, a.startAt, a.day, a.place, a.cancelled
+      from ${contactId ? 'peopleByTime' : 'tagsByTime'} o cross join activities a on a.id = o.activityId
+      where o.ownerId = ?) a`,
+    ownerId,
+  ];
+}
+
+/** Where a page ended: the last activity's local start and position. */
+export type Place = readonly [localStart: string, position: number];
+
+/** Comes after that place in the order. The first half alone is what lets an index skip to it. */
+export function beyond([localStart, position]: Place, order: 'asc' | 'desc'): Condition {
+  const sign = order === 'asc' ? '>' : '<';
+  return [
+    `a.localStart ${sign}= ? and (a.localStart <> ? or a.rowid ${sign} ?)`,
+    localStart,
+    localStart,
+    position,
+  ];
+}
+
+const joinedBy =
+  (operator: string, ofNone: string) =>
+  (conditions: readonly Condition[]): Condition => [
+    conditions.map(([sql]) => `(${sql})`).join(` ${operator} `) || ofNone,
+    ...conditions.flatMap(([, ...args]) => args),
+  ];
+
+export const allOf = joinedBy('and', 'true');
+export const anyOf = joinedBy('or', 'false');
 
 /** An activity, with the number that orders it among those of the same start. */
 export interface ListedActivity extends Activity {
@@ -50,6 +85,7 @@ export async function selectActivities(
   conditions: readonly Condition[],
   order: 'asc' | 'desc',
   limit = -1,
+  [source, ...owner]: Condition = sourceOf({}),
 ): Promise<ListedActivity[]> {
   const [where, ...args] = allOf(conditions);
   const byStart = `order by a.localStart ${order}, a.rowid ${order}`;
@@ -64,9 +100,9 @@ export async function selectActivities(
                            'seeAgain', seeAgain, 'note', note)
         from ratings where activityId = a.id) rating
      from activities a
-     where a.rowid in (select a.rowid from activities a where ${where} ${byStart} limit ?)
+     where a.rowid in (select a.rowid from ${source} where ${where} ${byStart} limit ?)
      ${byStart}`,
-    [...args, limit],
+    [...owner, ...args, limit],
   );
   return rows.map((row) => ({
     ...row,

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Activity, Contact } from '@/domain/records';
 import type { Reader } from '../store/access';
-import { conditionsOf, happenedBy, selectActivities } from './read';
+import { happenedBy, selectActivities, sourceOf } from './read';
 
 interface Reminder {
   contact: Contact | undefined;
@@ -12,7 +12,7 @@ interface Reminder {
 export async function readReminder(reader: Reader, contactId: string, now: number): Promise<Reminder> {
   const [[contact], [last]] = await Promise.all([
     reader.select('contacts', Q.where('id', contactId)),
-    selectActivities(reader, [...conditionsOf({ contactId }), happenedBy(now)], 'desc', 1),
+    selectActivities(reader, [happenedBy(now)], 'desc', 1, sourceOf({ contactId })),
   ]);
   return { contact, last };
 }

@@ -1,7 +1,7 @@
 import type { Activity } from '@/domain/records';
 import { dayOf, localStartOf, shiftDay } from '@/domain/time';
 import type { Reader } from '../store/access';
-import { conditionsOf, selectActivities } from './read';
+import { beyond, conditionsOf, selectActivities, sourceOf } from './read';
 import type { ActivityFilter, Condition, ListedActivity } from './read';
 
 /** Where a page ended. It carries the first page's `now`, so that no activity is listed twice or never. */
@@ -28,19 +28,9 @@ export async function readTimeline(
     const conditions: Condition[] = upcoming
       ? [['+a.startAt > ? and a.localStart >= ?', now, shiftDay(dayOf(now), -2)]]
       : [['+a.startAt <= ?', now]];
-    if (after?.upcoming === upcoming) {
-      conditions.push([
-        `(a.localStart, a.rowid) ${upcoming ? '>' : '<'} (?, ?)`,
-        after.localStart,
-        after.position,
-      ]);
-    }
-    return selectActivities(
-      reader,
-      [...conditionsOf(filter), ...conditions],
-      upcoming ? 'asc' : 'desc',
-      limit,
-    );
+    const order = upcoming ? 'asc' : 'desc';
+    if (after?.upcoming === upcoming) conditions.unshift(beyond([after.localStart, after.position], order));
+    return selectActivities(reader, [...conditions, ...conditionsOf(filter)], order, limit, sourceOf(filter));
   }
 
   const activities = after?.upcoming === false ? [] : await part(true, PAGE_SIZE);

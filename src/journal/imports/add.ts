@@ -10,6 +10,7 @@ import { storePhoto } from '../photos';
 import { activityColumns, contactColumns, newRow, ratingColumns } from '../rows';
 import type { Rows } from '../schema';
 import type { Writer } from '../store/access';
+import { inBulk } from '../summaries/triggers';
 import { ensureTags } from '../tagsByName';
 import { detailsFor, emptyDetailsOf, type Filling } from './details';
 import { contactsByName, fingerprintsIn, type NewActivity, type NewCard } from './match';
@@ -155,7 +156,9 @@ export function addImport(
     const activities = additions.activities.filter(({ fingerprint }) => !storedActivities.has(fingerprint));
     if (cards.length + activities.length === 0) return batch.importId;
     const fillings = await addCards(batch, cards);
-    await addActivities(batch, activities, additions.people, onProgress);
+    await inBulk(writer, activities.length, () =>
+      addActivities(batch, activities, additions.people, onProgress),
+    );
     await writer.create('imports', [
       { id: batch.importId, createdAt: now, filled: JSON.stringify(fillings) },
     ]);

@@ -4,6 +4,7 @@ import { BLANK_CONTACT } from '@/domain/records';
 import type { Journal } from '../journal';
 import { contactColumns } from '../rows';
 import type { Reader, Writer } from '../store/access';
+import { inBulk } from '../summaries/triggers';
 import type { Filling } from './details';
 
 export interface PastImport {
@@ -67,7 +68,13 @@ export function undoImport(journal: Journal, id: string): Promise<number> {
     for (const filling of JSON.parse(found.filled) as Filling[]) {
       if (!(await unfill(writer, filling, found.createdAt))) kept++;
     }
-    await writer.run(DELETIONS.map((sql) => [sql, [sql.includes('?') ? [id] : []]]));
+    const [brought] = await writer.all<{ count: number }>(
+      'select count(*) count from activities where importId = ?',
+      [id],
+    );
+    await inBulk(writer, brought!.count, () =>
+      writer.run(DELETIONS.map((sql) => [sql, [sql.includes('?') ? [id] : []]])),
+    );
     const [left] = await writer.all<{ count: number }>(
       'select (select count(*) from activities where importId = ?) + (select count(*) from contacts where importId = ?) count',
       [id, id],

@@ -3,6 +3,7 @@ import type { SqlValue } from '@/platform/database/driver';
 import { schema } from '../schema';
 import type { Rows } from '../schema';
 import type { Writer } from '../store/access';
+import { inBulk } from '../summaries/triggers';
 import { LINK_TARGETS, meter, PHOTO_WORK, ROWS_AT_ONCE } from './contents';
 import type { LinkTable, ReadPhoto, Report } from './contents';
 import { MERGED_TABLES } from './plan';
@@ -100,8 +101,10 @@ export async function applyMerge(
     steps.reduce((sum, { work }) => sum + work, 0),
     report,
   );
-  for (const { work, run } of steps) {
-    await run();
-    advance(work);
-  }
+  await inBulk(writer, plan.activities.added.length + plan.activities.updated.length, async () => {
+    for (const { work, run } of steps) {
+      await run();
+      advance(work);
+    }
+  });
 }

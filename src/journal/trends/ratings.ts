@@ -4,21 +4,21 @@ import type { RankedContact, RatedContact } from '@/domain/trends/compatibility'
 import { mergePlaces, standoutsOf } from '@/domain/trends/standouts';
 import type { Standouts, Trait } from '@/domain/trends/standouts';
 import { sumOf } from '@/domain/trends/figures';
+import { sourceOf } from '../activities/read';
 import type { Reader } from '../store/access';
+import { CONTACT_SUMS, joinPlanned, soFar } from '../summaries/sums';
 import { counted } from './scope';
 
 const RATED = 'activities a join ratings r on r.activityId = a.id';
 
 export async function readRanking(reader: Reader, now: number): Promise<RankedContact[]> {
-  const [where, ...args] = counted({}, now);
   const contacts = await reader.all<RatedContact>(
-    `select c.id, c.name, c.nickname, c.howMet, c.status, means.*
-     from (select p.contactId, count(*) rated, avg(r.overall) overall, avg(r.chemistry) chemistry,
-             avg(r.satisfaction) satisfaction
-           from ${RATED} join activityPeople p on p.activityId = a.id
-           where ${where} group by p.contactId) means
-     join contacts c on c.id = means.contactId`,
-    args,
+    `select c.id, c.name, c.nickname, c.howMet, c.status, ${soFar('rated')} rated,
+       ${soFar('overallSum')} / ${soFar('rated')} overall,
+       ${soFar('chemistrySum')} / ${soFar('ratedChemistry')} chemistry,
+       ${soFar('satisfactionSum')} / ${soFar('ratedSatisfaction')} satisfaction
+     from contactSums s join contacts c on c.id = s.contactId ${joinPlanned(CONTACT_SUMS)}`,
+    [now],
   );
   return rank(contacts);
 }
@@ -56,11 +56,12 @@ export async function readLatestRatings(
   limit: number,
   now: number,
 ): Promise<DatedRating[]> {
-  const [where, ...args] = counted({ contactId }, now);
+  const [source, ...owner] = sourceOf({ contactId });
+  const [where, ...args] = counted({}, now);
   const latest = await reader.all<DatedRating>(
-    `select a.day, r.overall, r.seeAgain from ${RATED}
+    `select a.day, r.overall, r.seeAgain from ${source} cross join ratings r on r.activityId = a.id
      where ${where} order by a.localStart desc, a.rowid desc limit ?`,
-    [...args, limit],
+    [...owner, ...args, limit],
   );
   return latest.reverse();
 }
