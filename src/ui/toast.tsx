@@ -100,5 +100,5 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,5 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
@@ -14,6 +12,7 @@ import type { TimelineCursor } from '@/journal/activities/timeline';
 import { FLOATING_CLEARANCE } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
 import { GroupItem, GroupTitle } from '@/ui/Group';
+import { List } from '@/ui/List';
 import { space } from '@/ui/tokens';
 import { Loaded } from '../shell/Loaded';
 import { useJournal } from '../shell/useJournal';
@@ -35,7 +34,7 @@ function itemsOf(activities: Activity[], headings: boolean, now: number): Item[]
   });
 }
 
-function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
+function renderItem({ item }: { item: Item }): ReactElement {
   return 'month' in item ? (
     <View style={styles.heading}>
       <GroupTitle>
@@ -80,16 +79,12 @@ export function Timeline({ filter, header, empty, headings = true }: Props): Rea
   );
 
   return (
-    <FlashList
+    <List
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={2}
-      // Else a new first row would arrive out of sight, above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}

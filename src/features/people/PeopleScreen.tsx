@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -16,6 +15,7 @@ import { setPreference } from '@/journal/preferences';
 import { Button, FLOATING_CLEARANCE, FloatingButton } from '@/ui/Button';
 import { Chips } from '@/ui/Chip';
 import { GroupItem } from '@/ui/Group';
+import { List } from '@/ui/List';
 import { MenuChip } from '@/ui/MenuChip';
 import type { Option } from '@/ui/Segmented';
 import { EmptyState } from '@/ui/states';
@@ -67,12 +67,11 @@ function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
           <Button label="Show everyone" look="plain" onPress={() => setStatus(null)} />
         </EmptyState>
       ) : (
-        <FlashList
+        <List
           // A new arrangement starts from its top.
           key={`${order} ${status}`}
           data={people}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (
             <GroupItem first={index === 0} last={index === people.length - 1}>

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Activity } from '@/domain/records';
 import { countOf } from '@/domain/text';
 import type { FoundPerson } from '@/journal/search';
 import { GroupItem, GroupTitle } from '@/ui/Group';
+import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
@@ -71,17 +71,13 @@ export function ResultList({ results, onEnd }: { results: Results; onEnd: () => 
     return <EmptyState icon={SearchX} title="Nothing found" message="Try fewer words, or a part of one." />;
   }
   return (
-    <FlashList
+    <List
       data={items}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       onEndReached={onEnd}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      // In a browser any scroll, even the list's own, would take the focus from the field.
-      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
     />
   );

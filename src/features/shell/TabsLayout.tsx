@@ -76,6 +76,8 @@ const useStyles = makeStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexBasis: 0,
+    // Equal widths, until large text needs more for a label.
+    minWidth: 'auto',
     alignItems: 'center',
     gap: 2,
     paddingTop: 6,

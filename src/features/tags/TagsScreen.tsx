@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { listUsedTags } from '@/journal/tags';
 import type { UsedTag } from '@/journal/tags';
 import { Dot } from '@/ui/Chip';
 import { GroupItem } from '@/ui/Group';
+import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { EmptyState } from '@/ui/states';
@@ -30,10 +30,9 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
   }
   return (
     <>
-      <FlashList
+      <List
         data={tags}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => {
           const count = countOf(item.activityCount, 'activity', 'activities');
