@@ -1,4 +1,3 @@
-import type { Activity } from './records';
 import { fold } from './text';
 
 /** A run of text as it was written, and whether it is what was searched for. */
@@ -83,10 +82,3 @@ export function explainMatch(texts: readonly string[], terms: readonly string[])
   }
   return pieces;
 }
-
-export const textsOf = ({ notes, rating, place, tags, people }: Activity): string[] => [
-  notes,
-  rating?.note ?? '',
-  place,
-  ...[...tags, ...people].map(({ name }) => name),
-];

@@ -105,7 +105,7 @@ const useStyles = makeStyles((colors) => ({
   largeHeader: { flexWrap: 'wrap', paddingLeft: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   title: { flex: 1 },
   largeTitle: { flexGrow: 1, maxWidth: '100%' },
-  actions: { flexDirection: 'row', minWidth: TARGET, justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center', minWidth: TARGET, justifyContent: 'flex-end' },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.xl - space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },

@@ -13,15 +13,17 @@ import { routes } from '../shell/routes';
 import { useNow } from '../shell/useNow';
 import { KindBadge } from './kinds';
 import { TagList } from './TagList';
-import { joined, whenOf } from './wording';
+import { whenOf } from './wording';
 
 interface Props {
   activity: Activity;
   /** Shown last, such as the text that a search matched. */
   excerpt?: ReactNode;
+  /** Draws the names, the place and each tag, for a search to highlight them. */
+  mark?: (text: string) => ReactNode;
 }
 
-export const ActivityRow = memo(function ActivityRow({ activity, excerpt }: Props): ReactNode {
+export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark = String }: Props): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const state = stateOf(activity, now);
@@ -39,7 +41,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt }: Prop
             color={state === 'cancelled' || people.length === 0 ? 'muted' : 'text'}
             style={styles.names}
           >
-            {namesOf(people)}
+            {people.length > 0 ? mark(namesOf(people)) : namesOf(people)}
           </Text>
           {state === 'rated' && rating ? (
             <Stars value={rating.overall} />
@@ -54,9 +56,10 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt }: Prop
           )}
         </View>
         <Text variant="detail" color="muted">
-          {joined(whenOf(activity, now), place)}
+          {whenOf(activity, now)}
+          {place ? <> · {mark(place)}</> : null}
         </Text>
-        <TagList tags={tags} />
+        <TagList tags={tags} mark={mark} />
         {excerpt}
       </View>
     </Touchable>

@@ -5,7 +5,13 @@ import { Dot } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 
-export function TagList({ tags, centered }: { tags: Tag[]; centered?: boolean }): ReactNode {
+interface Props {
+  tags: Tag[];
+  centered?: boolean;
+  mark?: (text: string) => ReactNode;
+}
+
+export function TagList({ tags, centered, mark = String }: Props): ReactNode {
   if (tags.length === 0) return null;
   return (
     <View style={[styles.tags, centered && styles.centered]}>
@@ -14,7 +20,7 @@ export function TagList({ tags, centered }: { tags: Tag[]; centered?: boolean })
         <View key={index} style={styles.tag}>
           <Dot color={color} size={7} />
           <Text variant="caption" color="muted" style={styles.name}>
-            {name}
+            {mark(name)}
           </Text>
         </View>
       ))}

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  choice: { flexGrow: 1, minWidth: '30%' },
+  choice: { flexGrow: 1, width: textSize(88), maxWidth: '48%', minWidth: '30%' },
 });

@@ -39,7 +39,7 @@ const FILTERS: Option<Status | null>[] = [
   ...STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
 ];
 
-const openProfile = ({ id }: ListedPerson): void => router.push(routes.contact(id));
+const openProfile = ({ id }: ListedPerson): void => router.navigate(routes.contact(id));
 
 function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
   const journal = useJournal();

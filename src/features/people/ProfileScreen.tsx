@@ -25,14 +25,14 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
       actions={
         <>
           <IconButton label="Delete" icon={Trash} onPress={() => deleteContact(profile)} />
-          <HeaderButton label="Edit" onPress={() => router.push(routes.contactEditor(id))} />
+          <HeaderButton label="Edit" onPress={() => router.navigate(routes.contactEditor(id))} />
         </>
       }
       footer={
         <Button
           label="Plan a date"
           icon={CalendarPlus}
-          onPress={() => router.push(routes.activityEditor({ card: id }))}
+          onPress={() => router.navigate(routes.activityEditor({ card: id }))}
         />
       }
     >

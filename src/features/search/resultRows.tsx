@@ -3,7 +3,7 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Activity } from '@/domain/records';
-import { explainMatch, highlight, textsOf } from '@/domain/search';
+import { explainMatch, highlight } from '@/domain/search';
 import { fold } from '@/domain/text';
 import type { FoundPerson } from '@/journal/search';
 import { Text } from '@/ui/Text';
@@ -27,7 +27,7 @@ export const PersonResult = memo(function PersonResult({
   const reason = explainMatch([nickname, howMet, notes, phone, email], beyondName);
   const about = nickname || howMet;
   return (
-    <Touchable onPress={() => router.push(routes.contact(id))} style={styles.person}>
+    <Touchable onPress={() => router.navigate(routes.contact(id))} style={styles.person}>
       <Avatar person={person} size={40} />
       <View style={styles.texts}>
         <Text variant="headline">
@@ -47,13 +47,17 @@ export const ActivityResult = memo(function ActivityResult({
   activity,
   terms,
 }: Searched & { activity: Activity }): ReactNode {
+  const inNotes = explainMatch([activity.notes, activity.rating?.note ?? ''], terms);
   return (
     <ActivityRow
       activity={activity}
+      mark={(text) => <Highlighted pieces={highlight(text, terms)} />}
       excerpt={
-        <Text variant="detail">
-          <Highlighted pieces={explainMatch(textsOf(activity), terms)} />
-        </Text>
+        inNotes.length > 0 && (
+          <Text variant="detail">
+            <Highlighted pieces={inNotes} />
+          </Text>
+        )
       }
     />
   );
