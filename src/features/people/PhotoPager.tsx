@@ -29,7 +29,7 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
     scroller.current?.scrollTo({ x: at * size.width, animated: false });
   }
 
-  const turnBy = (step: number) => () => turnTo((current + step + ids.length) % ids.length);
+  const turnBy = (step: number): void => turnTo((current + step + ids.length) % ids.length);
 
   return (
     <View
@@ -66,9 +66,9 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
       </ScrollView>
       {ids.length > 1 && (
         <View style={styles.controls}>
-          <IconButton label="Previous photo" icon={ChevronLeft} color="text" onPress={turnBy(-1)} />
+          <IconButton label="Previous photo" icon={ChevronLeft} color="text" onPress={() => turnBy(-1)} />
           <Text variant="caption" strong aria-live="polite">{`${current + 1} / ${ids.length}`}</Text>
-          <IconButton label="Next photo" icon={ChevronRight} color="text" onPress={turnBy(1)} />
+          <IconButton label="Next photo" icon={ChevronRight} color="text" onPress={() => turnBy(1)} />
         </View>
       )}
     </View>

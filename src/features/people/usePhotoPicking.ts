@@ -31,22 +31,21 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
     photoIds.current = draft.photoIds;
   });
 
-  async function receive(ticket: string, picking: Promise<Picked | undefined>): Promise<void> {
-    try {
-      const picked = await picking;
-      if (!picked) return;
-      if (!open.current) return holdPick(ticket, picked);
-      const photos = picked.photos.slice(0, Math.max(0, MOST_PHOTOS - photoIds.current.length));
-      const added = photos.length > 0 ? await storeDraftPhotos(journal, photos, Date.now()) : [];
-      change({ photoIds: [...photoIds.current, ...added] });
-      setOutcome({ problem: picked.problems.join(' '), denied: picked.denied });
-    } catch (error) {
-      setOutcome({ problem: `No photo was added. ${explain(error)}` });
-    } finally {
-      change({ ticket: null });
-      setPreparing(false);
-    }
+  async function add(picked: Picked): Promise<void> {
+    const photos = picked.photos.slice(0, Math.max(0, MOST_PHOTOS - photoIds.current.length));
+    const added = photos.length > 0 ? await storeDraftPhotos(journal, photos, Date.now()) : [];
+    change({ photoIds: [...photoIds.current, ...added] });
+    setOutcome({ problem: picked.problems.join(' '), denied: picked.denied });
   }
+
+  const receive = (ticket: string, picking: Promise<Picked | undefined>): Promise<void> =>
+    picking
+      .then((picked) => picked && (open.current ? add(picked) : holdPick(ticket, picked)))
+      .catch((error: unknown) => setOutcome({ problem: `No photo was added. ${explain(error)}` }))
+      .finally(() => {
+        change({ ticket: null });
+        setPreparing(false);
+      });
 
   const resume = useEffectEvent(() => {
     if (draft.ticket) void receive(draft.ticket, Promise.resolve(claimPick(draft.ticket)));
