@@ -1,6 +1,8 @@
+import { writeFileSync } from 'node:fs';
 import type { Locator } from '@playwright/test';
 import { LOCATION } from '@test/support/pictures';
 import { expectAccessible } from './support/axe';
+import { stayAway } from './support/lock';
 import { addContact, cameraPhoto, personRow, pickPhotos, tab, textbox } from './support/people';
 import { button, setPin, unlock } from './support/steps';
 import { expect, test } from './support/test';
@@ -73,6 +75,11 @@ test('photos are added, refused, reordered, removed and viewed, and a draft keep
   await textbox(page, 'Name').fill('Sam');
   await pickPhotos(page, red, Buffer.from('not a picture'), blue, red);
   await expect(page.getByRole('alert')).toContainText('not a picture');
+  const huge = test.info().outputPath('huge.jpg');
+  writeFileSync(huge, Buffer.concat([red], 50 * 2 ** 20 + 1));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photos').click()]);
+  await chooser.setFiles(huge);
+  await expect(page.getByRole('alert')).toContainText('over 50 MB');
 
   await button(page, 'Photo 3').click();
   await expectAccessible(page);
@@ -81,15 +88,7 @@ test('photos are added, refused, reordered, removed and viewed, and a draft keep
   await button(page, 'Move earlier').click();
   await expectAccessible(page);
 
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
-  await page.clock.fastForward('03:00');
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'visible' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await stayAway(page, 180);
   await unlock(page);
   await expect(textbox(page, 'Name')).toHaveValue('Sam');
   await button(page, 'Save').click();

@@ -20,8 +20,10 @@ beforeEach(async () => {
 const pictures = () =>
   screen.queryAllByTestId('picture', { includeHiddenElements: true }).map(({ props }) => props);
 
-test('a refused camera is explained, with a way to the settings, and the contact still saves', async () => {
-  photoApps().allowed.camera = false;
+test('refused access is explained, with a way to the settings, and the contact still saves', async () => {
+  photoApps().allowed = { library: false, camera: false };
+  await press('Add photos');
+  expect(await screen.findByText(/not allowed to see your photos/)).toBeOnTheScreen();
   await press('Camera');
   expect(await screen.findByText(/not allowed to use the camera/)).toBeOnTheScreen();
   await press('Open system settings');
