@@ -201,7 +201,7 @@ test.describe('in a new journal', () => {
     await page.mouse.up();
     await button(page, 'December 2026, choose a month').click();
     await button(page, 'Previous year').click();
-    await button(page, 'March 2025').click();
+    await button(page, 'Mar').click();
     await day('8 March 2025').click();
     await addActivity(page, { kind: 'Both' });
     await expect(activityRow(page)).toContainText('8 Mar 2025 · 19:00');

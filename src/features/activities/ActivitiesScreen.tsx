@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   views: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   grow: { flex: 1 },
   lines: { gap: space.sm, paddingTop: space.xs },
-  empty: { paddingTop: space.xxl * 3 },
+  empty: { paddingTop: space.xxl * 5 },
 });

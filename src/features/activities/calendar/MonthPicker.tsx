@@ -39,7 +39,6 @@ export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
           <Button
             key={each}
             label={formatDay(`${each}-01`, 'month')}
-            aria-label={formatDay(`${each}-01`, 'monthAndYear')}
             look={each === month ? 'primary' : 'neutral'}
             onPress={() => onPick(each)}
             style={styles.month}
@@ -53,5 +52,5 @@ export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
 const styles = StyleSheet.create({
   year: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  month: { flexGrow: 1, minWidth: '30%' },
+  month: { flexGrow: 1, flexBasis: '30%', minWidth: 'auto' },
 });
