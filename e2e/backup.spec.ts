@@ -126,8 +126,11 @@ test.describe(() => {
     const browser = await page.context().newCDPSession(page);
     const limitTo = (quotaSize?: number) =>
       browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
-    // Room for the backup's copy, and for half of it again.
-    await limitTo(Math.round(1.5 * bytes.length) + 500_000);
+    await limitTo(1);
+    await openBackup(page);
+    await expect(page.getByRole('alert')).toContainText('The device is out of space.');
+    // Room for the backup's copy, but not for the journal to take it in as well.
+    await limitTo((await page.evaluate(() => navigator.storage.estimate())).usage + 1.2 * bytes.length);
     await openBackup(page);
     await button(page, 'Add to journal').click();
     await expect(page.getByRole('alert')).toContainText('Nothing was changed. The device is out of space.');

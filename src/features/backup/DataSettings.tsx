@@ -18,6 +18,10 @@ export function DataSettings({ children }: { children?: ReactNode }): ReactNode 
   const journal = useJournal();
   const attempt = useAttempt();
   const { lastBackupAt } = usePreferences();
+  const lastBackup =
+    lastBackupAt === null
+      ? 'No backup yet: this journal is only on this device.'
+      : `Last backup: ${formatDay(dayOf(lastBackupAt))}.`;
 
   async function chooseBackup(): Promise<void> {
     const file = await pickFile();
@@ -27,11 +31,7 @@ export function DataSettings({ children }: { children?: ReactNode }): ReactNode 
   return (
     <Group
       title="Your data"
-      footer={
-        lastBackupAt === null
-          ? 'No backup yet. This journal is only on this device, and would be lost with it.'
-          : `Last backup: ${formatDay(dayOf(lastBackupAt))}.`
-      }
+      footer={`${lastBackup}\nImport reads a spreadsheet, contacts, a calendar or Apple Health.`}
     >
       {children}
       <Row icon={Archive} title="Back up" onPress={() => router.push(routes.data('backup'))} />

@@ -1,10 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextField } from '@/ui/TextField';
+import { SECRET_INPUT } from '../unlock/PinField';
 
 /** Shown or hidden, the keyboard must neither correct what is typed nor learn it. */
 export function PassphraseField({
   shown,
   ...rest
 }: ComponentProps<typeof TextField> & { shown: boolean }): ReactNode {
-  return <TextField secureTextEntry={!shown} autoCapitalize="none" autoCorrect={false} {...rest} />;
+  return <TextField {...SECRET_INPUT} secureTextEntry={!shown} autoCapitalize="none" {...rest} />;
 }
