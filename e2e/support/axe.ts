@@ -2,15 +2,17 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Fails on anything on screen that breaks WCAG 2.2 at level A or AA, as far as axe can tell. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
-    const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-    const results = await (window as unknown as { axe: typeof axe }).axe.run({ runOnly, preload: false });
+/** What axe finds on screen against WCAG 2.2 at levels A and AA, and against its own best practices. */
+export async function accessibilityFaults(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+    const options = { runOnly, preload: false, resultTypes: ['violations' as const] };
+    const results = await (window as unknown as { axe: typeof axe }).axe.run(options);
     return results.violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
     );
   });
-  expect(violations).toEqual([]);
 }
+
+export const expectAccessible = async (page: Page) => expect(await accessibilityFaults(page)).toEqual([]);

@@ -57,7 +57,7 @@ export function ChartTable({
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', gap: space.sm, paddingVertical: 6 },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  period: { flex: 5 },
-  figure: { flex: 4, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  period: { flex: 5, minWidth: 0 },
+  figure: { flex: 4, minWidth: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
   narrow: { flex: 3 },
 }));

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import base from '../../playwright.config';
+
+export default defineConfig({
+  ...base,
+  testDir: '.',
+  testMatch: 'take.ts',
+  use: { ...base.use, locale: 'en-US', deviceScaleFactor: 1.5 },
+});
