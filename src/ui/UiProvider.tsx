@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
+import { useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Appearance, View } from 'react-native';
 import { ConfirmProvider } from './confirm';
 import { palettes } from './palettes';
 import { SchemeContext } from './theme';
@@ -12,9 +13,17 @@ interface Props {
   children: ReactNode;
 }
 
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// The browser's useColorScheme subscribes again at each render, and can miss the change that caused one.
+function onSystemChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 /** The theme, dialogs, sheets and toasts for all inside it. They go when it does. */
 export function UiProvider({ appearance = 'system', children }: Props): ReactNode {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSyncExternalStore(onSystemChange, systemScheme);
   const scheme = appearance === 'system' ? system : appearance;
   return (
     <SchemeContext value={scheme}>
