@@ -47,6 +47,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0B0C0E' },
       },
     ],
+    // An app that Xcode 27 builds without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
       'expo-image-picker',

@@ -127,6 +127,16 @@ describe('iOS', () => {
     expect(info().LSSupportsOpeningDocumentsInPlace).toBeFalsy();
   });
 
+  test('it starts in a scene, as iOS 27 demands, and only there', () => {
+    const { UIWindowSceneSessionRoleApplication } = info().UIApplicationSceneManifest.UISceneConfigurations;
+    expect(UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    const delegate = IOSConfig.Paths.getAppDelegate(project).contents;
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   test('its databases are marked as not for backup, and its SQLite can encrypt', () => {
     expect(IOSConfig.Paths.getAppDelegate(project).contents).toMatch(
       /"databases"[^]*isExcludedFromBackup = true/,
