@@ -5,7 +5,9 @@ import { run } from './command';
 async function main(): Promise<void> {
   // Expo would add React Native to `dependencies`, and so to the published package.
   const manifest = readFileSync('package.json');
-  const { ok, output } = await run(`expo prebuild --clean --no-install ${process.argv.slice(2).join(' ')}`);
+  const prebuild = `expo prebuild --clean --no-install ${process.argv.slice(2).join(' ')}`;
+  // Neither project compiles until Skia's install script, which installing skips, has put its binaries in place.
+  const { ok, output } = await run(`install-skia && ${prebuild}`);
   writeFileSync('package.json', manifest);
   console.log(output);
   process.exitCode = ok ? 0 : 1;
