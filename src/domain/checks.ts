@@ -43,15 +43,13 @@ export const checkNotes = (notes: string): Problem => checkText(notes, 'A note',
 
 export function checkPhone(phone: string): Problem {
   if (!phone.trim()) return undefined;
+  if (phone.length > LIMITS.name) return 'Enter a number of 6 to 20 digits.';
   // A number copied from an address book comes wrapped in invisible direction marks.
   if (/[^\d\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]|\d.*\+|\+.*\+/s.test(phone)) {
     return 'Use only digits, spaces, brackets and dashes, with + at the start.';
   }
   const digits = phone.replace(/\D/g, '').length;
-  return unless(
-    digits >= 6 && digits <= 20 && phone.length <= LIMITS.name,
-    'Enter a number of 6 to 20 digits.',
-  );
+  return unless(digits >= 6 && digits <= 20, 'Enter a number of 6 to 20 digits.');
 }
 
 export const checkEmail = (email: string): Problem =>

@@ -1,8 +1,13 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Contact } from '@/domain/records';
 import { countOf } from '@/domain/text';
 import { LEFT_OUT, NEW_CONTACT, type PeopleChoices } from '@/journal/imports/add';
-import { ChoiceRow } from '@/ui/Row';
+import { Group } from '@/ui/Group';
+import { ChoiceRow, Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { Choices } from './Choices';
 import type { Mention } from './selection';
 import { ShortGroup } from './ShortGroup';
@@ -61,6 +66,31 @@ export function NamesInFile({ mentions, choices, onChoose }: Props): ReactNode {
           );
         }}
       </ShortGroup>
+    </>
+  );
+}
+
+/** The same behind a row of one height, so that ticking an event never moves the list under the thumb. */
+export function NamesInEvents(props: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Group>
+        <Row
+          title="People in the titles"
+          value={String(props.mentions.length)}
+          icon={Users}
+          onPress={() => setOpen(true)}
+        />
+      </Group>
+      {isOpen && (
+        <Sheet title="People in the titles" onClose={() => setOpen(false)}>
+          <Text color="muted">
+            A ticked event such as “Dinner with Sam” is added with Sam on it, unless you untick the name here.
+          </Text>
+          <NamesInFile {...props} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Input } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
 import { Page } from '../shell/Page';
 import { ItemRow } from './ItemRow';
-import { NamesInFile } from './NamesInFile';
+import { NamesInEvents, NamesInFile } from './NamesInFile';
 import { ReadingOptions } from './ReadingOptions';
 import { isCard, isNewContact, isUndecided, itemsMatching, mentionsIn, type Item } from './selection';
 import { SkippedRows, Summary } from './Summary';
@@ -76,13 +76,13 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
     setPeople(new Map(choice ? [...others, [key, choice]] : others));
   }
 
-  const names = <NamesInFile mentions={mentions} choices={people} onChoose={choose} />;
+  const Names = isCalendar && items.length > 0 ? NamesInEvents : NamesInFile;
   const header = (
     <View style={styles.sections}>
       <Summary name={name} preview={preview} inWords={inWords} />
       <ReadingOptions preview={preview} onAnswer={onAnswer} />
       <SkippedRows skipped={preview.skipped} />
-      {names}
+      <Names mentions={mentions} choices={people} onChoose={choose} />
       {items.length > 0 && (
         <View>
           <View style={styles.listHeading}>
@@ -118,7 +118,9 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
   const footer = (
     <>
       {failure ? <Notice problem>{failure}</Notice> : null}
-      {undecided ? <Notice>{`Choose above which ${undecided.name} this is.`}</Notice> : null}
+      {undecided ? (
+        <Notice>{`Choose which ${undecided.name} this is, ${isCalendar ? 'under People in the titles' : 'above'}.`}</Notice>
+      ) : null}
       {busy !== null && <Progress label={share === null ? 'Reading' : 'Adding'} share={busy} />}
       <Button
         label="Add to journal"

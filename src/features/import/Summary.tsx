@@ -14,7 +14,7 @@ function headlineOf(preview: Preview, inWords: string): string {
       : 'One question first';
   if (inWords) return inWords;
   if (preview.activities.length + preview.cards.length === 0) return 'Nothing new to add';
-  return preview.format === 'calendar' ? 'Tick the events that were dates' : 'Nothing is ticked';
+  return preview.format === 'calendar' ? 'Tick your dates' : 'Nothing is ticked';
 }
 
 export function Summary({

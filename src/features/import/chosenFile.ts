@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { explain } from '@/domain/failure';
 import { pickFile } from '@/platform/files/pickFile';
 import type { PickedFile } from '@/platform/files/pickedFile';
@@ -13,10 +14,16 @@ export const chosenFile = handOver<PickedFile | undefined>();
 export function useChooseFile(navigate: 'push' | 'replace'): () => Promise<void> {
   const journal = useJournal();
   const toast = useToast();
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
   return async () => {
     try {
       const file = await pickFile();
-      if (!file) return;
+      // The journal may have locked while the chooser was open.
+      if (!file || !isShown.current) return file?.close();
       chosenFile.give(journal, file);
       router[navigate](routes.importPreview);
     } catch (error) {

@@ -22,9 +22,13 @@ export const BLANK_ACTIVITY = {
   rating: null,
 } as const;
 
+export function addToNotes(record: { notes: string }, text: string): void {
+  record.notes += record.notes ? `\n${text}` : text;
+}
+
 /** Keeps in the notes what has no other place, and says why. */
 export function keepInNotes(record: { notes: string; remarks: string[] }, text: string, cause: string): void {
-  record.notes = joinLines([record.notes, text]);
+  addToNotes(record, text);
   record.remarks.push(`${cause}, so it is kept in the notes.`);
 }
 
@@ -50,8 +54,8 @@ function fitToJournal(activity: ImportedActivity, now: number): void {
   }
   for (const tag of activity.tags.filter(checkTagName)) {
     keepInNotes(activity, `Tag: ${tag}`, `${quoted(tag)} is too long for a tag`);
-    activity.tags = activity.tags.filter((other) => other !== tag);
   }
+  activity.tags = activity.tags.filter((tag) => !checkTagName(tag));
   if (activity.rating && isPlanned(activity, now)) {
     keepInNotes(activity, ratingInWords(activity.rating), 'A planned activity takes no rating');
     activity.rating = null;

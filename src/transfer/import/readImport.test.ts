@@ -87,6 +87,18 @@ test('a zip that unpacks to more than it says is refused', async () => {
   await expect(readFile(zip)).rejects.toThrow('damaged');
 });
 
+test.each([
+  ['a phone of a million digits', cardOf('FN:Sam', `TEL:${'1'.repeat(1e6)}`)],
+  [
+    '30,000 tags that are too long',
+    `Date,Tags\n2024-01-31,${Array.from({ length: 30_000 }, (_, index) => 'x'.repeat(25) + index).join('|')}`,
+  ],
+])('%s is reported, and does not hang', async (_, content) => {
+  expect((await readFile(content)).skipped).toMatchObject([
+    { reason: expect.stringContaining('100,000 characters') },
+  ]);
+});
+
 describe('a damaged file gives records that may be stored, or a clear refusal', () => {
   const RUNS = { seed: 2026, numRuns: Number(process.env.FUZZ_RUNS ?? 200) };
   const PIECES = [

@@ -9,7 +9,7 @@ import {
 } from '@/domain/checks';
 import type { ImportedContact } from '@/domain/imported';
 import { BLANK_CONTACT, STATUSES } from '@/domain/records';
-import { keepInNotes } from './admit';
+import { addToNotes, keepInNotes } from './admit';
 import {
   allOf,
   componentsOf,
@@ -64,7 +64,7 @@ function bestOf(
   const best = values.find((value) => value && !check(value)) ?? '';
   for (const value of values.filter((other) => other && other !== best)) {
     if (check(value)) keepInNotes(contact, `${label}: ${value}`, `${label} ${quoted(value)} is not valid`);
-    else contact.notes = joinLines([contact.notes, `${label}: ${value}`]);
+    else addToNotes(contact, `${label}: ${value}`);
   }
   return best;
 }
