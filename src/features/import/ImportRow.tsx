@@ -5,6 +5,7 @@ import { dayOf } from '@/domain/time';
 import { lastImport } from '@/journal/imports/undo';
 import { useConfirm } from '@/ui/confirm';
 import { formatDay } from '@/ui/dates';
+import { GroupItem } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { useJournalQuery } from '../shell/useJournalQuery';
 import { useChooseFile } from './chosenFile';
@@ -21,7 +22,11 @@ function UndoRow(): ReactNode {
     if (await confirm({ title: 'Take out the last file?', message, action: 'Take out', destructive: true }))
       await undo(id);
   }
-  return <Row title="Undo the last file" detail={added} icon={Undo2} onPress={() => ask(last.id)} />;
+  return (
+    <GroupItem first={false} last={false}>
+      <Row title="Undo the last file" detail={added} icon={Undo2} onPress={() => ask(last.id)} />
+    </GroupItem>
+  );
 }
 
 /** Settings' way in to Import, and under it the way back while there is one. */

@@ -52,8 +52,10 @@ interface Props {
 
 export function ItemRow({ item, isEvent, hasNamesake, checked, onPress }: Props): ReactNode {
   const [title, facts] = isCard(item) ? cardWording(item, hasNamesake) : activityWording(item, isEvent);
-  const remarks = item.remarks.map((remark) => `Line ${item.line}: ${remark}`);
-  const detail = [facts.filter(Boolean).join(' · '), ...remarks].filter(Boolean).join('\n');
+  const remarks = item.remarks.length > 0 && `Line ${item.line}: ${item.remarks.join(' ')}`;
+  const detail = [facts.filter((fact) => fact && fact !== title).join(' · '), remarks]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <ChoiceRow

@@ -16,6 +16,8 @@ interface Props {
   mentions: Mention[];
   choices: PeopleChoices;
   onChoose: (key: string, choice: string | undefined) => void;
+  /** Goes under the questions, which must come first to be seen. */
+  children?: ReactNode;
 }
 
 function optionFor(
@@ -27,7 +29,7 @@ function optionFor(
 }
 
 /** Which names match a contact and which are new. A name that several contacts share is a question. */
-export function NamesInFile({ mentions, choices, onChoose }: Props): ReactNode {
+export function NamesInFile({ mentions, choices, onChoose, children }: Props): ReactNode {
   return (
     <>
       {mentions
@@ -45,6 +47,7 @@ export function NamesInFile({ mentions, choices, onChoose }: Props): ReactNode {
             onChange={(choice) => onChoose(key, choice)}
           />
         ))}
+      {children}
       <ShortGroup
         title="People"
         what="people"
@@ -71,10 +74,11 @@ export function NamesInFile({ mentions, choices, onChoose }: Props): ReactNode {
 }
 
 /** The same behind a row of one height, so that ticking an event never moves the list under the thumb. */
-export function NamesInEvents(props: Props): ReactNode {
+export function NamesInEvents({ children, ...props }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
+      {children}
       <Group>
         <Row
           title="People in the titles"

@@ -81,8 +81,9 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
     <View style={styles.sections}>
       <Summary name={name} preview={preview} inWords={inWords} />
       <ReadingOptions preview={preview} onAnswer={onAnswer} />
-      <SkippedRows skipped={preview.skipped} />
-      <Names mentions={mentions} choices={people} onChoose={choose} />
+      <Names mentions={mentions} choices={people} onChoose={choose}>
+        <SkippedRows skipped={preview.skipped} />
+      </Names>
       {items.length > 0 && (
         <View>
           <View style={styles.listHeading}>
@@ -119,7 +120,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
     <>
       {failure ? <Notice problem>{failure}</Notice> : null}
       {undecided ? (
-        <Notice>{`Choose which ${undecided.name} this is, ${isCalendar ? 'under People in the titles' : 'above'}.`}</Notice>
+        <Notice>{`First choose which ${undecided.name} this is${isCalendar ? ', under People in the titles' : ''}.`}</Notice>
       ) : null}
       {busy !== null && <Progress label={share === null ? 'Reading' : 'Adding'} share={busy} />}
       <Button

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { countOf } from '@/domain/text';
+
 import type { Preview } from '@/transfer/import/preview';
 import { isSettled } from '@/transfer/import/reading';
 import { Group } from '@/ui/Group';
@@ -47,8 +47,8 @@ export function Summary({
 export function SkippedRows({ skipped }: Pick<Preview, 'skipped'>): ReactNode {
   return (
     <ShortGroup
-      title={`Skipped: ${countOf(skipped.length, 'entry', 'entries')}`}
-      footer="Mend them in the file and choose it again later. Nothing is added twice."
+      title="Skipped"
+      footer="To add these, correct the file and choose it again. Nothing is added twice."
       what="skipped"
       first={8}
       items={skipped}

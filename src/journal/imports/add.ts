@@ -13,7 +13,8 @@ import type { Writer } from '../store/access';
 import { inBulk } from '../summaries/triggers';
 import { ensureTags } from '../tagsByName';
 import { detailsFor, emptyDetailsOf, type Filling } from './details';
-import { contactsByName, fingerprintsIn, type NewActivity, type NewCard } from './match';
+import { fingerprintsIn } from './fingerprints';
+import { contactsByName, type NewActivity, type NewCard } from './match';
 
 export const NEW_CONTACT = 'new';
 export const LEFT_OUT = 'left out';

@@ -66,10 +66,21 @@ test('a row is known after its activity was edited, and when it equals one typed
   const [{ id }] = await journal.select('activities');
   await addActivity(journal, { id, notes: 'Edited', people: [] });
   await addActivity(journal, { day: '2024-02-01', time: null, people: ['Ana'] });
-  expect(await preview(journal, 'Date,Who\n2024-01-31,Sam\n2024-02-01,Ana\n2024-02-01,Ben')).toMatchObject({
+  expect(await preview(journal, 'When;Who\n31.01.2024;Sam\n01.02.2024;Ana\n01.02.2024;Ben')).toMatchObject({
     known: 2,
     activities: [{ people: ['Ben'] }],
   });
+});
+
+test('a file is known whatever was answered about it, and a row that differs in an unmatched column is not', async () => {
+  const file = 'Date,Crush\n2024-01-31,Sam';
+  const corrected = await previewImport(journal, bytesAsFile('file', file), {
+    now: NOW,
+    answers: { 'column-B': 'people' },
+  });
+  await addImport(journal, { ...corrected, people: new Map() }, NOW);
+  expect(await preview(journal, file)).toMatchObject({ known: 1, activities: [] });
+  expect(await preview(journal, 'Date,Crush\n2024-01-31,Ana')).toMatchObject({ known: 0 });
 });
 
 test('adding the same preview twice adds it once', async () => {

@@ -1,17 +1,11 @@
-import type {
-  ImportedActivity,
-  ImportedContact,
-  ImportedRecords,
-  OnProgress,
-  Origin,
-} from '@/domain/imported';
-import type { ActivityValues, Contact, RatingValues } from '@/domain/records';
+import type { ImportedActivity, ImportedContact, ImportedRecords, OnProgress } from '@/domain/imported';
+import { meaningOf } from '@/domain/imported';
+import type { Contact } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { toHex } from '@/platform/crypto/random';
-import { webCrypto } from '@/platform/crypto/webCrypto';
 import { selectActivities } from '../activities/read';
 import type { Reader } from '../store/access';
 import { canFill, detailsFor } from './details';
+import { fingerprintsIn, meaningPart, sourcePart, withFingerprints } from './fingerprints';
 
 export interface NewActivity extends ImportedActivity {
   fingerprint: string;
@@ -33,41 +27,6 @@ export interface Matches {
   namesakes: Map<string, Contact[]>;
 }
 
-const HASHES_AT_ONCE = 500;
-
-/** The hash of each record's source, with its number among identical ones. */
-async function withFingerprints<T extends Origin>(
-  records: T[],
-  onProgress: OnProgress,
-): Promise<(T & { fingerprint: string })[]> {
-  const encoder = new TextEncoder();
-  const seen = new Map<string, number>();
-  const marked: (T & { fingerprint: string })[] = [];
-  for (let from = 0; from < records.length; from += HASHES_AT_ONCE) {
-    await onProgress(from / records.length);
-    const batch = records.slice(from, from + HASHES_AT_ONCE);
-    const digests = await Promise.all(
-      batch.map(({ source }) => webCrypto.subtle.digest('SHA-256', encoder.encode(source))),
-    );
-    batch.forEach((record, index) => {
-      const hash = toHex(new Uint8Array(digests[index]!, 0, 10));
-      seen.set(hash, (seen.get(hash) ?? 0) + 1);
-      marked.push({ ...record, fingerprint: `${hash}-${seen.get(hash)}` });
-    });
-  }
-  return marked;
-}
-
-export async function fingerprintsIn(
-  reader: Reader,
-  table: 'activities' | 'contacts',
-): Promise<Map<string, string>> {
-  const rows = await reader.all<{ fingerprint: string; id: string }>(
-    `select fingerprint, id from ${table} where fingerprint is not null`,
-  );
-  return new Map(rows.map(({ fingerprint, id }) => [fingerprint, id]));
-}
-
 export async function contactsByName(reader: Reader): Promise<Map<string, Contact[]>> {
   const byName = new Map<string, Contact[]>();
   for (const contact of await reader.select('contacts')) {
@@ -76,62 +35,57 @@ export async function contactsByName(reader: Reader): Promise<Map<string, Contac
   return byName;
 }
 
-function contentOf(
-  activity: ActivityValues & { rating: RatingValues | null },
-  people: string[],
-  tags: string[],
-): string {
-  const { day, time, kind, durationMin, place, notes, protection, cancelled, rating } = activity;
-  const scores = rating && [
-    rating.overall,
-    rating.chemistry,
-    rating.satisfaction,
-    rating.seeAgain,
-    rating.note.trim(),
-  ];
-  const names = [people, tags].map((list) => [...new Set(list.map(nameKey))].sort());
-  return JSON.stringify([
-    day,
-    time,
-    kind,
-    durationMin,
-    place.trim(),
-    notes.trim(),
-    protection,
-    cancelled,
-    scores,
-    names,
-  ]);
+/** The records left once each has been paired with one stored activity of the same key, which is then taken. */
+function unpaired(
+  records: NewActivity[],
+  keyOf: (record: NewActivity) => string | undefined,
+  stored: [key: string | undefined, id: string][],
+  taken: Set<string>,
+): NewActivity[] {
+  const free = new Map<string | undefined, string[]>();
+  for (const [key, id] of stored) {
+    if (key && !taken.has(id)) (free.get(key) ?? free.set(key, []).get(key)!).push(id);
+  }
+  if (free.size === 0) return records;
+  return records.filter((record) => {
+    const id = free.get(keyOf(record))?.pop();
+    if (id) taken.add(id);
+    return !id;
+  });
 }
 
-/** Known by its fingerprint, or else by being equal in everything to an activity, as after an export. */
+/** A record is known by its source row, else by what that meant, else by equalling an activity in everything. */
 async function newActivities(reader: Reader, records: NewActivity[]): Promise<NewActivity[]> {
   if (records.length === 0) return [];
-  const stored = await fingerprintsIn(reader, 'activities');
-  const taken = new Set(records.map(({ fingerprint }) => stored.get(fingerprint)));
-  const unknown = records.filter(({ fingerprint }) => !stored.has(fingerprint));
-  const days = JSON.stringify([...new Set(unknown.map(({ day }) => day))]);
-  const twins = new Map<string, number>();
-  for (const activity of await selectActivities(
+  const imported = await fingerprintsIn(reader, 'activities');
+  const taken = new Set<string>();
+  let left = records;
+  for (const partOf of [sourcePart, meaningPart]) {
+    left = unpaired(
+      left,
+      ({ fingerprint }) => partOf(fingerprint),
+      [...imported].map(([fingerprint, id]) => [partOf(fingerprint), id]),
+      taken,
+    );
+  }
+  const days = JSON.stringify([...new Set(left.map(({ day }) => day))]);
+  const sameDay = await selectActivities(
     reader,
     [['a.day in (select value from json_each(?))', days]],
     'asc',
-  )) {
-    if (taken.has(activity.id)) continue;
-    const content = contentOf(
-      activity,
-      activity.people.map(({ name }) => name),
-      activity.tags.map(({ name }) => name),
-    );
-    twins.set(content, (twins.get(content) ?? 0) + 1);
-  }
-  if (twins.size === 0) return unknown;
-  return unknown.filter((record) => {
-    const content = contentOf(record, record.people, record.tags);
-    const left = twins.get(content) ?? 0;
-    if (left > 0) twins.set(content, left - 1);
-    return left === 0;
-  });
+  );
+  const namesOf = (named: { name: string }[]): string[] => named.map(({ name }) => name);
+  return unpaired(
+    left,
+    (record) => meaningOf(record, record.people, record.tags),
+    sameDay
+      .filter(({ id }) => !taken.has(id))
+      .map((activity) => [
+        meaningOf(activity, namesOf(activity.people), namesOf(activity.tags)),
+        activity.id,
+      ]),
+    taken,
+  );
 }
 
 async function newCards(

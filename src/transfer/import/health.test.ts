@@ -11,6 +11,7 @@ const EXPORT = healthExportOf(
 
 test.each([
   ['export.xml', EXPORT],
+  ['export.xml as UTF-16', Buffer.from(`\ufeff${EXPORT}`, 'utf16le')],
   [
     'export.zip',
     zipOf({

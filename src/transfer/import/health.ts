@@ -1,4 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { SaxesParser } from 'saxes';
 import { Refusal } from '@/domain/failure';
 import type { Protection } from '@/domain/records';
@@ -7,10 +8,14 @@ import { bytesOf, type Content } from './content';
 import { refuseIfMore } from './limits';
 import { quoted, type Job } from './reading';
 
-// An export is gigabytes of other records under a DTD that is not valid. So the text is only searched,
+// An export is gigabytes of other records under a DTD that is not valid. So its bytes are only searched,
 // and just the few records that are wanted go through an XML parser.
 
 const WANTED = 'HKCategoryTypeIdentifierSexualActivity';
+/** The part of it to search for: few other words in an export have an x. */
+const CLUE = utf8fromStringLoose('xualActivity');
+const RECORD = utf8fromStringLoose('<Record');
+const NEW_LINE = 10;
 const LONGEST_TAG = 2000;
 const LONGEST_RECORD = 20_000;
 const PROTECTION: Record<string, Protection> = { 0: 'no', 1: 'yes' };
@@ -29,8 +34,7 @@ function readRecord(job: Job, xml: string, line: number): void {
     else if (attributes.key === 'HKSexualActivityProtectionUsed') used = attributes.value ?? '';
   });
   try {
-    // Copied, because a slice of a string keeps the whole chunk that it came from in memory.
-    parser.write(JSON.parse(JSON.stringify(xml))).close();
+    parser.write(xml).close();
   } catch {
     return skip('This record is damaged.');
   }
@@ -55,51 +59,70 @@ function readRecord(job: Job, xml: string, line: number): void {
   });
 }
 
-/** Where the record that starts at `start` ends, or -1 when the text stops first. */
-function endOfRecord(text: string, start: number): number {
-  const window = text.slice(start, start + LONGEST_RECORD);
-  const tag = /^<(?:[^>"']|"[^"]*"|'[^']*')*>/.exec(window)?.[0];
-  if (tag?.endsWith('/>')) return start + tag.length;
-  const end = /<\/Record\s*>/.exec(window);
-  return end ? start + end.index + end[0].length : -1;
+/** The record that `bytes` start with, or as much of it as there is. */
+function recordIn(bytes: Uint8Array): string {
+  const next = find(bytes, RECORD, 1);
+  const text = utf8toStringLoose(bytes.subarray(0, next < 0 ? undefined : next));
+  const tag = /^<(?:[^>"']|"[^"]*"|'[^']*')*>/.exec(text)?.[0];
+  return tag?.endsWith('/>') ? tag : (/^[^]*?<\/Record\s*>/.exec(text)?.[0] ?? text);
 }
 
-function countLines(text: string, from: number, to: number): number {
+/** Hops between the places of the word's first byte, which the engine finds far faster than a loop here could. */
+function find(bytes: Uint8Array, word: Uint8Array, from: number): number {
+  for (let at = bytes.indexOf(word[0]!, from); at >= 0; at = bytes.indexOf(word[0]!, at + 1)) {
+    let length = 1;
+    while (length < word.length && bytes[at + length] === word[length]) length++;
+    if (length === word.length) return at;
+  }
+  return -1;
+}
+
+function countLines(bytes: Uint8Array): number {
   let count = 0;
-  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1)) count++;
+  for (let at = bytes.indexOf(NEW_LINE); at >= 0; at = bytes.indexOf(NEW_LINE, at + 1)) count++;
   return count;
 }
 
 export async function readHealth(job: Job, content: Content): Promise<void> {
   const decoder = new TextDecoder(getBOMEncoding(await bytesOf(content, 3)) ?? 'utf-8');
-  let text = '';
+  let store = new Uint8Array(0);
+  let held = 0;
   let line = 1;
   let done = 0;
 
-  /** Reads the records before `limit`, which lie whole in the text, and lets go of that part. */
+  function hold(chunk: Uint8Array): void {
+    const old = store.subarray(0, held);
+    if (held + chunk.length > store.length)
+      (store = new Uint8Array(held + chunk.length + LONGEST_RECORD)).set(old);
+    store.set(chunk, held);
+    held += chunk.length;
+  }
+
+  /** Reads the records that start before `limit`, and lets go of that part. */
   function consume(limit: number): void {
+    const bytes = store.subarray(0, held);
     let counted = 0;
-    for (let at = text.indexOf(WANTED); at >= 0; at = text.indexOf(WANTED, Math.max(counted, at + 1))) {
-      const near = Math.max(0, at - LONGEST_TAG);
-      const start = near + text.slice(near, at).lastIndexOf('<');
+    for (let at = find(bytes, CLUE, 0); at >= 0; at = find(bytes, CLUE, at + 1)) {
+      const near = Math.max(counted, at - LONGEST_TAG);
+      const start = near + bytes.subarray(near, at).lastIndexOf(RECORD[0]!);
       if (start >= limit) break;
-      if (start < counted || !text.startsWith('<Record', start)) continue;
-      line += countLines(text, counted, start);
-      const end = Math.max(endOfRecord(text, start), start + 1);
-      readRecord(job, text.slice(start, end), line);
+      if (start < near || find(bytes.subarray(start, at), RECORD, 0) !== 0) continue;
+      line += countLines(bytes.subarray(counted, start));
       counted = start + 1;
+      readRecord(job, recordIn(bytes.subarray(start, start + LONGEST_RECORD)), line);
     }
-    line += countLines(text, counted, limit);
-    text = text.slice(limit);
+    line += countLines(bytes.subarray(counted, limit));
+    store.copyWithin(0, limit, held);
+    held -= limit;
   }
 
   for await (const chunk of content.chunks()) {
-    text += decoder.decode(chunk, { stream: true });
-    if (text.length > 2 * LONGEST_RECORD) consume(text.length - LONGEST_RECORD);
+    hold(decoder.encoding === 'utf-8' ? chunk : utf8fromStringLoose(decoder.decode(chunk, { stream: true })));
+    if (held > 2 * LONGEST_RECORD) consume(held - LONGEST_RECORD);
     await job.onProgress((done += chunk.length) / content.size);
   }
-  const isWhole = text.includes('</HealthData');
-  consume(text.length);
+  const isWhole = find(store.subarray(0, held), utf8fromStringLoose('</HealthData'), 0) >= 0;
+  consume(held);
 
   const { activities, skipped } = job.reading;
   const cutShort = 'This Health export is cut short, so records may be missing. Export it again.';

@@ -147,7 +147,7 @@ export function settleConventions(job: Job, table: Table, columns: Column[]): Co
   return {
     dateOrder: settleDateOrder(job, table, columnOf('date')!),
     hasTimesInDates: cellsIn(table, columnOf('date')).some(({ cell }) => {
-      const clock = readDate(cell)?.clock;
+      const clock = !/^[\d-]+$/.test(cell) && readDate(cell)?.clock;
       return clock && readTime(clock)?.time !== '00:00';
     }),
     hasFractionTimes: times.filter(({ cell }) => readFractionOfDay(cell)).length > times.length / 2,

@@ -1,9 +1,8 @@
 import { Refusal } from '@/domain/failure';
-import type { ImportedActivity } from '@/domain/imported';
+import { meaningOf, type ImportedActivity } from '@/domain/imported';
 import type { Kind, RatingValues, Start } from '@/domain/records';
-import { nameKey } from '@/domain/text';
 import { dayOf, localStartOf, startOn, timeOf } from '@/domain/time';
-import { BLANK_ACTIVITY, keepInNotes, ratingInWords } from '../admit';
+import { keepInNotes, ratingInWords } from '../admit';
 import { joinLines, quoted } from '../reading';
 import { STAR_FIELDS, type Conventions, type StarField } from './conventions';
 import { readDate } from './dates';
@@ -27,6 +26,7 @@ import {
 } from './words';
 
 export interface Layout extends Conventions {
+  headings: string[];
   columns: Partial<Record<Field, Column[]>>;
   peopleIn: (row: Row) => string[];
   tagsIn: (row: Row) => string[];
@@ -141,34 +141,34 @@ function readRating(cursor: Cursor): RatingValues | null {
 /** The activity in a row. Throws a Refusal when the row cannot be one. */
 export function readRow(row: Row, layout: Layout): ImportedActivity {
   const cursor: Cursor = { row, layout, aside: { notes: '', remarks: [] } };
-  const { minutes, ...start } = readStart(cursor);
-  const values = {
-    kind: readType(cursor),
-    durationMin:
-      valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.durationUnit), 'a duration') ?? minutes,
-    place: textsOf(cursor, 'place')[0] ?? '',
-    notes: joinLines(textsOf(cursor, 'notes')),
-    protection: valueOf(cursor, 'protection', readProtection, 'yes, no or unknown') ?? null,
-    cancelled: valueOf(cursor, 'cancelled', readCancelled, 'yes or no') === 'yes',
-    people: layout.peopleIn(row),
-    tags: layout.tagsIn(row),
-    rating: readRating(cursor),
-  };
+  const { startAt, day, time, minutes } = readStart(cursor);
+  const kind = readType(cursor);
+  const durationMin =
+    valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.durationUnit), 'a duration') ?? minutes;
+  const protection = valueOf(cursor, 'protection', readProtection, 'yes, no or unknown') ?? null;
+  const cancelled = valueOf(cursor, 'cancelled', readCancelled, 'yes or no') === 'yes';
+  const rating = readRating(cursor);
   const others = (layout.columns.other ?? []).map(({ heading, index }) =>
     row.cells[index] ? `${heading}: ${row.cells[index]}` : '',
   );
-  return {
-    ...BLANK_ACTIVITY,
-    ...start,
-    ...values,
-    notes: joinLines([values.notes, cursor.aside.notes, ...others]),
+  const activity: ImportedActivity = {
+    startAt,
+    day,
+    time,
+    kind,
+    durationMin,
+    protection,
+    cancelled,
+    rating,
+    place: textsOf(cursor, 'place')[0] ?? '',
+    notes: joinLines([...textsOf(cursor, 'notes'), cursor.aside.notes, ...others]),
+    people: layout.peopleIn(row),
+    tags: layout.tagsIn(row),
     line: row.line,
-    // By its values and not its spelling, so that a file saved again by another program is still the same.
-    source: JSON.stringify([
-      start.day,
-      start.time,
-      { ...values, people: values.people.map(nameKey), tags: values.tags.map(nameKey) },
-    ]),
+    source: row.cells.map((cell, index) => cell && `${layout.headings[index]}\0${cell}\0`).join(''),
+    meaning: '',
     remarks: cursor.aside.remarks,
   };
+  activity.meaning = meaningOf(activity, activity.people, activity.tags);
+  return activity;
 }

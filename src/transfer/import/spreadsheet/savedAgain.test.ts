@@ -31,7 +31,7 @@ const asWorkbook = (shift, options?) =>
 
 async function recordsIn(content, answers?) {
   const { activities, skipped } = await readFile(content, answers);
-  return { skipped, activities: activities.map(({ line, ...activity }) => activity) };
+  return { skipped, activities: activities.map(({ line, source, ...activity }) => activity) };
 }
 
 let original;

@@ -33,6 +33,7 @@ function layoutOf(job: Job, table: Table, matched: Column[]): Layout {
   for (const column of matched) (columns[column.field] ??= []).push(column);
   return {
     ...settleConventions(job, table, matched),
+    headings: table.headings,
     columns,
     peopleIn: nameReader(table, columns.people ?? [], typedPeople),
     tagsIn: nameReader(table, columns.tags ?? [], typedTags),

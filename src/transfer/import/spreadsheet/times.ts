@@ -72,6 +72,7 @@ export function minutesBetween(start: TimeOfDay, end: TimeOfDay): number {
 
 /** `90`, `1,5` or `9e1`. `1,440` is a thousand and more. */
 export function readNumber(cell: string): number | undefined {
+  if (/^\d{1,9}$/.test(cell)) return Number(cell);
   const text = cell
     .normalize('NFKC')
     .replace(/^([1-9]\d?),(\d{3})$/, '$1$2')
