@@ -15,7 +15,7 @@ interface Props {
 
 const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
-// The browser's useColorScheme subscribes again at each render, and can miss the change that caused one.
+// In a browser useColorScheme can miss a change that comes during a render. This reads it afresh at each one.
 function onSystemChange(listener: () => void): () => void {
   const subscription = Appearance.addChangeListener(listener);
   return () => subscription.remove();
