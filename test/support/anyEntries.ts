@@ -5,11 +5,11 @@ import { shiftDay } from '@/domain/time';
 
 const AWKWARD = [...`=+-@'",;|\\% \té寿🙂aZ1`, ' | ', 'SUM(A1)', 'no', 'N/A'];
 
-export const anyText = (...more: string[]) =>
+const anyText = (...more: string[]) =>
   fc.string({ unit: fc.constantFrom(...AWKWARD, ...more), maxLength: 6 });
 
 /** Short enough for a tag, and spaced as an editor would store it. */
-export const anyName = anyText()
+const anyName = anyText()
   .map((text) => text.replace(/\s+/g, ' ').slice(0, 24).toWellFormed().trim())
   .filter(Boolean);
 
