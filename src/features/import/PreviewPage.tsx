@@ -6,17 +6,16 @@ import type { PeopleChoices } from '@/journal/imports/add';
 import type { Preview } from '@/transfer/import/preview';
 import { Button } from '@/ui/Button';
 import { GroupItem, GroupTitle } from '@/ui/Group';
-import { Notice, Progress } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { Input } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
 import { Page } from '../shell/Page';
+import { AddFooter } from './AddFooter';
 import { ItemRow } from './ItemRow';
 import { NamesInEvents, NamesInFile } from './NamesInFile';
 import { ReadingOptions } from './ReadingOptions';
 import { isCard, isNewContact, isUndecided, itemsMatching, mentionsIn, type Item } from './selection';
 import { SkippedRows, Summary } from './Summary';
-import { useAdding } from './useAdding';
 import { recordsInWords } from './useUndoImport';
 
 const LIST_TITLES = {
@@ -43,7 +42,6 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
   const [ticks, setTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [people, setPeople] = useState<PeopleChoices>(new Map());
   const [query, setQuery] = useState('');
-  const { add, share, failure } = useAdding();
 
   const isTicked = (item: Item): boolean => ticks.get(keyOf(item)) ?? !isCalendar;
   const tick = (items: Item[], on: boolean): void =>
@@ -69,7 +67,6 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
     cards.length + mentions.filter((mention) => isNewContact(mention, people)).length,
   );
   const areAllTicked = shown.every(isTicked);
-  const busy = share ?? rereading;
 
   function choose(key: string, choice: string | undefined): void {
     const others = [...people].filter(([other]) => other !== key);
@@ -116,20 +113,13 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
     </View>
   );
 
+  const where = isCalendar ? ', under People in the titles' : '';
   const footer = (
-    <>
-      {failure ? <Notice problem>{failure}</Notice> : null}
-      {undecided ? (
-        <Notice>{`First choose which ${undecided.name} this is${isCalendar ? ', under People in the titles' : ''}.`}</Notice>
-      ) : null}
-      {busy !== null && <Progress label={share === null ? 'Reading' : 'Adding'} share={busy} />}
-      <Button
-        label="Add to journal"
-        busy={share !== null}
-        disabled={rereading !== null || !inWords || Boolean(undecided)}
-        onPress={() => add({ activities, cards, people, inWords })}
-      />
-    </>
+    <AddFooter
+      chosen={{ activities, cards, people, inWords }}
+      undecided={undecided && `First choose which ${undecided.name} this is${where}.`}
+      rereading={rereading}
+    />
   );
 
   return (

@@ -13,7 +13,7 @@ import { useJournal } from '../shell/useJournal';
 import { useLongJob } from './useLongJob';
 import { useUndoImport } from './useUndoImport';
 
-interface Chosen {
+export interface Chosen {
   activities: NewActivity[];
   cards: NewCard[];
   people: PeopleChoices;
