@@ -81,9 +81,19 @@ export const checkStart = (start: Start, now: number): Problem =>
   unless(start.day >= '1970' && start.startAt > 0, 'Choose a day from 1970 on.') ??
   unless(start.startAt <= addYears(now, 2).getTime(), 'Choose a day within the next 2 years.');
 
+// Noon in UTC is at most this far from any moment of the same day anywhere. The list's queries rely on it.
+const FURTHEST_FROM_NOON_MS = 26 * 60 * 60 * 1000;
+
+const checkSameDay = ({ day, startAt }: Start): Problem =>
+  unless(
+    Math.abs(Date.parse(`${day}T12:00Z`) - startAt) <= FURTHEST_FROM_NOON_MS,
+    'The start is not on its day.',
+  );
+
 export const checkActivity = (activity: ActivityValues, now: number): Problem =>
   checkChoice(activity.kind, KINDS, 'The type') ??
   checkStart(activity, now) ??
+  checkSameDay(activity) ??
   checkDuration(activity.durationMin) ??
   checkLine(activity.place, 'A place') ??
   checkNotes(activity.notes) ??

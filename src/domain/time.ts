@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Day, Start, TimeOfDay } from './records';
 
@@ -7,7 +8,7 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 const NOON = '12:00';
 
-export const dayOf = (instant: Date | number): Day => lightFormat(instant, 'yyyy-MM-dd');
+export const dayOf = (instant: Date | number): Day => formatISO(instant, { representation: 'date' });
 
 export const timeOf = (instant: Date | number): TimeOfDay => lightFormat(instant, 'HH:mm');
 

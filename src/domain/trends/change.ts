@@ -1,5 +1,7 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { dateOf, shiftDay } from '../time';
+import type { Day } from '../records';
+import { dateOf, dayOf } from '../time';
 import { sumOf } from './figures';
 import { addUp, meanOverall, totalsPer } from './totals';
 import type { DayTotals, Period, Totals } from './totals';
@@ -23,9 +25,11 @@ const lengthOf = ({ from, to }: Period): number => differenceInCalendarDays(date
 function split(span: Period, parts: number): Period[] {
   const days = lengthOf(span);
   const offset = (part: number): number => Math.floor((part * days) / parts);
+  const start = dateOf(span.from);
+  const dayAt = (offset: number): Day => dayOf(addDays(start, offset));
   return Array.from({ length: parts }, (_, part) => ({
-    from: shiftDay(span.from, offset(part)),
-    to: shiftDay(span.from, offset(part + 1) - 1),
+    from: dayAt(offset(part)),
+    to: dayAt(offset(part + 1) - 1),
   }));
 }
 

@@ -18,14 +18,23 @@ export type RankedContact = RatedContact & { score: number };
 const PARTS = Object.keys(WEIGHTS) as Part[];
 
 /** A part with no ratings weighs nothing, and the others are rescaled. */
+export function scoreOf(parts: Parts): number {
+  let [sum, weights] = [0, 0];
+  for (const part of PARTS) {
+    const mean = parts[part];
+    if (mean === null) continue;
+    sum += mean * WEIGHTS[part];
+    weights += WEIGHTS[part];
+  }
+  return sum / weights;
+}
+
+/** Each part's share of the score. */
 export function weightsOf(parts: Parts): { part: Part; mean: number | null; weight: number }[] {
   const weightOf = (part: Part): number => (parts[part] === null ? 0 : WEIGHTS[part]);
   const total = sumOf(PARTS, weightOf);
   return PARTS.map((part) => ({ part, mean: parts[part], weight: weightOf(part) / total }));
 }
-
-export const scoreOf = (parts: Parts): number =>
-  sumOf(weightsOf(parts), ({ mean, weight }) => (mean ?? 0) * weight);
 
 function byRank(a: RankedContact, b: RankedContact): number {
   if (Math.abs(a.score - b.score) > TOLERANCE) return b.score - a.score;
@@ -35,7 +44,7 @@ function byRank(a: RankedContact, b: RankedContact): number {
 export const rank = (contacts: readonly RatedContact[]): RankedContact[] =>
   contacts
     .filter(({ rated }) => rated >= FEWEST_TO_RANK)
-    .map((contact) => ({ ...contact, score: scoreOf(contact) }))
+    .map((contact) => ({ score: scoreOf(contact), ...contact }))
     .sort(byRank);
 
 export const withoutEnded = (ranking: readonly RankedContact[]): RankedContact[] =>

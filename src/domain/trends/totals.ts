@@ -1,5 +1,5 @@
 import type { Day } from '../records';
-import { meanOf, sumOf } from './figures';
+import { meanOf } from './figures';
 
 /** Sums over the activities that happened. Kind `both` is a date and sex. */
 export interface Totals {
@@ -22,15 +22,28 @@ export interface Period {
   to: Day;
 }
 
-export const addUp = (parts: readonly Totals[]): Totals => ({
-  dates: sumOf(parts, (part) => part.dates),
-  ratedDates: sumOf(parts, (part) => part.ratedDates),
-  overallSum: sumOf(parts, (part) => part.overallSum),
-  overallSquares: sumOf(parts, (part) => part.overallSquares),
-  sex: sumOf(parts, (part) => part.sex),
-  ratedSex: sumOf(parts, (part) => part.ratedSex),
-  satisfactionSum: sumOf(parts, (part) => part.satisfactionSum),
-});
+// One plain loop, since All passes every day of the journal through here several times.
+export function addUp(parts: readonly Totals[]): Totals {
+  const sum = {
+    dates: 0,
+    ratedDates: 0,
+    overallSum: 0,
+    overallSquares: 0,
+    sex: 0,
+    ratedSex: 0,
+    satisfactionSum: 0,
+  };
+  for (const part of parts) {
+    sum.dates += part.dates;
+    sum.ratedDates += part.ratedDates;
+    sum.overallSum += part.overallSum;
+    sum.overallSquares += part.overallSquares;
+    sum.sex += part.sex;
+    sum.ratedSex += part.ratedSex;
+    sum.satisfactionSum += part.satisfactionSum;
+  }
+  return sum;
+}
 
 /** Both lists are oldest first, and the periods do not overlap. */
 export function totalsPer<P extends Period>(

@@ -29,12 +29,6 @@ export interface Trends extends Record<Chart, Series> {
 
 const FEWEST_POINTS = 2;
 
-/** The days that a timeframe's buckets cover. `firstDay` is that of the first activity that happened. */
-export function reachOf(timeframe: Timeframe, firstDay: Day, calendar: Calendar): Period {
-  const { periods } = bucketsOf(timeframe, firstDay, calendar);
-  return { from: periods[0]!.from, to: periods.at(-1)!.to };
-}
-
 export function trendsOf(
   days: readonly DayTotals[],
   timeframe: Timeframe,

@@ -24,10 +24,10 @@ export async function readTimeline(
   { now, after }: TimelineCursor,
 ): Promise<TimelinePage> {
   function part(upcoming: boolean, limit: number): Promise<ListedActivity[]> {
-    // The + keeps SQLite on the index that gives the order. No zone's day is over two behind another's.
+    // The + keeps SQLite on the index that gives the order. No zone's day is over two from another's.
     const conditions: Condition[] = upcoming
       ? [['+a.startAt > ? and a.localStart >= ?', now, shiftDay(dayOf(now), -2)]]
-      : [['+a.startAt <= ?', now]];
+      : [['+a.startAt <= ? and a.localStart < ?', now, shiftDay(dayOf(now), 3)]];
     const order = upcoming ? 'asc' : 'desc';
     if (after?.upcoming === upcoming) conditions.unshift(beyond([after.localStart, after.position], order));
     return selectActivities(reader, [...conditions, ...conditionsOf(filter)], order, limit, sourceOf(filter));

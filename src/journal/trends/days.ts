@@ -1,9 +1,10 @@
 import type { Day } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import type { Weekday } from '@/domain/time';
+import { reachOf } from '@/domain/trends/timeframes';
 import type { Timeframe } from '@/domain/trends/timeframes';
 import type { DayTotals, Period } from '@/domain/trends/totals';
-import { reachOf, trendsOf } from '@/domain/trends/trends';
+import { trendsOf } from '@/domain/trends/trends';
 import type { Trends } from '@/domain/trends/trends';
 import { sourceOf } from '../activities/read';
 import type { ActivityFilter } from '../activities/read';
