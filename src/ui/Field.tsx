@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Text } from './Text';
+import { useAnnounced } from './useAnnounced';
 
 /** How a field asks the screen around it to scroll it into view. */
 export const RevealContext = createContext<(field: View) => void>(() => undefined);
@@ -22,6 +23,7 @@ interface Props extends FieldProps {
 export function Field({ label, problem, hint, style, children }: Props): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
+  useAnnounced(problem);
   const wrong = Boolean(problem);
   useEffect(() => {
     if (wrong && view.current) reveal(view.current);

@@ -1,6 +1,6 @@
-import { Portal } from '@gorhom/portal';
-import { useEffect } from 'react';
-import type { ReactNode } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { createContext, use, useEffect, useId, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export interface OverlayProps {
@@ -9,20 +9,54 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+/** The ids of the overlays that are open, the uppermost last. */
+const OpenContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], () => undefined]);
+
+/** Where overlays are drawn. TalkBack ignores `aria-modal`, so what they cover is hidden from it outright. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const open = useState<string[]>([]);
+  return (
+    <OpenContext value={open}>
+      <PortalProvider>
+        <View aria-hidden={open[0].length > 0} collapsable={false} style={{ flex: 1 }}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OpenContext>
+  );
+}
+
 /** Covers the app. It is no native modal, which the app switcher's cover would miss. */
 export function Overlay({ onClose, children }: OverlayProps): ReactNode {
-  useEffect(() => Keyboard.dismiss(), []);
+  const id = useId();
+  const [open, setOpen] = use(OpenContext);
+  const uppermost = open.at(-1) === id;
+
   useEffect(() => {
+    Keyboard.dismiss();
+    setOpen((ids) => [...ids, id]);
+    return () => setOpen((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpen]);
+
+  useEffect(() => {
+    if (!uppermost) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, [uppermost, onClose]);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View
+        key={id}
+        aria-modal={uppermost}
+        aria-hidden={!uppermost}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import type { OverlayProps } from './Overlay';
 
+export const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => children;
+
 /** In a browser a Modal is part of the page, and it traps the focus and takes Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dateOf, dayOf, timeOf } from '@/domain/time';
@@ -35,6 +35,12 @@ export function WhenInput({ mode, label, value, onChange, wrong }: WhenInputProp
   const [shown, setShown] = useState<Date | null>(null);
   const { toDate, fromDate, format } = MODES[mode];
   const text = value ? format(value) : 'Not set';
+
+  // Android's dialog is a window of its own, which would stay open over the Lock screen.
+  useEffect(() => {
+    if (Platform.OS === 'android')
+      return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [mode]);
 
   function open(): void {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { createContext, use, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
+import { OverlayHost } from './Overlay';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -32,10 +32,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     asked?.answer(yes);
   }
 
-  // The portal's host is inside the context, so that a sheet's content can ask too.
+  // The host is inside the context, so that a sheet's content can ask too.
   return (
     <ConfirmContext value={confirm}>
-      <PortalProvider>
+      <OverlayHost>
         {children}
         {asked && (
           <Sheet title={asked.title} onClose={() => close(false)}>
@@ -48,7 +48,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
             <Button label={asked.cancel ?? 'Cancel'} look="neutral" onPress={() => close(false)} />
           </Sheet>
         )}
-      </PortalProvider>
+      </OverlayHost>
     </ConfirmContext>
   );
 }

@@ -7,6 +7,7 @@ import type { IconShape } from './Icon';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
 import { radius, space } from './tokens';
+import { useAnnounced } from './useAnnounced';
 
 interface EmptyStateProps {
   icon: IconShape;
@@ -47,12 +48,13 @@ export function Loading(): ReactNode {
 /** A message in the flow of a screen. A problem is announced as it appears. */
 export function Notice({ problem, children }: { problem?: boolean; children: string }): ReactNode {
   const styles = useStyles();
+  useAnnounced(problem ? children : null);
   const ink = problem ? 'danger' : 'accent';
   return (
     <View
       accessible
       role={problem ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={problem ? undefined : 'polite'}
       style={[styles.notice, problem && styles.problem]}
     >
       <Icon shape={problem ? CircleAlert : Info} size={20} color={ink} />

@@ -25,7 +25,14 @@ function Screens(): ReactNode {
   useReopenedDrafts();
   useWaitingBackup();
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }} />
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a drag across a chart would else go back, as one from the edge does.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: useColors().ground },
+      }}
+    />
   );
 }
 

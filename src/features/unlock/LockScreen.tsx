@@ -10,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { Input } from '@/ui/TextField';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, typeScale } from '@/ui/tokens';
+import { useAnnounced } from '@/ui/useAnnounced';
 import { ForgotPin } from './ForgotPin';
 import { Keypad } from './Keypad';
 import { SECRET_INPUT } from './PinField';
@@ -31,6 +32,7 @@ export function LockScreen(): ReactNode {
   const { submit, busy, failure, clearFailure } = useSubmit();
   const [pin, setPin] = useState('');
   const input = useRef<TextInput>(null);
+  useAnnounced(failure);
 
   // A PIN that was typed and left would open the journal for whoever came next.
   useEffect(() => {

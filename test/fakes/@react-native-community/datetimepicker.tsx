@@ -11,7 +11,7 @@ export default function DateTimePicker(props) {
 /** On Android it is a dialog, which closes once it is answered. */
 export const DateTimePickerAndroid = {
   open: (props) => void (dialog = props),
-  dismiss: async () => void (dialog = undefined),
+  dismiss: async (mode) => void (dialog?.mode === mode && (dialog = undefined)),
 };
 
 /** Answers the picker that is showing. */
