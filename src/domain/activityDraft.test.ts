@@ -79,3 +79,12 @@ test.each([
 ])('what saving %j would discard', (changes, loss) => {
   expect(lossFromSaving({ ...draftOf(stored()), ...changes }, stored(), NOW)).toBe(loss);
 });
+
+test.each([
+  ['moved to a time to come is a plan again', { day: '2026-11-27' }, false],
+  ['moved into the past stays cancelled', { day: '2026-11-02' }, true],
+  ['given a note stays cancelled', { notes: 'Flu' }, true],
+])('a cancelled plan %s', (_, changes, cancelled) => {
+  const plan = stored({ ...startOn('2026-11-20', '19:00'), cancelled: true, rating: null });
+  expect(entryOf({ ...draftOf(plan), ...changes }, plan, NOW).cancelled).toBe(cancelled);
+});

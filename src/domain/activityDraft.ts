@@ -148,15 +148,17 @@ export function lossFromSaving(
 /** For a draft that has passed `checkActivityDraft`. */
 export function entryOf(draft: ActivityDraft, stored: Activity | null, now: number): ActivityEntry {
   const { id, kind, people, place, notes, protection, overall, chemistry, satisfaction } = draft;
+  const start = startOf(draft, stored)!;
+  const rescheduled = start.startAt !== stored?.startAt && isPlanned(start, now);
   return {
     id,
     kind,
-    ...startOf(draft, stored)!,
+    ...start,
     durationMin: minutesOf(draft.duration),
     place,
     notes,
     protection,
-    cancelled: stored?.cancelled ?? false,
+    cancelled: Boolean(stored?.cancelled) && !rescheduled,
     people,
     tagNames: [...draft.tagNames, draft.typedTag.trim()].filter(Boolean),
     rating:
