@@ -4,41 +4,95 @@ import { View } from 'react-native';
 import { Chip } from './Chip';
 import type { IconShape } from './Icon';
 import { ChoiceRow } from './Row';
-import type { Option } from './Segmented';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Input } from './TextField';
 import { space } from './tokens';
 
-interface Props<T> {
+export interface MenuOption<T> {
+  value: T;
   label: string;
-  icon: IconShape;
-  options: readonly Option<T>[];
+  detail?: string;
+  leading?: ReactNode;
+}
+
+interface MenuProps<T> {
+  label: string;
+  options: readonly MenuOption<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** For a long menu: the options that a typed name leaves. */
+  find?: (typed: string) => MenuOption<T>[];
+}
+
+interface Props<T> extends MenuProps<T> {
+  icon: IconShape;
+  /** Makes it a filter, whose first option filters nothing. Until another is chosen the chip shows `label`. */
+  filter?: boolean;
+  onOpen?: () => void;
+}
+
+const MOST_FOUND = 40;
+
+function Menu<T>({ label, options, value, onChange, find }: MenuProps<T>): ReactNode {
+  const [typed, setTyped] = useState('');
+  const found = find?.(typed) ?? options;
+  const shown = find ? found.slice(0, MOST_FOUND) : found;
+  return (
+    <>
+      {find && (
+        <Input label="Find by name" placeholder="Find by name" value={typed} onChangeText={setTyped} />
+      )}
+      <View role="radiogroup" aria-label={label} style={{ marginHorizontal: -space.lg }}>
+        {shown.map((option) => (
+          <ChoiceRow
+            key={String(option.value)}
+            role="radio"
+            title={option.label}
+            detail={option.detail}
+            leading={option.leading}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {shown.length < found.length && (
+        <Text variant="caption" color="muted">
+          {`${found.length - shown.length} more. Type a name to find one.`}
+        </Text>
+      )}
+    </>
+  );
 }
 
 /** A chip that shows one choice, and opens the others in a sheet. */
-export function MenuChip<T>({ label, icon, options, value, onChange }: Props<T>): ReactNode {
+export function MenuChip<T>({ icon, filter, onOpen, ...menu }: Props<T>): ReactNode {
+  const { label, options, value } = menu;
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label ?? '';
+  const title = filter ? `Filter by ${label.toLowerCase()}` : label;
+  const idle = filter && value === options[0]?.value;
+  const chosen = idle ? undefined : options.find((option) => option.value === value)?.label;
   return (
     <>
-      <Chip label={chosen} aria-label={`${label}: ${chosen}`} icon={icon} onPress={() => setOpen(true)} />
+      <Chip
+        label={chosen ?? label}
+        aria-label={chosen ? `${label}: ${chosen}` : title}
+        icon={icon}
+        pressed={filter && !idle}
+        onPress={() => {
+          onOpen?.();
+          setOpen(true);
+        }}
+      />
       {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label} style={{ marginHorizontal: -space.lg }}>
-            {options.map((option) => (
-              <ChoiceRow
-                key={option.label}
-                role="radio"
-                title={option.label}
-                checked={option.value === value}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
+        <Sheet title={title} tall={Boolean(menu.find)} onClose={() => setOpen(false)}>
+          <Menu
+            {...menu}
+            onChange={(picked) => {
+              setOpen(false);
+              menu.onChange(picked);
+            }}
+          />
         </Sheet>
       )}
     </>
