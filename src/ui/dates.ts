@@ -14,6 +14,8 @@ const STYLES = {
   weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
 // Making a formatter costs a hundred times more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -28,7 +30,9 @@ function format(style: string, options: Intl.DateTimeFormatOptions, wallClock: s
     });
     formatters.set(style, formatter);
   }
-  return formatter.format(Date.parse(`${wallClock}Z`));
+  const text = formatter.format(Date.parse(`${wallClock}Z`));
+  // Unless it is isolated, such a date turns its whole line around, and trades numbers with the next date.
+  return RIGHT_TO_LEFT.test(text) ? `\u2067${text}\u2069` : text;
 }
 
 /** A day as the device's region writes it. */
