@@ -75,9 +75,15 @@ function describe(encounters: Encounters): string {
   const times = [
     countOf(timesOf(encounters), 'time'),
     no > 0 && `${no} without protection`,
-    unknown > 0 && `${unknown} not known`,
+    unknown > 0 && `${unknown} with protection unknown`,
   ];
   return `Last on ${formatDay(lastDay!)}\n${times.filter(Boolean).join(', ')}`;
+}
+
+function protectionCounts({ yes, no, unknown }: Encounters): string {
+  if (yes + no === 0) return 'Edit an activity to say whether protection was used.';
+  const known = `${countOf(yes, 'time')} with and ${no} without.`;
+  return unknown > 0 ? `${known} The share leaves out ${unknown} where it is unknown.` : known;
 }
 
 function PartnerRow({ partner }: { partner: Partner }): ReactNode {
@@ -87,7 +93,7 @@ function PartnerRow({ partner }: { partner: Partner }): ReactNode {
       <Row
         title={nickname ? `${name} (${nickname})` : name}
         detail={describe(partner)}
-        onPress={() => router.push(routes.contact(id))}
+        onPress={() => router.navigate(routes.contact(id))}
       />
       <View style={styles.reach}>
         <Text variant="detail" color="muted" selectable>
@@ -117,8 +123,7 @@ function History({ since, all, partners, unnamed }: SexHistory & { since: Day | 
           <Text variant="title">{percent === null ? 'Not recorded' : `${percent}% with protection`}</Text>
           {percent !== null && <Progress label="With protection" share={percent / 100} />}
           <Text variant="detail" color="muted">
-            {`${countOf(all.yes, 'time')} with and ${all.no} without.`}
-            {all.unknown > 0 && ` Not known, and not counted: ${all.unknown}.`}
+            {protectionCounts(all)}
           </Text>
         </View>
       </Group>

@@ -44,7 +44,7 @@ function ScoreParts({ contact }: { contact: RankedContact }): ReactNode {
           </View>
         </View>
       ))}
-      <Button look="plain" label="Open profile" onPress={() => router.push(routes.contact(contact.id))} />
+      <Button look="plain" label="Open profile" onPress={() => router.navigate(routes.contact(contact.id))} />
     </View>
   );
 }
@@ -124,11 +124,11 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0 },
   score: { fontVariant: ['tabular-nums'] },
   track: { height: 6, borderRadius: radius.full, backgroundColor: colors.fill },
-  // The bar gives way first to a long name or large text.
-  scoreTrack: { width: '22%', flexShrink: 1000 },
+  // One length in every row, so that the bars can be compared. A long name wraps.
+  scoreTrack: { width: '22%' },
   bar: { height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
   endedBar: { backgroundColor: colors.outline },
   parts: { paddingHorizontal: space.lg, paddingTop: space.xs },

@@ -39,7 +39,7 @@ export function ratingAnswer({ verdict, earlier, later }: Change, today: Day): A
     headline: RATING_HEADLINES[verdict],
     figures:
       verdict === 'tooFew'
-        ? `It takes ${FEWEST_RATINGS} in each half of the timeframe. So far there are ${earlier.ratedDates} and ${later.ratedDates}.`
+        ? `It takes ${FEWEST_RATINGS} in each half of the timeframe. The earlier half has ${earlier.ratedDates}, the later ${later.ratedDates}.`
         : `Rated ${lately} over ${later.ratedDates} dates since ${nearDay(later.from, today)}, against ${then} over ${earlier.ratedDates} before.${caveat(verdict, then, lately)}`,
   };
 }
@@ -58,7 +58,7 @@ export const bestAnswer = (best: RankedContact | undefined): Answer =>
   best
     ? {
         headline: `${best.name} suits you best`,
-        figures: `A score of ${figure(best.score, 1)} out of 5, from all ${countOf(best.rated, 'rating')}.`,
+        figures: `A score of ${figure(best.score, 1)} out of 5, from their ${countOf(best.rated, 'rating')}.`,
       }
     : {
         headline: 'No best match yet',
@@ -80,5 +80,7 @@ export function noteSentence({ unit, ...trends }: Trends, chart: Chart): string 
   const { verdict, latest, before } = note;
   const value = chart === 'dates' ? figure(latest.value, 2) : countOf(latest.value, 'time');
   const earlier = before.periods.map(({ from }) => from);
-  return `Trend ${verdict}: ${value} ${during([latest.period.from], unit)}, against a mean of ${figure(before.mean, 2)} ${during(earlier, unit)}.`;
+  const sentence = `Trend ${verdict}: ${value} ${during([latest.period.from], unit)}, against a mean of ${figure(before.mean, 2)} ${during(earlier, unit)}`;
+  // Some regions end a date with a full stop of its own.
+  return sentence.replace(/\.?$/, '.');
 }
