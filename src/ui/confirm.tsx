@@ -14,6 +14,14 @@ interface Question {
   destructive?: boolean;
 }
 
+export const DISCARD: Question = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  destructive: true,
+};
+
 type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false));

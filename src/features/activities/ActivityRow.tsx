@@ -30,7 +30,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark =
   const { id, kind, people, place, tags, rating } = activity;
   return (
     <Touchable
-      onPress={() => router.push(state === 'unrated' ? routes.rate(id) : routes.activity(id))}
+      onPress={() => router.navigate(state === 'unrated' ? routes.rate(id) : routes.activity(id))}
       style={styles.row}
     >
       <KindBadge kind={kind} state={state} />

@@ -14,5 +14,5 @@ export const selection = handOver<Selection>();
 /** Lists some activities on a screen of their own, such as those behind a bar of a chart. */
 export function showActivities(journal: Journal, chosen: Selection): void {
   selection.give(journal, chosen);
-  router.push(routes.selection);
+  router.navigate(routes.selection);
 }

@@ -54,8 +54,7 @@ export function ProfileScreen(): ReactNode {
   const query = useJournalQuery(['profile', id], (reader, now) => findProfile(reader, id, now));
   return (
     <LoadedPage query={query}>
-      {/* What is cached may be from before an Undo. */}
-      {(profile) => (profile ? <ProfilePage profile={profile} /> : !query.isStale && <Gone />)}
+      {(profile) => (profile ? <ProfilePage profile={profile} /> : <Gone />)}
     </LoadedPage>
   );
 }

@@ -30,7 +30,7 @@ export function useDeleteContact(): (profile: Profile) => Promise<void> {
         label: 'Find the name',
         onPress() {
           startingSearch.give(journal, profile.name);
-          router.push(routes.search);
+          router.navigate(routes.search);
         },
       },
     );

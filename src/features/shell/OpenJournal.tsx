@@ -8,6 +8,7 @@ import { UiProvider } from '@/ui/UiProvider';
 import { useWaitingBackup } from '../backup/chosenBackup';
 import { PinPrompt } from '../unlock/PinPrompt';
 import { JournalProvider } from './JournalProvider';
+import { routes } from './routes';
 import { useJournal, usePreferences } from './useJournal';
 
 /** Opens again the editors that held something at the last lock or crash. */
@@ -15,8 +16,15 @@ function useReopenedDrafts(): void {
   const journal = useJournal();
   const { drafts } = journal;
   const pathname = usePathname();
-  const [waiting] = useState(() => drafts.routes().filter((route) => route.split('?')[0] !== pathname));
-  useEffect(() => waiting.forEach((route) => router.push(route)), [waiting]);
+  const [start] = useState(() => ({
+    waiting: drafts.routes().filter((route) => route.split('?')[0] !== pathname),
+    inTurn: pathname === routes.rateInTurn,
+  }));
+  useEffect(() => {
+    // Left beneath Rate, the queue would hold a second copy of its draft, and save that over the first.
+    if (start.inTurn && start.waiting.length > 0) router.replace(routes.home);
+    start.waiting.forEach((route) => router.push(route));
+  }, [start]);
   // What cannot be swept now is swept at the next opening.
   useEffect(() => void sweepDraftPhotos(journal).catch(() => undefined), [journal]);
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/ui/Screen';
 import type { ScreenProps } from '@/ui/Screen';
@@ -7,7 +8,9 @@ import { goBack } from './routes';
 
 /** A screen on the stack, with Back. */
 export function Page(props: Omit<ScreenProps, 'onBack' | 'aboveTabs'> & { title: string }): ReactNode {
-  return <Screen onBack={goBack} {...props} />;
+  const navigation = useNavigation();
+  // A screen that is sliding away can still be tapped.
+  return <Screen onBack={() => navigation.isFocused() && goBack()} {...props} />;
 }
 
 /** For a screen whose title depends on what it reads: it has Back while that loads, or if it fails. */

@@ -1,11 +1,11 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import type { DeepKeys } from '@tanstack/react-form';
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Problem } from '@/domain/checks';
 import { explain } from '@/domain/failure';
-import { useConfirm } from '@/ui/confirm';
+import { DISCARD, useConfirm } from '@/ui/confirm';
 import { useToast } from '@/ui/toast';
 import { useJournal } from './useJournal';
 
@@ -37,14 +37,6 @@ export interface Editor<Draft> {
   /** Asks, if there are changes. */
   mayDiscard: () => Promise<boolean>;
 }
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'They have not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
-  destructive: true,
-};
 
 /** What every editor does: checks, saves once, keeps its draft through a lock, and asks before it is left. */
 export function useEditor<Draft extends object>({
@@ -107,6 +99,15 @@ export function useEditor<Draft extends object>({
     unsaved,
     async ({ data }) => (await mayDiscard()) && leave(() => navigation.dispatch(data.action)),
   );
+
+  // A browser's Back and Forward get past that guard, so the question follows them. The draft is still stored.
+  // At a lock the dialog's host goes too, so nothing is asked and the draft waits for the next unlock.
+  const askOnceGone = useEffectEvent(async () => {
+    if (!unsaved) return;
+    if (await confirm(DISCARD)) drafts.drop(route);
+    else router.navigate(route);
+  });
+  useEffect(() => () => void askOnceGone(), []);
 
   // An Undo from the screen before would lie over the form, where a thumb could hit it.
   useEffect(() => toast(null), [toast]);

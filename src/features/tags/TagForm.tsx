@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { checkTagName } from '@/domain/checks';
@@ -20,10 +20,11 @@ import { ColorField } from './ColorField';
 interface Props {
   tag: UsedTag;
   others: UsedTag[];
+  onEdited: (unsaved: boolean) => void;
   onDone: () => void;
 }
 
-export function TagForm({ tag, others, onDone }: Props): ReactNode {
+export function TagForm({ tag, others, onEdited, onDone }: Props): ReactNode {
   const journal = useJournal();
   const confirm = useConfirm();
   const undoable = useUndoable();
@@ -33,6 +34,8 @@ export function TagForm({ tag, others, onDone }: Props): ReactNode {
   const [failure, setFailure] = useState<string | null>(null);
   const [merging, setMerging] = useState(false);
   const uses = countOf(tag.activityCount, 'activity', 'activities');
+  const unsaved = name !== tag.name || color !== tag.color;
+  useEffect(() => onEdited(unsaved), [onEdited, unsaved]);
 
   async function mergeInto(kept: UsedTag): Promise<void> {
     const yes = await confirm({

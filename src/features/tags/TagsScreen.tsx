@@ -6,6 +6,7 @@ import { countOf } from '@/domain/text';
 import { listUsedTags } from '@/journal/tags';
 import type { UsedTag } from '@/journal/tags';
 import { Dot } from '@/ui/Chip';
+import { DISCARD, useConfirm } from '@/ui/confirm';
 import { GroupItem } from '@/ui/Group';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
@@ -19,6 +20,13 @@ import { TagForm } from './TagForm';
 
 function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
   const [chosen, choose] = useState<UsedTag | null>(null);
+  const [unsaved, setUnsaved] = useState(false);
+  const confirm = useConfirm();
+
+  async function close(): Promise<void> {
+    if (!unsaved || (await confirm(DISCARD))) choose(null);
+  }
+
   if (tags.length === 0) {
     return (
       <EmptyState
@@ -49,10 +57,11 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
         }}
       />
       {chosen && (
-        <Sheet title="Edit tag" onClose={() => choose(null)}>
+        <Sheet title="Edit tag" onClose={close}>
           <TagForm
             tag={chosen}
             others={tags.filter(({ id }) => id !== chosen.id)}
+            onEdited={setUnsaved}
             onDone={() => choose(null)}
           />
         </Sheet>

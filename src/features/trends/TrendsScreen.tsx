@@ -64,10 +64,18 @@ export function TrendsScreen(): ReactNode {
               <Row
                 icon={Star}
                 title="What goes with your best dates"
-                onPress={() => router.push(routes.standouts)}
+                onPress={() => router.navigate(routes.standouts)}
               />
-              <Row icon={CalendarRange} title="A year at a glance" onPress={() => router.push(routes.year)} />
-              <Row icon={Stethoscope} title="For a clinic visit" onPress={() => router.push(routes.clinic)} />
+              <Row
+                icon={CalendarRange}
+                title="A year at a glance"
+                onPress={() => router.navigate(routes.year)}
+              />
+              <Row
+                icon={Stethoscope}
+                title="For a clinic visit"
+                onPress={() => router.navigate(routes.clinic)}
+              />
             </Group>
           </>
         )}

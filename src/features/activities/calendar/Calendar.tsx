@@ -60,7 +60,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
                   icon={Cake}
                   title={`${person.name}’s birthday`}
                   value={day ? undefined : formatDay(person.day, 'short')}
-                  onPress={() => router.push(routes.contact(person.id))}
+                  onPress={() => router.navigate(routes.contact(person.id))}
                 />
               ))}
             </Group>

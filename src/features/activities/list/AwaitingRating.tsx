@@ -16,7 +16,7 @@ export function AwaitingRating(): ReactNode {
       <Row
         icon={Star}
         title={`${countOf(count, 'activity awaits', 'activities await')} a rating`}
-        onPress={() => router.push(routes.rateInTurn)}
+        onPress={() => router.navigate(routes.rateInTurn)}
       />
     </Group>
   );

@@ -26,7 +26,7 @@ function ActivityPage({ activity }: { activity: Activity }): ReactNode {
   return (
     <Page
       title={state === 'planned' ? `Planned ${KIND_NAMES[kind].toLowerCase()}` : KIND_NAMES[kind]}
-      footer={<Button label="Edit" onPress={() => router.push(routes.activityEditor({ id }))} />}
+      footer={<Button label="Edit" onPress={() => router.navigate(routes.activityEditor({ id }))} />}
     >
       <ActivityHeading activity={activity} />
       {state === 'cancelled' && <Notice>Cancelled. It stays in your list, and counts nowhere.</Notice>}
@@ -46,7 +46,7 @@ function ActivityPage({ activity }: { activity: Activity }): ReactNode {
                 key={person.id}
                 title={person.name}
                 leading={<Avatar person={person} size={28} />}
-                onPress={() => router.push(routes.contact(person.id))}
+                onPress={() => router.navigate(routes.contact(person.id))}
               />
             ))}
           {durationMin && <Row title="Duration" value={durationOf(durationMin)} />}

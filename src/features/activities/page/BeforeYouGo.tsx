@@ -34,7 +34,7 @@ export function BeforeYouGo({ contactId, day }: { contactId: string; day: Day })
                 title={contact.name}
                 detail={joined(contact.nickname, contact.howMet)}
                 leading={<Avatar person={contact} size={40} />}
-                onPress={() => router.push(routes.contact(contactId))}
+                onPress={() => router.navigate(routes.contact(contactId))}
               />
               {birthday ? (
                 <Row icon={Cake} title={`Birthday on ${formatDay(birthday, 'dayAndMonth')}`} />
@@ -47,7 +47,7 @@ export function BeforeYouGo({ contactId, day }: { contactId: string; day: Day })
                     .filter(Boolean)
                     .join('\n')}
                   trailing={last.rating ? <Stars value={last.rating.overall} /> : undefined}
-                  onPress={() => router.push(routes.activity(last.id))}
+                  onPress={() => router.navigate(routes.activity(last.id))}
                 />
               )}
             </Group>

@@ -22,7 +22,7 @@ export function RatingSummary({ activity: { id, kind, rating } }: { activity: Ac
       <Row
         title={rating ? 'Change rating' : 'Rate'}
         color="accent"
-        onPress={() => router.push(routes.rate(id))}
+        onPress={() => router.navigate(routes.rate(id))}
       />
     </Group>
   );
