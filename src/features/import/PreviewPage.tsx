@@ -7,6 +7,7 @@ import type { Preview } from '@/transfer/import/preview';
 import { Button } from '@/ui/Button';
 import { GroupItem, GroupTitle } from '@/ui/Group';
 import { Text } from '@/ui/Text';
+import { FormScrollView } from '@/ui/keyboard';
 import { Input } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
 import { Page } from '../shell/Page';
@@ -130,7 +131,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
         keyExtractor={(item) => item.fingerprint}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="none"
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
         windowSize={7}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
