@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
@@ -26,7 +26,10 @@ export function Input({ label, wrong, style, ...rest }: InputProps): ReactNode {
       spellCheck={false}
       keyboardAppearance={useScheme()}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      // Android paints a selection in this very colour, where iOS thins it.
+      selectionColor={Platform.OS === 'android' ? `${colors.accent}4D` : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       {...rest}
       style={[styles.box, styles.text, rest.multiline && styles.multiline, wrong && styles.wrong, style]}
     />
