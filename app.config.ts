@@ -49,6 +49,8 @@ const config: ExpoConfig = {
     ],
     // An app that Xcode 27 builds without scenes is stopped at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The app is in English. Mirrored, a chart's highlight and the photo pager would point at the wrong place.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
       'expo-image-picker',

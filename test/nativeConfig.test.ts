@@ -97,6 +97,11 @@ describe('Android', () => {
     expect(intents.map(({ data }) => data?.[0]?.$['android:scheme'])).toEqual(['tel', 'sms', 'mailto']);
   });
 
+  test('a right-to-left language does not mirror it', () => {
+    const strings = readFileSync(join(project, 'android/app/src/main/res/values/strings.xml'), 'utf8');
+    expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
+  });
+
   test('it is called Diary, and its SQLite can encrypt', () => {
     const read = (file: string) => readFileSync(join(project, 'android', file), 'utf8');
     expect(read('app/src/main/res/values/strings.xml')).toContain('<string name="app_name">Diary</string>');
