@@ -14,6 +14,10 @@ const plain = (row) =>
     ]),
   );
 
+/** Android binds a whole number as an integer, and iOS as a real, which changes what `/` and `||` give. */
+const bound = (value) =>
+  process.env.EXPO_OS === 'android' && Number.isInteger(value) ? BigInt(value) : value;
+
 /** expo-sqlite as built with SQLCipher, on real encrypted files. */
 export async function openDatabaseAsync(
   name: string,
@@ -27,8 +31,8 @@ export async function openDatabaseAsync(
 
   function execute(statement, args) {
     if (device.writeError && !statement.readonly) throw new Error(device.writeError);
-    if (statement.reader) return statement.all(...args).map(plain);
-    statement.run(...args);
+    if (statement.reader) return statement.all(...args.map(bound)).map(plain);
+    statement.run(...args.map(bound));
     return [];
   }
 
