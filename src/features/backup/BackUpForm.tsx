@@ -15,7 +15,7 @@ import { useLock } from '../unlock/useLock';
 import { WaitNotice } from '../unlock/WaitNotice';
 import { JobFooter } from './JobFooter';
 import { PassphraseField } from './PassphraseField';
-import type { Job } from './useJob';
+import type { Job } from '../shell/useJob';
 
 interface Props {
   job: Job;

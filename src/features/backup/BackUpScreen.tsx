@@ -12,7 +12,7 @@ import { Page } from '../shell/Page';
 import { goBack } from '../shell/routes';
 import { useJournal } from '../shell/useJournal';
 import { BackUpForm } from './BackUpForm';
-import { useJob } from './useJob';
+import { useJob } from '../shell/useJob';
 import { holdings, sizeOf } from './wording';
 
 export function BackUpScreen(): ReactNode {

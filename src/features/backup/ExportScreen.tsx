@@ -12,7 +12,7 @@ import { Page } from '../shell/Page';
 import { useJournal } from '../shell/useJournal';
 import { usePinCheck } from '../unlock/usePinCheck';
 import { JobFooter } from './JobFooter';
-import { useJob } from './useJob';
+import { useJob } from '../shell/useJob';
 
 const FORMATS = [
   {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { Notice, Progress } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import type { Job } from './useJob';
+import type { Job } from '../shell/useJob';
 
 interface Props {
   job: Job;

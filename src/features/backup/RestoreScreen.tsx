@@ -22,7 +22,7 @@ import { chosenBackup } from './chosenBackup';
 import { JobFooter } from './JobFooter';
 import { PassphraseField } from './PassphraseField';
 import { RestorePreview } from './RestorePreview';
-import { useJob } from './useJob';
+import { useJob } from '../shell/useJob';
 import { sizeOf } from './wording';
 
 interface Opened {

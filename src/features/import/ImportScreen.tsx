@@ -14,7 +14,7 @@ import { Page } from '../shell/Page';
 import { useJournal } from '../shell/useJournal';
 import { chosenFile, useChooseFile } from './chosenFile';
 import { PreviewPage } from './PreviewPage';
-import { useLongJob } from './useLongJob';
+import { withPauses } from './withPauses';
 
 function ChooseButton({ label }: { label: string }): ReactNode {
   return <Button label={label} onPress={useChooseFile('replace')} />;
@@ -22,19 +22,30 @@ function ChooseButton({ label }: { label: string }): ReactNode {
 
 function FilePage({ file }: { file: PickedFile }): ReactNode {
   const journal = useJournal();
-  const { share, start } = useLongJob();
+  const [share, setShare] = useState<number | null>(0);
   const [answers, setAnswers] = useState<Answers>({});
   const [outcome, setOutcome] = useState<{ preview?: Preview; failure?: string }>({});
 
+  // A new answer replaces the reading under way, where a job would let that finish.
   useEffect(() => {
-    start(async (onProgress) => {
-      const { previewImport } = await import('@/transfer/import/preview');
-      return previewImport(journal, file, { now: Date.now(), answers, onProgress });
-    }).then(
-      (preview) => setOutcome({ preview }),
-      (error) => setOutcome({ failure: explain(error) }),
-    );
-  }, [journal, file, answers, start]);
+    let isWanted = true;
+    const onProgress = withPauses((done) => {
+      if (!isWanted) throw new Error('The reading was stopped');
+      setShare(done);
+    });
+    import('@/transfer/import/preview')
+      .then(({ previewImport }) => previewImport(journal, file, { now: Date.now(), answers, onProgress }))
+      .then(
+        (preview) => ({ preview }),
+        (error) => ({ failure: explain(error) }),
+      )
+      .then((result) => {
+        if (!isWanted) return;
+        setOutcome(result);
+        setShare(null);
+      });
+    return () => void (isWanted = false);
+  }, [journal, file, answers]);
 
   useEffect(
     () => () => {
@@ -49,6 +60,7 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
     const kept = Object.entries(answers).filter(
       ([key]) => key !== id && (key === 'file' || !/^(file|sheet)$/.test(id)),
     );
+    setShare(0);
     setAnswers(Object.fromEntries([...kept, [id, value]]));
   }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
-import { explain, Refusal } from '@/domain/failure';
+import { useRef } from 'react';
+import { Refusal } from '@/domain/failure';
 import type { OnProgress } from '@/domain/imported';
 import { MOST_PHOTOS, type Photo } from '@/domain/photos';
 import { countOf } from '@/domain/text';
@@ -9,9 +9,10 @@ import type { NewActivity, NewCard } from '@/journal/imports/match';
 import { preparePhoto } from '@/platform/photos/preparePhoto';
 import { useToast } from '@/ui/toast';
 import { routes } from '../shell/routes';
+import { useJob } from '../shell/useJob';
 import { useJournal } from '../shell/useJournal';
-import { useLongJob } from './useLongJob';
 import { useUndoImport } from './useUndoImport';
+import { withPauses } from './withPauses';
 
 export interface Chosen {
   activities: NewActivity[];
@@ -49,30 +50,27 @@ export function useAdding(): {
   const journal = useJournal();
   const toast = useToast();
   const undo = useUndoImport();
-  const { share, start } = useLongJob();
-  const [failure, setFailure] = useState<string>();
-  const underWay = useRef(false);
+  const { run, share, failure } = useJob();
+  // The screen can still be pressed while it slides away.
+  const isAdded = useRef(false);
 
-  async function add({ activities, cards, people, inWords }: Chosen): Promise<void> {
-    if (underWay.current) return;
-    underWay.current = true;
-    setFailure(undefined);
-    try {
-      await start(async (onProgress) => {
-        const prepared = await withPreparedPhotos(cards, onProgress);
-        const id = await addImport(journal, { activities, cards: prepared, people }, Date.now(), onProgress);
-        const lost = photoCount(cards) - photoCount(prepared);
-        toast({
-          message: `Added ${inWords}.${lost > 0 ? ` ${countOf(lost, 'photo')} could not be used.` : ''}`,
-          action: { label: 'Undo', onPress: () => void undo(id) },
-        });
+  const add = ({ activities, cards, people, inWords }: Chosen): Promise<void> =>
+    run(async (report) => {
+      if (isAdded.current) return;
+      report(0);
+      const onProgress = withPauses(report);
+      const prepared = await withPreparedPhotos(cards, onProgress);
+      const id = await addImport(journal, { activities, cards: prepared, people }, Date.now(), onProgress);
+      isAdded.current = true;
+      const lost = photoCount(cards) - photoCount(prepared);
+      toast({
+        message: `Added ${inWords}.${lost > 0 ? ` ${countOf(lost, 'photo')} could not be used.` : ''}`,
+        action: { label: 'Undo', onPress: () => void undo(id) },
       });
+      // Stops here if the owner has left in the meantime.
+      report(1);
       router.dismissTo(activities.length > 0 ? routes.home : routes.people);
-    } catch (error) {
-      underWay.current = false;
-      setFailure(`Nothing was added. ${explain(error)}`);
-    }
-  }
+    });
 
-  return { add, share, failure };
+  return { add, share, failure: failure && `Nothing was added. ${failure}` };
 }

@@ -3,13 +3,13 @@ import { explain } from '@/domain/failure';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { useLock, useLockState } from './useLock';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { Welcome } from './Welcome';
 
 export function FailedScreen(): ReactNode {
   const lock = useLock();
   const cause = useLockState((state) => state.name === 'failed' && explain(state.error));
-  const { submit, busy } = useSubmit();
+  const { run: submit, busy } = useJob();
   return (
     <Screen footer={<Button label="Try again" busy={busy} onPress={() => submit(lock.start)} />}>
       <Welcome title="Diary could not start" message={`${cause} Nothing has been changed.`} />

@@ -9,13 +9,13 @@ import { Notice } from '@/ui/states';
 import { FirstRunRestore } from '../backup/FirstRunRestore';
 import { PinField } from './PinField';
 import { useLock } from './useLock';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { WaitNotice } from './WaitNotice';
 import { Welcome } from './Welcome';
 
 export function FirstRunScreen(): ReactNode {
   const lock = useLock();
-  const { submit, busy, failure } = useSubmit();
+  const { run: submit, busy, failure } = useJob();
   const [pin, setPin] = useState('');
   const [repeat, setRepeat] = useState('');
   const [decoyPin, setDecoyPin] = useState('');

@@ -15,7 +15,7 @@ import { ForgotPin } from './ForgotPin';
 import { Keypad } from './Keypad';
 import { SECRET_INPUT } from './PinField';
 import { useLock, useLockState } from './useLock';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { WaitNotice } from './WaitNotice';
 import { Welcome } from './Welcome';
 
@@ -29,7 +29,7 @@ export function LockScreen(): ReactNode {
   const waiting = useLockState((state) => state.waitSec > 0);
   const tries = useLockState((state) => (state.name === 'locked' ? state.triesBeforeErase : null));
   const biometrics = useLockState((state) => state.name === 'locked' && state.biometrics);
-  const { submit, busy, failure, clearFailure } = useSubmit();
+  const { run: submit, busy, failure, clearFailure } = useJob();
   const [pin, setPin] = useState('');
   const input = useRef<TextInput>(null);
   useAnnounced(failure);

@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { PinField } from './PinField';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { WaitNotice } from './WaitNotice';
 
 export interface NewPin {
@@ -17,7 +17,7 @@ export interface NewPin {
 }
 
 function NewPinForm({ label, save }: Pick<NewPin, 'label' | 'save'>): ReactNode {
-  const { submit, busy, failure } = useSubmit();
+  const { run: submit, busy, failure } = useJob();
   const [pin, setPin] = useState('');
   const [repeat, setRepeat] = useState('');
   const [tried, setTried] = useState(false);

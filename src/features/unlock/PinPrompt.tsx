@@ -7,12 +7,12 @@ import { Text } from '@/ui/Text';
 import { PinField } from './PinField';
 import { useLock } from './useLock';
 import { PinRequestContext } from './usePinCheck';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { WaitNotice } from './WaitNotice';
 
 function PinForm({ onProved }: { onProved: (owner: Owner) => void }): ReactNode {
   const lock = useLock();
-  const { submit, busy, failure } = useSubmit();
+  const { run: submit, busy, failure } = useJob();
   const [pin, setPin] = useState('');
   const check = (): Promise<void> =>
     submit(async () => {

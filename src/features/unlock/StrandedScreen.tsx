@@ -5,7 +5,7 @@ import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
 import { useEarlyChoice } from '../backup/chosenBackup';
 import { useLock } from './useLock';
-import { useSubmit } from './useSubmit';
+import { useJob } from '../shell/useJob';
 import { Welcome } from './Welcome';
 
 /** The journal's files came to this device without the secret that opens them. */
@@ -13,7 +13,7 @@ export function StrandedScreen(): ReactNode {
   const lock = useLock();
   const confirm = useConfirm();
   const chooseBackup = useEarlyChoice();
-  const { submit, busy, failure } = useSubmit();
+  const { run: submit, busy, failure } = useJob();
 
   async function startOver(): Promise<boolean> {
     const sure = await confirm({

@@ -4,7 +4,7 @@ import type { Report } from '@/journal/merge/contents';
 import { Waiting } from '@/lock/wait';
 
 export interface Job {
-  /** Does nothing while the last one is still under way. */
+  /** Does nothing while the last one is still under way, so that a double press is one. */
   run: (work: (report: Report) => Promise<unknown>) => Promise<void>;
   /** Stops the work at its next report. So does leaving the screen, or a lock. */
   cancel: () => void;
@@ -17,7 +17,7 @@ export interface Job {
 
 class Cancelled extends Error {}
 
-/** One long piece of work, with its progress and its failure. */
+/** One piece of work at a time, with its progress and its failure. */
 export function useJob(): Job {
   const [busy, setBusy] = useState(false);
   const [share, setShare] = useState<number | null>(null);
