@@ -59,6 +59,7 @@ const PLAIN_TABLES = `
     thumbnail blob not null, image blob not null
   );
   create table preferences (name text primary key, value text not null, updatedAt integer not null);
+  create table absorbed (id text primary key, intoId text not null, updatedAt integer not null);
   create table drafts (route text primary key, data text not null);`;
 
 const INDEXES = `

@@ -3,6 +3,7 @@ import { Refusal } from '@/domain/failure';
 import type { Tag } from '@/domain/records';
 import type { Journal, Undo } from './journal';
 import { link, moveLinks, unlink } from './links';
+import { noteAbsorbed } from './merge/absorbed';
 import { tagColumns } from './rows';
 import type { Rows } from './schema';
 import type { Reader, Writer } from './store/access';
@@ -59,10 +60,12 @@ export function mergeTags(journal: Journal, keptId: string, otherId: string): Pr
     const other = await findRow(writer, otherId);
     const moveBack = await moveLinks(writer, 'activityTags', otherId, keptId);
     await writer.destroy('tags', Q.where('id', otherId));
+    const forget = await noteAbsorbed(writer, other, keptId);
     return () =>
       journal.write(async (undo) => {
         const id = await reinstate(undo, other);
         await moveBack(undo);
+        await forget(undo);
         if (id !== otherId) await moveLinks(undo, 'activityTags', otherId, id);
       });
   });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { MOST_PHOTOS } from '@/domain/photos';
 import { countOf } from '@/domain/text';
 import { dayOf } from '@/domain/time';
 import { changesNothing } from '@/journal/merge/plan';
@@ -28,18 +27,13 @@ function Lines({ title, footer, lines }: { title: string; footer: string; lines:
 
 export function RestorePreview({ backup, summary }: { backup: Backup; summary: MergeSummary }): ReactNode {
   const { activities, contacts, photos } = backup.contents;
-  const { newPeople, changedPeople, photosLeftOut } = summary;
+  const { newPeople, changedPeople } = summary;
   return (
     <>
       <Text variant="detail" color="muted">
         {`This backup was made on ${formatDay(dayOf(backup.madeAt))}. It holds ${holdings(activities.length, contacts.length, photos.length)}.`}
       </Text>
       {changesNothing(summary) && <Notice>There is nothing new in it for this journal.</Notice>}
-      {photosLeftOut > 0 && (
-        <Notice>
-          {`No room for ${countOf(photosLeftOut, 'photo')}: a contact can have ${MOST_PHOTOS}. Remove some and restore again to add more.`}
-        </Notice>
-      )}
       <Lines
         title="To add"
         footer="Anyone or anything deleted since this backup was made comes back."

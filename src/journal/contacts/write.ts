@@ -4,6 +4,7 @@ import { mergeContactValues } from '@/domain/merge';
 import type { Contact } from '@/domain/records';
 import type { Journal, Undo } from '../journal';
 import { link, moveLinks, unlink } from '../links';
+import { noteAbsorbed } from '../merge/absorbed';
 import { deletePhotos, movePhotos, photoIdsOf, setPhotos } from '../photos';
 import { contactColumns, newRow } from '../rows';
 import type { Rows } from '../schema';
@@ -61,6 +62,7 @@ export function mergeContacts(journal: Journal, keptId: string, otherId: string,
     await movePhotos(writer, photoIds, keptId);
     const moveBack = await moveLinks(writer, 'activityPeople', otherId, keptId);
     await writer.destroy('contacts', Q.where('id', otherId));
+    const forget = await noteAbsorbed(writer, other, keptId);
 
     return () =>
       journal.write(async (undo) => {
@@ -72,6 +74,7 @@ export function mergeContacts(journal: Journal, keptId: string, otherId: string,
         await undo.create('contacts', [other]);
         await movePhotos(undo, photoIds, otherId);
         await moveBack(undo);
+        await forget(undo);
       });
   });
 }

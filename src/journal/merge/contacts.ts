@@ -1,5 +1,6 @@
-import { MOST_PHOTOS } from '@/domain/photos';
 import type { Rows } from '../schema';
+import { heirsOf } from './absorbed';
+import type { Absorbed } from './absorbed';
 import { emptyUnion, isAsImported, noChanges } from './changes';
 import type { Changes, Union } from './changes';
 import { byId, groupBy } from './contents';
@@ -30,20 +31,30 @@ function originalsAmong(
   };
 }
 
+interface ContactUnion extends Union<ContactRow> {
+  /** For each of the backup's that only repeats a card imported here, the contact made from that card. */
+  originalOf: Map<string, ContactRow>;
+}
+
 /** The later edit stays. One file imported on both sides gave its people two ids, and the unedited one gives way. */
 export function mergeContacts(
   ours: ContactRow[],
   theirs: ContactRow[],
   photos: PhotoEntry[],
-): Union<ContactRow> {
+  absorbed: Absorbed[],
+): ContactUnion {
   const albums = albumsOf(photos);
   const union = emptyUnion<ContactRow>();
   const [here, there] = [byId(ours), byId(theirs)];
   const onlyHere = ours.filter(({ id }) => !there.has(id));
   const originalHere = originalsAmong(onlyHere, albums);
+  const heirs = heirsOf(ours, theirs, absorbed);
+  const originalOf = new Map<string, ContactRow>();
 
   for (const contact of theirs) {
-    const same = here.get(contact.id) ?? originalHere(contact);
+    const known = here.get(heirs.get(contact.id) ?? contact.id);
+    const same = known ?? originalHere(contact);
+    if (same && !known) originalOf.set(contact.id, same);
     union.idOf.set(contact.id, same?.id ?? contact.id);
     if (!same) union.added.push(contact);
     else if (same.id === contact.id && contact.updatedAt > same.updatedAt) union.updated.push(contact);
@@ -55,39 +66,44 @@ export function mergeContacts(
     const original = !standIns.has(contact.id) && originalThere(contact);
     if (original) union.successorOf.set(contact.id, original.id);
   }
-  return { ...union, removedIds: [...union.successorOf.keys()] };
+  return { ...union, originalOf, removedIds: [...union.successorOf.keys()] };
 }
 
-export interface PhotoChanges extends Changes<PhotoEntry> {
-  /** How many found no room. */
-  leftOut: number;
-}
-
-/** No photo here makes way for one from the backup. The side that edited the contact later gives the order. */
+/**
+ * Both sides' photos stay, even past the number that an editor allows. The side that edited the contact later
+ * gives the order.
+ */
 export function mergePhotos(
   ours: PhotoEntry[],
   theirs: PhotoEntry[],
-  contacts: Union<ContactRow>,
-): PhotoChanges {
-  const changes: PhotoChanges = { ...noChanges(), leftOut: 0 };
+  contacts: ContactUnion,
+): Changes<PhotoEntry> {
+  const changes = noChanges<PhotoEntry>();
   const albumsHere = albumsOf(ours);
   const here = byId(ours);
   const laterThere = byId(contacts.updated);
 
-  for (const [contactId, album] of albumsOf(theirs)) {
-    // An unedited copy of a card holds the same pictures as its original.
-    if (contacts.idOf.get(contactId) !== contactId) continue;
+  /** An unedited copy of a card holds the same pictures as its original, while that one still has them all. */
+  function isRepeat(contactId: string, album: PhotoEntry[]): boolean {
+    const original = contacts.originalOf.get(contactId);
+    const imported =
+      original && albumsHere.get(original.id)?.filter(({ createdAt }) => createdAt === original.createdAt);
+    return (imported?.length ?? 0) >= album.length;
+  }
+  const arriving = [...albumsOf(theirs)].flatMap(([contactId, album]) =>
+    isRepeat(contactId, album)
+      ? []
+      : album.map((photo) => ({ ...photo, contactId: contacts.idOf.get(contactId)! })),
+  );
+
+  for (const [contactId, album] of albumsOf(arriving)) {
     const own = albumsHere.get(contactId) ?? [];
     const missing = album.filter(({ id }) => !here.has(id));
-    // Two contacts that were made one may already have more than the limit.
-    const fitting = missing.slice(0, Math.max(0, Math.max(MOST_PHOTOS, album.length) - own.length));
-    changes.leftOut += missing.length - fitting.length;
-
-    if (own.length === 0) changes.added.push(...fitting);
-    else if (fitting.length > 0 || laterThere.has(contactId)) {
+    if (own.length === 0) changes.added.push(...missing);
+    else if (missing.length > 0 || laterThere.has(contactId)) {
       const ranks = new Map(laterThere.has(contactId) ? album.map(({ id }, rank) => [id, rank]) : []);
       const rankOf = ({ id }: PhotoEntry): number => ranks.get(id) ?? ranks.size;
-      [...own, ...fitting]
+      [...own, ...missing]
         .sort((a, b) => rankOf(a) - rankOf(b))
         .forEach((photo, sortOrder) => {
           if (!here.has(photo.id)) changes.added.push({ ...photo, sortOrder });

@@ -7,14 +7,15 @@ import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { importFile, importSample } from '@test/support/sampleJournal';
 import { findActivity } from '../activities/read';
 import { deleteActivity, rateActivity } from '../activities/write';
-import { deleteContact } from '../contacts/write';
+import { deleteContact, mergeContacts } from '../contacts/write';
 import { photoIdsOf, setPhotos, storePhoto } from '../photos';
 import { setPreference } from '../preferences';
-import { contactColumns, tagColumns } from '../rows';
-import { deleteTag } from '../tags';
+import { contactColumns, newRow, tagColumns } from '../rows';
+import { deleteTag, mergeTags } from '../tags';
 import { changesNothing } from './plan';
 
 const RATING = { overall: 4, chemistry: 3, satisfaction: 5, seeAgain: 'yes', note: '' };
+const PHOTO = { image: new Uint8Array([1]), thumbnail: new Uint8Array([2]) };
 const [T1, T2, T3] = [NOW + 1, NOW + 2, NOW + 3];
 
 const column = async (journal, query) => Array.from(await journal.all(query), (row) => Object.values(row)[0]);
@@ -39,8 +40,7 @@ async function deleteTagNamed(journal, name) {
 const addPhotos = (journal, count, now) =>
   journal.write(async (writer) => {
     const ids = [];
-    const photo = { image: new Uint8Array([1]), thumbnail: new Uint8Array([2]) };
-    while (ids.length < count) ids.push(await storePhoto(writer, 'sam', photo, now));
+    while (ids.length < count) ids.push(await storePhoto(writer, 'sam', PHOTO, now));
     await writer.update('contacts', 'sam', { updatedAt: now });
     return ids;
   });
@@ -208,13 +208,83 @@ describe.each([
   });
 });
 
-test('a contact stops at ten photos, none here makes way, and the preview says so', async () => {
+test('a contact keeps every photo of both sides, even past ten', async () => {
   const [here, there] = await twoDevices();
   const own = await addPhotos(here, 8, T1);
-  await addPhotos(there, 5, T2);
-  expect(await merge(here, there)).toMatchObject({ newPhotos: 2, photosLeftOut: 3, changedPeople: ['Sam'] });
-  const after = await photoIdsOf(here, 'sam');
-  expect([after.length, ...after.slice(2)]).toEqual([10, ...own]);
+  const later = await addPhotos(there, 5, T2);
+  expect(await merge(here, there)).toMatchObject({ newPhotos: 5, changedPeople: ['Sam'] });
+  expect([...(await photoIdsOf(here, 'sam'))]).toEqual([...later, ...own]);
+});
+
+test.each([
+  [1, 'is there once'],
+  [0, 'comes back once removed'],
+])('with %d left here, the photo of a card imported on both sides %s', async (left) => {
+  const [here, there] = [await emptyJournal(), await emptyJournal()];
+  for (const [journal, id, now] of [
+    [here, 'sam', NOW],
+    [there, 'copy', T1],
+  ]) {
+    await journal.write(async (writer) => {
+      const columns = contactColumns({ ...BLANK_CONTACT, name: 'Sam' }, now);
+      await writer.create('contacts', [
+        { ...newRow(now, id), ...columns, importId: id, fingerprint: 'card' },
+      ]);
+      await storePhoto(writer, id, PHOTO, now);
+    });
+  }
+  await here.write(async (writer) =>
+    setPhotos(writer, 'sam', (await photoIdsOf(writer, 'sam')).slice(0, left)),
+  );
+  expect(await merge(here, there)).toMatchObject({ newPeople: [] });
+  expect(await photoIdsOf(here, 'sam')).toHaveLength(1);
+});
+
+describe('after a duplicate was merged here', () => {
+  const tagId = async (journal, name) =>
+    (await column(journal, `select id from tags where name = '${name}'`))[0];
+
+  /** Sam, who has two photos and activity b to himself, becomes Ana. */
+  async function mergedHere() {
+    const [here, there] = await twoDevices();
+    await addPhotos(here, 2, T1);
+    await addActivity(here, { id: 'b', people: ['Sam'], tags: ['gig'] });
+    await merge(there, here);
+    const undo = await mergeContacts(here, 'ana', 'sam', T2);
+    return { here, there, undo };
+  }
+
+  test('an older backup brings back neither person nor tag, through any number of merges', async () => {
+    const { here, there } = await mergedHere();
+    await addActivity(here, { id: 'c', people: ['Ben'] });
+    await mergeContacts(here, 'ben', 'ana', T3);
+    await mergeTags(here, await tagId(here, 'walk'), await tagId(here, 'gig'));
+    const before = await dumpOf(here);
+    expect(changesNothing(await merge(here, there))).toBe(true);
+    expect(await dumpOf(here)).toEqual(before);
+  });
+
+  test('their deleted activity and photos come back to the one who was kept', async () => {
+    const { here, there } = await mergedHere();
+    await deleteActivity(here, 'b');
+    await here.write((writer) => setPhotos(writer, 'ana', []));
+    expect(await merge(here, there)).toMatchObject({ newPeople: [], newActivities: 1, newPhotos: 2 });
+    expect((await activityIn(here, 'b')).people).toEqual(['Ana']);
+    expect(await photoIdsOf(here, 'ana')).toHaveLength(2);
+  });
+
+  test.each([
+    ['the backup has a later edit', ({ there }) => editContact(there, 'sam', { name: 'Sam' }, T3)],
+    ['the one who was kept is deleted', ({ here }) => deleteContact(here, 'ana')],
+    [
+      'it was undone before they were deleted',
+      ({ here, undo }) => undo().then(() => deleteContact(here, 'sam')),
+    ],
+  ])('they do come back if %s', async (_, change) => {
+    const devices = await mergedHere();
+    await change(devices);
+    expect((await merge(devices.here, devices.there)).newPeople).toContain('Sam');
+  });
 });
 
 test('two people of one name who were each entered stay two', async () => {

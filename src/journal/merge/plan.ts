@@ -1,10 +1,10 @@
 import type { Rows } from '../schema';
 import type { Reader } from '../store/access';
+import { readAbsorbed } from './absorbed';
 import { mergeActivities, mergeLinks } from './activities';
 import type { LinkChanges, Outline } from './activities';
 import type { Changes } from './changes';
 import { mergeContacts, mergePhotos } from './contacts';
-import type { PhotoChanges } from './contacts';
 import { LINK_TARGETS, rowsOf } from './contents';
 import type { Contents, Link, LinkTable, PhotoEntry, PreferenceRow } from './contents';
 import { mergeTags } from './tags';
@@ -14,7 +14,7 @@ export type MergedTable = (typeof MERGED_TABLES)[number];
 
 /** All that a merge would change. */
 export type Plan = { [T in MergedTable]: Changes<Rows[T]> } & Record<LinkTable, LinkChanges> & {
-    photos: PhotoChanges;
+    photos: Changes<PhotoEntry>;
     preferences: PreferenceRow[];
   };
 
@@ -25,11 +25,14 @@ export async function planMerge(reader: Reader, theirs: Contents): Promise<Plan>
   const photos = await reader.all<PhotoEntry>(
     'select id, contactId, sortOrder, createdAt from photos where contactId is not null',
   );
-  const contacts = mergeContacts(await reader.select('contacts'), theirs.contacts, [
-    ...photos,
-    ...theirs.photos,
-  ]);
-  const tags = mergeTags(await reader.select('tags'), theirs.tags);
+  const absorbed = await readAbsorbed(reader);
+  const contacts = mergeContacts(
+    await reader.select('contacts'),
+    theirs.contacts,
+    [...photos, ...theirs.photos],
+    absorbed,
+  );
+  const tags = mergeTags(await reader.select('tags'), theirs.tags, absorbed);
   const { activities, ratings, outcomes } = mergeActivities(
     {
       activities: await rowsOf<Outline>(reader, 'activities', OUTLINE),
@@ -70,7 +73,6 @@ export interface MergeSummary {
   /** Those already here whose details, rating, people or tags change. */
   changedActivities: number;
   newPhotos: number;
-  photosLeftOut: number;
   newTags: number;
   changedTags: number;
   preferences: number;
@@ -92,17 +94,11 @@ export function summarise(plan: Plan): MergeSummary {
     newActivities: activities.added.length,
     changedActivities: touched.size,
     newPhotos: photos.added.length,
-    photosLeftOut: photos.leftOut,
     newTags: tags.added.length,
     changedTags: tags.updated.length + tags.removedIds.length,
     preferences: plan.preferences.length,
   };
 }
 
-export const changesNothing = ({
-  photosLeftOut,
-  newPeople,
-  changedPeople,
-  ...counts
-}: MergeSummary): boolean =>
+export const changesNothing = ({ newPeople, changedPeople, ...counts }: MergeSummary): boolean =>
   [newPeople.length, changedPeople.length, ...Object.values(counts)].every((count) => count === 0);

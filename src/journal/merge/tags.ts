@@ -1,4 +1,6 @@
 import type { Rows } from '../schema';
+import { heirsOf } from './absorbed';
+import type { Absorbed } from './absorbed';
 import { emptyUnion } from './changes';
 import type { Union } from './changes';
 import { byId } from './contents';
@@ -6,7 +8,9 @@ import { byId } from './contents';
 type TagRow = Rows['tags'];
 
 /** A tag on both sides takes its later name. Then tags of one name become one, with the later colour. */
-export function mergeTags(ours: TagRow[], theirs: TagRow[]): Union<TagRow> {
+export function mergeTags(ours: TagRow[], backedUp: TagRow[], absorbed: Absorbed[]): Union<TagRow> {
+  const heirs = heirsOf(ours, backedUp, absorbed);
+  const theirs = backedUp.filter(({ id }) => !heirs.has(id));
   const union = emptyUnion<TagRow>();
   const here = byId(ours);
   const isLater = (tag: TagRow): boolean => tag.updatedAt > (here.get(tag.id)?.updatedAt ?? -Infinity);
@@ -25,6 +29,7 @@ export function mergeTags(ours: TagRow[], theirs: TagRow[]): Union<TagRow> {
     }
   }
 
+  for (const [id, heir] of heirs) union.idOf.set(id, union.successorOf.get(heir) ?? heir);
   for (const tag of byName.values()) {
     if (tag !== here.get(tag.id)) (here.has(tag.id) ? union.updated : union.added).push(tag);
   }
