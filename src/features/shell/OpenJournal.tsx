@@ -10,6 +10,7 @@ import { PinPrompt } from '../unlock/PinPrompt';
 import { JournalProvider } from './JournalProvider';
 import { routes } from './routes';
 import { useJournal, usePreferences } from './useJournal';
+import { useLastingRoot } from './useLastingRoot';
 
 /** Opens again the editors that held something at the last lock or crash. */
 function useReopenedDrafts(): void {
@@ -30,6 +31,7 @@ function useReopenedDrafts(): void {
 }
 
 function Screens(): ReactNode {
+  useLastingRoot();
   useReopenedDrafts();
   useWaitingBackup();
   return (
