@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_NAMES } from '@/domain/people';
 import type { ListedPerson } from '@/domain/people';
 import { countOf } from '@/domain/text';
+import { figure } from '@/domain/trends/figures';
 import { formatDay } from '@/ui/dates';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -19,7 +20,7 @@ interface Props {
 export function PersonRow({ person, onPress }: Props): ReactNode {
   const { name, nickname, howMet, status, activityCount, averageRating, lastSeen } = person;
   const about = [status !== 'active' && STATUS_NAMES[status], nickname || howMet].filter(Boolean).join(' · ');
-  const rating = averageRating?.toFixed(1);
+  const rating = averageRating && figure(averageRating, 1);
   const count = lastSeen ? countOf(activityCount, 'activity', 'activities') : 'Not seen yet';
   const seen = lastSeen && `last seen ${formatDay(lastSeen)}`;
   return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_NAMES } from '@/domain/people';
 import type { Together } from '@/domain/people';
+import { figure } from '@/domain/trends/figures';
 import type { Profile } from '@/journal/contacts/read';
 import { formatBirthday, formatDay } from '@/ui/dates';
 import { Group } from '@/ui/Group';
@@ -20,7 +21,7 @@ function Figures({ activityCount, averageRating, lastSeen }: Together): ReactNod
   if (!lastSeen) return null;
   const figures = [
     [activityCount === 1 ? 'Activity' : 'Activities', activityCount.toLocaleString('en')],
-    ['Average rating', averageRating?.toFixed(1) ?? '–'],
+    ['Average rating', figure(averageRating, 1)],
     ['Last seen', formatDay(lastSeen)],
   ];
   return (

@@ -144,7 +144,7 @@ export function ChartCard({ asTable, folded, onFold, ...props }: Props): ReactNo
                 Not enough data
               </Text>
               <Text variant="detail" color="muted" centered>
-                {`It takes ${chart === 'dates' ? 'a rated date' : 'an entry'} in two different ${trends.unit}s.`}
+                {`It takes ${chart === 'dates' ? 'a rated date' : 'an entry'} ${trends.unit === 'day' ? 'on' : 'in'} two different ${trends.unit}s.`}
               </Text>
             </View>
           )}

@@ -75,7 +75,7 @@ function describe(encounters: Encounters): string {
   const times = [
     countOf(timesOf(encounters), 'time'),
     no > 0 && `${no} without protection`,
-    unknown > 0 && `${unknown} with protection unknown`,
+    unknown > 0 && `${unknown} ${no > 0 ? 'unknown' : 'with protection unknown'}`,
   ];
   return `Last on ${formatDay(lastDay!)}\n${times.filter(Boolean).join(', ')}`;
 }

@@ -58,7 +58,7 @@ export const bestAnswer = (best: RankedContact | undefined): Answer =>
   best
     ? {
         headline: `${best.name} suits you best`,
-        figures: `A score of ${figure(best.score, 1)} out of 5, from their ${countOf(best.rated, 'rating')}.`,
+        figures: `A score of ${figure(best.score, 1)} out of 5, from ${countOf(best.rated, 'rating')}.`,
       }
     : {
         headline: 'No best match yet',
