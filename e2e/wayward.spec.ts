@@ -1,5 +1,5 @@
 import { activityRow, addActivity, giveStars, radio } from './support/activities';
-import { personRow, tab } from './support/people';
+import { addContact, personRow, tab } from './support/people';
 import { button, field, setPin, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -92,4 +92,27 @@ test('closing a renamed tag asks first', async ({ page }) => {
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^hike/ })).toBeVisible();
+});
+
+test("after a reload, the browser's Back and Forward keep the journal open", async ({ page }) => {
+  await button(page, 'Settings').click();
+  await button(page, 'Tags').click();
+  await expect(page).toHaveURL(/tags$/);
+  await page.reload();
+  await unlock(page);
+  await expect(heading(page, 'Tags')).toBeVisible();
+  await browserBack(page);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.evaluate(() => history.forward());
+  await expect(heading(page, 'Tags')).toBeVisible();
+});
+
+test('two people with nothing but one name are told apart by when they were added', async ({ page }) => {
+  await addActivity(page);
+  await page.clock.setSystemTime('2026-11-20T12:00Z');
+  await addContact(page, { Name: 'Sam' });
+  await tab(page, 'Activities').click();
+  await button(page, 'Add activity').click();
+  await expect(button(page, 'Sam, added 18 Nov 2026')).toBeVisible();
+  await expect(button(page, 'Sam, added 20 Nov 2026')).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { fold } from '@/domain/text';
+import { dayOf } from '@/domain/time';
 import { listPersonChoices } from '@/journal/activities/suggestions';
 import type { PersonChoice } from '@/journal/activities/suggestions';
+import { formatDay } from '@/ui/dates';
 import { useJournalQuery } from '../shell/useJournalQuery';
 
 export const usePersonChoices = (enabled: boolean): UseQueryResult<PersonChoice[]> =>
@@ -17,5 +19,5 @@ export function peopleMatching(people: PersonChoice[], text: string): PersonChoi
 }
 
 /** What tells a person from another of the same name. */
-export const distinction = ({ sharesName, nickname, howMet }: PersonChoice): string | undefined =>
-  (sharesName && (nickname || howMet)) || undefined;
+export const distinction = ({ sharesName, nickname, howMet, createdAt }: PersonChoice): string | undefined =>
+  sharesName ? nickname || howMet || `added ${formatDay(dayOf(createdAt))}` : undefined;

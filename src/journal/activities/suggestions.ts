@@ -5,6 +5,7 @@ import { happenedBy, selectActivities } from './read';
 export interface PersonChoice extends Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'status'> {
   /** 1 when another contact has the same name. */
   sharesName: number;
+  createdAt: number;
 }
 
 export interface Suggestions {
@@ -18,7 +19,7 @@ export interface Suggestions {
 
 const LATEST = 'latest as (select id, localStart, place from activities order by localStart desc limit 100)';
 
-const CHOICE = `c.id, c.name, c.nickname, c.howMet, c.status,
+const CHOICE = `c.id, c.name, c.nickname, c.howMet, c.status, c.createdAt,
   exists (select 1 from contacts other where other.nameKey = c.nameKey and other.rowid <> c.rowid) sharesName`;
 
 const NEW_CONTACT_MS = 14 * 24 * 60 * 60 * 1000;
@@ -69,7 +70,7 @@ export const listTags = (reader: Reader): Promise<Tag[]> =>
   );
 
 export const listPersonChoices = (reader: Reader): Promise<PersonChoice[]> =>
-  reader.all(`select ${CHOICE} from contacts c order by c.status = 'ended', c.nameKey`);
+  reader.all(`select ${CHOICE} from contacts c order by c.status = 'ended', c.searchText`);
 
 export async function findPerson(reader: Reader, id: string): Promise<Person | null> {
   const [person] = await reader.all<Person>('select id, name from contacts where id = ?', [id]);

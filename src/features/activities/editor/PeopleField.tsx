@@ -31,8 +31,10 @@ export function PeopleField({ editor, recent, last }: Props): ReactNode {
   const isRecent = ({ id }: Person): boolean => recent.some((person) => person.id === id);
   const isChosen = ({ id }: Person): boolean => people.some((person) => person.id === id);
   const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
-  const choices = usePersonChoices(name !== '' || !people.every(isRecent));
-  const everyone = choices.data;
+  const needsEveryone = name !== '' || !people.every(isRecent);
+  const choices = usePersonChoices(needsEveryone);
+  // What an earlier editor read lacks whoever was added since, and Return would add them a second time.
+  const everyone = needsEveryone && !choices.isStale ? choices.data : undefined;
   const known = everyone ?? recent;
 
   const matches = name ? peopleMatching(known, name) : [];
