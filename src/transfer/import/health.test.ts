@@ -67,3 +67,10 @@ test('an export that is cut short says so', async () => {
   ]);
   await expect(readFile(zipOf({ 'export.xml': EXPORT }).slice(0, -30))).rejects.toThrow('cut short');
 });
+
+test('a time on the 12-hour clock is read', async () => {
+  const record = healthRecordOf('2026-10-13 10:30:00\u202fPM +0100', '2026-10-13 11:00:00 pm +0100');
+  expect((await readFile(healthExportOf(record))).activities).toMatchObject([
+    { day: '2026-10-13', time: '22:30', startAt: Date.parse('2026-10-13T21:30Z'), durationMin: 30 },
+  ]);
+});

@@ -7,6 +7,7 @@ import { admitActivity, BLANK_ACTIVITY } from './admit';
 import { bytesOf, type Content } from './content';
 import { refuseIfMore } from './limits';
 import { quoted, type Job } from './reading';
+import { readTime } from './spreadsheet/times';
 
 // An export is gigabytes of other records under a DTD that is not valid. So its bytes are only searched,
 // and just the few records that are wanted go through an XML parser.
@@ -20,9 +21,13 @@ const LONGEST_TAG = 2000;
 const LONGEST_RECORD = 20_000;
 const PROTECTION: Record<string, Protection> = { 0: 'no', 1: 'yes' };
 
-/** `2026-10-13 22:00:00 +0100` as an instant, or NaN. */
-const instantOf = (stamp: string): number =>
-  Date.parse(stamp.replace(/^(\S{10}) (\S{8}) ([+-]\d\d):?(\d\d)$|^.*$/s, '$1T$2$3:$4'));
+/** `2026-10-13 22:00:00 +0100`. A phone that is set to the 12-hour clock may write `10:00:00 PM`. */
+function readStamp(stamp: string): { startAt: number; day: string; time: string } {
+  const [, day = '', clock = '', seconds, half = '', hours, minutes] =
+    /^(\S{10}) (\d\d?:\d\d)(:\d\d)(\D{0,8}) ([+-]\d\d):?(\d\d)$/.exec(stamp) ?? [];
+  const time = readTime(clock + half)?.time ?? '';
+  return { startAt: time ? Date.parse(`${day}T${time}${seconds}${hours}:${minutes}`) : NaN, day, time };
+}
 
 function readRecord(job: Job, xml: string, line: number): void {
   const skip = (reason: string): void => refuseIfMore(job.reading.skipped.push({ line, reason }), 'faults');
@@ -40,19 +45,20 @@ function readRecord(job: Job, xml: string, line: number): void {
   }
   if (record.type !== WANTED) return;
   const { startDate = '', endDate = '' } = record;
-  const startAt = instantOf(startDate);
+  const { startAt, day, time } = readStamp(startDate);
+  const endAt = readStamp(endDate).startAt;
   if (Number.isNaN(startAt)) return skip(`The start ${quoted(startDate)} is not a date and time.`);
   admitActivity(job, {
     ...BLANK_ACTIVITY,
     line,
     // Health writes every record in the zone that the phone was in when it exported, so only instants are stable.
-    source: `health ${startAt} ${instantOf(endDate)}`,
+    source: `health ${startAt} ${endAt}`,
     remarks: [],
     kind: 'sex',
     startAt,
-    day: startDate.slice(0, 10),
-    time: startDate.slice(11, 16),
-    durationMin: Math.round((instantOf(endDate) - startAt) / 60_000) || null,
+    day,
+    time,
+    durationMin: Math.round((endAt - startAt) / 60_000) || null,
     protection: PROTECTION[Number.parseInt(used)] ?? 'unknown',
     people: [],
     tags: [],

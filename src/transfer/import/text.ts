@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { ask, type Job } from './reading';
 
 const OLDER_ENCODINGS = {
@@ -17,27 +17,27 @@ const OLDER_ENCODINGS = {
   'utf-8': 'UTF-8',
 };
 
-/** Western text has no run of accented letters, and no symbol inside a word. */
-const NOT_WESTERN = /[\u00c0-\u00ff]{3}|[\u0080-\u009f]|[ƒ†‡ˆ‰‹›˜¤¦¨¬¯¸Ž£¹³][a-z]|[a-z][ƒ†‡ˆ‰‹˜¤¦¨¬¯¸ŽŸ‘¿¹³]/;
-/** UTF-8 as it looks when read as Western. */
-const MISREAD_UTF8 = /[ÂÃ][\u00a0-\u00bf]|â€|ï¿½|ðŸ/;
+/** What Western text does not hold, and other encodings do when they are read as Western. */
+const NOT_WESTERN = /[^\0-\x7fÀ-üœ‘’“”–—…•€£°«»¡¿´½\xa0]|[À-ÿ]{3}|[ÂÃâïð][\xa0-¿€]|[a-z][‘¿]|£[a-z]/;
 
-/** A file's text. One that is not Unicode does not say what it is, so the owner is shown the choices. */
-export function textOf(job: Job, bytes: Uint8Array): string {
-  const text = legacyHookDecode(bytes, 'utf-8');
-  if (!text.includes('\ufffd')) return text;
+/** A file that is not Unicode does not say what it is, so its encoding is one of the preview's questions. */
+function askEncoding(job: Job, bytes: Uint8Array): string | undefined {
   const western = legacyHookDecode(bytes, 'windows-1252');
-  if (western === text || western.includes('ï¿½')) return text;
-  const word = /[a-z]{0,12}[^\0-\x7f][^\0-\x20,;:"]{0,12}/i.exec(western);
-  const sample = word ? bytes.subarray(word.index, word.index + word[0].length) : bytes;
-  const encoding = ask(job, {
+  const word = /[a-z]{0,12}[^\0-\x7f][^\0-\x20,;:"]{0,12}/i.exec(western)!;
+  const sample = bytes.subarray(word.index, word.index + word[0].length);
+  return ask(job, {
     id: 'encoding',
     text: 'Which of these is spelled right?',
     options: Object.entries(OLDER_ENCODINGS).map(([value, name]) => ({
       value,
       label: `${legacyHookDecode(sample, value)} (${name})`,
     })),
-    answer: NOT_WESTERN.test(western) || MISREAD_UTF8.test(western) ? undefined : 'windows-1252',
+    answer: NOT_WESTERN.test(western) ? undefined : 'windows-1252',
   });
-  return legacyHookDecode(bytes, encoding ?? 'windows-1252');
+}
+
+export function textOf(job: Job, bytes: Uint8Array): string {
+  const text = legacyHookDecode(bytes);
+  if (!text.includes('\ufffd') || getBOMEncoding(bytes)) return text;
+  return legacyHookDecode(bytes, askEncoding(job, bytes));
 }

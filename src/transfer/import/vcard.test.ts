@@ -96,3 +96,13 @@ test('a card with no name takes its e-mail or phone, and one with nothing is rep
     ],
   });
 });
+
+test('Android’s own nickname is read, and an iPhone’s invisible marks are left out', async () => {
+  expect(
+    await contactOn(
+      'FN:Lena',
+      'X-ANDROID-CUSTOM:vnd.android.cursor.item/nickname;Lenny;1;;;',
+      'TEL:\u202a07700 900123\u202c',
+    ),
+  ).toMatchObject({ nickname: 'Lenny', phone: '07700 900123' });
+});

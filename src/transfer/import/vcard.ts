@@ -44,6 +44,14 @@ function nameOn(card: Component): string {
   return textIn(card, 'FN') || [given, middle, family].filter(Boolean).join(' ');
 }
 
+/** vCard 2.1 has no nickname, so Android writes its own. */
+function nicknameOn(card: Component): string {
+  const android = allOf(card, 'X-ANDROID-CUSTOM')
+    .map(({ value }) => partsOf(value.slice(0, 2000)))
+    .find(([type]) => type?.endsWith('/nickname'));
+  return textIn(card, 'NICKNAME') || (android?.[1] ?? '');
+}
+
 /** The preferred one first, then a mobile, and a fax last. */
 function rankOf({ parameters }: Property): number {
   const type = parameters.TYPE ?? '';
@@ -60,7 +68,11 @@ function bestOf(
   check: (text: string) => Problem,
 ): string {
   const ranked = properties.sort((a, b) => rankOf(a) - rankOf(b));
-  const values = [...new Set(ranked.map(({ value }) => unescapeText(value).replace(/^(tel|mailto):/i, '')))];
+  // iPhones wrap a pasted number in invisible marks of writing direction.
+  const bare = ranked.map(({ value }) =>
+    unescapeText(value).replace(/^(tel|mailto):|[\u200e\u200f\u202a-\u202e]/gi, ''),
+  );
+  const values = [...new Set(bare)];
   const best = values.find((value) => value && !check(value)) ?? '';
   for (const value of values.filter((other) => other && other !== best)) {
     if (check(value)) keepInNotes(contact, `${label}: ${value}`, `${label} ${quoted(value)} is not valid`);
@@ -112,7 +124,7 @@ function contactOn(card: Component): ImportedContact {
     photos: [],
     notes,
   };
-  contact.nickname = readLine(contact, textIn(card, 'NICKNAME'), 'Nickname');
+  contact.nickname = readLine(contact, nicknameOn(card), 'Nickname');
   contact.howMet = readLine(contact, textIn(card, 'X-HOW-MET'), 'How you met');
   contact.status = STATUSES.find((status) => status === textIn(card, 'X-STATUS')) ?? 'active';
   contact.phone = bestOf(contact, allOf(card, 'TEL'), 'Phone', checkPhone);

@@ -192,3 +192,14 @@ test.each([
   }));
   expect(withCompanions([{ notes }], contacts)).toMatchObject([{ people }]);
 });
+
+test.each([
+  [
+    '<b>Fish &amp; chips</b><br>at <a href="https://example.com/">the quay</a>',
+    'Fish & chips\nat the quay (https://example.com/)',
+  ],
+  ['Ask <b and c> or <jo@example.com> <3', 'Ask <b and c> or <jo@example.com> <3'],
+])('the description %s becomes plain text', async (written, notes) => {
+  const { activities } = await read(eventOf('DTSTART:20240131T190000', `DESCRIPTION:${written}`));
+  expect(activities).toMatchObject([{ notes }]);
+});

@@ -16,6 +16,7 @@ import {
   type Calendar,
   type Moment,
 } from './events';
+import { withoutMarkup } from './markup';
 import { DAY_MS, fullEffort } from './repeats';
 import { DEVICE_ZONE, UTC, zoneFinder } from './zones';
 
@@ -43,7 +44,7 @@ function notesOf(event: Component): string {
   const guests = allOf(event, 'ATTENDEE').map(({ parameters }) => parameters.CN ?? '');
   const named = guests.filter((name) => name && !name.includes('@'));
   const invited = named.length > 0 ? `Invited: ${named.join(', ')}` : '';
-  return joinLines([textIn(event, 'SUMMARY'), textIn(event, 'DESCRIPTION'), invited]);
+  return joinLines([textIn(event, 'SUMMARY'), withoutMarkup(textIn(event, 'DESCRIPTION')), invited]);
 }
 
 function tagsOf(event: Component): string[] {

@@ -1,4 +1,4 @@
-import { ask, type Job } from '../reading';
+import { ask, quoted, type Job } from '../reading';
 import { readDate } from './dates';
 import { FIELD_CHOICES, matchesOf, type Column, type Field } from './fields';
 import type { Table } from './table';
@@ -62,11 +62,11 @@ function matchByHeading(table: Table, columns: Column[], samples: string[][]): v
   }
 }
 
+const holdsDates = (sample: string[]): boolean => sample.filter(readDate).length > sample.length / 2;
+
 function findDates(job: Job, table: Table, columns: Column[], samples: string[][]): void {
   const free = columns.filter(({ id }) => !job.answers[id]);
-  const dated = free.filter(
-    ({ index }) => samples[index]!.filter(readDate).length > samples[index]!.length / 2,
-  );
+  const dated = free.filter(({ index }) => holdsDates(samples[index]!));
   const named = free.filter(({ index }) => matchesOf(table.headings[index]!)[0]?.field === 'date');
   const likely = dated.length > 0 ? dated : named;
   const choices = likely.length > 0 ? likely : columns;
@@ -85,6 +85,31 @@ function findDates(job: Job, table: Table, columns: Column[], samples: string[][
   if (column) column.field = 'date';
 }
 
+/** A form stamps each row with when it was filled in, which is not when the date was. */
+function doubtTimestamp(columns: Column[], samples: string[][]): void {
+  const stamp = columns.find(({ field, heading }) => field === 'date' && /^time ?stamp$/i.test(heading));
+  const hasRival = columns.some(({ field, index }) => field === 'other' && holdsDates(samples[index]!));
+  if (stamp && hasRival) stamp.field = 'other';
+}
+
+/** Under `Time`, `2h` and `1h30` are as likely how long it took. */
+function settleTimeOrLength(job: Job, columns: Column[], samples: string[][]): void {
+  const column = columns.find(({ field }) => field === 'time');
+  if (!column || job.answers[column.id] || columns.some(({ field }) => field === 'duration')) return;
+  const sample = samples[column.index]!;
+  const lengths = sample.filter((cell) => /[hm]/i.test(cell) && (readDuration(cell) ?? Infinity) < 7 * 60);
+  if (lengths.length <= sample.length / 2) return;
+  const answer = ask(job, {
+    id: 'time-meaning',
+    text: `${column.heading} is ${quoted(lengths[0]!)}. Is that how long it lasted, or when it began?`,
+    options: [
+      { value: 'duration', label: 'How long it lasted' },
+      { value: 'time', label: 'When it began' },
+    ],
+  });
+  if (answer === 'duration') column.field = 'duration';
+}
+
 /** What each column holds: as the owner said, else by its heading, and for the dates by its values. */
 export function matchColumns(job: Job, table: Table): Column[] {
   const samples = table.headings.map((_, index) => sampleOf(table, index));
@@ -98,6 +123,7 @@ export function matchColumns(job: Job, table: Table): Column[] {
     }))
     .filter(({ example }) => example);
   matchByHeading(table, columns, samples);
+  doubtTimestamp(columns, samples);
   for (const column of columns) {
     const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(column.heading) && /^\d+$/.test(column.example);
     if (isRowNumber) column.field = 'omitted';
@@ -109,5 +135,6 @@ export function matchColumns(job: Job, table: Table): Column[] {
     column.field = field;
   }
   if (!columns.some(({ field }) => field === 'date')) findDates(job, table, columns, samples);
+  settleTimeOrLength(job, columns, samples);
   return columns;
 }

@@ -3,10 +3,10 @@ import { format } from 'date-fns/format';
 import { dateOf, dayOf } from '@/domain/time';
 import { CSV_COLUMNS } from '@/transfer/csvCells';
 import { ask, quoted, type Job } from '../reading';
-import { DATE_ORDERS, readDate, type DateOrder } from './dates';
+import { DATE_ORDERS, readDate, type DateOrder, type WrittenDate } from './dates';
 import type { Column, Field } from './fields';
 import type { Table } from './table';
-import { readFractionOfDay, readNumber, readTime } from './times';
+import { lacksHalfOfDay, readFractionOfDay, readNumber, readTime } from './times';
 import { readKind, readScore } from './words';
 
 // What a single cell cannot say is settled by its whole column, or else asked.
@@ -20,6 +20,8 @@ export interface Conventions {
   hasTimesInDates: boolean;
   /** The times are a spreadsheet's fractions of a day. */
   hasFractionTimes: boolean;
+  /** A time such as `7:30` is after noon. */
+  hasEveningTimes: boolean;
   /** The top of each rating's scale. */
   scales: Partial<Record<Field, number>>;
   /** The minutes in one unit of a bare duration. */
@@ -40,9 +42,25 @@ const hasOwnColumns = ({ headings }: Table): boolean =>
     headings.some((heading) => heading.toLowerCase() === name.toLowerCase()),
   );
 
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
 function orderInHeading(heading: string): DateOrder | undefined {
   const first = /\b(d|m|y)\1*[/. -](?:d+|m+)[/. -][dy]+\b/i.exec(heading)?.[1]?.toLowerCase();
   return DATE_ORDERS.find((order) => order[0] === first);
+}
+
+/** The only order in which every `Sat 3/2/2024` falls on its weekday. */
+function orderByWeekdays(
+  dates: { cell: string; days: WrittenDate['days'] }[],
+  orders: DateOrder[],
+): DateOrder | undefined {
+  const agreeing = orders.filter((order) =>
+    dates.every(({ cell, days }) => {
+      const weekday = WEEKDAYS.findIndex((name) => cell.toLowerCase().startsWith(name));
+      return days[order] && (weekday < 0 || dateOf(days[order]).getDay() === weekday);
+    }),
+  );
+  return agreeing.length === 1 ? agreeing[0] : undefined;
 }
 
 function settleDateOrder(job: Job, table: Table, column: Column): DateOrder {
@@ -52,10 +70,14 @@ function settleDateOrder(job: Job, table: Table, column: Column): DateOrder {
   });
   const lastDay = dayOf(addYears(job.now, 2));
   const isInRange = (order: DateOrder): boolean => dates.every(({ days }) => (days[order] ?? '9') <= lastDay);
-  // `24-01-31` may start with its year. With slashes or dots that is thought of only when nothing else fits.
+  const yearsIn = (order: DateOrder): number =>
+    new Set(dates.map(({ days }) => days[order]?.slice(0, 4))).size;
+  // `24-01-31` may start with its year. With slashes or dots that is thought of only when any other order
+  // is out of range, or scatters the rows over more years.
   const mayStartWithYear =
     isInRange('year-first') &&
-    (dates.some(({ cell }) => cell.includes('-')) || !DATE_ORDERS.slice(0, 2).some(isInRange));
+    (dates.some(({ cell }) => cell.includes('-')) ||
+      DATE_ORDERS.slice(0, 2).every((order) => !isInRange(order) || yearsIn(order) > yearsIn('year-first')));
   const fitting = DATE_ORDERS.slice(0, mayStartWithYear ? 3 : 2).filter((order) =>
     dates.every(({ days }) => days[order]),
   );
@@ -64,7 +86,7 @@ function settleDateOrder(job: Job, table: Table, column: Column): DateOrder {
     ({ days }) => new Set(orders.map((order) => days[order]).filter(Boolean)).size > 1,
   );
   if (!unclear) return orders[0]!;
-  const stated = orderInHeading(column.heading);
+  const stated = orderInHeading(column.heading) ?? orderByWeekdays(dates, orders);
   const possible = orders.filter((order) => unclear.days[order]);
   const answer = ask(job, {
     id: 'date-order',
@@ -96,7 +118,9 @@ function settleScales(job: Job, table: Table, columns: Column[]): Conventions['s
         column,
         stated,
         isHigh,
-        example: high[0] ?? bare[0],
+        example:
+          high[0] ??
+          bare.find(({ isDrawn }) => !isDrawn || scores.some((other) => other.isDrawn && other.outOf)),
         top: high.reduce((top, { value }) => Math.max(top, value), 5),
       };
     });
@@ -140,6 +164,22 @@ function settleDurationUnit(job: Job, table: Table, column: Column | undefined):
   return answer === 'hours' ? 60 : 1;
 }
 
+/** People write `7:30` for an evening. One `19:30` or `07:30` shows that the column has 24 hours. */
+function settleHalfOfDay(job: Job, times: { line: number; cell: string }[]): boolean {
+  const unclear = times.find(({ cell }) => lacksHalfOfDay(cell) && /^\d\D/.test(cell));
+  const has24Hours = times.some(({ cell }) => /^(0|1[3-9]|2[0-3])/.test(cell) && readTime(cell));
+  if (!unclear || has24Hours) return false;
+  const answer = ask(job, {
+    id: 'half-of-day',
+    text: `When is ${quoted(unclear.cell)} on line ${unclear.line}, and the times like it?`,
+    options: [
+      { value: 'pm', label: 'Afternoon or evening' },
+      { value: 'am', label: 'Morning' },
+    ],
+  });
+  return answer === 'pm';
+}
+
 export function settleConventions(job: Job, table: Table, columns: Column[]): Conventions {
   const columnOf = (wanted: Field): Column | undefined => columns.find(({ field }) => field === wanted);
   const times = cellsIn(table, columnOf('time'));
@@ -151,6 +191,7 @@ export function settleConventions(job: Job, table: Table, columns: Column[]): Co
       return clock && readTime(clock)?.time !== '00:00';
     }),
     hasFractionTimes: times.filter(({ cell }) => readFractionOfDay(cell)).length > times.length / 2,
+    hasEveningTimes: settleHalfOfDay(job, times),
     scales: settleScales(job, table, columns),
     durationUnit: settleDurationUnit(job, table, columnOf('duration')),
     hasFreeTypes:

@@ -16,22 +16,26 @@ export const MOST_COLUMNS = 256;
 const FIELDS = {
   date: [
     'Date',
-    'date, when, date time, datetime, start date, started, day, start, starts, start at, timestamp, datum, wann, fecha, data, jour, дата, 日付, 日期',
+    'date, when, date time, datetime, start date, started, day, start, starts, start at, when was it, when was the date, timestamp, datum, wann, fecha, data, jour, дата, 日付, 日期',
   ],
   time: [
     'Time',
-    'time, start time, time of day, start, starts, from, hour, at, uhrzeit, zeit, heure, hora, ora, tijd, время, 時間, 时间',
+    'time, start time, time of day, start, starts, from, hour, at, uhrzeit, zeit, heure, hora, ora, tijd, godzina, время, 時間, 时间',
   ],
   end: ['End time', 'end time, end, ends, ended, until, finish'],
   kind: ['Type', 'type, kind, activity, category, what, event, typ, art, tipo, тип'],
   sex: ['Sex (yes or no)', 'sex, had sex, slept together, hookup, hooked up, intimate, intimacy'],
   people: [
     'People',
-    'people, person, who, partner, partners, with, with whom, who with, whom, contact, contacts, match, companion, name, names, full name, first name, guy, girl, wer, mit, qui, avec, nom, personne, quien, con, nombre, persona, nome, wie, naam, кто, имя, 名前, 相手',
+    'people, person, who, partner, partners, with, with whom, who with, who was it, who was it with, who did you see, who did you meet, whom, contact, contacts, match, companion, name, names, full name, first name, guy, girl, wer, mit, mit wem, vorname, qui, avec, avec qui, prenom, nom, personne, partenaire, quien, con, con quien, pareja, nombre, persona, chi, con chi, quem, com quem, nome, wie, met wie, naam, kto, z kim, кто, с кем, имя, 名前, 相手',
+  ],
+  surname: [
+    'Last name',
+    'last name, surname, family name, nachname, nom de famille, apellido, apellidos, cognome, achternaam',
   ],
   place: [
     'Place',
-    'place, where, location, venue, spot, restaurant, address, ort, wo, lieu, ou, lugar, donde, luogo, local, waar, место, где, 場所',
+    'place, where, location, venue, spot, restaurant, address, where was it, where did you go, ort, wo, lieu, ou, lugar, donde, luogo, dove, onde, local, miejsce, waar, место, где, 場所',
   ],
   duration: [
     'Duration',
@@ -45,7 +49,7 @@ const FIELDS = {
   protection: ['Protection', 'protection, protected, condom, condoms, safe sex, schutz, kondom, proteccion'],
   overall: [
     'Overall',
-    'overall, rating, score, stars, rate, grade, bewertung, puntuacion, valoracion, voto, оценка, 評価',
+    'overall, rating, score, stars, rate, grade, how was it, how did it go, bewertung, puntuacion, valoracion, voto, cijfer, ocena, оценка, 評価',
   ],
   chemistry: ['Chemistry', 'chemistry, spark, connection, attraction, chemie, quimica'],
   satisfaction: [

@@ -1,13 +1,13 @@
 import { nameKey } from '@/domain/text';
 import { isNothing } from './words';
 
-const BETWEEN_PEOPLE = /[,;\n&、，]| (?:and|und|et|\+) |\//i;
+const BETWEEN_PEOPLE = /,(?! ?[JS]r\b)|[;\n&、，]| (?:and|And|AND|und|et|y|e|en|и) |\+(?! ?\d)|(?<!\bw)\//;
 const BETWEEN_TAGS = /[,;\n、，]|(?:^| )#/;
 
 /** Splits outside brackets, so that `Sam (Jo's friend, tall)` is one person. A bar, where used, is the only separator. */
 function split(cell: string, separator: RegExp): string[] {
   const names: string[] = [];
-  const pieces = cell.split(new RegExp(`(${cell.includes('|') ? '\\|' : separator.source})`, 'i'));
+  const pieces = cell.split(new RegExp(`(${cell.includes('|') ? '\\|' : separator.source})`));
   let depth = 0;
   let name = '';
   pieces.forEach((piece, index) => {

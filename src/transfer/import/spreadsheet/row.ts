@@ -8,6 +8,7 @@ import { STAR_FIELDS, type Conventions, type StarField } from './conventions';
 import { readDate } from './dates';
 import type { Column, Field, Row } from './fields';
 import {
+  lacksHalfOfDay,
   minutesBetween,
   readDuration,
   readFractionOfDay,
@@ -62,13 +63,23 @@ function valueOf<Value>(
   return value;
 }
 
-function timeIn(cell: string, { hasFractionTimes }: Layout): WrittenTime | undefined {
+function timeIn(cell: string, { hasFractionTimes, hasEveningTimes }: Layout): WrittenTime | undefined {
   const fraction = hasFractionTimes && readFractionOfDay(cell);
   if (fraction) return { time: fraction };
+  if (hasEveningTimes && lacksHalfOfDay(cell)) return readTime(`${cell}pm`);
   const time = readTime(cell) ?? readTime(readDate(cell)?.clock ?? '');
   if (!time && /^\d+:\d+(:\d+)?( ?[ap]m)?$/i.test(cell))
     throw new Refusal(`${quoted(cell)} is not a real time.`);
   return time;
+}
+
+function whyNoDay(cell: string): string {
+  if (!cell) return 'This row has no date.';
+  if (!/\d/.test(cell)) return `${quoted(cell)} is not a date.`;
+  // A spreadsheet saves a typed day as it shows it, which is `13-Jan` until it is told otherwise.
+  if (readDate(`${cell}/2024`))
+    return `The date ${quoted(cell)} has no year. Show the years in your spreadsheet, and save it again.`;
+  return `The date ${quoted(cell)} is not a real day with its month and year.`;
 }
 
 function readStart(cursor: Cursor): Start & { minutes: number | null } {
@@ -76,10 +87,7 @@ function readStart(cursor: Cursor): Start & { minutes: number | null } {
   const date = readDate(cell);
   const day =
     date && (date.days[cursor.layout.dateOrder] ?? date.days['day-first'] ?? date.days['month-first']);
-  if (!day)
-    throw new Refusal(
-      cell ? `The date ${quoted(cell)} is not a real day with its month and year.` : 'This row has no date.',
-    );
+  if (!day) throw new Refusal(whyNoDay(cell));
   const own = valueOf(cursor, 'time', (text) => timeIn(text, cursor.layout), 'a clear time of day');
   const inDate = cursor.layout.hasTimesInDates ? date.clock : '';
   const clock = own ?? (inDate ? readTime(inDate) : undefined);

@@ -89,6 +89,9 @@ describe('text that is not Unicode', () => {
 
   test.each([
     ['windows-1251', '\xcb\xe5\xed\xe0', 'Лена'],
+    ['windows-1254', 'Ay\xfee', 'Ayşe'],
+    ['windows-1250', 'Pawe\xb3', 'Paweł'],
+    ['macintosh', 'J\x9arg', 'Jörg'],
     ['macintosh', 'Ren\x8ee', 'Renée'],
     ['shift_jis', '\x94\xfc\x8d\xe7', '美咲'],
   ])('%s is asked about, with the name spelled in each way', async (encoding, bytes, name) => {

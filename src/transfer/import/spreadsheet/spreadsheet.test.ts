@@ -85,11 +85,13 @@ describe('dates', () => {
   test.each([
     ['a later row', 'Date\n3/4/2022\n25/4/2022', '2022-04-03'],
     ['a later row', 'Date\n3/4/2022\n4/25/2022', '2022-03-04'],
+    ['its weekday', 'Date\nTue 2/1/2024', '2024-01-02'],
     ['the heading', 'Date (DD/MM/YYYY)\n3/4/2022', '2022-04-03'],
   ])('%s settles the order', async (_, file, day) => expect((await activitiesIn(file))[0].day).toBe(day));
 
   test.each([
     ['mixes both orders', 'Date\n3/4/2022\n25/4/2022\n4/25/2022'],
+    ['is one year if it starts with that', 'Date\n24/01/13\n24/02/14\n24/03/25'],
     ['is out of range unless it starts with its year', 'Date\n23/04/30\n23/05/31'],
     ['may start with its year', 'Date\n22-03-14\n23-05-20'],
   ])('a column that %s is asked about', async (_, file) => {
@@ -138,6 +140,9 @@ describe('cells', () => {
     ]),
     ['Partner', 'Smith, Jo | Ana', { people: ['Smith, Jo', 'Ana'] }],
     ['NAME', 'Sam (tall, from work)', { people: ['Sam (tall, from work)'] }],
+    ...['Ana y Ben', 'Ana en Ben', 'Ana+Ben'].map((cell) => ['Con quién', cell, { people: ['Ana', 'Ben'] }]),
+    ...['Jo Smith, Jr.', 'Sam w/ glasses', 'Ana E Lee'].map((cell) => ['Mit wem', cell, { people: [cell] }]),
+    ['Score', '★★★★☆☆☆☆☆☆', { rating: { overall: 2 } }],
     ['Who', 'n/a', { people: [] }],
     ['Labels', '#first date #gig', { tags: ['first date', 'gig'] }],
     ['Type', 'Date with sex', { kind: 'both' }],
@@ -174,6 +179,37 @@ describe('cells', () => {
     expect((await readFile(file, { 'overall-scale': '5' })).skipped).toEqual([
       { line: 2, reason: 'Rating is “8”, and must be from 1 to 5.' },
     ]);
+  });
+
+  test.each([
+    ['a total', 'Date,Rating\n2024-01-01,4\n2024-01-02,4\nTotal,8'],
+    ['stars beside tenths', 'Date,Rating\n2024-01-01,★★★★\n2024-01-02,8/10'],
+  ])('%s raises no question of scale', async (_, file) => {
+    expect((await activitiesIn(file)).map(({ rating }) => rating.overall)).toEqual([4, 4]);
+  });
+
+  test('7:30 is asked about, unless the column has 24 hours', async () => {
+    const timesIn = async (cells, answers) =>
+      (await activitiesIn(`Date,Time${cells.map((cell) => `\n2024-01-31,${cell}`).join('')}`, answers)).map(
+        ({ time }) => time,
+      );
+    expect(await timesIn(['7:30', '9am'], {})).toEqual([]);
+    expect(await timesIn(['7:30', '9am'], { 'half-of-day': 'pm' })).toEqual(['19:30', '09:00']);
+    expect(await timesIn(['7:30', '19:00'], {})).toEqual(['07:30', '19:00']);
+  });
+
+  test('1h30 under Time is asked about', async () => {
+    expect(await activitiesIn('Date,Time\n2024-01-31,1h30')).toEqual([]);
+    expect(await only('Time', '1h30', { 'time-meaning': 'duration' })).toMatchObject({
+      time: null,
+      durationMin: 90,
+    });
+  });
+
+  test('a last name tells two Anas apart', async () => {
+    expect(
+      await activitiesIn('First name,Last name,Date\nAna,Lee,2024-01-01\nAna,,2024-01-02'),
+    ).toMatchObject([{ people: ['Ana Lee'], notes: '' }, { people: ['Ana'] }]);
   });
 
   test('small bare durations ask for their unit', async () => {
@@ -257,6 +293,13 @@ describe('tables', () => {
       'a title, and details with a date',
       'Dates, people, and places\nDate:;2026-01-01\n\nDate;Who;Where;Rating\n2024-01-31;Sam;Quay;4',
     ],
+    [
+      'a title row that holds a date',
+      'Updated,2024-05-01,by me\nDate,Who,Where,Rating\n2024-01-31,Sam,Quay,4',
+    ],
+    ['the date in three columns', 'Year,Month,Day,Who,Where,Rating\n2024,Jan,31,Sam,Quay,4'],
+    ['the year apart', 'Year,Date,Who,Where,Rating\n2024,31 Jan,Sam,Quay,4'],
+    ['questions', 'When was it?,Who was it with?,Where did you go?,How was it?\n2024-01-31,Sam,Quay,4'],
     ['a weekday and a row number', '#,Day,Date,Who,Where,Rating\n1,Wed,2024-01-31,Sam,Quay,4'],
     ['a form’s own timestamp', 'Timestamp,Date,Who,Where,Rating\n2024-02-02 10:00:00,2024-01-31,Sam,Quay,4'],
     ['an unknown name for the dates', 'Met,Who,Where,Rating\n2024-01-31,Sam,Quay,4'],
@@ -287,6 +330,19 @@ describe('tables', () => {
     expect(await activitiesIn('Date,Rating,Fun\n2024-01-31,2,5', { 'column-C': 'overall' })).toMatchObject([
       { rating: { overall: 5 }, notes: 'Rating: 2' },
     ]);
+  });
+
+  test('a form’s timestamp is not taken for the date when another column has dates', async () => {
+    const file = 'Timestamp,Night out\n2024-02-02 10:00:00,2024-01-31';
+    expect(await activitiesIn(file)).toEqual([]);
+    expect(await activitiesIn(file, { dates: 'column-B' })).toMatchObject([{ day: '2024-01-31' }]);
+  });
+
+  test('a narrow table is found under a dated note, and a day with no year says so', async () => {
+    expect(await readFile('Updated,2024-05-01\nDate,Who\n2024-01-31,Sam\n13-Jan,Ana')).toMatchObject({
+      activities: [{ day: '2024-01-31', people: ['Sam'] }],
+      skipped: [{ line: 4, reason: expect.stringContaining('has no year') }],
+    });
   });
 
   test('two columns of dates with unknown names are asked about', async () => {

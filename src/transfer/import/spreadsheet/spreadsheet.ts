@@ -9,16 +9,19 @@ import type { Column, Row, Sheet } from './fields';
 import { typedPeople, typedTags, usualSpelling } from './names';
 import { readRow, type Layout } from './row';
 import { tableIn, type Table } from './table';
+import { isNothing } from './words';
 
 function nameReader(
   table: Table,
   columns: Column[],
   typed: (cell: string) => string[],
+  surnames?: Column,
 ): (row: Row) => string[] {
   const known = new Map<string, string[]>();
   const namesIn = (row: Row): string[] =>
-    columns.flatMap(({ index }) => {
-      const cell = row.cells[index] ?? '';
+    columns.flatMap(({ index }, position) => {
+      const surname = surnames && position === 0 ? (row.cells[surnames.index] ?? '') : '';
+      const cell = isNothing(surname) ? (row.cells[index] ?? '') : `${row.cells[index] ?? ''} ${surname}`;
       if (!known.has(cell))
         known.set(cell, table.isExport ? splitNames(cell).filter((name) => name.trim()) : typed(cell));
       return known.get(cell)!;
@@ -31,11 +34,18 @@ function nameReader(
 function layoutOf(job: Job, table: Table, matched: Column[]): Layout {
   const columns: Layout['columns'] = {};
   for (const column of matched) (columns[column.field] ??= []).push(column);
+  // Totals and notes under the table say nothing about how its rows are written.
+  const dates = columns.date![0]!.index;
+  const dated = table.rows.filter(
+    ({ cells }) => cells.length <= table.headings.length && readDate(cells[dates] ?? ''),
+  );
   return {
-    ...settleConventions(job, table, matched),
+    ...settleConventions(job, { ...table, rows: dated }, matched),
     headings: table.headings,
     columns,
-    peopleIn: nameReader(table, columns.people ?? [], typedPeople),
+    peopleIn: columns.people
+      ? nameReader(table, columns.people, typedPeople, columns.surname?.[0])
+      : nameReader(table, columns.surname ?? [], typedPeople),
     tagsIn: nameReader(table, columns.tags ?? [], typedTags),
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/failure';
+import { fold } from '@/domain/text';
 import { CSV_COLUMNS, unescapeCell } from '@/transfer/csvCells';
 import { readDate } from './dates';
 import { fieldsNamedIn, matchesOf, MOST_COLUMNS, type Row, type Sheet } from './fields';
@@ -35,20 +36,53 @@ function headerIndex(rows: Row[]): number | undefined {
   const dated = top.map(hasDate);
   const widest = Math.max(0, ...top.map(filledIn));
   const first = top.findIndex((row, index) => dated[index] && filledIn(row) > Math.min(widest / 2, 2));
+  const namingDates = top.map(({ cells }) => cells.some((cell) => matchesOf(cell)[0]?.field === 'date'));
+  // `Last updated, 2024-05-01` above a narrow table looks like a row of values, but stands alone.
+  const isFirstHeader = (index: number): boolean =>
+    namingDates[index]! &&
+    fieldsNamedIn(top[index]!.cells) === filledIn(top[index]) &&
+    !namingDates.slice(0, first).includes(true);
   // Below the first full row of values, a row that lacks its date is no header, whatever words it holds.
-  const scores = top.map((row, index) =>
-    dated[index] ? 0 : fieldsNamedIn(row.cells) * (first >= 0 && index > first ? 0.4 : 1),
-  );
+  const scores = top.map((row, index) => {
+    const isLate = first >= 0 && index > first && !(isFirstHeader(index) && dated[index + 1]);
+    return dated[index] ? 0 : fieldsNamedIn(row.cells) * (isLate ? 0.4 : 1);
+  });
   const best = Math.max(0, ...scores);
-  if (best > 1) return scores.lastIndexOf(best, first > scores.indexOf(best) ? first : undefined);
+  if (best > 1) return scores.lastIndexOf(best, Math.max(first, scores.indexOf(best)));
   const start = first >= 0 ? first : dated.indexOf(true);
   if (start < 0) {
-    const named = top.findIndex(({ cells }) => cells.some((cell) => matchesOf(cell)[0]?.field === 'date'));
+    const named = namingDates.indexOf(true);
     return named < 0 ? undefined : named;
   }
   const named = scores.lastIndexOf(1, start);
   if (named >= 0 && filledIn(top[named]) >= filledIn(top[start - 1])) return named;
   return start > 0 && !dated[start - 1] && filledIn(top[start - 1]) >= Math.min(2, widest) ? start - 1 : -1;
+}
+
+const YEAR = /^(year|yr|jahr|annee|ano|anno|jaar)$/;
+const MONTH = /^(month|monat|mois|mes|mese|maand)$/;
+const DAY = /^(date|day|datum|tag|jour|dia|giorno|dag)$/;
+
+/** A date that is spread over Year, Month and Day, or over Year and `13 Jan`, is gathered in its last column. */
+function gatherDates(headings: string[], rows: Row[]): void {
+  const names = headings.map(fold);
+  const [year = -1, month = -1] = [YEAR, MONTH].map((name) => names.findIndex((text) => name.test(text)));
+  if (year < 0) return;
+  names.forEach((name, day) => {
+    if (!DAY.test(name)) return;
+    for (const { cells } of rows) {
+      if (!cells[day] || readDate(cells[day])) continue;
+      const hasMonth = !/^\d\d?$/.test(cells[day]);
+      const whole = hasMonth
+        ? `${cells[day]}/${cells[year]}`
+        : `${cells[year]}/${cells[month]}/${cells[day]}`;
+      if (!readDate(whole)) continue;
+      cells[day] = whole;
+      cells[year] = '';
+      if (!hasMonth) cells[month] = '';
+      if (name !== 'date') headings[day] = 'Date';
+    }
+  });
 }
 
 export function tableIn({ name, rows }: Sheet): Table | undefined {
@@ -72,11 +106,13 @@ export function tableIn({ name, rows }: Sheet): Table | undefined {
   const isHeaderAgain = ({ cells }: Row): boolean =>
     index >= 0 && headings.every((heading, column) => heading === (cells[column] ?? ''));
   const isRuledLine = ({ cells }: Row): boolean => cells.every((cell) => /^[\s`:=_-]*$/.test(cell));
+  const values = body.filter((row) => !isHeaderAgain(row) && !isRuledLine(row));
+  gatherDates(headings, values);
   return {
     name,
     headings,
     above: rows.slice(0, Math.max(index, 0)),
-    rows: body.filter((row) => !isHeaderAgain(row) && !isRuledLine(row)),
+    rows: values,
     isExport,
   };
 }

@@ -65,6 +65,10 @@ export function readTime(cell: string): WrittenTime | undefined {
   return time ? { time, end } : undefined;
 }
 
+/** `7:30` or `7.30–9:00`, with no am or pm. */
+export const lacksHalfOfDay = (cell: string): boolean =>
+  /^([1-9]|1[01])[:.][0-5]\d( ?[-–—] ?([1-9]|1[01])[:.][0-5]\d)?$/.test(cell);
+
 export function minutesBetween(start: TimeOfDay, end: TimeOfDay): number {
   const minutesOf = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
   return (minutesOf(end) - minutesOf(start) + 1440) % 1440;

@@ -50,6 +50,8 @@ export interface Score {
   value: number;
   /** The top of the scale, where the cell states it. */
   outOf?: number;
+  /** It is a row of stars, which has five unless it shows more. */
+  isDrawn?: boolean;
 }
 
 /** `4`, `3,5`, `8/10`, `4 stars`, `80%` or `★★★★☆`. */
@@ -57,7 +59,10 @@ export function readScore(cell: string): Score | undefined {
   const plain = readNumber(cell);
   if (plain !== undefined) return { value: plain };
   if (cell.length > 30) return undefined;
-  if (/^[★⭐*][★⭐*☆\ufe0f ]*$/.test(cell)) return { value: cell.match(/[★⭐*]/g)!.length };
+  if (/^[★⭐*][★⭐*☆\ufe0f ]*$/.test(cell)) {
+    const hasTen = cell.match(/[★⭐*☆]/g)!.length === 10;
+    return { value: cell.match(/[★⭐*]/g)!.length, outOf: hasTen ? 10 : undefined, isDrawn: true };
+  }
   const [, number = '', outOf, percent] =
     /^([\d.,]+) ?(?:(?:\/|out of|of) ?([1-9]\d*)|(%))? ?(?:stars?|[★⭐*]\ufe0f?)?$/i.exec(cell) ?? [];
   const value = readNumber(number);
