@@ -13,7 +13,7 @@ const addContact = (journal, values) =>
 async function search(journal, query) {
   const terms = termsOf(query);
   return {
-    people: (await searchPeople(journal, terms)).map(({ name }) => name),
+    people: (await searchPeople(journal, terms)).people.map(({ name }) => name),
     activities: (await searchActivities(journal, terms, null)).activities.map(({ id }) => id),
   };
 }
@@ -115,7 +115,7 @@ test('any piece of any stored text finds its record, and is shown', async () => 
       const { contact, activity } = homes[where](text);
       if (contact) {
         await addContact(journal, { id: 'one', name: 'One', ...contact });
-        expect((await searchPeople(journal, terms)).map(({ id }) => id)).toContain('one');
+        expect((await searchPeople(journal, terms)).people.map(({ id }) => id)).toContain('one');
       }
       if (activity) {
         const id = await addActivity(journal, activity);

@@ -14,12 +14,20 @@ export interface FoundPerson extends Person {
   notes: string;
 }
 
+export interface FoundPeople {
+  people: FoundPerson[];
+  count: number;
+}
+
 export type SearchCursor = Place;
 
 export interface FoundActivities {
   activities: Activity[];
   next: SearchCursor | null;
 }
+
+/** As many people as are read until all are asked for. More would push the activities out of sight. */
+export const FIRST_PEOPLE = 5;
 
 const PAGE_SIZE = 30;
 
@@ -29,14 +37,20 @@ const BY_TEXT: Condition = ['activities a indexed by activities_by_text'];
 // A contact's searchable text has their name as its first line.
 const IN_NAME = 'instr(searchText, ?) between 1 and instr(searchText || char(10), char(10))';
 
-/** By name, and first those whose own name holds a word. */
-export const searchPeople = (reader: Reader, terms: readonly string[]): Promise<FoundPerson[]> =>
-  reader.all<FoundPerson>(
-    `select id, name, nickname, howMet, phone, email, notes from contacts
-     where ${terms.map(() => 'instr(searchText, ?)').join(' and ')}
-     order by ${terms.map(() => IN_NAME).join(' or ')} desc, searchText, id`,
-    [...terms, ...terms],
+/** By name, and first those whose own name holds a word. `count` is of all who match, whatever the limit. */
+export async function searchPeople(
+  reader: Reader,
+  terms: readonly string[],
+  limit = -1,
+): Promise<FoundPeople> {
+  const matching = `from contacts where ${terms.map(() => 'instr(searchText, ?)').join(' and ')}`;
+  const people = await reader.all<FoundPerson & { count: number }>(
+    `select id, name, nickname, howMet, phone, email, notes, (select count(*) ${matching}) count ${matching}
+     order by ${terms.map(() => IN_NAME).join(' or ')} desc, searchText, id limit ?`,
+    [...terms, ...terms, ...terms, limit],
   );
+  return { people, count: people[0]?.count ?? 0 };
+}
 
 /** The rows through which an activity is found, beside its own text. */
 const MENTIONS = [

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import type { ColorName } from './palettes';
 import { useColors } from './theme';
@@ -14,11 +15,16 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the name. */
-export function Icon({ shape: Shape, size = 22, color = 'text', filled }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  shape: Shape,
+  size = 22,
+  color = 'text',
+  filled,
+}: Props): ReactNode {
   const ink = useColors()[color];
   return (
     <Shape size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.9} style={FIXED} aria-hidden />
   );
-}
+});
 
 const FIXED = { flexShrink: 0 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -42,13 +43,22 @@ export function Stars({ value, size = 15 }: { value: number; size?: number }): R
   );
 }
 
+// An editor renders again at each letter that is typed in it.
+const BigStar = memo(function BigStar({ lit }: { lit: boolean }): ReactNode {
+  const { accent, outline } = useColors();
+  return (
+    <Svg width={34} height={34} viewBox={`0 0 ${BOX} ${BOX}`} strokeWidth={1.3} strokeLinejoin="round">
+      <Path d={PATHS[0]} fill={lit ? accent : 'none'} stroke={lit ? accent : outline} />
+    </Svg>
+  );
+});
+
 interface StarsFieldProps extends FieldProps {
   value: number | null;
   onChange: (value: number) => void;
 }
 
 export function StarsField({ value, onChange, ...field }: StarsFieldProps): ReactNode {
-  const { accent, outline } = useColors();
   return (
     <Field {...field} style={styles.field}>
       <View role="radiogroup" aria-label={field.label} style={styles.row}>
@@ -63,15 +73,7 @@ export function StarsField({ value, onChange, ...field }: StarsFieldProps): Reac
               onPress={() => onChange(score)}
               style={styles.star}
             >
-              <Svg
-                width={34}
-                height={34}
-                viewBox={`0 0 ${BOX} ${BOX}`}
-                strokeWidth={1.3}
-                strokeLinejoin="round"
-              >
-                <Path d={PATHS[0]} fill={lit ? accent : 'none'} stroke={lit ? accent : outline} />
-              </Svg>
+              <BigStar lit={lit} />
             </Touchable>
           );
         })}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialsOf } from '@/domain/people';
@@ -13,7 +14,13 @@ import { useJournal } from '../shell/useJournal';
 import { usePhoto } from './usePhoto';
 
 /** A person's first photo, or their initials. Decoration only: the name stands beside it. */
-export function Avatar({ person, size = 44 }: { person: Person; size?: number }): ReactNode {
+export const Avatar = memo(function Avatar({
+  person,
+  size = 44,
+}: {
+  person: Person;
+  size?: number;
+}): ReactNode {
   const styles = useStyles();
   const journal = useJournal();
   // Not useJournalQuery, which needs a screen around it: an avatar may be in a sheet.
@@ -35,7 +42,7 @@ export function Avatar({ person, size = 44 }: { person: Person; size?: number })
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   disc: {

@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_NAMES } from '@/domain/people';
@@ -17,7 +18,7 @@ interface Props {
   onPress: (person: ListedPerson) => void;
 }
 
-export function PersonRow({ person, onPress }: Props): ReactNode {
+export const PersonRow = memo(function PersonRow({ person, onPress }: Props): ReactNode {
   const { name, nickname, howMet, status, activityCount, averageRating, lastSeen } = person;
   const about = [status !== 'active' && STATUS_NAMES[status], nickname || howMet].filter(Boolean).join(' · ');
   const rating = averageRating && figure(averageRating, 1);
@@ -51,7 +52,7 @@ export function PersonRow({ person, onPress }: Props): ReactNode {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

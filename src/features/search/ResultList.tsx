@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Activity } from '@/domain/records';
@@ -19,13 +18,11 @@ type Item =
   | { type: 'more'; id: string; count: number }
   | { type: 'activity'; id: string; activity: Activity };
 
-// More would push the activities out of sight.
-const FIRST_PEOPLE = 4;
-
-function itemsOf({ people, activities }: Results, allPeople: boolean): Item[] {
-  const shown = allPeople || people.length <= FIRST_PEOPLE + 1 ? people : people.slice(0, FIRST_PEOPLE);
+function itemsOf({ people, count, activities }: Results): Item[] {
+  // The row that offers the others takes the last one's place.
+  const shown = count > people.length ? people.slice(0, -1) : people;
   const personItems = shown.map((person): Item => ({ type: 'person', id: `person ${person.id}`, person }));
-  if (shown !== people) personItems.push({ type: 'more', id: 'more', count: people.length - shown.length });
+  if (shown !== people) personItems.push({ type: 'more', id: 'more', count: count - shown.length });
   const under = (id: string, items: Item[]): Item[] =>
     items.length ? [{ type: 'heading', id }, ...items] : [];
   return [
@@ -37,10 +34,15 @@ function itemsOf({ people, activities }: Results, allPeople: boolean): Item[] {
   ];
 }
 
-export function ResultList({ results, onEnd }: { results: Results; onEnd: () => void }): ReactNode {
-  const [allPeople, setAllPeople] = useState(false);
+interface Props {
+  results: Results;
+  onEnd: () => void;
+  onAllPeople: () => void;
+}
+
+export function ResultList({ results, onEnd, onAllPeople }: Props): ReactNode {
   const { terms } = results;
-  const items = itemsOf(results, allPeople);
+  const items = itemsOf(results);
   const endsGroup = (index: number): boolean => (items[index]?.type ?? 'heading') === 'heading';
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
@@ -60,7 +62,7 @@ export function ResultList({ results, onEnd }: { results: Results; onEnd: () => 
             title={`Show ${countOf(item.count, 'other')}`}
             color="accent"
             trailing={null}
-            onPress={() => setAllPeople(true)}
+            onPress={onAllPeople}
           />
         )}
       </GroupItem>

@@ -19,10 +19,17 @@ import { startingSearch } from './startingSearch';
 import { useSearch } from './useSearch';
 
 function Found({ terms }: { terms: string[] }): ReactNode {
-  const { query, readMore } = useSearch(terms);
+  const { query, readMore, readAllPeople } = useSearch(terms);
   return (
     <Loaded query={query}>
-      {(results) => <ResultList key={results.terms.join(' ')} results={results} onEnd={readMore} />}
+      {(results) => (
+        <ResultList
+          key={results.terms.join(' ')}
+          results={results}
+          onEnd={readMore}
+          onAllPeople={readAllPeople}
+        />
+      )}
     </Loaded>
   );
 }

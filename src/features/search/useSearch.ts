@@ -1,15 +1,15 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import type { Activity } from '@/domain/records';
-import { searchActivities, searchPeople } from '@/journal/search';
-import type { FoundActivities, FoundPerson, SearchCursor } from '@/journal/search';
+import { FIRST_PEOPLE, searchActivities, searchPeople } from '@/journal/search';
+import type { FoundActivities, FoundPeople, SearchCursor } from '@/journal/search';
 import type { LoadedProps } from '../shell/Loaded';
 import { useJournal } from '../shell/useJournal';
 
-export interface Results {
+export interface Results extends FoundPeople {
   /** The words that these results are for. They trail the field while a search is under way. */
   terms: readonly string[];
-  people: FoundPerson[];
   activities: Activity[];
 }
 
@@ -20,19 +20,22 @@ const joinPages = ({ pages }: { pages: ResultsPage[] }): Results => ({
   activities: pages.flatMap((page) => page.activities),
 });
 
-/** Everyone who matches, and the activities a page at a time. It follows each write. */
+/** The first people who match, and the activities a page at a time. It follows each write. */
 export function useSearch(terms: readonly string[]): {
   query: LoadedProps<Results>['query'];
   readMore: () => void;
+  readAllPeople: () => void;
 } {
   const journal = useJournal();
+  const [unfolded, setUnfolded] = useState<string>();
+  const limit = unfolded === terms.join(' ') ? undefined : FIRST_PEOPLE;
   const query = useInfiniteQuery({
-    queryKey: ['search', terms],
+    queryKey: ['search', terms, limit],
     async queryFn({ pageParam: after, signal }): Promise<ResultsPage> {
-      const people = after ? [] : await searchPeople(journal, terms);
+      const people = after ? { people: [], count: 0 } : await searchPeople(journal, terms, limit);
       // Quick typing must not queue a pass over all activities for each letter.
       if (signal.aborted) throw new Error('A later search took over');
-      return { terms, people, ...(await searchActivities(journal, terms, after)) };
+      return { terms, ...people, ...(await searchActivities(journal, terms, after)) };
     },
     initialPageParam: null as SearchCursor | null,
     getNextPageParam: (page) => page.next,
@@ -40,5 +43,9 @@ export function useSearch(terms: readonly string[]): {
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
-  return { query, readMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })) };
+  return {
+    query,
+    readAllPeople: () => setUnfolded(terms.join(' ')),
+    readMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+  };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Journal } from '@/journal/journal';
 import { sweepDraftPhotos } from '@/journal/photos';
+import { loadOtherScreens } from '@/platform/screens/screens';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
 import { useWaitingBackup } from '../backup/chosenBackup';
@@ -34,6 +35,7 @@ function Screens(): ReactNode {
   useLastingRoot();
   useReopenedDrafts();
   useWaitingBackup();
+  useEffect(() => void loadOtherScreens(), []);
   return (
     <Stack
       screenOptions={{

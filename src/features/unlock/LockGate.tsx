@@ -8,6 +8,7 @@ import type { Stage } from '@/lock/state';
 import { sweepCache } from '@/platform/cache/cache';
 import { storage } from '@/platform/database/storage';
 import { keystore } from '@/platform/keystore/keystore';
+import { loadFirstScreen } from '@/platform/screens/screens';
 import { UiProvider } from '@/ui/UiProvider';
 import { Cover } from './Cover';
 import { FailedScreen } from './FailedScreen';
@@ -35,8 +36,11 @@ const SCREENS: Record<Exclude<Stage<Journal>['name'], 'open'>, ComponentType> = 
 
 const clock = { wallMs: () => Date.now(), monotonicMs: () => performance.now() };
 
+const openBesideScreen: typeof openJournal = async (...where) =>
+  (await Promise.all([openJournal(...where), loadFirstScreen()]))[0];
+
 const newLock = (): Lock<Journal> =>
-  createLock({ clock, storage, keystore, createJournal, openJournal, sweepCache });
+  createLock({ clock, storage, keystore, createJournal, openJournal: openBesideScreen, sweepCache });
 
 function Unlocked({ children }: { children: ReactNode }): ReactNode {
   return <PinRequestContext value={useState<PinRequest | null>(null)}>{children}</PinRequestContext>;
