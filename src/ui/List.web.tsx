@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { FULL_BLEED } from './fullBleed.web';
 import type { ListProps } from './List';
 
 /**
@@ -7,5 +8,7 @@ import type { ListProps } from './List';
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
  */
 export function List<T>({ getItemType, keyboardDismissMode, ...rest }: ListProps<T>): ReactNode {
-  return <FlatList {...rest} initialNumToRender={12} windowSize={5} onEndReachedThreshold={2} />;
+  return (
+    <FlatList {...rest} style={FULL_BLEED} initialNumToRender={12} windowSize={5} onEndReachedThreshold={2} />
+  );
 }
