@@ -151,6 +151,8 @@ test('the further pages', async ({ page }) => {
 
     await page.reload();
     await unlock(page);
+    await openTrends(page, '2Y');
+    await button(page, 'For a clinic visit').click();
     await expect(text(page, '3 partners since 1 Aug 2026')).toBeVisible();
     await expect(rowsWith(page, /./).filter({ hasText: 'Last on' })).toHaveText([
       /^Mary-KateLast on 13 Nov 2026\s4 times, 1 without/,

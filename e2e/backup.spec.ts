@@ -157,6 +157,11 @@ test('Export writes the spreadsheet after the PIN, and the reminder can be put a
   await expect(page.getByText(/anyone who gets it can read it/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();
+  await expect(field(page, 'PIN')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, 'PIN')).toBeHidden();
+  await button(page, 'Export').click();
+  await button(page, 'Save').click();
   await field(page, 'PIN').fill(PIN);
   const text = readFileSync(await (await downloadBy(page, 'Continue')).path(), 'utf8');
   expect(text.match(/^\d{4}-\d\d-\d\d,/gm)).toHaveLength(420);

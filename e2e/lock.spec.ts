@@ -148,6 +148,7 @@ test('while locked, no route, Back press or leftover shows the journal', async (
   for (const path of ['/people', '/settings', '/no/such/page', `/entry/edit?id=${id}`, `/entry/${id}`]) {
     await page.goto(path);
     await expectNothingShown();
+    await expect(page).toHaveURL(`${baseURL}/`);
   }
   await unlock(page, DECOY);
   await expect(emptyState(page)).toBeVisible();

@@ -17,7 +17,7 @@ import { holdings, sizeOf } from './wording';
 
 export function BackUpScreen(): ReactNode {
   const journal = useJournal();
-  const job = useJob();
+  const job = useJob('Stopped. No backup was made.');
   const [made, setMade] = useState<MadeBackup | null>(null);
 
   async function make(passphrase: string, report: Report): Promise<void> {

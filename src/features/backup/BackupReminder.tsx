@@ -27,7 +27,7 @@ export function BackupReminder(): ReactNode {
             icon={Archive}
             title="Much is new. Keep a safe copy?"
             trailing={null}
-            onPress={() => router.push(routes.data('backup'))}
+            onPress={() => router.navigate(routes.data('backup'))}
           />
         </View>
         <IconButton

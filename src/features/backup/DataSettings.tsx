@@ -34,9 +34,9 @@ export function DataSettings({ children }: { children?: ReactNode }): ReactNode 
       footer={`${lastBackup}\nImport reads a spreadsheet, contacts, a calendar or Apple Health.`}
     >
       {children}
-      <Row icon={Archive} title="Back up" onPress={() => router.push(routes.data('backup'))} />
+      <Row icon={Archive} title="Back up" onPress={() => router.navigate(routes.data('backup'))} />
       <Row icon={ArchiveRestore} title="Restore" onPress={() => attempt(chooseBackup)} />
-      <Row icon={FileOutput} title="Export" onPress={() => router.push(routes.data('export'))} />
+      <Row icon={FileOutput} title="Export" onPress={() => router.navigate(routes.data('export'))} />
     </Group>
   );
 }

@@ -8,8 +8,9 @@ import { changesNothing } from '@/journal/merge/plan';
 import type { MergeSummary } from '@/journal/merge/plan';
 import { newLooseDatabase } from '@/platform/database/loose';
 import { pickFile } from '@/platform/files/pickFile';
+import type { PickedFile } from '@/platform/files/pickedFile';
 import type { Backup } from '@/transfer/backup/read';
-import { openBackup, previewRestore, restore } from '@/transfer/backup/restore';
+import { checkLooks, openBackup, previewRestore, restore } from '@/transfer/backup/restore';
 import { Button } from '@/ui/Button';
 import { Group } from '@/ui/Group';
 import { ChoiceRow, Row } from '@/ui/Row';
@@ -39,13 +40,21 @@ export function RestoreScreen(): ReactNode {
   const [passphrase, setPassphrase] = useState('');
   const [shown, setShown] = useState(false);
   const [opened, setOpened] = useState<Opened | null>(null);
+  const [misfit, setMisfit] = useState<{ file: PickedFile; problem: string }>();
 
   useEffect(() => chosenBackup.give(journal, undefined), [journal]);
   useEffect(() => () => file?.close(), [file]);
+  // A file that is plainly something else says so before anyone types a passphrase for it.
+  useEffect(
+    () => void (file && checkLooks(file).catch((error) => setMisfit({ file, problem: explain(error) }))),
+    [file],
+  );
   useEffect(() => () => letGo(opened?.backup), [opened]);
 
   if (!file) return <Gone />;
   if (opened) return <Merge {...opened} />;
+
+  const failure = misfit?.file === file ? misfit.problem : job.failure;
 
   const open = (): Promise<void> =>
     job.run(async (report) => {
@@ -65,7 +74,10 @@ export function RestoreScreen(): ReactNode {
   const chooseAnother = (): Promise<void> => job.run(async () => setFile((await pickFile()) ?? file));
 
   return (
-    <Page title="Restore" footer={<JobFooter job={job} doing="Checking" action="Open" onPress={open} />}>
+    <Page
+      title="Restore"
+      footer={<JobFooter job={{ ...job, failure }} doing="Checking" action="Open" onPress={open} />}
+    >
       <Group>
         <Row icon={FileLock} title={file.name} detail={sizeOf(file.size)} />
         <Button label="Choose another file" look="plain" disabled={job.busy} onPress={chooseAnother} />
@@ -94,7 +106,7 @@ export function RestoreScreen(): ReactNode {
 function Merge({ backup, summary }: Opened): ReactNode {
   const journal = useJournal();
   const toast = useToast();
-  const job = useJob();
+  const job = useJob('Restore stopped. Nothing was changed.');
 
   async function add(report: Report): Promise<void> {
     report(0);

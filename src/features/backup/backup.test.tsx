@@ -24,8 +24,12 @@ test('a journal moves to a new phone, whose copy came without its key', async ()
   await renderApp();
   await setPin();
   await press('Settings');
-  device.chosenFile = { name: 'old.bak', content: FIXTURE };
+  device.chosenFile = { name: 'dates.csv', content: 'Date,Who' };
   await press('Restore');
+  await screen.findByText(/not a Diary backup/);
+  device.chosenFile = { name: 'old.bak', content: FIXTURE };
+  await press('Choose another file');
+  await screen.findByText('old.bak');
   await open('not the passphrase');
   await screen.findByText(/^Wrong passphrase/);
   await open();

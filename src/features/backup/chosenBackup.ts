@@ -17,7 +17,7 @@ export const waitingBackup = new WeakMap<Lock<Journal>, PickedFile>();
 
 export function startRestore(journal: Journal, file: PickedFile): void {
   chosenBackup.give(journal, file);
-  router.push(routes.data('restore'));
+  router.navigate(routes.data('restore'));
 }
 
 /** Opens the file chooser, and lets the file wait unless `goOn` answers no. */

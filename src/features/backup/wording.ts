@@ -1,7 +1,12 @@
 import { countOf } from '@/domain/text';
 
 export const sizeOf = (bytes: number): string =>
-  bytes < 999_500 ? `${Math.round(bytes / 1000)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
+  bytes < 999_000 ? `${Math.ceil(bytes / 1000)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
 
-export const holdings = (activities: number, people: number, photos: number): string =>
-  `${countOf(activities, 'activity', 'activities')}, ${countOf(people, 'person', 'people')} and ${countOf(photos, 'photo')}`;
+export function holdings(activities: number, people: number, photos: number): string {
+  const [first, second] = [
+    countOf(activities, 'activity', 'activities'),
+    countOf(people, 'person', 'people'),
+  ];
+  return photos > 0 ? `${first}, ${second} and ${countOf(photos, 'photo')}` : `${first} and ${second}`;
+}

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { explain } from '@/domain/failure';
 import type { Report } from '@/journal/merge/contents';
 import { Waiting } from '@/lock/wait';
+import { useToast } from '@/ui/toast';
 
 export interface Job {
   /** Does nothing while the last one is still under way, so that a double press is one. */
@@ -17,8 +18,9 @@ export interface Job {
 
 class Cancelled extends Error {}
 
-/** One piece of work at a time, with its progress and its failure. */
-export function useJob(): Job {
+/** One piece of work at a time, with its progress and its failure. `stopped` is said if it is cancelled. */
+export function useJob(stopped?: string): Job {
+  const toast = useToast();
   const [busy, setBusy] = useState(false);
   const [share, setShare] = useState<number | null>(null);
   const [failure, setFailure] = useState<string>();
@@ -40,6 +42,7 @@ export function useJob(): Job {
         setShare(Math.floor(done * 100) / 100);
       });
     } catch (error) {
+      if (current.cancelled && stopped) toast({ message: stopped });
       // A wait has its own countdown on screen.
       if (!current.cancelled && !(error instanceof Waiting)) setFailure(explain(error));
     }

@@ -57,7 +57,7 @@ function Stages({ children }: Props): ReactNode {
     <UiProvider>
       {journal && <Unlocked>{children(journal)}</Unlocked>}
       {Screen && <Screen />}
-      <ForgetHistory open={journal !== null} />
+      {name !== 'open' && name !== 'starting' && <ForgetHistory />}
       {!active && <Cover />}
     </UiProvider>
   );

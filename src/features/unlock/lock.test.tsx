@@ -108,6 +108,8 @@ test('Acceptance 11: Decoy vault', async () => {
   await restartApp({ url: '/people' });
   await lockScreen();
   expect(everythingShown()).not.toMatch(/Sam|People/);
+  await unlock();
+  await screen.findByRole('button', { name: 'Add activity' });
 });
 
 test('Change PIN takes the current one, and then only the new one opens', async () => {

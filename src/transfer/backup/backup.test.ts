@@ -19,7 +19,7 @@ import { importSample } from '@test/support/sampleJournal';
 import { generateJournal } from '../../../bench/generateJournal';
 import { backUp } from './backUp';
 import { columnsOf, TABLE_NAMES } from './format';
-import { checkPassphrase, suggestPassphrase } from './passphrase';
+import { checkPassphrase, spellingsOf, suggestPassphrase } from './passphrase';
 
 async function someJournal(size = {}) {
   const journal = await emptyJournal();
@@ -193,6 +193,22 @@ test('a passphrase has twelve characters, and a suggested one is fit and new', (
   ).toEqual([false, true, false, false]);
   expect(suggestPassphrase()).toMatch(/^([0-9a-z]{4}-){4}[0-9a-z]{4}$/);
   expect(suggestPassphrase()).not.toBe(suggestPassphrase());
+});
+
+test.each([
+  ['correct horse', ' correct horse \n'],
+  [`Sam's "good" dog`, 'Sam’s “good” dog'],
+  ['Sam’s “good” dog', `Sam's "good" dog`],
+  ['7k2m-q9xa-0b3c-4d5e-6f7g', '7K2M Q9XA 0B3C 4D5E 6F7G'],
+])('the passphrase %j may be typed as %j', (chosen, typed) => {
+  expect(spellingsOf(typed)).toContain(chosen);
+});
+
+test('no backup is made under a space that nobody would write down, and other keyboards open one', async () => {
+  expect(checkPassphrase('correct horse ')).toMatch(/Remove the space/);
+  expect(spellingsOf('Correct horse')).toEqual(['Correct horse']);
+  const bytes = await backupOf(await emptyJournal(), { passphrase: 'Sam’s good dog', stretched: true });
+  expect(await refusalOf(bytes, { passphrase: "Sam's good dog ", stretched: true })).toBeUndefined();
 });
 
 test('a reminder is due after 25 new activities, and not for those that came from a backup', async () => {

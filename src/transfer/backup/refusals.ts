@@ -1,14 +1,18 @@
 import { Refusal } from '@/domain/failure';
 
 export const notABackup = (): Refusal =>
-  new Refusal('This file is not a Diary backup. A backup is named like diary-2026-11-18.bak.');
+  new Refusal(
+    'This file is not a Diary backup. Choose the one whose name ends in .bak. A spreadsheet or contacts open with Import.',
+  );
 
 export const cutOrForeign = (): Refusal =>
   new Refusal('This file is cut short, or is not a Diary backup. Copy the backup again, or choose another.');
 
+export class WrongPassphrase extends Refusal {}
+
 // Encryption leaves no way to tell a wrong passphrase from a change to the file's first page.
 export const wrongPassphrase = (): Refusal =>
-  new Refusal(
+  new WrongPassphrase(
     'Wrong passphrase. Check its capitals, dashes and spaces. If it is right, the file is damaged or is not a backup.',
   );
 

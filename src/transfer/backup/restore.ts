@@ -4,17 +4,18 @@ import type { Report } from '@/journal/merge/contents';
 import { planMerge, summarise } from '@/journal/merge/plan';
 import type { MergeSummary } from '@/journal/merge/plan';
 import { writePreference } from '@/journal/preferences';
-import type { NewLooseDatabase } from '@/platform/database/looseDatabase';
+import type { LooseDatabase, NewLooseDatabase } from '@/platform/database/looseDatabase';
 import type { PickedFile } from '@/platform/files/pickedFile';
 import { PAGE_BYTES } from './format';
+import { spellingsOf } from './passphrase';
 import { readBackup } from './read';
 import type { Backup } from './read';
-import { cutOrForeign, damaged, notABackup, wrongPassphrase } from './refusals';
+import { cutOrForeign, damaged, notABackup, WrongPassphrase, wrongPassphrase } from './refusals';
 
 const SLICE_BYTES = 256 * PAGE_BYTES;
 
 /** Refuses, from its first page, a file that is plainly something else. */
-async function checkLooks(picked: PickedFile): Promise<void> {
+export async function checkLooks(picked: PickedFile): Promise<void> {
   const start = await picked.read(0, PAGE_BYTES);
   // A page of ciphertext holds all 256 values of a byte, or very nearly. Text and plain databases do not.
   if (new Set(start).size < 240) throw notABackup();
@@ -33,6 +34,17 @@ async function* slicesOf(picked: PickedFile, report: Report): AsyncGenerator<Uin
   }
 }
 
+async function readUnder(file: LooseDatabase, typed: string, now: number, report: Report): Promise<Backup> {
+  for (const passphrase of spellingsOf(typed)) {
+    try {
+      return await readBackup(file, passphrase, now, report);
+    } catch (error) {
+      if (!(error instanceof WrongPassphrase)) throw error;
+    }
+  }
+  throw wrongPassphrase();
+}
+
 /** Opens and checks a copy of the chosen file, which itself is only read. Closing the backup deletes the copy. */
 export async function openBackup(
   picked: PickedFile,
@@ -42,12 +54,12 @@ export async function openBackup(
   report: Report,
 ): Promise<Backup> {
   await checkLooks(picked);
-  if (!passphrase || passphrase.includes('\0')) throw wrongPassphrase();
+  if (passphrase.includes('\0')) throw wrongPassphrase();
   const file = await newFile('incoming.bak');
   const discard = (): Promise<void> => file.discard().catch(() => undefined);
   try {
     await file.fill(slicesOf(picked, (share) => report(0.15 * share)));
-    const backup = await readBackup(file, passphrase, now, (share) => report(0.15 + 0.85 * share));
+    const backup = await readUnder(file, passphrase, now, (share) => report(0.15 + 0.85 * share));
     return { ...backup, close: () => backup.close().finally(discard) };
   } catch (error) {
     await discard();
