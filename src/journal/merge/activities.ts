@@ -3,17 +3,22 @@ import type { Origin, Rows, Stamps } from '../schema';
 import { isAsImported, noChanges } from './changes';
 import type { Changes, Union } from './changes';
 import { byId, groupBy } from './contents';
-import type { Link } from './contents';
+import type { Contents, Link } from './contents';
+import { findTwins } from './twins';
 
 type ActivityRow = Rows['activities'];
 type RatingRow = Rows['ratings'];
 
 /** As much of an activity here as a merge needs. */
-export type Outline = Pick<ActivityRow, 'id' | 'kind' | 'startAt'> & Stamps & Origin;
+export type Outline = Pick<
+  ActivityRow,
+  'id' | 'kind' | 'startAt' | 'durationMin' | 'protection' | 'cancelled' | 'searchText'
+> &
+  Stamps &
+  Origin;
 
-interface Side<Activity> {
+export interface Side<Activity> extends Omit<Contents, 'activities' | 'photos' | 'preferences'> {
   activities: Activity[];
-  ratings: RatingRow[];
 }
 
 interface Version {
@@ -69,16 +74,18 @@ export function mergeActivities(ours: Side<Outline>, theirs: Side<ActivityRow>):
     ({ fingerprint }) => fingerprint!,
   );
 
+  const onlyThere: ActivityRow[] = [];
+  const onlyHere = new Map(here);
+
   for (const activity of theirs.activities) {
-    const theirRating = ratingsThere.get(activity.id);
     const same = here.get(activity.id) ?? importedOnlyHere.get(activity.fingerprint ?? '')?.shift();
     if (!same) {
-      activities.added.push(activity);
-      if (theirRating) ratings.added.push(theirRating);
-      outcomes.set(activity.id, { id: activity.id, winner: 'theirs' });
+      onlyThere.push(activity);
       continue;
     }
 
+    onlyHere.delete(same.id);
+    const theirRating = ratingsThere.get(activity.id);
     const { id } = same;
     const ourRating = ratingsHere.get(id);
     const { winner, rating } = settle(
@@ -95,6 +102,17 @@ export function mergeActivities(ours: Side<Outline>, theirs: Side<ActivityRow>):
     } else if (!ourRating) ratings.added.push({ ...rating, activityId: id, satisfaction });
     else if (rating !== ourRating || satisfaction !== rating.satisfaction)
       ratings.updated.push({ ...rating, id: ourRating.id, activityId: id, satisfaction });
+  }
+
+  const { originalOf, replaced } = findTwins(ours, [...onlyHere.values()], theirs, onlyThere);
+  activities.removedIds = [...replaced];
+  for (const id of replaced) if (ratingsHere.has(id)) ratings.removedIds.push(ratingsHere.get(id)!.id);
+  for (const activity of onlyThere) {
+    const original = originalOf.get(activity.id);
+    outcomes.set(activity.id, { id: original ?? activity.id, winner: original ? 'ours' : 'theirs' });
+    if (original) continue;
+    activities.added.push(activity);
+    if (ratingsThere.has(activity.id)) ratings.added.push(ratingsThere.get(activity.id)!);
   }
   return changes;
 }
@@ -114,8 +132,9 @@ export function mergeLinks(
   ours: Link[],
   theirs: Link[],
   targets: Union<{ id: string }>,
-  outcomes: ActivityChanges['outcomes'],
+  { activities, outcomes }: ActivityChanges,
 ): LinkChanges {
+  const replaced = new Set(activities.removedIds);
   const winners = new Map([...outcomes.values()].map(({ id, winner }) => [id, winner]));
   const knownThere = new Set(targets.idOf.values());
   const newHere = byId(targets.added);
@@ -124,6 +143,7 @@ export function mergeLinks(
   const wanted = new Map<string, Link>();
   const want = (link: Link): unknown => wanted.set(keyOf(link), link);
   for (const link of ours) {
+    if (replaced.has(link.activityId)) continue;
     const targetId = targets.successorOf.get(link.targetId) ?? link.targetId;
     if (winners.get(link.activityId) !== 'theirs' || !knownThere.has(targetId)) want({ ...link, targetId });
   }

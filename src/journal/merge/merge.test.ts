@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { includesSex } from '@/domain/activity';
 import { BLANK_CONTACT } from '@/domain/records';
+import { exportActivities } from '@/transfer/export/csv';
 import { backupOf, restoreInto } from '@test/support/backups';
 import { dumpOf } from '@test/support/dump';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
@@ -176,6 +177,26 @@ describe.each([
       expected = [...later, ...earlier];
     });
     expect([...(await photoIdsOf(journal, 'sam'))]).toEqual(expected);
+  });
+
+  test('an export that was imported on the other side is there once, beside what differs from it', async () => {
+    const [here, there] = [await emptyJournal(), await emptyJournal()];
+    const [old, fresh] = order([here, there]);
+    await importSample(old);
+    for (const id of ['a', 'b']) await addActivity(old, { id, kind: 'both', people: ['Kit'], tags: ['gig'] });
+    await rateActivity(old, 'a', RATING, NOW);
+    await importFile(fresh, 'export.csv', (await exportActivities(old, NOW)).bytes, T1);
+    await importFile(fresh, 'more.csv', 'Date,Type,People\n2026-01-05,date,Kit', T1);
+    await importFile(old, 'other.csv', 'Date,Type,People\n2026-01-05,date,Sam', T1);
+    const counts = async (journal) => {
+      const { activities, contacts, ratings, activityPeople, activityTags } = await dumpOf(journal);
+      return [activities, contacts, ratings, activityPeople, activityTags].map((rows) => rows.length);
+    };
+    const [activities, contacts, ratings, people, tags] = await counts(old);
+
+    expect(await merge(here, there)).toMatchObject({ newActivities: 1 });
+    expect(await counts(here)).toEqual([activities + 1, contacts, ratings, people + 1, tags]);
+    expect(await activityIn(here)).toMatchObject({ people: ['Kit'], tags: ['gig'], rating: RATING });
   });
 
   test('a file imported on both sides is there once, and importing it later undoes no edit', async () => {

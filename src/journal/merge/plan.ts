@@ -18,7 +18,8 @@ export type Plan = { [T in MergedTable]: Changes<Rows[T]> } & Record<LinkTable, 
     preferences: PreferenceRow[];
   };
 
-const OUTLINE = 'id, kind, startAt, createdAt, updatedAt, importId, fingerprint';
+const OUTLINE =
+  'id, kind, startAt, durationMin, protection, cancelled, searchText, createdAt, updatedAt, importId, fingerprint';
 const RATING = 'id, activityId, overall, chemistry, satisfaction, seeAgain, note, searchText, ratedAt';
 
 export async function planMerge(reader: Reader, theirs: Contents): Promise<Plan> {
@@ -26,29 +27,22 @@ export async function planMerge(reader: Reader, theirs: Contents): Promise<Plan>
     'select id, contactId, sortOrder, createdAt from photos where contactId is not null',
   );
   const absorbed = await readAbsorbed(reader);
-  const contacts = mergeContacts(
-    await reader.select('contacts'),
-    theirs.contacts,
-    [...photos, ...theirs.photos],
-    absorbed,
-  );
-  const tags = mergeTags(await reader.select('tags'), theirs.tags, absorbed);
-  const { activities, ratings, outcomes } = mergeActivities(
-    {
-      activities: await rowsOf<Outline>(reader, 'activities', OUTLINE),
-      ratings: await rowsOf<Rows['ratings']>(reader, 'ratings', RATING),
-    },
-    theirs,
-  );
   const linksIn = (table: LinkTable): Promise<Link[]> =>
     rowsOf(reader, table, `activityId, ${LINK_TARGETS[table]} targetId`);
-  const activityPeople = mergeLinks(
-    await linksIn('activityPeople'),
-    theirs.activityPeople,
-    contacts,
-    outcomes,
-  );
-  const activityTags = mergeLinks(await linksIn('activityTags'), theirs.activityTags, tags, outcomes);
+  const ours = {
+    contacts: await reader.select('contacts'),
+    activities: await rowsOf<Outline>(reader, 'activities', OUTLINE),
+    ratings: await rowsOf<Rows['ratings']>(reader, 'ratings', RATING),
+    tags: await reader.select('tags'),
+    activityPeople: await linksIn('activityPeople'),
+    activityTags: await linksIn('activityTags'),
+  };
+  const contacts = mergeContacts(ours.contacts, theirs.contacts, [...photos, ...theirs.photos], absorbed);
+  const tags = mergeTags(ours.tags, theirs.tags, absorbed);
+  const merged = mergeActivities(ours, theirs);
+  const { activities, ratings } = merged;
+  const activityPeople = mergeLinks(ours.activityPeople, theirs.activityPeople, contacts, merged);
+  const activityTags = mergeLinks(ours.activityTags, theirs.activityTags, tags, merged);
 
   const preferences = await reader.all<PreferenceRow>('select name, updatedAt from preferences');
   const setAt = new Map(preferences.map(({ name, updatedAt }) => [name, updatedAt]));
@@ -91,8 +85,9 @@ export function summarise(plan: Plan): MergeSummary {
   return {
     newPeople: namesOf(contacts.added),
     changedPeople: namesOf(contacts.updated),
-    newActivities: activities.added.length,
-    changedActivities: touched.size,
+    // One that takes the place of its own copy is not new.
+    newActivities: activities.added.length - activities.removedIds.length,
+    changedActivities: touched.size + activities.removedIds.length,
     newPhotos: photos.added.length,
     newTags: tags.added.length,
     changedTags: tags.updated.length + tags.removedIds.length,
