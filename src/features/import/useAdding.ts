@@ -6,6 +6,7 @@ import { MOST_PHOTOS, type Photo } from '@/domain/photos';
 import { countOf } from '@/domain/text';
 import { addImport, type CardToAdd, type PeopleChoices } from '@/journal/imports/add';
 import type { NewActivity, NewCard } from '@/journal/imports/match';
+import type { Report } from '@/journal/merge/contents';
 import { preparePhoto } from '@/platform/photos/preparePhoto';
 import { useToast } from '@/ui/toast';
 import { routes } from '../shell/routes';
@@ -54,11 +55,23 @@ export function useAdding(): {
   // The screen can still be pressed while it slides away.
   const isAdded = useRef(false);
 
+  /** Leaving the screen stops the work at its next report, and nothing is left there to say so. */
+  const telling =
+    (report: Report): Report =>
+    (share) => {
+      try {
+        report(share);
+      } catch (stop) {
+        toast({ message: 'The import was stopped. Nothing was added.' });
+        throw stop;
+      }
+    };
+
   const add = ({ activities, cards, people, inWords }: Chosen): Promise<void> =>
     run(async (report) => {
       if (isAdded.current) return;
       report(0);
-      const onProgress = withPauses(report);
+      const onProgress = withPauses(telling(report));
       const prepared = await withPreparedPhotos(cards, onProgress);
       const id = await addImport(journal, { activities, cards: prepared, people }, Date.now(), onProgress);
       isAdded.current = true;

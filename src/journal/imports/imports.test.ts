@@ -83,6 +83,14 @@ test('a file is known whatever was answered about it, and a row that differs in 
   expect(await preview(journal, 'Date,Crush\n2024-01-31,Ana')).toMatchObject({ known: 0 });
 });
 
+test('a file is known when a spreadsheet has changed how its unmatched columns look', async () => {
+  await importFile(journal, 'a.csv', 'Date,Cost,Matched,Kiss\n1/31/24,$45.00,1/13/24,True');
+  expect(await preview(journal, 'Date;Cost;Matched;Kiss\n31.01.2024;45;13.01.2024;TRUE')).toMatchObject({
+    known: 1,
+    activities: [],
+  });
+});
+
 test('adding the same preview twice adds it once', async () => {
   const additions = { ...(await preview(journal, 'Date\n2024-01-31')), people: new Map() };
   await Promise.all([addImport(journal, additions, NOW), addImport(journal, additions, NOW)]);

@@ -35,7 +35,10 @@ const WEEKDAYS_AND_JOINERS = ` monday tuesday wednesday weds thursday friday sat
  segunda terca quarta quinta sexta feira maandag dinsdag woensdag donderdag vrijdag zaterdag zondag
  st nd rd the of on at er del um le`;
 
-const CLOCK = /(?:[\s,]|(\d)t)(\d{1,2}(?::\d\d|h\d\d|(?:\.\d\d)? ?[ap]\.?m).*)$/;
+const CLOCK = /(?:[\s,]|(\d)t)(\d{1,2}(?::\d\d|h(?:\d\d|$)|(?:\.\d\d)? ?uhr|(?:\.\d\d)? ?[ap]\.?m).*)$/;
+
+/** Only behind a year is `20.30` surely no part of the date. */
+const DOTTED_CLOCK = /(\D\d{4},? \d\d?)\.(\d\d)$/;
 
 function monthNamed(word: string): number | undefined {
   const months = MONTHS.filter((names) => word.length >= 3 && names.includes(` ${word}`));
@@ -78,7 +81,7 @@ export function readDate(cell: string): WrittenDate | undefined {
   if (cell.length > 80 || !/[\d０-９]/.test(cell)) return undefined;
   const folded = fold(cell).trim();
   const serial = /^[2-6]\d{4}([.,]\d+)?$/.test(folded) ? Number(folded.replace(',', '.')) : undefined;
-  const text = serial ? dateOfSerial(serial) : folded;
+  const text = serial ? dateOfSerial(serial) : folded.replace(DOTTED_CLOCK, '$1:$2');
   const match = CLOCK.exec(text);
   const days = daysMeantBy(match ? text.slice(0, match.index) + (match[1] ?? '') : text);
   // After ISO's T, `20:00-05:00` is a time with its offset. Seconds tell that from a range.

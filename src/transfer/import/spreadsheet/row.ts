@@ -12,6 +12,7 @@ import {
   minutesBetween,
   readDuration,
   readFractionOfDay,
+  readNumber,
   readOffset,
   readTime,
   type WrittenTime,
@@ -146,6 +147,14 @@ function readRating(cursor: Cursor): RatingValues | null {
   return null;
 }
 
+/** A value apart from how a spreadsheet shows it, which changes when it is saved again: `$45.00` is 45. */
+function withoutFormat(cell: string, { dateOrder }: Layout): string {
+  const number = readNumber(cell.replace(/^[$€£] ?| ?[$€£]$/, ''));
+  const date = readDate(cell);
+  if (number === undefined && date?.days[dateOrder]) return `${date.days[dateOrder]} ${date.clock}`;
+  return String(number ?? cell.toLowerCase());
+}
+
 /** The activity in a row. Throws a Refusal when the row cannot be one. */
 export function readRow(row: Row, layout: Layout): ImportedActivity {
   const cursor: Cursor = { row, layout, aside: { notes: '', remarks: [] } };
@@ -156,9 +165,13 @@ export function readRow(row: Row, layout: Layout): ImportedActivity {
   const protection = valueOf(cursor, 'protection', readProtection, 'yes, no or unknown') ?? null;
   const cancelled = valueOf(cursor, 'cancelled', readCancelled, 'yes or no') === 'yes';
   const rating = readRating(cursor);
-  const others = (layout.columns.other ?? []).map(({ heading, index }) =>
-    row.cells[index] ? `${heading}: ${row.cells[index]}` : '',
-  );
+  const others = (layout.columns.other ?? []).filter(({ index }) => row.cells[index]);
+  const notesWith = (write: (cell: string) => string): string =>
+    joinLines([
+      ...textsOf(cursor, 'notes'),
+      cursor.aside.notes,
+      ...others.map(({ heading, index }) => `${heading}: ${write(row.cells[index]!)}`),
+    ]);
   const activity: ImportedActivity = {
     startAt,
     day,
@@ -169,7 +182,7 @@ export function readRow(row: Row, layout: Layout): ImportedActivity {
     cancelled,
     rating,
     place: textsOf(cursor, 'place')[0] ?? '',
-    notes: joinLines([...textsOf(cursor, 'notes'), cursor.aside.notes, ...others]),
+    notes: notesWith((cell) => cell),
     people: layout.peopleIn(row),
     tags: layout.tagsIn(row),
     line: row.line,
@@ -177,6 +190,7 @@ export function readRow(row: Row, layout: Layout): ImportedActivity {
     meaning: '',
     remarks: cursor.aside.remarks,
   };
-  activity.meaning = meaningOf(activity, activity.people, activity.tags);
+  const notes = notesWith((cell) => withoutFormat(cell, layout));
+  activity.meaning = meaningOf({ ...activity, notes }, activity.people, activity.tags);
   return activity;
 }
