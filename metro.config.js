@@ -10,4 +10,12 @@ const outputs = ['.cache', 'dist', 'test-results'].map((folder) => {
 });
 config.resolver.blockList = [config.resolver.blockList, outputs].flat();
 
+// WatermelonDB loads all of RxJS, unless the bundler picks its other shim, which names the few parts that it uses.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name.replace(/__wmelonRxShim$/, '$&ESM2015').replace('rxjs/dist/esm5/', 'rxjs/'),
+    platform,
+  );
+
 module.exports = config;

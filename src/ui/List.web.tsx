@@ -9,6 +9,13 @@ import type { ListProps } from './List';
  */
 export function List<T>({ getItemType, keyboardDismissMode, ...rest }: ListProps<T>): ReactNode {
   return (
-    <FlatList {...rest} style={FULL_BLEED} initialNumToRender={12} windowSize={5} onEndReachedThreshold={2} />
+    <FlatList
+      {...rest}
+      style={FULL_BLEED}
+      initialNumToRender={10}
+      maxToRenderPerBatch={5}
+      windowSize={5}
+      onEndReachedThreshold={2}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPlanned } from '@/domain/activity';
@@ -58,10 +58,12 @@ interface Props {
   empty: ReactNode;
   /** False leaves out "Upcoming" and the months. */
   headings?: boolean;
+  /** How many rows fit under a tall header. They are painted before the others are drawn. */
+  inSight?: number;
 }
 
 /** Activities in the journal's order, read a page at a time as the owner scrolls. */
-export function Timeline({ filter, header, empty, headings = true }: Props): ReactNode {
+export function Timeline({ filter, header, empty, headings = true, inSight }: Props): ReactNode {
   const journal = useJournal();
   const now = useNow();
   const query = useInfiniteQuery({
@@ -78,13 +80,17 @@ export function Timeline({ filter, header, empty, headings = true }: Props): Rea
     [data, error, headings, now],
   );
 
+  const listed = data && !query.isPlaceholderData ? JSON.stringify(filter) : null;
+  const painted = useDeferredValue(listed, null);
+  const whole = !inSight || (listed !== null && listed === painted);
+
   return (
     <List
-      data={items}
+      data={whole ? items : items.slice(0, inSight)}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => whole && query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}

@@ -11,7 +11,7 @@ const idle = (): Promise<unknown> =>
   new Promise((resolve) => (window.requestIdleCallback ?? setTimeout)(resolve));
 
 export async function loadFirstScreen(): Promise<void> {
-  await Promise.all(['./(tabs)/_layout.tsx', './(tabs)/index.tsx'].map(load));
+  await load('./(tabs)/index.tsx');
 }
 
 /** Skia and the readers of imports are no routes, and stay unloaded until they are used. */

@@ -42,6 +42,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
     <Timeline
       filter={{ ...filter, ...(day ? { from: day, to: day } : daysOfMonth(month)) }}
       headings={false}
+      inSight={4}
       header={
         <View style={styles.header}>
           {query.error ? (
