@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { importFile } from '@test/support/sampleJournal';
 import { BLANK_CONTACT } from '@/domain/records';
 import { explainMatch, termsOf } from '@/domain/search';
 import { deleteActivity } from './activities/write';
@@ -127,4 +128,37 @@ test('any piece of any stored text finds its record, and is shown', async () => 
     }),
     { seed: 8, numRuns: 400 },
   );
+});
+
+test('the first people come with the count of all who match', async () => {
+  const journal = await emptyJournal();
+  await addActivity(journal, { people: ['Ann C', 'Ann A', 'Ann B', 'Ben'] });
+  expect(await searchPeople(journal, ['ann'], 2)).toMatchObject({
+    people: [{ name: 'Ann A' }, { name: 'Ann B' }],
+    count: 3,
+  });
+});
+
+test('a person, a tag or a rating’s note on hundreds of activities finds them all, and no other', async () => {
+  const journal = await emptyJournal();
+  const rows = Array.from(
+    { length: 260 },
+    (_, row) => `2026-01-15,${row % 10 ? 'Ana,gig' : 'Ben,walk'},Row ${row},4`,
+  );
+  await importFile(journal, 'rows.csv', ['Date,People,Tags,Notes,Overall', ...rows].join('\n'));
+  const ofAna =
+    "select activityId from activityPeople join contacts c on c.id = contactId where name = 'Ana'";
+  await journal.write((writer) =>
+    writer.run([[`update ratings set searchText = 'lovely' where activityId in (${ofAna})`, [[]]]]),
+  );
+  for (const term of ['ana', 'gig', 'lovely']) {
+    const names = [];
+    let after = null;
+    do {
+      const page = await searchActivities(journal, [term], after);
+      names.push(...page.activities.map(({ people }) => people[0].name));
+      after = page.next;
+    } while (after);
+    expect(names).toEqual(Array(234).fill('Ana'));
+  }
 });
