@@ -9,7 +9,7 @@ import { useJournal } from '../shell/useJournal';
 
 type Jpegs = Map<string, Uint8Array>;
 
-const KEPT_MS: Record<keyof Photo, number> = { image: 0, thumbnail: 60_000 };
+const KEPT_MS: Record<keyof Photo, number> = { image: 0, thumbnail: 10_000 };
 
 const batches = new WeakMap<Journal, { ids: string[]; jpegs: Promise<Jpegs> }>();
 
