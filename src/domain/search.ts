@@ -8,12 +8,14 @@ export interface Piece {
 
 // Each word costs a pass over the journal. Of a pasted paragraph, the longest say enough.
 const MOST_TERMS = 12;
+// SQLite refuses a very long pattern, so a word of any length is looked for in parts.
+const WORDS = /[^\s\0]{1,500}/gu;
 const BEFORE_MATCH = 24;
 const EXCERPT_LENGTH = 90;
 
 /** The folded words of a search. A record is found when each is a part of some text of it. */
 export const termsOf = (query: string): string[] =>
-  [...new Set(fold(query).match(/[^\s\0]+/g))].sort((a, b) => b.length - a.length).slice(0, MOST_TERMS);
+  [...new Set(fold(query).match(WORDS))].sort((a, b) => b.length - a.length).slice(0, MOST_TERMS);
 
 export function highlight(text: string, terms: readonly string[]): Piece[] {
   const characters = [...text];

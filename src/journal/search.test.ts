@@ -51,6 +51,16 @@ test.each([
   expect(await search(journal, query)).toEqual({ people: [name], activities: [ids[name]] });
 });
 
+test('no character is a wildcard, and no word is too long', async () => {
+  const journal = await emptyJournal();
+  const long = 'é?'.repeat(30_000);
+  const ids = {};
+  for (const notes of ['abc', 'a*c', 'a?c', '[ab]', long]) ids[notes] = await addActivity(journal, { notes });
+  for (const notes of ['a*c', 'a?c', '[ab]', long]) {
+    expect((await search(journal, notes)).activities).toEqual([ids[notes]]);
+  }
+});
+
 test("words may come from different parts of an activity, but not from its people's own notes", async () => {
   const journal = await emptyJournal();
   const id = await addActivity(journal, { place: 'Harbour', tags: ['picnic'] });

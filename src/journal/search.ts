@@ -4,8 +4,6 @@ import { anyOf, beyond, selectActivities } from './activities/read';
 import type { Condition, Place } from './activities/read';
 import type { Reader } from './store/access';
 
-// instr, unlike LIKE, has no wildcards: what was typed matches only itself.
-
 export interface FoundPerson extends Person {
   nickname: string;
   howMet: string;
@@ -31,6 +29,10 @@ export const FIRST_PEOPLE = 5;
 
 const PAGE_SIZE = 30;
 
+// GLOB scans text faster than instr. Its wildcards go in brackets, so that they match only themselves.
+const HOLDS = '+searchText glob ?';
+const anywhere = (term: string): string => `*${term.replace(/[*?[]/g, '[$&]')}*`;
+
 // That index is a third of the table's size, and a rare word reads all of it.
 const BY_TEXT: Condition = ['activities a indexed by activities_by_text'];
 
@@ -43,11 +45,11 @@ export async function searchPeople(
   terms: readonly string[],
   limit = -1,
 ): Promise<FoundPeople> {
-  const matching = `from contacts where ${terms.map(() => 'instr(searchText, ?)').join(' and ')}`;
+  const matching = `from contacts where ${terms.map(() => HOLDS).join(' and ')}`;
   const people = await reader.all<FoundPerson & { count: number }>(
     `select id, name, nickname, howMet, phone, email, notes, (select count(*) ${matching}) count ${matching}
      order by ${terms.map(() => IN_NAME).join(' or ')} desc, searchText, id limit ?`,
-    [...terms, ...terms, ...terms, limit],
+    [...terms.map(anywhere), ...terms.map(anywhere), ...terms, limit],
   );
   return { people, count: people[0]?.count ?? 0 };
 }
@@ -82,7 +84,7 @@ async function mentioning(reader: Reader, term: string): Promise<Condition> {
       ? [['+a.rowid in (select rowid from activities where id in (select value from json_each(?)))', ids]]
       : [];
   });
-  return anyOf([['instr(a.searchText, ?)', term], ...ways]);
+  return anyOf([[HOLDS, anywhere(term)], ...ways]);
 }
 
 /** Newest first, a page at a time. */
