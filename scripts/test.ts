@@ -64,6 +64,7 @@ const STAGES: Stage[] = [
   { name: 'Unit tests', quick: true, ...jest('unit') },
   { name: 'Types', quick: true, start: () => run('npm run --silent types') },
   { name: 'Lint', quick: true, start: () => run('npm run --silent lint') },
+  { name: 'Unused code', start: () => run('npm run --silent unused') },
 ];
 
 async function runStage(stage: Stage): Promise<Tally> {

@@ -7,7 +7,7 @@ import type { IconShape } from './Icon';
 import type { ColorName } from './palettes';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, ROW, space } from './tokens';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
 
@@ -91,15 +91,7 @@ export function ChoiceRow({ checked, ...rest }: ChoiceRowProps): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 52,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-  },
+  row: { ...ROW, minHeight: 52 },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   wrapping: { maxWidth: '100%' },

@@ -11,6 +11,16 @@ export const TARGET = 44;
 /** The width of the app's column in a wide window. */
 export const COLUMN = 640;
 
+/** A row of a grouped list: a picture, then its texts. */
+export const ROW = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+  borderRadius: radius.md,
+} as const;
+
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.18)';
 
 const type = (size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({

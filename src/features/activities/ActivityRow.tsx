@@ -7,7 +7,7 @@ import type { Activity } from '@/domain/records';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { radius, ROW, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { routes } from '../shell/routes';
 import { useNow } from '../shell/useNow';
@@ -67,13 +67,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark =
 });
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-  },
+  row: { ...ROW, alignItems: 'flex-start' },
   texts: { flex: 1, gap: 2 },
   top: {
     flexDirection: 'row',

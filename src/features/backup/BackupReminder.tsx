@@ -25,7 +25,7 @@ export function BackupReminder(): ReactNode {
         <View style={styles.message}>
           <Row
             icon={Archive}
-            title="Much is new. Keep a safe copy?"
+            title="Your latest entries have no backup"
             trailing={null}
             onPress={() => router.navigate(routes.data('backup'))}
           />

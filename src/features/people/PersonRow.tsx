@@ -9,7 +9,7 @@ import { figure } from '@/domain/trends/figures';
 import { formatDay } from '@/ui/dates';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { radius, space } from '@/ui/tokens';
+import { ROW, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { Avatar } from './Avatar';
 
@@ -55,14 +55,7 @@ export const PersonRow = memo(function PersonRow({ person, onPress }: Props): Re
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-  },
+  row: ROW,
   texts: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   name: { maxWidth: '100%' },

@@ -7,7 +7,7 @@ import { explainMatch, highlight } from '@/domain/search';
 import { fold } from '@/domain/text';
 import type { FoundPerson } from '@/journal/search';
 import { Text } from '@/ui/Text';
-import { radius, space } from '@/ui/tokens';
+import { ROW } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { ActivityRow } from '../activities/ActivityRow';
 import { Avatar } from '../people/Avatar';
@@ -64,13 +64,6 @@ export const ActivityResult = memo(function ActivityResult({
 });
 
 const styles = StyleSheet.create({
-  person: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-  },
+  person: ROW,
   texts: { flex: 1, gap: 2 },
 });

@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageRef } from 'expo-image-manipulator';
 import { refuseIf } from '@/domain/checks';
 import { Refusal } from '@/domain/failure';
-import { checkPhotoSize, fitWithin, JPEG_QUALITY, NOT_A_PICTURE, PHOTO_SIDES } from '@/domain/photos';
+import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY, NOT_A_PICTURE } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 import { randomId } from '@/platform/crypto/random';
 
@@ -37,10 +37,7 @@ async function photoOf(file: File): Promise<Photo> {
     throw new Refusal(NOT_A_PICTURE);
   });
   try {
-    return {
-      image: await jpegOf(original, PHOTO_SIDES.image),
-      thumbnail: await jpegOf(original, PHOTO_SIDES.thumbnail),
-    };
+    return await inBothSizes((side) => jpegOf(original, side));
   } finally {
     original.release();
   }

@@ -1,6 +1,6 @@
 import { refuseIf } from '@/domain/checks';
 import { Refusal } from '@/domain/failure';
-import { checkPhotoSize, fitWithin, JPEG_QUALITY, NOT_A_PICTURE, PHOTO_SIDES } from '@/domain/photos';
+import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY, NOT_A_PICTURE } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 
 async function jpegOf(original: ImageBitmap, side: number): Promise<Uint8Array> {
@@ -24,10 +24,7 @@ export async function preparePhoto(source: Uint8Array<ArrayBuffer> | Blob): Prom
     throw new Refusal(NOT_A_PICTURE);
   });
   try {
-    return {
-      image: await jpegOf(original, PHOTO_SIDES.image),
-      thumbnail: await jpegOf(original, PHOTO_SIDES.thumbnail),
-    };
+    return await inBothSizes((side) => jpegOf(original, side));
   } finally {
     original.close();
   }
