@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { activityRow, addActivity, giveStars, radio } from './support/activities';
 import { expectAccessible } from './support/axe';
+import { importFile } from './support/importing';
+import { tab } from './support/people';
 import { button, field, setPin, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -214,6 +216,31 @@ test.describe('in a new journal', () => {
     await button(page, 'Today').click();
     await expect(day('18 November 2026')).toHaveAttribute('aria-pressed', 'true');
     await expect(activityRow(page)).toHaveCount(0);
+  });
+
+  test('birthdays are on the calendar, and a plan brings up a near one with the person’s notes', async ({
+    page,
+  }) => {
+    const cards = ['Ana', 'Ben', 'Jo', 'Sam'].map(
+      (name, at) => `BEGIN:VCARD\nVERSION:3.0\nFN:${name}\nBDAY:1994-11-2${at}\nNOTE:No olives\nEND:VCARD\n`,
+    );
+    await importFile(page, { name: 'cards.vcf', content: cards.join('') });
+    await tab(page, 'Activities').click();
+    await addActivity(page, { day: '2026-11-19' });
+    await activityRow(page).click();
+    await expect(page.getByText('Birthday on 23 November')).toBeVisible();
+    await expect(page.getByText('No olives')).toBeVisible();
+    await button(page, 'Back').click();
+
+    await button(page, 'Calendar').click();
+    const rows = page.getByRole('button', { name: /^\w+’s birthday/ });
+    await page.getByRole('button', { name: '23 November 2026, Sam’s birthday' }).click();
+    await expect(rows).toHaveText(['Sam’s birthday']);
+    await button(page, 'Next month').click();
+    await button(page, 'Previous month').click();
+    await expect(rows).toHaveText([/Ana.*20 Nov/, /Ben.*21 Nov/]);
+    await button(page, 'Show more (2 left)').click();
+    await expect(rows).toHaveCount(4);
   });
 
   test('a draft outlives a reload', async ({ page }) => {

@@ -19,6 +19,7 @@ import { Progress } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
+import { useFirstFew } from '@/ui/useFirstFew';
 import { joined } from '../activities/wording';
 import { ReachButtons } from '../people/ReachButtons';
 import { Loaded } from '../shell/Loaded';
@@ -28,7 +29,6 @@ import { useAttempt } from '../shell/useAttempt';
 import { useJournal, usePreferences } from '../shell/useJournal';
 import { useJournalQuery } from '../shell/useJournalQuery';
 import { useNow } from '../shell/useNow';
-import { useFirstFew } from './useFirstFew';
 
 function LastTest(): ReactNode {
   const journal = useJournal();

@@ -14,11 +14,11 @@ import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { useFirstFew } from '@/ui/useFirstFew';
 import { joined } from '../activities/wording';
 import { routes } from '../shell/routes';
 import { useAttempt } from '../shell/useAttempt';
 import { useJournal, usePreferences } from '../shell/useJournal';
-import { useFirstFew } from './useFirstFew';
 
 const PART_NAMES = { overall: 'Overall', chemistry: 'Chemistry', satisfaction: 'Satisfaction' };
 

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysOfMonth } from '@/domain/calendar';
@@ -8,14 +6,13 @@ import type { Day } from '@/domain/records';
 import { readMonth } from '@/journal/activities/month';
 import type { ActivityFilter } from '@/journal/activities/read';
 import { formatDay } from '@/ui/dates';
-import { Group, GroupTitle } from '@/ui/Group';
-import { Row } from '@/ui/Row';
+import { GroupTitle } from '@/ui/Group';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Loaded } from '../../shell/Loaded';
-import { routes } from '../../shell/routes';
 import { useJournalQuery } from '../../shell/useJournalQuery';
 import { Timeline } from '../Timeline';
+import { Birthdays } from './Birthdays';
 import { MonthCard } from './MonthCard';
 
 /** The month that is shown, and the day chosen in it. With no day, the whole month is listed. */
@@ -53,19 +50,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
           <View style={styles.title}>
             <GroupTitle>{day ? formatDay(day, 'full') : 'The whole month'}</GroupTitle>
           </View>
-          {birthdays.length > 0 && (
-            <Group>
-              {birthdays.map((person) => (
-                <Row
-                  key={person.id}
-                  icon={Cake}
-                  title={`${person.name}’s birthday`}
-                  value={day ? undefined : formatDay(person.day, 'short')}
-                  onPress={() => router.navigate(routes.contact(person.id))}
-                />
-              ))}
-            </Group>
-          )}
+          <Birthdays key={day ?? month} birthdays={birthdays} dated={!day} />
         </View>
       }
       empty={

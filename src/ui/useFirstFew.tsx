@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Button } from '@/ui/Button';
+import { Button } from './Button';
 
-const AT_FIRST = 20;
 const MORE = 100;
 
 /** The start of a list that could be long, and a button for more while there is any. */
-export function useFirstFew<T>(items: readonly T[]): [shown: T[], more: ReactNode] {
-  const [count, setCount] = useState(AT_FIRST);
+export function useFirstFew<T>(items: readonly T[], atFirst = 20): [shown: T[], more: ReactNode] {
+  const [count, setCount] = useState(atFirst);
   return [
     items.slice(0, count),
     items.length > count && (
