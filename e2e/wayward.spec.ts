@@ -100,11 +100,11 @@ test("after a reload, the browser's Back and Forward keep the journal open", asy
   await expect(page).toHaveURL(/tags$/);
   await page.reload();
   await unlock(page);
-  await expect(heading(page, 'Tags')).toBeVisible();
+  await expect(heading(page, 'Activities')).toBeVisible();
   await browserBack(page);
   await expect(heading(page, 'Settings')).toBeVisible();
   await page.evaluate(() => history.forward());
-  await expect(heading(page, 'Tags')).toBeVisible();
+  await expect(heading(page, 'Activities')).toBeVisible();
 });
 
 test('two people with nothing but one name are told apart by when they were added', async ({ page }) => {

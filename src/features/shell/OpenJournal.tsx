@@ -1,5 +1,5 @@
-import { router, Stack, usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, Stack } from 'expo-router';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import type { Journal } from '@/journal/journal';
 import { sweepDraftPhotos } from '@/journal/photos';
@@ -9,24 +9,13 @@ import { UiProvider } from '@/ui/UiProvider';
 import { useWaitingBackup } from '../backup/chosenBackup';
 import { PinPrompt } from '../unlock/PinPrompt';
 import { JournalProvider } from './JournalProvider';
-import { routes } from './routes';
 import { useJournal, usePreferences } from './useJournal';
 import { useLastingRoot } from './useLastingRoot';
 
 /** Opens again the editors that held something at the last lock or crash. */
 function useReopenedDrafts(): void {
   const journal = useJournal();
-  const { drafts } = journal;
-  const pathname = usePathname();
-  const [start] = useState(() => ({
-    waiting: drafts.routes().filter((route) => route.split('?')[0] !== pathname),
-    inTurn: pathname === routes.rateInTurn,
-  }));
-  useEffect(() => {
-    // Left beneath Rate, the queue would hold a second copy of its draft, and save that over the first.
-    if (start.inTurn && start.waiting.length > 0) router.replace(routes.home);
-    start.waiting.forEach((route) => router.push(route));
-  }, [start]);
+  useEffect(() => journal.drafts.routes().forEach((route) => router.push(route)), [journal]);
   // What cannot be swept now is swept at the next opening.
   useEffect(() => void sweepDraftPhotos(journal).catch(() => undefined), [journal]);
 }
