@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { Refusal } from '@/domain/failure';
 import type { Tag } from '@/domain/records';
+import { findRow } from './findRow';
 import type { Journal, Undo } from './journal';
 import { link, moveLinks, unlink } from './links';
 import { noteAbsorbed } from './merge/absorbed';
@@ -18,12 +19,6 @@ export const listUsedTags = (reader: Reader): Promise<UsedTag[]> =>
      from tags t order by searchText, nameKey`,
   );
 
-async function findRow(writer: Writer, id: string): Promise<Rows['tags']> {
-  const [tag] = await writer.select('tags', Q.where('id', id));
-  if (!tag) throw new Refusal('This tag is no longer in the journal.');
-  return tag;
-}
-
 /** Brings a tag back, unless its name was used again meanwhile. Returns the id that now has the name. */
 async function reinstate(writer: Writer, tag: Rows['tags']): Promise<string> {
   const [namesake] = await writer.select('tags', Q.where('nameKey', tag.nameKey));
@@ -36,13 +31,13 @@ export function saveTag(journal: Journal, tag: Tag, now: number): Promise<void> 
     const columns = tagColumns(tag, now);
     const [namesake] = await writer.select('tags', Q.where('nameKey', columns.nameKey));
     if (namesake && namesake.id !== tag.id) throw new Refusal(`There is already a tag “${namesake.name}”.`);
-    await writer.update('tags', (await findRow(writer, tag.id)).id, columns);
+    await writer.update('tags', (await findRow(writer, 'tags', tag.id)).id, columns);
   });
 }
 
 export function deleteTag(journal: Journal, id: string): Promise<Undo> {
   return journal.write(async (writer) => {
-    const tag = await findRow(writer, id);
+    const tag = await findRow(writer, 'tags', id);
     const activityIds = await unlink(writer, 'activityTags', id);
     await writer.destroy('tags', Q.where('id', id));
     return () =>
@@ -56,8 +51,8 @@ export function deleteTag(journal: Journal, id: string): Promise<Undo> {
 export function mergeTags(journal: Journal, keptId: string, otherId: string): Promise<Undo> {
   return journal.write(async (writer) => {
     if (keptId === otherId) throw new Refusal('Choose another tag to merge.');
-    await findRow(writer, keptId);
-    const other = await findRow(writer, otherId);
+    await findRow(writer, 'tags', keptId);
+    const other = await findRow(writer, 'tags', otherId);
     const moveBack = await moveLinks(writer, 'activityTags', otherId, keptId);
     await writer.destroy('tags', Q.where('id', otherId));
     const forget = await noteAbsorbed(writer, other, keptId);

@@ -1,19 +1,13 @@
 import { Q } from '@nozbe/watermelondb';
-import { Refusal } from '@/domain/failure';
 import { BLANK_CONTACT } from '@/domain/records';
 import type { ActivityEntry, Person, RatingValues } from '@/domain/records';
 import { randomId } from '@/platform/crypto/random';
+import { findRow } from '../findRow';
 import type { Journal, Undo } from '../journal';
 import { activityColumns, contactColumns, newRow, ratingColumns } from '../rows';
 import type { Rows } from '../schema';
 import type { Writer } from '../store/access';
 import { ensureTags } from '../tagsByName';
-
-async function findRow(writer: Writer, id: string): Promise<Rows['activities']> {
-  const [activity] = await writer.select('activities', Q.where('id', id));
-  if (!activity) throw new Refusal('This activity is no longer in the journal.');
-  return activity;
-}
 
 async function setPeople(writer: Writer, activityId: string, people: Person[], now: number): Promise<void> {
   const ids = [...new Set(people.map(({ id }) => id))];
@@ -72,12 +66,17 @@ export function saveActivity(journal: Journal, entry: ActivityEntry, now: number
 }
 
 export function rateActivity(journal: Journal, id: string, rating: RatingValues, now: number): Promise<void> {
-  return journal.write(async (writer) => setRating(writer, await findRow(writer, id), rating, now));
+  return journal.write(async (writer) =>
+    setRating(writer, await findRow(writer, 'activities', id), rating, now),
+  );
 }
 
 export function setCancelled(journal: Journal, id: string, cancelled: boolean, now: number): Promise<void> {
   return journal.write(async (writer) => {
-    await writer.update('activities', (await findRow(writer, id)).id, { cancelled, updatedAt: now });
+    await writer.update('activities', (await findRow(writer, 'activities', id)).id, {
+      cancelled,
+      updatedAt: now,
+    });
   });
 }
 

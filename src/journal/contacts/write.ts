@@ -2,23 +2,16 @@ import { Q } from '@nozbe/watermelondb';
 import { Refusal } from '@/domain/failure';
 import { mergeContactValues } from '@/domain/merge';
 import type { Contact } from '@/domain/records';
+import { findRow } from '../findRow';
 import type { Journal, Undo } from '../journal';
 import { link, moveLinks, unlink } from '../links';
 import { noteAbsorbed } from '../merge/absorbed';
 import { deletePhotos, movePhotos, photoIdsOf, setPhotos } from '../photos';
 import { contactColumns, newRow } from '../rows';
-import type { Rows } from '../schema';
-import type { Writer } from '../store/access';
 
 export interface ContactEntry extends Contact {
   /** In order. Each is the contact's already, or was stored for the draft. */
   photoIds: readonly string[];
-}
-
-async function findRow(writer: Writer, id: string): Promise<Rows['contacts']> {
-  const [contact] = await writer.select('contacts', Q.where('id', id));
-  if (!contact) throw new Refusal('This contact is no longer in the journal.');
-  return contact;
 }
 
 /** The id is chosen before the first save, so that saving twice stores one contact. */
@@ -51,8 +44,8 @@ export function deleteContact(journal: Journal, id: string): Promise<Undo> {
 export function mergeContacts(journal: Journal, keptId: string, otherId: string, now: number): Promise<Undo> {
   return journal.write(async (writer) => {
     if (keptId === otherId) throw new Refusal('Choose another contact to merge.');
-    const kept = await findRow(writer, keptId);
-    const other = await findRow(writer, otherId);
+    const kept = await findRow(writer, 'contacts', keptId);
+    const other = await findRow(writer, 'contacts', otherId);
     const photoIds = await photoIdsOf(writer, otherId);
     await writer.update('contacts', keptId, {
       ...contactColumns(mergeContactValues(kept, other), now),
@@ -67,7 +60,7 @@ export function mergeContacts(journal: Journal, keptId: string, otherId: string,
     return () =>
       journal.write(async (undo) => {
         const { id, ...before } = kept;
-        if ((await findRow(undo, id)).updatedAt !== now) {
+        if ((await findRow(undo, 'contacts', id)).updatedAt !== now) {
           throw new Refusal('This contact was edited after the merge, and undoing would lose that.');
         }
         await undo.update('contacts', id, before);
