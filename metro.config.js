@@ -11,11 +11,14 @@ const outputs = ['.cache', 'dist', 'test-results'].map((folder) => {
 config.resolver.blockList = [config.resolver.blockList, outputs].flat();
 
 // WatermelonDB loads all of RxJS, unless the bundler picks its other shim, which names the few parts that it uses.
+const withLessRxjs = (name) =>
+  name.replace(/__wmelonRxShim$/, '$&ESM2015').replace('rxjs/dist/esm5/', 'rxjs/');
+
+// The same icons as plain SVG, which a browser draws several times faster than through react-native-svg.
+const withPlainIcons = (name) =>
+  name.replace(/^lucide-react-native\/icons\/(.+)/, 'lucide-react/dist/esm/icons/$1.mjs');
+
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    name.replace(/__wmelonRxShim$/, '$&ESM2015').replace('rxjs/dist/esm5/', 'rxjs/'),
-    platform,
-  );
+  context.resolveRequest(context, withLessRxjs(platform === 'web' ? withPlainIcons(name) : name), platform);
 
 module.exports = config;

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
+import { Path, Svg } from './svg';
 import { useColors } from './theme';
 import { radius, TARGET } from './tokens';
 import { Touchable } from './Touchable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps } from 'react-native';
 import type { ColorName } from './palettes';
-import { useColors } from './theme';
+import { makeStyles } from './theme';
 import { typeScale } from './tokens';
 
 interface Props extends TextProps {
@@ -27,16 +27,15 @@ export function Text({
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[
-        styles[variant],
-        { color: useColors()[color] },
-        strong && styles.strong,
-        centered && styles.centered,
-        style,
-      ]}
+      style={[styles[variant], useInks()[color], strong && styles.strong, centered && styles.centered, style]}
     />
   );
 }
+
+// A style from a sheet is a class in a browser. Any other is worked out again at each render.
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { readLatestRatings } from '@/journal/trends/ratings';
 import type { DatedRating } from '@/journal/trends/ratings';
 import { formatDay } from '@/ui/dates';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
+import { Circle, Line, Polyline, Svg } from '@/ui/svg';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { space } from '@/ui/tokens';
