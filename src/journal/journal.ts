@@ -73,6 +73,11 @@ export async function createJournal(storage: Storage, folder: string, key: Datab
 /** Never creates: a journal that is missing, damaged or too new is refused and left as it is. */
 export async function openJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
   if (!(await storage.exists(folder))) throw new Refusal('The journal’s file is missing from this device.');
-  const connection = await connect(storage, folder, key, (sql) => pendingMigration(sql, schema, migrations));
-  return journalOn(connection, () => migrate(connection, schema, migrations));
+  let isOlder = false;
+  const connection = await connect(storage, folder, key, async (sql) => {
+    isOlder = (await pendingMigration(sql, schema, migrations)) !== null;
+  });
+  return journalOn(connection, async () => {
+    if (isOlder) await migrate(connection, schema, migrations);
+  });
 }

@@ -55,6 +55,29 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
     await notes.close();
   },
 
+  async 'gives each read the writes that were asked for before it, whole, and no others'(storage) {
+    const notes = await withNotes(storage);
+    const refused = async (sql) => {
+      await sql.exec("insert into notes (body) values ('undone')");
+      await sql.all('select * from nowhere');
+    };
+    const outcomes = await Promise.allSettled([
+      notes.bodies(),
+      notes.add('a', 'b'),
+      notes.bodies(),
+      notes.all('select * from nowhere'),
+      notes.transaction(refused),
+      notes.bodies(),
+      notes.add('c'),
+      notes.bodies(),
+      notes.close(),
+    ]);
+    assert.deepEqual(
+      outcomes.map((outcome) => (outcome.status === 'rejected' ? 'failed' : (outcome.value ?? 'done'))),
+      [[], 'done', ['a', 'b'], 'failed', 'failed', ['a', 'b'], 'done', ['a', 'b', 'c'], 'done'],
+    );
+  },
+
   async 'refuses a wrong key, and still opens with the right one'(storage) {
     const right = { passphrase: `it's "mine"` };
     const first = await withNotes(storage, 'one', right);

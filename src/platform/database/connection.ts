@@ -35,12 +35,22 @@ export async function connect(
   }
 
   let last: Promise<unknown> = Promise.resolve();
+  let lastChange = last;
   let closing: Promise<void> | undefined;
 
-  function enqueue<T>(work: () => Promise<T>): Promise<T> {
+  function after<T>(turn: Promise<unknown>, work: () => Promise<T>): Promise<T> {
     if (closing) return Promise.reject(new Error('The database is closed'));
-    const result = last.then(work);
-    last = result.catch(() => undefined);
+    const result = turn.then(work);
+    last = result.then(
+      () => undefined,
+      () => undefined,
+    );
+    return result;
+  }
+
+  function enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const result = after(last, work);
+    lastChange = last;
     return result;
   }
 
@@ -58,7 +68,8 @@ export async function connect(
   }
 
   return {
-    all: (sql, args) => enqueue(() => driver.all(sql, args)),
+    // Waiting for each answer would leave a worker idle for as long as the page is busy drawing.
+    all: (sql, args) => after(driver.keepsOrder ? lastChange : last, () => driver.all(sql, args)),
     exec: (script) => enqueue(() => driver.exec(script)),
     run: (statements) => enqueue(() => transact((sql) => sql.run(statements))),
     transaction: (work) => enqueue(() => transact(work)),

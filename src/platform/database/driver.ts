@@ -12,6 +12,8 @@ export interface Sql {
 
 /** All that differs between the phone's SQLite, the browser's and Node's. */
 export interface Driver extends Sql {
+  /** True when it takes calls one at a time by itself, so that several reads may be sent off together. */
+  keepsOrder?: boolean;
   close(): Promise<void>;
 }
 

@@ -58,6 +58,7 @@ export async function openInWorker(path: string, key: DatabaseKey): Promise<Driv
   }
   spare ??= startWorker();
   return {
+    keepsOrder: true,
     all: <T>(sql: string, args: readonly SqlValue[] = []) => remote.call('all', sql, args) as Promise<T[]>,
     exec: async (script) => void (await remote.call('exec', script)),
     run: async (statements) => void (await remote.call('run', statements)),
