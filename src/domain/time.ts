@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Day, Start, TimeOfDay } from './records';
@@ -15,7 +14,17 @@ export const timeOf = (instant: Date | number): TimeOfDay => lightFormat(instant
 /** A day as a Date for date-fns. Noon keeps it clear of clock changes. */
 export const dateOf = (day: Day, time: TimeOfDay = NOON): Date => new Date(`${day}T${time}`);
 
-export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(dateOf(day), days));
+const DAY_MS = 86_400_000;
+
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+// In UTC every day is as long as the next. A chart steps through a hundred, and this is much quicker than date-fns.
+export function shiftDay(day: Day, days: number): Day {
+  const date = new Date(Date.parse(day) + days * DAY_MS);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export function isDay(text: string): boolean {
   const instant = Date.parse(`${text}T00:00Z`);

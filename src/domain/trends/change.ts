@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Day } from '../records';
-import { dateOf, dayOf } from '../time';
+import { daysBetween, shiftDay } from '../time';
 import { sumOf } from './figures';
 import { addUp, meanOverall, totalsPer } from './totals';
 import type { DayTotals, Period, Totals } from './totals';
@@ -19,19 +17,25 @@ export const FEWEST_RATINGS = 3;
 export const FEWEST_DAYS = 14;
 const SLICES = 16;
 
-const lengthOf = ({ from, to }: Period): number => differenceInCalendarDays(dateOf(to), dateOf(from)) + 1;
+const lengthOf = ({ from, to }: Period): number => daysBetween(from, to) + 1;
 
-/** Spare days go to later parts, since today is not over yet. */
-function split(span: Period, parts: number): Period[] {
+/** The first day of each part, and the day after the last. Spare days go to later parts, since today is not over yet. */
+function cuts(span: Period, parts: number): Day[] {
   const days = lengthOf(span);
-  const offset = (part: number): number => Math.floor((part * days) / parts);
-  const start = dateOf(span.from);
-  const dayAt = (offset: number): Day => dayOf(addDays(start, offset));
-  return Array.from({ length: parts }, (_, part) => ({
-    from: dayAt(offset(part)),
-    to: dayAt(offset(part + 1) - 1),
-  }));
+  return Array.from({ length: parts + 1 }, (_, part) =>
+    shiftDay(span.from, Math.floor((part * days) / parts)),
+  );
 }
+
+function split(span: Period, parts: number): Period[] {
+  const starts = cuts(span, parts);
+  return starts.slice(1).map((next, part) => ({ from: starts[part]!, to: shiftDay(next, -1) }));
+}
+
+const slicesIn = (span: Period): number => Math.min(SLICES, lengthOf(span));
+
+/** The days at which the comparisons over this span start or end a part. */
+export const cutsFor = (span: Period): Day[] => [...cuts(span, 2), ...cuts(span, slicesIn(span))];
 
 function halves(days: readonly DayTotals[], span: Period): Omit<Change, 'verdict'> {
   const [earlier, later] = totalsPer(split(span, 2), days);
@@ -68,7 +72,7 @@ export function frequencyChange(days: readonly DayTotals[], span: Period): Chang
   if (total === 0 || length < FEWEST_DAYS) return { verdict: 'tooFew', earlier, later };
 
   // Sex comes in spells, and one busy holiday is no trend. The slices measure how uneven it is.
-  const slices = totalsPer(split(span, Math.min(SLICES, length)), days);
+  const slices = totalsPer(split(span, slicesIn(span)), days);
   const squares = sumOf(slices, ({ sex }) => sex ** 2);
   const spread = Math.max(total, slices.length * sampleVariance(slices.length, total, squares));
   const share = lengthOf(later) / length;

@@ -19,13 +19,14 @@ const PARTS = Object.keys(WEIGHTS) as Part[];
 
 /** A part with no ratings weighs nothing, and the others are rescaled. */
 export function scoreOf(parts: Parts): number {
-  let [sum, weights] = [0, 0];
-  for (const part of PARTS) {
+  let sum = 0;
+  let weights = 0;
+  PARTS.forEach((part) => {
     const mean = parts[part];
-    if (mean === null) continue;
+    if (mean === null) return;
     sum += mean * WEIGHTS[part];
     weights += WEIGHTS[part];
-  }
+  });
   return sum / weights;
 }
 
@@ -37,7 +38,8 @@ export function weightsOf(parts: Parts): { part: Part; mean: number | null; weig
 }
 
 function byRank(a: RankedContact, b: RankedContact): number {
-  if (Math.abs(a.score - b.score) > TOLERANCE) return b.score - a.score;
+  const lead = b.score - a.score;
+  if (lead > TOLERANCE || lead < -TOLERANCE) return lead;
   return b.rated - a.rated || fold(a.name).localeCompare(fold(b.name));
 }
 

@@ -22,7 +22,7 @@ export interface Period {
   to: Day;
 }
 
-// One plain loop, since All passes every day of the journal through here several times.
+// One plain loop, since a filtered All passes every day of the journal through here several times.
 export function addUp(parts: readonly Totals[]): Totals {
   const sum = {
     dates: 0,

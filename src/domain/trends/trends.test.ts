@@ -1,9 +1,9 @@
 import { dayWith } from '@test/support/dayTotals';
 import { figure } from './figures';
-import { trendsOf } from './trends';
+import { frameOf, trendsOf } from './trends';
 
 const CALENDAR = { today: '2026-11-18', weekStartsOn: 1 };
-const overAYear = (days, firstDay = days[0].day) => trendsOf(days, '1Y', firstDay, CALENDAR);
+const overAYear = (days, firstDay = days[0].day) => trendsOf(days, frameOf('1Y', firstDay, CALENDAR));
 const MONTHS = ['2026-07-15', '2026-08-15', '2026-09-15', '2026-10-15'];
 
 /** Ten ratings with this mean. */

@@ -1,11 +1,10 @@
 import type { Day } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import type { Weekday } from '@/domain/time';
-import { reachOf } from '@/domain/trends/timeframes';
 import type { Timeframe } from '@/domain/trends/timeframes';
 import type { DayTotals, Period } from '@/domain/trends/totals';
-import { trendsOf } from '@/domain/trends/trends';
-import type { Trends } from '@/domain/trends/trends';
+import { frameOf, stretchesOf, trendsOf } from '@/domain/trends/trends';
+import type { Frame, Trends } from '@/domain/trends/trends';
 import { sourceOf } from '../activities/read';
 import type { ActivityFilter } from '../activities/read';
 import type { Reader } from '../store/access';
@@ -14,13 +13,15 @@ import { counted } from './scope';
 
 type Whose = Pick<ActivityFilter, 'contactId' | 'tagId'>;
 
+const isEveryone = ({ contactId, tagId }: Whose): boolean => !contactId && !tagId;
+
 /** The sums of each day on which something happened, oldest first. */
 export function readDayTotals(
   reader: Reader,
   filter: Whose & Partial<Period>,
   now: number,
 ): Promise<DayTotals[]> {
-  if (!filter.contactId && !filter.tagId) {
+  if (isEveryone(filter)) {
     return reader.all<DayTotals>(
       `select s.day, ${columnsOf(DAY_SUMS).map((column) => `${soFar(column)} ${column}`)}
        from daySums s ${joinPlanned(DAY_SUMS)}
@@ -31,6 +32,17 @@ export function readDayTotals(
   const [source, ...owner] = sourceOf(filter);
   const [where, ...args] = counted(filter, now);
   return reader.all<DayTotals>(`${recount(DAY_SUMS, source, where)} order by day`, [...owner, ...args]);
+}
+
+/** A few dozen rows, where ten years have thousands of days. Each stands under its first day. */
+function readStretchTotals(reader: Reader, frame: Frame, now: number): Promise<DayTotals[]> {
+  return reader.all<DayTotals>(
+    `with stretch as materialized (select value ->> 0 first, value ->> 1 before from json_each(?))
+     select first day, ${columnsOf(DAY_SUMS).map((column) => `total(${soFar(column)}) ${column}`)}
+     from stretch cross join daySums s on s.day >= first and s.day < before ${joinPlanned(DAY_SUMS)}
+     group by first order by first`,
+    [JSON.stringify(stretchesOf(frame)), now],
+  );
 }
 
 /** The day of the first activity that happened, or today if that is earlier or there is none. */
@@ -56,8 +68,12 @@ export async function readTrends(
   { timeframe, weekStartsOn, filter = {} }: TrendsQuery,
   now: number,
 ): Promise<Trends> {
-  const calendar = { today: dayOf(now), weekStartsOn };
-  const firstDay = await readFirstDay(reader, filter, now);
-  const days = await readDayTotals(reader, { ...filter, ...reachOf(timeframe, firstDay, calendar) }, now);
-  return trendsOf(days, timeframe, firstDay, calendar);
+  const frame = frameOf(timeframe, await readFirstDay(reader, filter, now), {
+    today: dayOf(now),
+    weekStartsOn,
+  });
+  const days = await (isEveryone(filter)
+    ? readStretchTotals(reader, frame, now)
+    : readDayTotals(reader, { ...filter, from: frame.span.from, to: frame.periods.at(-1)!.to }, now));
+  return trendsOf(days, frame);
 }

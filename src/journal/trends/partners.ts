@@ -18,6 +18,8 @@ export interface SexHistory {
   unnamed: Encounters;
 }
 
+const NO_ENCOUNTERS: Encounters = { lastDay: null, yes: 0, no: 0, unknown: 0 };
+
 const ENCOUNTERS = `max(a.day) lastDay,
   count(*) filter (where a.protection = 'yes') yes,
   count(*) filter (where a.protection = 'no') no,
@@ -30,21 +32,18 @@ export async function readSexHistory(
   now: number,
 ): Promise<SexHistory> {
   const [where, ...args] = counted({ kinds: ['sex', 'both'], from }, now);
-  const everything = `select ${ENCOUNTERS} from activities a where ${where}`;
-  const [[all], [unnamed], partners] = await Promise.all([
-    reader.all<Encounters>(everything, args),
-    reader.all<Encounters>(
-      `${everything} and not exists (select 1 from activityPeople where activityId = a.id)`,
-      args,
-    ),
+  const [[all], groups] = await Promise.all([
+    reader.all<Encounters>(`select ${ENCOUNTERS} from activities a where ${where}`, args),
+    // Those with nobody make one group, which has no id.
     reader.all<Partner>(
       `select c.id, c.name, c.nickname, c.howMet, c.phone, c.email, sums.*
        from (select p.contactId, ${ENCOUNTERS}
-             from activities a join activityPeople p on p.activityId = a.id
+             from activities a left join activityPeople p on p.activityId = a.id
              where ${where} group by p.contactId) sums
-       join contacts c on c.id = sums.contactId order by sums.lastDay desc, c.nameKey`,
+       left join contacts c on c.id = sums.contactId order by sums.lastDay desc, c.nameKey`,
       args,
     ),
   ]);
-  return { all: all!, unnamed: unnamed!, partners };
+  const { lastDay, yes, no, unknown } = groups.find(({ id }) => !id) ?? NO_ENCOUNTERS;
+  return { all: all!, unnamed: { lastDay, yes, no, unknown }, partners: groups.filter(({ id }) => id) };
 }

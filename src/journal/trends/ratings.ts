@@ -9,7 +9,7 @@ import type { Reader } from '../store/access';
 import { CONTACT_SUMS, joinPlanned, soFar } from '../summaries/sums';
 import { counted } from './scope';
 
-const RATED = 'activities a join ratings r on r.activityId = a.id';
+const RATING = 'cross join ratings r on r.activityId = a.id';
 
 export async function readRanking(reader: Reader, now: number): Promise<RankedContact[]> {
   const contacts = await reader.all<RatedContact>(
@@ -26,13 +26,14 @@ export async function readRanking(reader: Reader, now: number): Promise<RankedCo
 export async function readStandouts(reader: Reader, now: number): Promise<Standouts | null> {
   const [where, ...args] = counted({ kinds: ['date', 'both'] }, now);
   const places = await reader.all<Trait>(
-    `select a.place name, count(*) count, sum(r.overall) sum from ${RATED} where ${where} group by a.place`,
+    `select a.place name, count(*) count, sum(r.overall) sum from activities a ${RATING}
+     where ${where} group by a.place`,
     args,
   );
   const tags = await reader.all<Trait>(
     `select t.name, sums.*
      from (select l.tagId, count(*) count, sum(r.overall) sum
-           from ${RATED} join activityTags l on l.activityId = a.id
+           from activities a cross join activityTags l on l.activityId = a.id ${RATING}
            where ${where} group by l.tagId) sums
      join tags t on t.id = sums.tagId order by t.nameKey`,
     args,
@@ -59,7 +60,7 @@ export async function readLatestRatings(
   const [source, ...owner] = sourceOf({ contactId });
   const [where, ...args] = counted({}, now);
   const latest = await reader.all<DatedRating>(
-    `select a.day, r.overall, r.seeAgain from ${source} cross join ratings r on r.activityId = a.id
+    `select a.day, r.overall, r.seeAgain from ${source} ${RATING}
      where ${where} order by a.localStart desc, a.rowid desc limit ?`,
     [...owner, ...args, limit],
   );

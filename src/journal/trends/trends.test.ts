@@ -1,5 +1,9 @@
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { dayOf } from '@/domain/time';
+import { TIMEFRAMES } from '@/domain/trends/timeframes';
 import { meanOverall, meanSatisfaction } from '@/domain/trends/totals';
+import { frameOf, trendsOf } from '@/domain/trends/trends';
+import { generateJournal } from '../../../bench/generateJournal';
 import { readDayTotals, readTrends } from './days';
 import { readSexHistory } from './partners';
 import { readLatestRatings, readRanking, readStandouts } from './ratings';
@@ -42,6 +46,21 @@ test('both counts in both charts; an activity counts once there, and once for ea
     { name: 'Ana', rated: 2, overall: 3.5, chemistry: 3, satisfaction: 5, score: expect.closeTo(3.65) },
     { name: 'Ben', rated: 4, overall: 2.25, chemistry: 3, satisfaction: 3.5, score: expect.closeTo(2.725) },
   ]);
+});
+
+test('summing whole stretches in SQL gives the charts and answers that each day’s sums give', async () => {
+  const journal = await emptyJournal();
+  await generateJournal(journal, { seed: 5, activities: 1200, people: 5, photos: 0, now: NOW });
+  // The further back the clock, the younger the journal: down to a few days, and to none.
+  for (const daysBack of [0, 17, 400, 1150, 1185, 1192, 1199, 1300]) {
+    const now = NOW - daysBack * 86_400_000;
+    const days = await readDayTotals(journal, {}, now);
+    const calendar = { today: dayOf(now), weekStartsOn: 1 };
+    for (const timeframe of TIMEFRAMES)
+      expect(await readTrends(journal, { timeframe, weekStartsOn: 1 }, now)).toEqual(
+        trendsOf(days, frameOf(timeframe, days[0]?.day ?? calendar.today, calendar)),
+      );
+  }
 });
 
 test('an activity counts on the day on which it was entered, wherever the phone is now', async () => {
