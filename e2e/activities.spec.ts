@@ -2,8 +2,7 @@ import { readFileSync } from 'node:fs';
 import { activityRow, addActivity, giveStars, radio } from './support/activities';
 import { expectAccessible } from './support/axe';
 import { importFile } from './support/importing';
-import { tab } from './support/people';
-import { button, field, setPin, unlock } from './support/steps';
+import { button, field, setPin, tab, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
 const stars = (row, score) => row.getByRole('img', { name: `${score} of 5 stars` });

@@ -1,8 +1,8 @@
 import { activityRow, addActivity, radio } from './support/activities';
 import { expectAccessible } from './support/axe';
 import { importSample } from './support/importing';
-import { addContact, cameraPhoto, personRow, tab, textbox } from './support/people';
-import { button, setPin } from './support/steps';
+import { addContact, cameraPhoto, textbox } from './support/people';
+import { button, personRow, setPin, tab } from './support/steps';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => setPin(page));

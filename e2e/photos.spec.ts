@@ -3,8 +3,8 @@ import type { Locator } from '@playwright/test';
 import { LOCATION } from '@test/support/pictures';
 import { expectAccessible } from './support/axe';
 import { stayAway } from './support/lock';
-import { addContact, cameraPhoto, personRow, pickPhotos, tab, textbox } from './support/people';
-import { button, setPin, unlock } from './support/steps';
+import { addContact, cameraPhoto, pickPhotos, textbox } from './support/people';
+import { button, personRow, setPin, tab, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
 /** The picture in a control as stored, with no rotation tag applied: its bytes, size and two corners. */

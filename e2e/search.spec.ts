@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import { activityRow, addActivity, radio } from './support/activities';
 import { expectAccessible } from './support/axe';
 import { importFile } from './support/importing';
-import { tab, textbox } from './support/people';
-import { button, setPin } from './support/steps';
+import { textbox } from './support/people';
+import { button, heading, setPin, tab } from './support/steps';
 import { expect, test } from './support/test';
 
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 

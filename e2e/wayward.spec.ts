@@ -1,9 +1,8 @@
 import { activityRow, addActivity, giveStars, radio } from './support/activities';
-import { addContact, personRow, tab } from './support/people';
-import { button, field, setPin, unlock } from './support/steps';
+import { addContact } from './support/people';
+import { button, field, heading, personRow, setPin, tab, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const browserBack = (page) => page.evaluate(() => history.back());
 
 test.beforeEach(({ page }) => setPin(page));

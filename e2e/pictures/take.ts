@@ -1,7 +1,6 @@
 import { activityRow, giveStars, radio } from '../support/activities';
 import { importSample } from '../support/importing';
-import { personRow, tab } from '../support/people';
-import { button, setPin } from '../support/steps';
+import { button, personRow, setPin, tab } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test('the README’s pictures', async ({ page }) => {

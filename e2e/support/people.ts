@@ -1,15 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { takenSideways } from '@test/support/pictures';
-import { button } from './steps';
-
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+import { button, tab } from './steps';
 
 export const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-/** A row of the People list. Its name is the person's, then their figures. */
-export const personRow = (page: Page, name = '.+') =>
-  page.getByRole('button', { name: new RegExp(`^${name} .*(Not seen yet|last seen)`) });
 
 export async function pickPhotos(page: Page, ...files: Buffer[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photos').click()]);

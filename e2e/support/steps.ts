@@ -6,6 +6,14 @@ export const button = (page: Page, name: string) => page.getByRole('button', { n
 
 export const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
 
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+/** A row of the People list. Its name is the person's, then their figures. */
+export const personRow = (page: Page, name = '.+') =>
+  page.getByRole('button', { name: new RegExp(`^${name} .*(Not seen yet|last seen)`) });
+
 async function load(page: Page) {
   if (page.url() === 'about:blank') await page.goto('/');
 }

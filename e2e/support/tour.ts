@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { activityRow } from './activities';
 import { addToJournal, chooseFile, importFile } from './importing';
-import { personRow, tab, textbox } from './people';
-import { button, field, setPin } from './steps';
+import { textbox } from './people';
+import { button, field, personRow, setPin, tab } from './steps';
 
 const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorff'.padEnd(60, 'w');
 const TAGS = Array.from({ length: 12 }, (_, at) => `tag${at}`.padEnd(at % 3 ? 8 : 24, 'm')).join(' | ');

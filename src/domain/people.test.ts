@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { birthdayOf, checkBirthdayParts, partsOf } from './birthdayParts';
 import { checkPhone } from './checks';
 import { mergeContactValues } from './merge';
-import { arrangePeople, initialsOf } from './people';
+import { initialsOf } from './people';
 import { phoneUrl } from './reach';
 import { BLANK_CONTACT } from './records';
 import { nameKey } from './text';
@@ -13,31 +13,6 @@ test.each([
   ['E\u0301mile (gym)', 'ÉG'],
   ['😀', '😀'],
 ])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
-
-test('people sort with the unseen and unrated last, and ties by name', () => {
-  const person = (name, lastSeen, averageRating, status = 'active') => ({
-    name,
-    lastSeen,
-    averageRating,
-    status,
-  });
-  const people = [
-    person('A', null, null),
-    person('B', '2026-01-02', 4, 'ended'),
-    person('C', '2026-03-01', 3),
-    person('D', '2025-12-31', 4),
-  ];
-  const names = (order, status = null) =>
-    arrangePeople(people as never, order, status)
-      .map(({ name }) => name)
-      .join('');
-  expect([names('lastSeen'), names('rating'), names('name'), names('rating', 'active')]).toEqual([
-    'CBDA',
-    'BDCA',
-    'ABCD',
-    'DCA',
-  ]);
-});
 
 describe('a phone number', () => {
   test.each([

@@ -23,18 +23,3 @@ export function initialsOf(name: string): string {
   const letters = words.flatMap((word) => /\p{L}/u.exec(word) ?? []).slice(0, 2);
   return (letters.join('') || ([...words[0]!][0] ?? '')).toUpperCase();
 }
-
-const descending = <T extends string | number>(a: T, b: T): number => Number(a < b) - Number(a > b);
-
-const ORDERS: Record<PeopleOrder, (a: Together, b: Together) => number> = {
-  lastSeen: (a, b) => descending(a.lastSeen ?? '', b.lastSeen ?? ''),
-  rating: (a, b) => descending(a.averageRating ?? 0, b.averageRating ?? 0),
-  name: () => 0,
-};
-
-/** Takes people in order of name, which is what settles a tie. */
-export const arrangePeople = (
-  byName: readonly ListedPerson[],
-  order: PeopleOrder,
-  status: Status | null,
-): ListedPerson[] => byName.filter((person) => !status || person.status === status).sort(ORDERS[order]);

@@ -40,12 +40,17 @@ export async function photoIdsOf(reader: Reader, contactId: string): Promise<str
   return rows.map(({ id }) => id);
 }
 
-/** Each contact's first photo, by the contact's id. It reads the index alone. */
-export async function coverPhotoIds(reader: Reader): Promise<Record<string, string>> {
-  const rows = await reader.all<{ contactId: string; id: string }>(
-    'select contactId, id, min(sortOrder) from photos where contactId is not null group by contactId',
+/** The thumbnail of each one's first photo, by the contact's id. */
+export async function readCovers(
+  reader: Reader,
+  contactIds: readonly string[],
+): Promise<Map<string, Uint8Array>> {
+  const rows = await reader.all<{ contactId: string; thumbnail: Uint8Array }>(
+    `select contactId, thumbnail from json_each(?) cross join photos
+     on photos.rowid = (select rowid from photos where contactId = value order by sortOrder, id limit 1)`,
+    [JSON.stringify(contactIds)],
   );
-  return Object.fromEntries(rows.map(({ contactId, id }) => [contactId, id]));
+  return new Map(rows.map(({ contactId, thumbnail }) => [contactId, thumbnail]));
 }
 
 export async function readPhotos(

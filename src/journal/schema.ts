@@ -1,6 +1,6 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb/Schema';
 import type { ColumnSchema, ColumnType, TableSchema } from '@nozbe/watermelondb/Schema';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { schemaMigrations, unsafeExecuteSql } from '@nozbe/watermelondb/Schema/migrations';
 import type { ActivityValues, ContactValues, RatingValues, Tag } from '@/domain/records';
 import { SUMMARIES } from './summaries/triggers';
 
@@ -77,8 +77,14 @@ const INDEXES = `
   create index activities_by_tag on activityTags (tagId, activityId);
   create index photos_by_contact on photos (contactId, sortOrder, id);`;
 
+// SQLite uses these only for a query that spells the same expressions, as contacts/list.ts does.
+const PEOPLE_ORDERS = `
+  create index contacts_by_folded_name on contacts (substr(searchText, 1, 80), id);
+  create index contacts_by_last_day on contactSums (lastDay);
+  create index contacts_by_rating on contactSums (1.0 * overallSum / rated);`;
+
 export const schema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     table('contacts', {
       name: 'string',
@@ -131,8 +137,11 @@ export const schema = appSchema({
     table('activityTags', { activityId: 'string', tagId: 'string' }),
     table('imports', { createdAt: 'number', filled: 'string' }),
   ],
-  unsafeSql: (sql, kind) => (kind === 'setup' ? sql + PLAIN_TABLES + INDEXES + SUMMARIES : sql),
+  unsafeSql: (sql, kind) =>
+    kind === 'setup' ? sql + PLAIN_TABLES + INDEXES + SUMMARIES + PEOPLE_ORDERS : sql,
 });
 
 /** Each later version adds its steps here, and a fixture of its own. */
-export const migrations = schemaMigrations({ migrations: [] });
+export const migrations = schemaMigrations({
+  migrations: [{ toVersion: 2, steps: [unsafeExecuteSql(PEOPLE_ORDERS)] }],
+});

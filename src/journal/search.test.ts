@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { activitiesOf, addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { importFile } from '@test/support/sampleJournal';
 import { BLANK_CONTACT } from '@/domain/records';
 import { explainMatch, termsOf } from '@/domain/search';
@@ -11,11 +11,14 @@ import { deleteTag, listUsedTags, saveTag } from './tags';
 const addContact = (journal, values) =>
   saveContact(journal, { ...BLANK_CONTACT, id: values.name, photoIds: [], ...values }, NOW);
 
+const find = async (journal, terms, count = 1000) =>
+  activitiesOf(journal, await searchActivities(journal, terms, count));
+
 async function search(journal, query) {
   const terms = termsOf(query);
   return {
     people: (await searchPeople(journal, terms)).people.map(({ name }) => name),
-    activities: (await searchActivities(journal, terms, null)).activities.map(({ id }) => id),
+    activities: (await find(journal, terms)).map(({ id }) => id),
   };
 }
 
@@ -88,15 +91,8 @@ test('pages hold each match once, newest first, also when starts are equal', asy
   const journal = await emptyJournal();
   const ids = [];
   for (let n = 0; n < 65; n++) ids.unshift(await addActivity(journal, { day: `2026-10-1${n >> 4}` }));
-  const found = [];
-  let after = null;
-  do {
-    const page = await searchActivities(journal, ['sam'], after);
-    expect(page.activities.length).toBeLessThanOrEqual(30);
-    found.push(...page.activities.map(({ id }) => id));
-    after = page.next;
-  } while (after);
-  expect(found).toEqual(ids);
+  for (const count of [40, 80])
+    expect((await find(journal, ['sam'], count)).map(({ id }) => id)).toEqual(ids.slice(0, count));
 });
 
 test('any piece of any stored text finds its record, and is shown', async () => {
@@ -130,7 +126,7 @@ test('any piece of any stored text finds its record, and is shown', async () => 
       }
       if (activity) {
         const id = await addActivity(journal, activity);
-        const [found] = (await searchActivities(journal, terms, null)).activities;
+        const [found] = await find(journal, terms);
         expect(found?.id).toBe(id);
         expect(explainMatch([found.notes, text], terms).some(({ matched }) => matched)).toBe(true);
         await deleteActivity(journal, id);
@@ -162,13 +158,7 @@ test('a person, a tag or a rating’s note on hundreds of activities finds them 
     writer.run([[`update ratings set searchText = 'lovely' where activityId in (${ofAna})`, [[]]]]),
   );
   for (const term of ['ana', 'gig', 'lovely']) {
-    const names = [];
-    let after = null;
-    do {
-      const page = await searchActivities(journal, [term], after);
-      names.push(...page.activities.map(({ people }) => people[0].name));
-      after = page.next;
-    } while (after);
+    const names = (await find(journal, [term])).map(({ people }) => people[0].name);
     expect(names).toEqual(Array(234).fill('Ana'));
   }
 });

@@ -1,7 +1,6 @@
-import type { Activity, Person } from '@/domain/records';
-import { localStartOf } from '@/domain/time';
-import { anyOf, beyond, selectActivities } from './activities/read';
-import type { Condition, Place } from './activities/read';
+import type { Person } from '@/domain/records';
+import { anyOf, picking } from './activities/read';
+import type { Condition, Entry } from './activities/read';
 import type { Reader } from './store/access';
 
 export interface FoundPerson extends Person {
@@ -17,17 +16,8 @@ export interface FoundPeople {
   count: number;
 }
 
-export type SearchCursor = Place;
-
-export interface FoundActivities {
-  activities: Activity[];
-  next: SearchCursor | null;
-}
-
 /** As many people as are read until all are asked for. More would push the activities out of sight. */
 export const FIRST_PEOPLE = 5;
-
-const PAGE_SIZE = 30;
 
 // GLOB scans text faster than instr. Its wildcards go in brackets, so that they match only themselves.
 const HOLDS = '+searchText glob ?';
@@ -87,15 +77,16 @@ async function mentioning(reader: Reader, term: string): Promise<Condition> {
   return anyOf([[HOLDS, anywhere(term)], ...ways]);
 }
 
-/** Newest first, a page at a time. */
+/** The newest `count` that hold every word. */
 export async function searchActivities(
   reader: Reader,
   terms: readonly string[],
-  after: SearchCursor | null,
-): Promise<FoundActivities> {
+  count: number,
+): Promise<Entry[]> {
   const conditions = await Promise.all(terms.map((term) => mentioning(reader, term)));
-  if (after) conditions.unshift(beyond(after, 'desc'));
-  const activities = await selectActivities(reader, conditions, 'desc', PAGE_SIZE, BY_TEXT);
-  const last = activities[PAGE_SIZE - 1];
-  return { activities, next: last ? [localStartOf(last), last.position] : null };
+  const [picked, ...args] = picking(conditions, 'desc', count, BY_TEXT);
+  return reader.all<Entry>(`select a.rowid position ${picked}`, args);
 }
+
+/** Has SQLite decrypt the text that a rare word is looked for in, which takes several times as long as the looking. */
+export const warmUpSearch = (reader: Reader): Promise<unknown> => searchActivities(reader, ['\uffff'], 1);

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 export interface ListProps<T> extends Pick<ScrollViewProps, 'contentContainerStyle' | 'keyboardDismissMode'> {
-  data: readonly T[] | undefined;
+  data: readonly T[];
   renderItem: (row: { item: T; index: number }) => ReactElement | null;
   keyExtractor: (item: T) => string;
   /** A row is reused only for another of its type. */

@@ -1,21 +1,98 @@
+import {
+  defaultRangeExtractor,
+  measureElement,
+  observeElementRect,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
+import type { Range, VirtualItem } from '@tanstack/react-virtual';
+import { memo, useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import { FULL_BLEED } from './fullBleed.web';
 import type { ListProps } from './List';
+
+/** A guess for a row that was never drawn. It is low, so that the first rows fill the screen. */
+const ROW_HEIGHT = 64;
+/** Rows drawn beyond each edge of the screen. */
+const AHEAD = 14;
+const NONE: VirtualItem[] = [];
+
+const Cell = memo(function Cell<T>({
+  renderItem,
+  ...row
+}: Pick<ListProps<T>, 'renderItem'> & { item: T; index: number }): ReactNode {
+  return renderItem(row);
+}) as <T>(props: Pick<ListProps<T>, 'renderItem'> & { item: T; index: number }) => ReactNode;
 
 /**
  * FlashList reuses rows out of order, and a browser's Tab key and screen readers follow the page's order.
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
  */
-export function List<T>({ getItemType, keyboardDismissMode, ...rest }: ListProps<T>): ReactNode {
+export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const [focused, setFocused] = useState(0);
+
+  // Row 0 is the header. It stays drawn, as does the row that has the focus.
+  // eslint-disable-next-line react-hooks/incompatible-library -- about React Compiler, which is not used
+  const rows = useVirtualizer<HTMLElement, HTMLElement>({
+    count: data.length + 1,
+    getItemKey: useCallback((row: number) => (row ? keyExtractor(data[row - 1]!) : 0), [data, keyExtractor]),
+    rangeExtractor: useCallback(
+      (range: Range) =>
+        [...new Set([0, Math.min(focused, range.count - 1), ...defaultRangeExtractor(range)])].sort(
+          (a, b) => a - b,
+        ),
+      [focused],
+    ),
+    overscan: AHEAD,
+    // No row is drawn until it is known how much room the header leaves.
+    estimateSize: (row) => (row ? ROW_HEIGHT : window.innerHeight),
+    getScrollElement: () => scroller.current?.getScrollableNode(),
+    // Under another screen everything measures nothing, and the list must not believe it.
+    observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
+    measureElement: (element, entry, list) =>
+      element.offsetParent
+        ? measureElement(element, entry, list)
+        : (list.measurementsCache[list.indexFromElement(element)]?.size ?? 0),
+    directDomUpdates: true,
+    directDomUpdatesMode: 'position',
+  });
+
+  // The rows in sight are drawn at once, and those ahead when there is time.
+  const near = rows.getVirtualItems();
+  const due = new Set(useDeferredValue(near, NONE).map(({ key }) => key));
+  const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
+  const drawn = near.filter(({ index, key }) => (index >= startIndex && index <= endIndex) || due.has(key));
+
+  const isNearEnd = endIndex + 2 * AHEAD >= data.length;
+  const reportEnd = useEffectEvent(() => onEndReached?.());
+  useEffect(() => void (isNearEnd && reportEnd()), [isNearEnd, data.length]);
+
   return (
-    <FlatList
-      {...rest}
-      style={FULL_BLEED}
-      initialNumToRender={10}
-      maxToRenderPerBatch={5}
-      windowSize={5}
-      onEndReachedThreshold={2}
-    />
+    <ScrollView ref={scroller} style={FULL_BLEED} contentContainerStyle={props.contentContainerStyle}>
+      <div ref={rows.containerRef} style={CONTAINER}>
+        {drawn.map(({ index, key }) => (
+          <div
+            key={key}
+            ref={rows.measureElement}
+            data-index={index}
+            onFocus={() => setFocused(index)}
+            style={ROW}
+          >
+            {index > 0 ? (
+              <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
+            ) : (
+              <>
+                {props.ListHeaderComponent}
+                {data.length === 0 && props.ListEmptyComponent}
+              </>
+            )}
+          </div>
+        ))}
+      </div>
+    </ScrollView>
   );
 }
+
+const CONTAINER = { position: 'relative', flexShrink: 0 } as const;
+const ROW = { position: 'absolute', left: 0, right: 0, display: 'flex', flexDirection: 'column' } as const;

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { nameKey } from '@/domain/text';
 import { startOn } from '@/domain/time';
+import { readActivitiesAt } from '@/journal/activities/read';
 import { saveActivity } from '@/journal/activities/write';
 import { createJournal } from '@/journal/journal';
 import { randomId } from '@/platform/crypto/random';
@@ -50,4 +51,10 @@ export async function addActivity(
   };
   await saveActivity(journal, entry, now);
   return entry.id;
+}
+
+/** A list's entries as whole activities, in its order. */
+export async function activitiesOf(journal, entries) {
+  const activities = await readActivitiesAt(journal, entries);
+  return entries.map(({ position }) => activities[position]);
 }

@@ -1,14 +1,16 @@
 import Coffee from 'lucide-react-native/icons/coffee';
 import Moon from 'lucide-react-native/icons/moon';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { KIND_NAMES } from '@/domain/activity';
 import type { ActivityState } from '@/domain/activity';
 import type { Kind } from '@/domain/records';
 import { Icon } from '@/ui/Icon';
 import type { IconShape } from '@/ui/Icon';
-import { useColors } from '@/ui/theme';
+import { makeStyles, useColors } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 
 export const KIND_ICONS: Record<Kind, IconShape> = { date: Coffee, sex: Moon, both: Sparkles };
@@ -22,6 +24,7 @@ interface KindBadgeProps {
 /** Filled once it has happened, and outlined while it is a plan. */
 export function KindBadge({ kind, state, size = 40 }: KindBadgeProps): ReactNode {
   const colors = useColors();
+  const styles = useStyles();
   const cancelled = state === 'cancelled';
   const look =
     state === 'planned'
@@ -40,24 +43,25 @@ export function KindBadge({ kind, state, size = 40 }: KindBadgeProps): ReactNode
 }
 
 /** A calendar's dot. Each kind has its own shape, for those who cannot tell the colours apart. */
-export function KindDot({ kind, planned }: { kind: Kind; planned?: boolean }): ReactNode {
-  const color = useColors()[kind];
-  return (
-    <View
-      testID={`dot-${kind}`}
-      style={[
-        styles.dot,
-        styles[kind],
-        { borderColor: color, backgroundColor: planned ? 'transparent' : color },
-      ]}
-    />
-  );
-}
+export const KindDot = memo(function KindDot({
+  kind,
+  planned,
+}: {
+  kind: Kind;
+  planned?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], planned && styles.planned]} />;
+});
 
-const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  dot: { width: 8, height: 8, borderWidth: 1.5, borderRadius: radius.full },
-  date: {},
-  sex: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
-  both: { width: 13 },
+const useStyles = makeStyles((colors) => {
+  const filled = (kind: Kind): ViewStyle => ({ borderColor: colors[kind], backgroundColor: colors[kind] });
+  return {
+    badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+    dot: { width: 8, height: 8, borderWidth: 1.5, borderRadius: radius.full },
+    date: filled('date'),
+    sex: { ...filled('sex'), borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
+    both: { ...filled('both'), width: 13 },
+    planned: { backgroundColor: 'transparent' },
+  };
 });

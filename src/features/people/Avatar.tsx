@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialsOf } from '@/domain/people';
 import type { Person } from '@/domain/records';
-import { coverPhotoIds } from '@/journal/photos';
 import { decorative } from '@/ui/decorative';
 import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { useJournal } from '../shell/useJournal';
-import { usePhoto } from './usePhoto';
+import { coverQuery } from './usePhoto';
 
 /** A person's first photo, or their initials. Decoration only: the name stands beside it. */
 export const Avatar = memo(function Avatar({
@@ -24,8 +23,7 @@ export const Avatar = memo(function Avatar({
   const styles = useStyles();
   const journal = useJournal();
   // Not useJournalQuery, which needs a screen around it: an avatar may be in a sheet.
-  const { data: covers } = useQuery({ queryKey: ['coverPhotos'], queryFn: () => coverPhotoIds(journal) });
-  const { data: uri } = usePhoto(covers?.[person.id], 'thumbnail');
+  const { data: uri } = useQuery(coverQuery(journal, person.id));
   const letters = { fontSize: size * 0.4, lineHeight: size * 0.6 };
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>

@@ -5,7 +5,7 @@ import { likelyDuplicates } from '@/domain/merge';
 import type { ListedPerson } from '@/domain/people';
 import type { Person } from '@/domain/records';
 import { countOf } from '@/domain/text';
-import { listPeople } from '@/journal/contacts/read';
+import { listEveryone } from '@/journal/contacts/list';
 import { mergeContacts } from '@/journal/contacts/write';
 import { useConfirm } from '@/ui/confirm';
 import { Sheet } from '@/ui/Sheet';
@@ -57,7 +57,7 @@ export function MergeSheet({ kept, onClose }: { kept: Person; onClose: () => voi
   const journal = useJournal();
   const confirm = useConfirm();
   const undoable = useUndoable();
-  const query = useJournalQuery(['people'], listPeople);
+  const query = useJournalQuery(['everyone'], listEveryone);
 
   async function merge(other: ListedPerson): Promise<void> {
     onClose();

@@ -3,14 +3,13 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { arrangePeople, STATUS_NAMES } from '@/domain/people';
+import { STATUS_NAMES } from '@/domain/people';
 import type { ListedPerson, PeopleOrder } from '@/domain/people';
 import { STATUSES } from '@/domain/records';
 import type { Status } from '@/domain/records';
-import { listPeople } from '@/journal/contacts/read';
 import { setPreference } from '@/journal/preferences';
 import { Button, FLOATING_CLEARANCE, FloatingButton } from '@/ui/Button';
 import { Chips } from '@/ui/Chip';
@@ -25,8 +24,9 @@ import { routes } from '../shell/routes';
 import { TabPage } from '../shell/TabPage';
 import { useAttempt } from '../shell/useAttempt';
 import { useJournal, usePreferences } from '../shell/useJournal';
-import { useJournalQuery } from '../shell/useJournalQuery';
 import { PersonRow } from './PersonRow';
+import { usePeople } from './usePeople';
+import type { Arranged } from './usePeople';
 
 const ORDERS: Option<PeopleOrder>[] = [
   { value: 'lastSeen', label: 'Last seen' },
@@ -39,15 +39,18 @@ const FILTERS: Option<Status | null>[] = [
   ...STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
 ];
 
+const idOf = ({ id }: ListedPerson): string => id;
 const openProfile = ({ id }: ListedPerson): void => router.navigate(routes.contact(id));
 
-function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
+interface ListProps {
+  arranged: Arranged;
+  onStatus: (status: Status | null) => void;
+  onEnd: () => void;
+}
+
+function PeopleList({ arranged: { people, order, status }, onStatus, onEnd }: ListProps): ReactNode {
   const journal = useJournal();
   const attempt = useAttempt();
-  const order = usePreferences().peopleOrder;
-  const [status, setStatus] = useState<Status | null>(null);
-  const people = useMemo(() => arrangePeople(everyone, order, status), [everyone, order, status]);
-
   return (
     <>
       <View style={styles.controls}>
@@ -59,20 +62,21 @@ function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
             value={order}
             onChange={(value) => attempt(() => setPreference(journal, 'peopleOrder', value, Date.now()))}
           />
-          <MenuChip label="Show" icon={ListFilter} options={FILTERS} value={status} onChange={setStatus} />
+          <MenuChip label="Show" icon={ListFilter} options={FILTERS} value={status} onChange={onStatus} />
         </Chips>
       </View>
       {people.length === 0 ? (
         <EmptyState icon={Users} title={`Nobody is marked ${status}`}>
-          <Button label="Show everyone" look="plain" onPress={() => setStatus(null)} />
+          <Button label="Show everyone" look="plain" onPress={() => onStatus(null)} />
         </EmptyState>
       ) : (
         <List
           // A new arrangement starts from its top.
           key={`${order} ${status}`}
           data={people}
-          keyExtractor={({ id }) => id}
+          keyExtractor={idOf}
           contentContainerStyle={styles.list}
+          onEndReached={onEnd}
           renderItem={({ item, index }) => (
             <GroupItem first={index === 0} last={index === people.length - 1}>
               <PersonRow person={item} onPress={openProfile} />
@@ -85,13 +89,14 @@ function PeopleList({ everyone }: { everyone: ListedPerson[] }): ReactNode {
 }
 
 export function PeopleScreen(): ReactNode {
-  const query = useJournalQuery(['people'], listPeople);
+  const [status, setStatus] = useState<Status | null>(null);
+  const { query, readMore } = usePeople({ order: usePreferences().peopleOrder, status });
   return (
     <TabPage title="People" scroll={false}>
       <Loaded query={query}>
-        {(everyone) =>
-          everyone.length > 0 ? (
-            <PeopleList everyone={everyone} />
+        {(arranged) =>
+          arranged.people.length > 0 || arranged.status ? (
+            <PeopleList arranged={arranged} onStatus={setStatus} onEnd={readMore} />
           ) : (
             <EmptyState
               icon={Users}

@@ -38,7 +38,6 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
     >
       <Timeline
         filter={{ contactId: id }}
-        inSight={3}
         header={<ProfileHeader profile={profile} />}
         empty={
           <Text variant="detail" color="muted" centered style={{ padding: space.xl }}>

@@ -1,47 +1,65 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
 import type { Journal } from '@/journal/journal';
-import { readPhotos } from '@/journal/photos';
+import { readCovers, readPhotos } from '@/journal/photos';
 import { useJournal } from '../shell/useJournal';
-
-type Jpegs = Map<string, Uint8Array>;
 
 const KEPT_MS: Record<keyof Photo, number> = { image: 0, thumbnail: 10_000 };
 
-const batches = new WeakMap<Journal, { ids: string[]; jpegs: Promise<Jpegs> }>();
+type Jpegs = Promise<Map<string, Uint8Array>>;
 
-/** The rows that are drawn together get their thumbnails from one query. */
-function withOtherThumbnails(journal: Journal, id: string): Promise<Jpegs> {
-  let batch = batches.get(journal);
-  if (!batch) {
-    const ids: string[] = [];
-    const jpegs = new Promise((resolve) => setTimeout(resolve)).then(() => {
-      batches.delete(journal);
-      return readPhotos(journal, 'thumbnail', ids);
-    });
-    batch = { ids, jpegs };
-    batches.set(journal, batch);
-  }
-  batch.ids.push(id);
-  return batch.jpegs;
+/**
+ * Reads the pictures that are drawn together in one query, each as a data URI so that it never lies in a plain file.
+ * Null is one that is not there.
+ */
+function together(
+  read: (journal: Journal, ids: string[]) => Jpegs,
+): (journal: Journal, id: string) => Promise<string | null> {
+  const batches = new WeakMap<Journal, { ids: string[]; jpegs: Jpegs }>();
+  return async (journal, id) => {
+    let batch = batches.get(journal);
+    if (!batch) {
+      const ids: string[] = [];
+      const jpegs = Promise.resolve().then(() => {
+        batches.delete(journal);
+        return read(journal, ids);
+      });
+      batch = { ids, jpegs };
+      batches.set(journal, batch);
+    }
+    batch.ids.push(id);
+    const jpeg = (await batch.jpegs).get(id);
+    return jpeg ? `data:image/jpeg;base64,${toBase64(jpeg)}` : null;
+  };
 }
 
-async function readAsUri(journal: Journal, id: string, size: keyof Photo): Promise<string> {
-  const jpegs = await (size === 'image' ? readPhotos(journal, size, [id]) : withOtherThumbnails(journal, id));
-  const jpeg = jpegs.get(id);
-  if (!jpeg) throw new Refusal('This photo is no longer in the journal.');
-  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
-}
+const READ = {
+  image: together((journal, ids) => readPhotos(journal, 'image', ids)),
+  thumbnail: together((journal, ids) => readPhotos(journal, 'thumbnail', ids)),
+  cover: together(readCovers),
+};
 
-/** A photo as a data URI, so that it never lies in a plain file. A stored photo never changes. */
+/** A stored photo never changes, so it is read once. */
 export function usePhoto(id: string | undefined, size: keyof Photo): UseQueryResult<string> {
   const journal = useJournal();
+  async function read(photoId: string): Promise<string> {
+    const uri = await READ[size](journal, photoId);
+    if (!uri) throw new Refusal('This photo is no longer in the journal.');
+    return uri;
+  }
   return useQuery({
     queryKey: ['snapshot', size, id],
-    queryFn: id ? () => readAsUri(journal, id, size) : skipToken,
+    queryFn: id ? () => read(id) : skipToken,
     gcTime: KEPT_MS[size],
   });
 }
+
+/** The thumbnail of a person's first photo, or null when they have none. */
+export const coverQuery = (journal: Journal, contactId: string): UseQueryOptions<string | null> => ({
+  queryKey: ['cover', contactId],
+  queryFn: () => READ.cover(journal, contactId),
+  gcTime: KEPT_MS.thumbnail,
+});

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Activity } from '@/domain/records';
 import { countOf } from '@/domain/text';
 import type { FoundPerson } from '@/journal/search';
 import { GroupItem, GroupTitle } from '@/ui/Group';
@@ -9,6 +9,8 @@ import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
+import { Listed } from '../activities/paging/Listed';
+import type { Slot } from '../activities/paging/Listed';
 import { ActivityResult, PersonResult } from './resultRows';
 import type { Results } from './useSearch';
 
@@ -16,9 +18,9 @@ type Item =
   | { type: 'heading'; id: string }
   | { type: 'person'; id: string; person: FoundPerson }
   | { type: 'more'; id: string; count: number }
-  | { type: 'activity'; id: string; activity: Activity };
+  | ({ type: 'activity'; id: string } & Slot);
 
-function itemsOf({ people, count, activities }: Results): Item[] {
+function itemsOf({ people, count, entries }: Results): Item[] {
   // The row that offers the others takes the last one's place.
   const shown = count > people.length ? people.slice(0, -1) : people;
   const personItems = shown.map((person): Item => ({ type: 'person', id: `person ${person.id}`, person }));
@@ -29,20 +31,21 @@ function itemsOf({ people, count, activities }: Results): Item[] {
     ...under('People', personItems),
     ...under(
       'Activities',
-      activities.map((activity) => ({ type: 'activity', id: activity.id, activity })),
+      entries.map(({ position }, index) => ({ type: 'activity', id: `${position}`, position, index })),
     ),
   ];
 }
 
+const idOf = ({ id }: Item): string => id;
+
 interface Props {
   results: Results;
-  onEnd: () => void;
   onAllPeople: () => void;
 }
 
-export function ResultList({ results, onEnd, onAllPeople }: Props): ReactNode {
+export function ResultList({ results, onAllPeople }: Props): ReactNode {
   const { terms } = results;
-  const items = itemsOf(results);
+  const items = useMemo(() => itemsOf(results), [results]);
   const endsGroup = (index: number): boolean => (items[index]?.type ?? 'heading') === 'heading';
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
@@ -56,7 +59,9 @@ export function ResultList({ results, onEnd, onAllPeople }: Props): ReactNode {
     return (
       <GroupItem first={endsGroup(index - 1)} last={endsGroup(index + 1)}>
         {item.type === 'person' && <PersonResult person={item.person} terms={terms} />}
-        {item.type === 'activity' && <ActivityResult activity={item.activity} terms={terms} />}
+        {item.type === 'activity' && (
+          <Listed slot={item}>{(activity) => <ActivityResult activity={activity} terms={terms} />}</Listed>
+        )}
         {item.type === 'more' && (
           <Row
             title={`Show ${countOf(item.count, 'other')}`}
@@ -76,9 +81,8 @@ export function ResultList({ results, onEnd, onAllPeople }: Props): ReactNode {
     <List
       data={items}
       renderItem={renderItem}
-      keyExtractor={({ id }) => id}
+      keyExtractor={idOf}
       getItemType={({ type }) => type}
-      onEndReached={onEnd}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
     />

@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TextInput } from 'react-native';
 import { termsOf } from '@/domain/search';
+import { warmUpSearch } from '@/journal/search';
 import { IconButton } from '@/ui/Button';
 import { ClearOfKeyboard } from '@/ui/keyboard';
 import { EmptyState } from '@/ui/states';
 import { Input } from '@/ui/TextField';
 import { makeStyles } from '@/ui/theme';
 import { space, TARGET } from '@/ui/tokens';
+import { PagesContext } from '../activities/paging/Listed';
 import { Loaded } from '../shell/Loaded';
 import { Page } from '../shell/Page';
 import { useJournal } from '../shell/useJournal';
@@ -19,18 +21,15 @@ import { startingSearch } from './startingSearch';
 import { useSearch } from './useSearch';
 
 function Found({ terms }: { terms: string[] }): ReactNode {
-  const { query, readMore, readAllPeople } = useSearch(terms);
+  const { query, pages, readAllPeople } = useSearch(terms);
   return (
-    <Loaded query={query}>
-      {(results) => (
-        <ResultList
-          key={results.terms.join(' ')}
-          results={results}
-          onEnd={readMore}
-          onAllPeople={readAllPeople}
-        />
-      )}
-    </Loaded>
+    <PagesContext value={pages}>
+      <Loaded query={query}>
+        {({ outline }) => (
+          <ResultList key={outline.terms.join(' ')} results={outline} onAllPeople={readAllPeople} />
+        )}
+      </Loaded>
+    </PagesContext>
   );
 }
 
@@ -40,6 +39,8 @@ export function SearchScreen(): ReactNode {
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState(() => startingSearch.take(journal) ?? '');
   useEffect(() => startingSearch.give(journal, ''), [journal]);
+  // While the first letter is still to be typed. If this fails, so will the search, and that says why.
+  useEffect(() => void warmUpSearch(journal).catch(() => undefined), [journal]);
   const terms = termsOf(typed);
 
   function clear(): void {

@@ -32,7 +32,7 @@ export async function readMonth(
   const [marks, born] = await Promise.all([
     reader.all<DayMark>(
       `select day, kind, startAt > ? planned, count(*) count from activities a
-       where ${where} group by day, kind, planned order by min(localStart)`,
+       where ${where} group by day, kind, planned order by day, kind = 'both', kind, planned`,
       [now, ...args],
     ),
     reader.all<Person & { birthday: Birthday }>(

@@ -46,20 +46,6 @@ export function sourceOf({ contactId, tagId }: ActivityFilter): Condition {
   ];
 }
 
-/** Where a page ended: the last activity's local start and position. */
-export type Place = readonly [localStart: string, position: number];
-
-/** Comes after that place in the order. The first half alone is what lets an index skip to it. */
-export function beyond([localStart, position]: Place, order: 'asc' | 'desc'): Condition {
-  const sign = order === 'asc' ? '>' : '<';
-  return [
-    `a.localStart ${sign}= ? and (a.localStart <> ? or a.rowid ${sign} ?)`,
-    localStart,
-    localStart,
-    position,
-  ];
-}
-
 const joinedBy =
   (operator: string, ofNone: string) =>
   (conditions: readonly Condition[]): Condition => [
@@ -70,26 +56,42 @@ const joinedBy =
 export const allOf = joinedBy('and', 'true');
 export const anyOf = joinedBy('or', 'false');
 
-/** An activity, with the number that orders it among those of the same start. */
-export interface ListedActivity extends Activity {
+/** Stands for an activity in a long list, until its row is near the screen. */
+export interface Entry {
+  /** The activity's number in this journal, which also orders those of the same start. */
   position: number;
 }
+
+export type ListedActivity = Activity & Entry;
+
+/** How many of a list's rows are read at a time. */
+export const PAGE_SIZE = 40;
 
 type ActivityRow = Omit<ActivityValues, 'cancelled'> &
   Record<'id' | 'people' | 'tags', string> &
   Record<'cancelled' | 'position', number> & { rating: string | null };
 
-/** Whole activities, in one query however many there are. */
-export async function selectActivities(
-  reader: Reader,
+type Order = 'asc' | 'desc';
+
+const byStart = (order: Order): string => `order by a.localStart ${order}, a.rowid ${order}`;
+
+/** What follows a select's columns, to pick the first activities `a` that meet the conditions. */
+export function picking(
   conditions: readonly Condition[],
-  order: 'asc' | 'desc',
-  limit = -1,
-  [source, ...owner]: Condition = sourceOf({}),
-): Promise<ListedActivity[]> {
+  order: Order,
+  limit: number,
+  [source, ...owner]: Condition,
+): Condition {
   const [where, ...args] = allOf(conditions);
-  const byStart = `order by a.localStart ${order}, a.rowid ${order}`;
-  // The inner query picks the page, so that people and tags are gathered for its rows alone.
+  return [`from ${source} where ${where} ${byStart(order)} limit ?`, ...owner, ...args, limit];
+}
+
+/** The inner query gives the positions, so that people and tags are gathered for those rows alone. */
+async function selectWhole(
+  reader: Reader,
+  [positions, ...args]: Condition,
+  order: Order,
+): Promise<ListedActivity[]> {
   const rows = await reader.all<ActivityRow>(
     `select a.rowid position, a.id, kind, startAt, day, time, durationMin, place, notes, protection, cancelled,
        (select json_group_array(json_object('id', c.id, 'name', c.name) order by c.nameKey)
@@ -100,9 +102,8 @@ export async function selectActivities(
                            'seeAgain', seeAgain, 'note', note)
         from ratings where activityId = a.id) rating
      from activities a
-     where a.rowid in (select a.rowid from ${source} where ${where} ${byStart} limit ?)
-     ${byStart}`,
-    [...owner, ...args, limit],
+     where a.rowid in (${positions}) ${byStart(order)}`,
+    args,
   );
   return rows.map((row) => ({
     ...row,
@@ -111,6 +112,28 @@ export async function selectActivities(
     tags: JSON.parse(row.tags),
     rating: row.rating && JSON.parse(row.rating),
   }));
+}
+
+/** Whole activities, in one query however many there are. */
+export function selectActivities(
+  reader: Reader,
+  conditions: readonly Condition[],
+  order: Order,
+  limit = -1,
+  source = sourceOf({}),
+): Promise<ListedActivity[]> {
+  const [picked, ...args] = picking(conditions, order, limit, source);
+  return selectWhole(reader, [`select a.rowid ${picked}`, ...args], order);
+}
+
+/** The activities of a stretch of a list, by their positions. */
+export async function readActivitiesAt(
+  reader: Reader,
+  entries: readonly Entry[],
+): Promise<Record<number, Activity>> {
+  const positions = JSON.stringify(entries.map(({ position }) => position));
+  const activities = await selectWhole(reader, ['select value from json_each(?)', positions], 'desc');
+  return Object.fromEntries(activities.map((activity) => [activity.position, activity]));
 }
 
 export async function findActivity(reader: Reader, id: string): Promise<Activity | null> {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { activitiesOf, addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { countAwaitingRating } from './awaitingRating';
 import { readMonth } from './month';
 import { readSuggestions } from './suggestions';
@@ -8,12 +8,13 @@ import { readTimeline } from './timeline';
 afterEach(() => setTimeZone('UTC'));
 
 async function everyPage(journal, filter = {}) {
-  const activities = [];
-  for (let cursor = { now: NOW }; cursor;) {
-    const page = await readTimeline(journal, filter, cursor);
-    activities.push(...page.activities);
-    cursor = page.next;
-  }
+  const entries = await readTimeline(journal, filter, 1000, NOW);
+  for (const count of [1, 40, 80])
+    expect(await readTimeline(journal, filter, count, NOW)).toEqual(entries.slice(0, count));
+  const activities = await activitiesOf(journal, entries);
+  expect(entries.map(({ month }) => month)).toEqual(
+    activities.map(({ day, startAt }) => (startAt > NOW ? null : day.slice(0, 7))),
+  );
   return activities;
 }
 

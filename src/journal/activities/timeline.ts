@@ -1,43 +1,34 @@
-import type { Activity } from '@/domain/records';
-import { dayOf, localStartOf, shiftDay } from '@/domain/time';
+import type { Month } from '@/domain/calendar';
+import { dayOf, shiftDay } from '@/domain/time';
 import type { Reader } from '../store/access';
-import { beyond, conditionsOf, selectActivities, sourceOf } from './read';
-import type { ActivityFilter, Condition, ListedActivity } from './read';
+import { conditionsOf, picking, sourceOf } from './read';
+import type { ActivityFilter, Condition, Entry } from './read';
 
-/** Where a page ended. It carries the first page's `now`, so that no activity is listed twice or never. */
-export interface TimelineCursor {
-  now: number;
-  after?: { upcoming: boolean; localStart: string; position: number };
+export interface TimelineEntry extends Entry {
+  /** Null while it is upcoming. */
+  month: Month | null;
 }
 
-export interface TimelinePage {
-  activities: Activity[];
-  next: TimelineCursor | null;
-}
-
-const PAGE_SIZE = 40;
-
-/** Upcoming activities soonest first, then past ones newest first, a page at a time. */
+/** The first `count` in the journal's order: upcoming activities soonest first, then past ones newest first. */
 export async function readTimeline(
   reader: Reader,
   filter: ActivityFilter,
-  { now, after }: TimelineCursor,
-): Promise<TimelinePage> {
-  function part(upcoming: boolean, limit: number): Promise<ListedActivity[]> {
-    // The + keeps SQLite on the index that gives the order. No zone's day is over two from another's.
-    const conditions: Condition[] = upcoming
-      ? [['+a.startAt > ? and a.localStart >= ?', now, shiftDay(dayOf(now), -2)]]
-      : [['+a.startAt <= ? and a.localStart < ?', now, shiftDay(dayOf(now), 3)]];
-    const order = upcoming ? 'asc' : 'desc';
-    if (after?.upcoming === upcoming) conditions.unshift(beyond([after.localStart, after.position], order));
-    return selectActivities(reader, [...conditions, ...conditionsOf(filter)], order, limit, sourceOf(filter));
+  count: number,
+  now: number,
+): Promise<TimelineEntry[]> {
+  function part(month: string, when: Condition, order: 'asc' | 'desc'): Promise<TimelineEntry[]> {
+    const [picked, ...args] = picking([when, ...conditionsOf(filter)], order, count, sourceOf(filter));
+    return reader.all(`select a.rowid position, ${month} month ${picked}`, args);
   }
 
-  const activities = after?.upcoming === false ? [] : await part(true, PAGE_SIZE);
-  if (activities.length < PAGE_SIZE) activities.push(...(await part(false, PAGE_SIZE - activities.length)));
+  // No zone's day is over two from another's, so the index that gives the order settles all but these days.
+  const [from, until] = [-2, 3].map((days) => shiftDay(dayOf(now), days)) as [string, string];
+  const ahead: Condition = ['a.localStart >= ? and +a.startAt > ?', from, now];
+  const behind: Condition = ['a.localStart < ? and (+a.localStart < ? or +a.startAt <= ?)', until, from, now];
 
-  const last = activities[PAGE_SIZE - 1];
-  if (!last) return { activities, next: null };
-  const end = { upcoming: last.startAt > now, localStart: localStartOf(last), position: last.position };
-  return { activities, next: { now, after: end } };
+  const [upcoming, past] = await Promise.all([
+    part('null', ahead, 'asc'),
+    part('substr(a.localStart, 1, 7)', behind, 'desc'),
+  ]);
+  return upcoming.concat(past).slice(0, count);
 }

@@ -2,8 +2,9 @@ import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { BLANK_CONTACT } from '@/domain/records';
 import { findActivity } from '../activities/read';
 import { deleteActivity } from '../activities/write';
-import { coverPhotoIds, photoIdsOf, storeDraftPhotos, sweepDraftPhotos } from '../photos';
-import { findProfile, isNameTaken, listPeople } from './read';
+import { photoIdsOf, readCovers, storeDraftPhotos, sweepDraftPhotos } from '../photos';
+import { listEveryone } from './list';
+import { findProfile, isNameTaken } from './read';
 import { deleteContact, mergeContacts, saveContact } from './write';
 
 const save = (journal, id, values = {}, now = NOW) =>
@@ -35,7 +36,7 @@ test('the figures take only activities that happened', async () => {
   await addActivity(journal, { day: '2026-11-04', rating: { overall: 1 }, cancelled: true });
   await addActivity(journal, { day: '2026-12-01', people: ['Sam', 'ana'] });
   const sam = { name: 'Sam', activityCount: 3, averageRating: 3.5, lastSeen: '2026-11-03' };
-  expect(await listPeople(journal, NOW)).toMatchObject([
+  expect(await listEveryone(journal, NOW)).toMatchObject([
     { name: 'ana', activityCount: 0, averageRating: null, lastSeen: null },
     { name: 'Émile', activityCount: 1, averageRating: 5, lastSeen: '2026-11-01' },
     sam,
@@ -53,7 +54,7 @@ test('photos are saved in order, and those removed are gone', async () => {
   await save(journal, 'sam', { photoIds: [a, b, c] });
   await save(journal, 'sam', { photoIds: [c, a] });
   expect(await photoIdsOf(journal, 'sam')).toEqual([c, a]);
-  expect(await coverPhotoIds(journal)).toEqual({ sam: c });
+  expect(await readCovers(journal, ['nobody', 'sam'])).toEqual(new Map([['sam', Buffer.of(2)]]));
   expect(await storedPhotoIds(journal)).toEqual([a, c].sort());
 });
 
@@ -62,7 +63,7 @@ test('an eleventh photo is refused, and nothing is saved', async () => {
   await expect(save(journal, 'sam', { photoIds: await draftPhotos(journal, 11) })).rejects.toThrow(
     'up to 10',
   );
-  expect(await listPeople(journal, NOW)).toEqual([]);
+  expect(await listEveryone(journal, NOW)).toEqual([]);
 });
 
 test('the sweep takes only photos that neither a contact nor a draft holds', async () => {

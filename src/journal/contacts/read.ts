@@ -1,4 +1,4 @@
-import type { ListedPerson, Together } from '@/domain/people';
+import type { Together } from '@/domain/people';
 import type { Contact } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { happenedBy } from '../activities/read';
@@ -15,7 +15,7 @@ export interface Profile extends Contact, Together {
 }
 
 /** Selects these columns of `contacts c`, and what their activities add up to. */
-function selectTogether(columns: string, now: number): Condition {
+export function selectTogether(columns: string, now: number): Condition {
   const [happened] = happenedBy(now);
   return [
     `select ${columns}, coalesce(${soFar('activityCount')}, 0) activityCount,
@@ -25,12 +25,6 @@ function selectTogether(columns: string, now: number): Condition {
     now,
     now,
   ];
-}
-
-/** Everyone, by name. The searchable text starts with it, without case or accents. */
-export function listPeople(reader: Reader, now: number): Promise<ListedPerson[]> {
-  const [select, ...args] = selectTogether('id, name, nickname, howMet, status', now);
-  return reader.all<ListedPerson>(`${select} order by substr(searchText, 1, 80), id`, args);
 }
 
 export async function findProfile(reader: Reader, id: string, now: number): Promise<Profile | null> {

@@ -5,7 +5,7 @@ import { backupOf, restoreInto } from '@test/support/backups';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { importFile } from '@test/support/sampleJournal';
 import { deleteActivity, rateActivity, setCancelled } from '../activities/write';
-import { listPeople } from '../contacts/read';
+import { listEveryone } from '../contacts/list';
 import { deleteContact, mergeContacts } from '../contacts/write';
 import { undoImport } from '../imports/undo';
 import { deleteTag, mergeTags } from '../tags';
@@ -24,7 +24,7 @@ const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** Counts again from the records alone, in SQL that shares nothing with the summaries. */
 async function expectRecount(journal, now) {
-  expect(byId(await listPeople(journal, now))).toMatchObject(
+  expect(byId(await listEveryone(journal, now))).toMatchObject(
     await journal.all(
       `select c.id, count(day) activityCount, avg(overall) averageRating, max(day) lastSeen ${TOGETHER} order by 1`,
       [now],

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import ICAL from 'ical.js';
 import Papa from 'papaparse';
 import { selectActivities } from '@/journal/activities/read';
-import { coverPhotoIds, readPhotos } from '@/journal/photos';
+import { photoIdsOf, readPhotos } from '@/journal/photos';
 import { contactColumns, newRow } from '@/journal/rows';
 import { BLANK_CONTACT } from '@/domain/records';
 import { anyEntries } from '@test/support/anyEntries';
@@ -95,13 +95,12 @@ test('people come back from vCard with their picture, and another reader agrees'
   const { contacts: cards, skipped } = await readImport(bytesAsFile(file.name, file.bytes), { now: NOW });
   expect([cards.length, skipped]).toEqual([61, []]);
 
-  const covers = await coverPhotoIds(journal);
-  const thumbnails = await readPhotos(journal, 'thumbnail', Object.values(covers));
   const hex = (photos) => photos.filter(Boolean).map((bytes) => Buffer.from(bytes).toString('hex'));
   for (const contact of await journal.select('contacts')) {
     const card = cards.find(({ name }) => name === contact.name);
     for (const field of Object.keys(BLANK_CONTACT)) expect(card[field]).toBe(contact[field]);
-    expect(hex(card.photos)).toEqual(hex([thumbnails.get(covers[contact.id])]));
+    const first = (await photoIdsOf(journal, contact.id)).slice(0, 1);
+    expect(hex(card.photos)).toEqual(hex([...(await readPhotos(journal, 'thumbnail', first)).values()]));
   }
 
   expect(

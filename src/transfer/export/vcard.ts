@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { Q } from '@nozbe/watermelondb';
 import type { Contact } from '@/domain/records';
 import { dayOf } from '@/domain/time';
-import { coverPhotoIds, readPhotos } from '@/journal/photos';
+import { readCovers } from '@/journal/photos';
 import type { Reader } from '@/journal/store/access';
 import type { FileToSave } from '@/platform/files/fileToSave';
 
@@ -39,16 +39,14 @@ function cardOf(contact: Contact, photo: Uint8Array | undefined): string {
 /** Every contact as a vCard 3.0, with the one small picture that an address book shows. */
 export async function exportPeople(reader: Reader, now: number): Promise<FileToSave> {
   const contacts = await reader.select('contacts', Q.sortBy('nameKey'));
-  const covers = await coverPhotoIds(reader);
   const cards: string[] = [];
   for (let from = 0; from < contacts.length; from += PEOPLE_AT_ONCE) {
     const some = contacts.slice(from, from + PEOPLE_AT_ONCE);
-    const photos = await readPhotos(
+    const covers = await readCovers(
       reader,
-      'thumbnail',
-      some.flatMap(({ id }) => covers[id] ?? []),
+      some.map(({ id }) => id),
     );
-    cards.push(...some.map((contact) => cardOf(contact, photos.get(covers[contact.id] ?? ''))));
+    cards.push(...some.map((contact) => cardOf(contact, covers.get(contact.id))));
   }
   return {
     name: `contacts-${dayOf(now)}.vcf`,

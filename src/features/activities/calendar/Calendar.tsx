@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { memo } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysOfMonth } from '@/domain/calendar';
 import type { Month } from '@/domain/calendar';
 import type { Day } from '@/domain/records';
 import { readMonth } from '@/journal/activities/month';
+import type { MonthMarks } from '@/journal/activities/month';
 import type { ActivityFilter } from '@/journal/activities/read';
 import { formatDay } from '@/ui/dates';
 import { GroupTitle } from '@/ui/Group';
@@ -21,38 +24,54 @@ export interface CalendarPlace {
   day: Day | null;
 }
 
+/** Null is today. */
+export type Move = Dispatch<SetStateAction<CalendarPlace | null>>;
+
 interface Props {
   filter: ActivityFilter;
   place: CalendarPlace;
-  /** Null goes to today. */
-  onMove: (place: CalendarPlace | null) => void;
+  onMove: Move;
 }
+
+interface HeaderProps extends Omit<Props, 'filter'> {
+  query: UseQueryResult<MonthMarks>;
+}
+
+const Header = memo(
+  function Header({ query, place: { month, day }, onMove }: HeaderProps): ReactNode {
+    const birthdays = query.data?.birthdays.filter((birthday) => !day || birthday.day === day) ?? [];
+    return (
+      <View style={styles.header}>
+        {query.error ? (
+          <Loaded query={query}>{() => null}</Loaded>
+        ) : (
+          <MonthCard month={month} marks={query.data} chosen={day} onMove={onMove} />
+        )}
+        <View style={styles.title}>
+          <GroupTitle>{day ? formatDay(day, 'full') : 'The whole month'}</GroupTitle>
+        </View>
+        <Birthdays key={day ?? month} birthdays={birthdays} dated={!day} />
+      </View>
+    );
+  },
+  // It turns once the new month's dots are read, and so is drawn once.
+  (_, { query }) => query.isPlaceholderData,
+);
 
 export function Calendar({ filter, place, onMove }: Props): ReactNode {
   const { month, day } = place;
-  const query = useJournalQuery(['month', month, filter], (reader, now) =>
-    readMonth(reader, month, filter, now),
+  const query = useJournalQuery(
+    ['month', month, filter],
+    (reader, now) => readMonth(reader, month, filter, now),
+    {
+      keepPrevious: true,
+    },
   );
-  const birthdays = query.data?.birthdays.filter((birthday) => !day || birthday.day === day) ?? [];
-
   return (
     <Timeline
       filter={{ ...filter, ...(day ? { from: day, to: day } : daysOfMonth(month)) }}
       headings={false}
-      inSight={4}
-      header={
-        <View style={styles.header}>
-          {query.error ? (
-            <Loaded query={query}>{() => null}</Loaded>
-          ) : (
-            <MonthCard marks={query.data} place={place} onMove={onMove} />
-          )}
-          <View style={styles.title}>
-            <GroupTitle>{day ? formatDay(day, 'full') : 'The whole month'}</GroupTitle>
-          </View>
-          <Birthdays key={day ?? month} birthdays={birthdays} dated={!day} />
-        </View>
-      }
+      header={<Header query={query} place={place} onMove={onMove} />}
       empty={
         <Text variant="detail" color="muted" style={styles.empty}>
           {day ? 'Nothing on this day. Tap + to add something.' : 'Nothing in this month.'}

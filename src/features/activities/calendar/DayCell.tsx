@@ -44,11 +44,15 @@ export function DayCell({ day, isToday, chosen, marks, birthdays, onPress }: Pro
         </Text>
       </View>
       <View style={styles.dots}>
-        {marks.map(({ kind, planned }, index) => (
-          <KindDot key={index} kind={kind} planned={planned === 1} />
+        {marks.map(({ kind, planned }) => (
+          <KindDot key={`${kind} ${planned}`} kind={kind} planned={planned === 1} />
         ))}
-        {birthdays.length > 0 && <Icon shape={Cake} size={12} color="muted" />}
       </View>
+      {birthdays.length > 0 && (
+        <View style={styles.cake}>
+          <Icon shape={Cake} size={12} color="muted" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -64,6 +68,7 @@ const useStyles = makeStyles((colors) => ({
   },
   today: { backgroundColor: colors.accentTint },
   chosen: { backgroundColor: colors.accent },
+  cake: { position: 'absolute', top: 0, right: 3 },
   dots: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KIND_NAMES } from '@/domain/activity';
 import { monthOf, shiftMonth, weeksOf } from '@/domain/calendar';
+import type { Month } from '@/domain/calendar';
 import { KINDS } from '@/domain/records';
+import type { Day } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import type { MonthMarks } from '@/journal/activities/month';
 import { IconButton } from '@/ui/Button';
@@ -20,24 +22,27 @@ import { Touchable } from '@/ui/Touchable';
 import { useWeekStart } from '../../shell/useJournal';
 import { useNow } from '../../shell/useNow';
 import { KindDot } from '../kinds';
-import type { CalendarPlace } from './Calendar';
+import type { Move } from './Calendar';
 import { DayCell } from './DayCell';
 import { MonthPicker } from './MonthPicker';
 
 interface Props {
+  month: Month;
   marks: MonthMarks | undefined;
-  place: CalendarPlace;
-  onMove: (place: CalendarPlace | null) => void;
+  chosen: Day | null;
+  onMove: Move;
 }
 
-export function MonthCard({ marks, place: { month, day: chosen }, onMove }: Props): ReactNode {
+export const MonthCard = memo(function MonthCard({ month, marks, chosen, onMove }: Props): ReactNode {
   const styles = useStyles();
   const today = dayOf(useNow());
   const weekStart = useWeekStart();
   const weeks = useMemo(() => weeksOf(month, weekStart), [month, weekStart]);
   const [picking, setPicking] = useState(false);
   const title = formatDay(`${month}-01`, 'monthAndYear');
-  const turn = (months: number): void => onMove({ month: shiftMonth(month, months), day: null });
+  // From the month that was last asked for, which a quick second tap may come before.
+  const turn = (months: number): void =>
+    onMove((place) => ({ month: shiftMonth(place?.month ?? monthOf(today), months), day: null }));
 
   return (
     <View style={styles.card}>
@@ -119,7 +124,7 @@ export function MonthCard({ marks, place: { month, day: chosen }, onMove }: Prop
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: space.xs, padding: space.xs, borderRadius: radius.md, backgroundColor: colors.surface },

@@ -32,7 +32,7 @@ export function PeopleField({ editor, recent, last }: Props): ReactNode {
   const isChosen = ({ id }: Person): boolean => people.some((person) => person.id === id);
   const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
   const needsEveryone = name !== '' || !people.every(isRecent);
-  const choices = usePersonChoices(needsEveryone);
+  const choices = usePersonChoices(needsEveryone && !editor.saving);
   // What an earlier editor read lacks whoever was added since, and Return would add them a second time.
   const everyone = needsEveryone && !choices.isStale ? choices.data : undefined;
   const known = everyone ?? recent;
