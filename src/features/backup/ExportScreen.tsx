@@ -4,36 +4,31 @@ import { Refusal } from '@/domain/failure';
 import { saveFile } from '@/platform/files/saveFile';
 import { exportActivities } from '@/transfer/export/csv';
 import { exportPeople } from '@/transfer/export/vcard';
-import { Group } from '@/ui/Group';
-import { ChoiceRow } from '@/ui/Row';
+import { Choices } from '@/ui/Choices';
 import { Notice } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { Page } from '../shell/Page';
+import { useJob } from '../shell/useJob';
 import { useJournal } from '../shell/useJournal';
 import { usePinCheck } from '../unlock/usePinCheck';
 import { JobFooter } from './JobFooter';
-import { useJob } from '../shell/useJob';
 
 const FORMATS = [
-  {
-    title: 'Activities as CSV',
-    detail: 'A spreadsheet with names, notes and ratings',
-    write: exportActivities,
-  },
-  { title: 'People as vCard', detail: 'Contact cards with notes and a picture', write: exportPeople },
-] as const;
+  { value: 'csv', label: 'Activities as CSV', detail: 'A spreadsheet with names, notes and ratings' },
+  { value: 'vcard', label: 'People as vCard', detail: 'Contact cards with notes and a picture' },
+];
 
 export function ExportScreen(): ReactNode {
   const journal = useJournal();
   const checkPin = usePinCheck();
   const toast = useToast();
   const job = useJob();
-  const [format, setFormat] = useState<(typeof FORMATS)[number]>(FORMATS[0]);
+  const [format, setFormat] = useState('csv');
 
   async function save(): Promise<void> {
     if (!(await checkPin('Enter your PIN to export.'))) return;
     await job.run(async (report) => {
-      const file = await format.write(journal, Date.now());
+      const file = await (format === 'csv' ? exportActivities : exportPeople)(journal, Date.now());
       if (file.bytes.length === 0) throw new Refusal('There are no people to export yet.');
       // Stops here if the journal was locked in the meantime.
       report(1);
@@ -48,18 +43,7 @@ export function ExportScreen(): ReactNode {
         This file is not encrypted: anyone who gets it can read it. To keep a private copy, use Back up
         instead.
       </Notice>
-      <Group title="What to export">
-        {FORMATS.map((each) => (
-          <ChoiceRow
-            key={each.title}
-            role="radio"
-            title={each.title}
-            detail={each.detail}
-            checked={each === format}
-            onPress={() => setFormat(each)}
-          />
-        ))}
-      </Group>
+      <Choices question="What to export" options={FORMATS} value={format} onChange={setFormat} />
     </Page>
   );
 }

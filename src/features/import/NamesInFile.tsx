@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import type { Contact } from '@/domain/records';
 import { countOf } from '@/domain/text';
 import { LEFT_OUT, NEW_CONTACT, type PeopleChoices } from '@/journal/imports/add';
+import { Choices } from '@/ui/Choices';
 import { Group } from '@/ui/Group';
 import { ChoiceRow, Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { Choices } from './Choices';
 import type { Mention } from './selection';
 import { ShortGroup } from './ShortGroup';
 

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import type { Preview } from '@/transfer/import/preview';
 import type { Question } from '@/transfer/import/reading';
 import { FIELD_CHOICES, type Column } from '@/transfer/import/spreadsheet/fields';
+import { Choices } from '@/ui/Choices';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { Choices } from './Choices';
 
 interface Props {
   preview: Preview;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Group } from '@/ui/Group';
-import { ChoiceRow } from '@/ui/Row';
+import { Group } from './Group';
+import { ChoiceRow } from './Row';
 
 interface Props {
   question: string;
