@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,8 +8,7 @@ import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
-import { useJournal } from '../shell/useJournal';
-import { coverQuery } from './usePhoto';
+import { useCover } from './usePhoto';
 
 /** A person's first photo, or their initials. Decoration only: the name stands beside it. */
 export const Avatar = memo(function Avatar({
@@ -21,9 +19,7 @@ export const Avatar = memo(function Avatar({
   size?: number;
 }): ReactNode {
   const styles = useStyles();
-  const journal = useJournal();
-  // Not useJournalQuery, which needs a screen around it: an avatar may be in a sheet.
-  const { data: uri } = useQuery(coverQuery(journal, person.id));
+  const uri = useCover(person);
   const letters = { fontSize: size * 0.4, lineHeight: size * 0.6 };
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>

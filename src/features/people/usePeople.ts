@@ -1,38 +1,29 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ListedPerson } from '@/domain/people';
 import { PAGE_SIZE } from '@/journal/activities/read';
 import { listPeople } from '@/journal/contacts/list';
 import type { Arrangement } from '@/journal/contacts/list';
-import { useJournal } from '../shell/useJournal';
 import { useJournalQuery } from '../shell/useJournalQuery';
-import { coverQuery } from './usePhoto';
+import { useFirstCovers } from './usePhoto';
 
 /** The arrangement trails the one that was asked for, while that is read. */
 export interface Arranged extends Arrangement {
   people: ListedPerson[];
 }
 
-/** So many rows fill a phone's screen. */
-const IN_SIGHT = 10;
-
 /** The first people, and twice as many at each `readMore`. */
 export function usePeople(arrangement: Arrangement): {
   query: UseQueryResult<Arranged>;
   readMore: () => void;
 } {
-  const journal = useJournal();
-  const cache = useQueryClient();
+  const readCovers = useFirstCovers();
   const [count, setCount] = useState(PAGE_SIZE);
   const query = useJournalQuery(
     ['people', arrangement, count],
     async (reader, now) => {
       const people = await listPeople(reader, arrangement, count, now);
-      // So that the first rows are drawn once, with their photos.
-      await Promise.all(
-        people.slice(0, IN_SIGHT).map(({ id }) => cache.prefetchQuery(coverQuery(journal, id))),
-      );
+      await readCovers(people);
       return { ...arrangement, people };
     },
     { keepPrevious: true },

@@ -1,13 +1,15 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
+import type { Person } from '@/domain/records';
 import type { Journal } from '@/journal/journal';
 import { readCovers, readPhotos } from '@/journal/photos';
 import { useJournal } from '../shell/useJournal';
 
-const KEPT_MS: Record<keyof Photo, number> = { image: 0, thumbnail: 10_000 };
+// Once out of sight. Reading one again is quick, and a flick through People passes hundreds.
+const KEPT_MS: Record<keyof Photo, number> = { image: 0, thumbnail: 2000 };
 
 type Jpegs = Promise<Map<string, Uint8Array>>;
 
@@ -57,9 +59,23 @@ export function usePhoto(id: string | undefined, size: keyof Photo): UseQueryRes
   });
 }
 
-/** The thumbnail of a person's first photo, or null when they have none. */
-export const coverQuery = (journal: Journal, contactId: string): UseQueryOptions<string | null> => ({
+const coverQuery = (journal: Journal, contactId: string): UseQueryOptions<string | null> => ({
   queryKey: ['cover', contactId],
   queryFn: () => READ.cover(journal, contactId),
   gcTime: KEPT_MS.thumbnail,
 });
+
+/** The thumbnail of a person's first photo. Not through useJournalQuery, which needs a screen: this may be in a sheet. */
+export const useCover = ({ id }: Person): string | null =>
+  useQuery(coverQuery(useJournal(), id)).data ?? null;
+
+/** So many rows fill a phone's screen. */
+const IN_SIGHT = 10;
+
+/** For a list's read to wait for, so that its first rows are drawn once, with their photos. */
+export function useFirstCovers(): (people: readonly Person[]) => Promise<unknown> {
+  const journal = useJournal();
+  const cache = useQueryClient();
+  return (people) =>
+    Promise.all(people.slice(0, IN_SIGHT).map(({ id }) => cache.prefetchQuery(coverQuery(journal, id))));
+}

@@ -3,6 +3,7 @@ import type { Entry } from '@/journal/activities/read';
 import { FIRST_PEOPLE, searchActivities, searchPeople } from '@/journal/search';
 import type { FoundPeople } from '@/journal/search';
 import { useLongList } from '../activities/paging/useLongList';
+import { useFirstCovers } from '../people/usePhoto';
 
 export interface Results extends FoundPeople {
   /** The words that these results are for. They trail the field while a search is under way. */
@@ -14,13 +15,15 @@ export interface Results extends FoundPeople {
 export function useSearch(
   terms: readonly string[],
 ): ReturnType<typeof useLongList<Results>> & { readAllPeople: () => void } {
+  const readCovers = useFirstCovers();
   const [unfolded, setUnfolded] = useState<string>();
   const limit = unfolded === terms.join(' ') ? undefined : FIRST_PEOPLE;
   const list = useLongList(['search', terms, limit], async (reader, count, signal): Promise<Results> => {
-    const people = await searchPeople(reader, terms, limit);
+    const found = await searchPeople(reader, terms, limit);
     // Quick typing must not queue a pass over all activities for each letter.
     if (signal.aborted) throw new Error('A later search took over');
-    return { terms, ...people, entries: await searchActivities(reader, terms, count) };
+    const [entries] = await Promise.all([searchActivities(reader, terms, count), readCovers(found.people)]);
+    return { terms, ...found, entries };
   });
   return { ...list, readAllPeople: () => setUnfolded(terms.join(' ')) };
 }
