@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform, ScrollView } from 'react-native';
+import { shiftDay } from '@/domain/time';
 import { pick } from '@test/fakes/@react-native-community/datetimepicker';
 import { device } from '@test/support/device';
 import { fill, press, renderApp, setPin } from '@test/support/renderApp';
@@ -85,4 +86,20 @@ test('a failed save says so, and keeps what was typed', async () => {
   await press(/Sam/);
   await press('Edit');
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Every word of this');
+});
+
+test('a long list is read as it is scrolled, down to its end and back', async () => {
+  const rows = Array.from({ length: 170 }, (_, row) => `${shiftDay('2026-11-17', -row)},Sam,Place ${row}.`);
+  device.chosenFile = { name: 'rows.csv', content: ['Date,People,Place', ...rows].join('\n') };
+  await press('Settings');
+  await press('Import');
+  await press('Add to journal');
+  await screen.findByText(/Place 0\./);
+
+  const list = screen.UNSAFE_getByType(ScrollView);
+  for (const row of [30, 65, 100, 135, 169, 70]) {
+    await act(async () => fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: row * 60 } } }));
+    expect(await screen.findByText(new RegExp(`Place ${row}\\.`))).toBeOnTheScreen();
+  }
+  expect(screen.queryByText(/Place 0\./)).toBeNull();
 });
