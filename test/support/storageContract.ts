@@ -116,6 +116,17 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
     await again.close();
   },
 
+  async 'empties its log after a long write, so that the next launch has none to work through'(storage) {
+    const notes = await withNotes(storage);
+    await notes.transaction(async (sql) => {
+      await sql.exec("insert into notes (body) values ('kept')");
+      await new Promise((resolve) => setTimeout(resolve, 300));
+    });
+    assert.equal((await notes.all('pragma wal_checkpoint'))[0].log, 0);
+    assert.deepEqual(await notes.bodies(), ['kept']);
+    await notes.close();
+  },
+
   async 'commits through a write-ahead log that is synced in full'(storage) {
     const notes = await withNotes(storage);
     const [{ journal_mode, synchronous }] = await notes.all(

@@ -16,6 +16,8 @@ const SETUP = `
   pragma synchronous = full;
   pragma cache_size = -32000`;
 
+const LONG_WRITE_MS = 250;
+
 /** Opens a database, and runs the calls made to it one at a time. `vet` may refuse it before anything is written. */
 export async function connect(
   storage: Storage,
@@ -55,10 +57,14 @@ export async function connect(
   }
 
   async function transact<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const began = performance.now();
     await driver.exec('begin immediate');
     try {
       const result = await work(driver);
       await driver.exec('commit');
+      // A log is emptied by the next write or a close. If the app ends first, the next launch copies it all again.
+      if (performance.now() - began > LONG_WRITE_MS)
+        await driver.exec('pragma wal_checkpoint(truncate)').catch(() => undefined);
       return result;
     } catch (error) {
       // After some errors, such as a full disk, SQLite has already rolled back.
