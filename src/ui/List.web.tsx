@@ -17,12 +17,20 @@ const ROW_HEIGHT = 64;
 const AHEAD = 14;
 const NONE: VirtualItem[] = [];
 
-const Cell = memo(function Cell<T>({
-  renderItem,
-  ...row
-}: Pick<ListProps<T>, 'renderItem'> & { item: T; index: number }): ReactNode {
+/** The header, and the row that has the focus with those that Tab could go to from it, are drawn wherever they are. */
+const keptRows = (focused: number): number[] => [0, ...[-2, -1, 0, 1, 2].map((step) => focused + step)];
+
+const rowsOf = (range: Range, kept: number[]): number[] =>
+  [...new Set([...kept, ...defaultRangeExtractor(range)])]
+    .filter((row) => row >= 0 && row < range.count)
+    .sort((a, b) => a - b);
+
+type CellProps<T> = Pick<ListProps<T>, 'renderItem'> & { item: T; index: number };
+
+// So that scrolling does not render the rows that stay.
+const Cell = memo(function Cell<T>({ renderItem, ...row }: CellProps<T>): ReactNode {
   return renderItem(row);
-}) as <T>(props: Pick<ListProps<T>, 'renderItem'> & { item: T; index: number }) => ReactNode;
+}) as <T>(props: CellProps<T>) => ReactNode;
 
 /**
  * FlashList reuses rows out of order, and a browser's Tab key and screen readers follow the page's order.
@@ -30,24 +38,20 @@ const Cell = memo(function Cell<T>({
  */
 export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const [focused, setFocused] = useState(0);
+  const [kept, keep] = useState([0]);
 
-  // Row 0 is the header. It stays drawn, as does the row that has the focus.
+  // Row 0 is the header.
   // eslint-disable-next-line react-hooks/incompatible-library -- about React Compiler, which is not used
   const rows = useVirtualizer<HTMLElement, HTMLElement>({
     count: data.length + 1,
     getItemKey: useCallback((row: number) => (row ? keyExtractor(data[row - 1]!) : 0), [data, keyExtractor]),
-    rangeExtractor: useCallback(
-      (range: Range) =>
-        [...new Set([0, Math.min(focused, range.count - 1), ...defaultRangeExtractor(range)])].sort(
-          (a, b) => a - b,
-        ),
-      [focused],
-    ),
+    rangeExtractor: useCallback((range: Range) => rowsOf(range, kept), [kept]),
     overscan: AHEAD,
     // No row is drawn until it is known how much room the header leaves.
     estimateSize: (row) => (row ? ROW_HEIGHT : window.innerHeight),
     getScrollElement: () => scroller.current?.getScrollableNode(),
+    // React Native Web puts a scrollTo of its own on the element, which would take this for "to the top".
+    scrollToFn: (offset, { adjustments = 0 }, list) => list.scrollElement?.scroll(0, offset + adjustments),
     // Under another screen everything measures nothing, and the list must not believe it.
     observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
     measureElement: (element, entry, list) =>
@@ -58,25 +62,26 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     directDomUpdatesMode: 'position',
   });
 
-  // The rows in sight are drawn at once, and those ahead when there is time.
+  // The rows in sight are drawn at once, and those ahead when there is time. Scrolling leaves none.
   const near = rows.getVirtualItems();
   const due = new Set(useDeferredValue(near, NONE).map(({ key }) => key));
   const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
-  const drawn = near.filter(({ index, key }) => (index >= startIndex && index <= endIndex) || due.has(key));
+  const isNeeded = (row: number): boolean => (row >= startIndex && row <= endIndex) || kept.includes(row);
+  const drawn = rows.isScrolling ? near : near.filter(({ index, key }) => isNeeded(index) || due.has(key));
 
   const isNearEnd = endIndex + 2 * AHEAD >= data.length;
   const reportEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => void (isNearEnd && reportEnd()), [isNearEnd, data.length]);
 
   return (
-    <ScrollView ref={scroller} style={FULL_BLEED} contentContainerStyle={props.contentContainerStyle}>
+    <ScrollView ref={scroller} style={SCROLLER} contentContainerStyle={props.contentContainerStyle}>
       <div ref={rows.containerRef} style={CONTAINER}>
         {drawn.map(({ index, key }) => (
           <div
             key={key}
             ref={rows.measureElement}
             data-index={index}
-            onFocus={() => setFocused(index)}
+            onFocus={() => index > 0 && keep(keptRows(index))}
             style={ROW}
           >
             {index > 0 ? (
@@ -94,5 +99,7 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
   );
 }
 
+// A scrollbar that came and went would change the width of the rows while they are measured.
+const SCROLLER = { ...FULL_BLEED, scrollbarGutter: 'stable' };
 const CONTAINER = { position: 'relative', flexShrink: 0 } as const;
 const ROW = { position: 'absolute', left: 0, right: 0, display: 'flex', flexDirection: 'column' } as const;
