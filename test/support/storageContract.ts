@@ -120,7 +120,7 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
     const notes = await withNotes(storage);
     await notes.transaction(async (sql) => {
       await sql.exec("insert into notes (body) values ('kept')");
-      await new Promise((resolve) => setTimeout(resolve, 300));
+      await new Promise((resolve) => setTimeout(resolve, 1100));
     });
     assert.equal((await notes.all('pragma wal_checkpoint'))[0].log, 0);
     assert.deepEqual(await notes.bodies(), ['kept']);

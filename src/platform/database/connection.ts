@@ -16,7 +16,7 @@ const SETUP = `
   pragma synchronous = full;
   pragma cache_size = -32000`;
 
-const LONG_WRITE_MS = 250;
+const LONG_WRITE_MS = 1000;
 
 /** Opens a database, and runs the calls made to it one at a time. `vet` may refuse it before anything is written. */
 export async function connect(
