@@ -48,7 +48,7 @@ test('no list, calendar or chart scans a table, but the ranking', async () => {
 
 test('a page comes from an index in order, and is never sorted out of all that match', async () => {
   const journal = await journalOf(100, 10);
-  for (const [name, read] of await readsNamed(journal, /^(List: (first|of|the order)|Search)/)) {
+  for (const [name, read] of await readsNamed(journal, /^(List: (first|of|the order)|Search:)/)) {
     const picks = (await statementsOf(journal, read)).filter(([sql]) => /a\.rowid \w+ limit \?$/.test(sql));
     expect(picks.length).toBeGreaterThan(0);
     for (const pick of picks) {

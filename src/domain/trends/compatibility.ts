@@ -1,6 +1,6 @@
 import type { Contact } from '../records';
 import { fold } from '../text';
-import { sumOf, TOLERANCE } from './figures';
+import { TOLERANCE } from './figures';
 
 export const WEIGHTS = { overall: 0.5, chemistry: 0.3, satisfaction: 0.2 } as const;
 export const FEWEST_TO_RANK = 2;
@@ -18,24 +18,24 @@ export type RankedContact = RatedContact & { score: number };
 const PARTS = Object.keys(WEIGHTS) as Part[];
 
 /** A part with no ratings weighs nothing, and the others are rescaled. */
-export function scoreOf(parts: Parts): number {
-  let sum = 0;
-  let weights = 0;
-  PARTS.forEach((part) => {
-    const mean = parts[part];
-    if (mean === null) return;
-    sum += mean * WEIGHTS[part];
-    weights += WEIGHTS[part];
-  });
-  return sum / weights;
-}
+const totalWeight = ({ overall, chemistry, satisfaction }: Parts): number =>
+  (overall === null ? 0 : WEIGHTS.overall) +
+  (chemistry === null ? 0 : WEIGHTS.chemistry) +
+  (satisfaction === null ? 0 : WEIGHTS.satisfaction);
+
+// Spelled out, since a phone has no JIT to make a loop cheap for a thousand people.
+export const scoreOf = (parts: Parts): number =>
+  ((parts.overall ?? 0) * WEIGHTS.overall +
+    (parts.chemistry ?? 0) * WEIGHTS.chemistry +
+    (parts.satisfaction ?? 0) * WEIGHTS.satisfaction) /
+  totalWeight(parts);
 
 /** Each part's share of the score. */
-export function weightsOf(parts: Parts): { part: Part; mean: number | null; weight: number }[] {
-  const weightOf = (part: Part): number => (parts[part] === null ? 0 : WEIGHTS[part]);
-  const total = sumOf(PARTS, weightOf);
-  return PARTS.map((part) => ({ part, mean: parts[part], weight: weightOf(part) / total }));
-}
+export const weightsOf = (parts: Parts): { part: Part; mean: number | null; weight: number }[] =>
+  PARTS.map((part) => {
+    const mean = parts[part];
+    return { part, mean, weight: mean === null ? 0 : WEIGHTS[part] / totalWeight(parts) };
+  });
 
 function byRank(a: RankedContact, b: RankedContact): number {
   const lead = b.score - a.score;

@@ -55,7 +55,8 @@ export function totalsPer<P extends Period>(
     while (next < days.length && days[next]!.day < period.from) next++;
     const first = next;
     while (next < days.length && days[next]!.day <= period.to) next++;
-    return { ...period, ...addUp(days.slice(first, next)) };
+    // Without a JIT, spreading two objects took longer than all the rest of a chart.
+    return Object.assign(addUp(days.slice(first, next)), period);
   });
 }
 

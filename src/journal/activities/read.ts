@@ -65,7 +65,7 @@ export interface Entry {
 export type ListedActivity = Activity & Entry;
 
 /** How many of a list's rows are read at a time. */
-export const PAGE_SIZE = 40;
+export const PAGE_SIZE = 32;
 
 type ActivityRow = Omit<ActivityValues, 'cancelled'> &
   Record<'id' | 'people' | 'tags', string> &

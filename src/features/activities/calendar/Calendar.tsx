@@ -63,9 +63,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
   const query = useJournalQuery(
     ['month', month, filter],
     (reader, now) => readMonth(reader, month, filter, now),
-    {
-      keepPrevious: true,
-    },
+    { keepPrevious: true },
   );
   return (
     <Timeline

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PAGE_SIZE } from '@/journal/activities/read';
 import { FIRST_REACH, followRows, withinReach } from './reach';
 
 const ROWS = Array.from({ length: 20_500 }, (_, index) => index);
@@ -21,7 +22,7 @@ test('every drawn row is read, and few others, wherever the list is scrolled or 
         expect(rows.filter((row) => !read.includes(row))).toEqual([]);
         // Or else the list could not be scrolled on.
         expect(reach.count).toBeGreaterThan(top + height);
-        expect(read.length).toBeLessThanOrEqual(160);
+        expect(read.length).toBeLessThanOrEqual(4 * PAGE_SIZE);
       }
     }),
     { seed: 4, numRuns: 60 },

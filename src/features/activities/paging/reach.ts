@@ -11,7 +11,7 @@ export interface Reach {
 export const FIRST_REACH: Reach = { count: PAGE_SIZE, pages: [0] };
 
 /** Rows this near to a drawn one are read, so that they are there before they are needed. */
-const AHEAD = 10;
+const AHEAD = 8;
 
 const pagesNear = (index: number): number[] =>
   [Math.max(0, index - AHEAD), index + AHEAD].map((near) => Math.floor(near / PAGE_SIZE));
