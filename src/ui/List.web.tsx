@@ -74,7 +74,7 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
   useEffect(() => void (isNearEnd && reportEnd()), [isNearEnd, data.length]);
 
   return (
-    <ScrollView ref={scroller} style={SCROLLER} contentContainerStyle={props.contentContainerStyle}>
+    <ScrollView ref={scroller} style={FULL_BLEED} contentContainerStyle={props.contentContainerStyle}>
       <div ref={rows.containerRef} style={CONTAINER}>
         {drawn.map(({ index, key }) => (
           <div
@@ -99,7 +99,5 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
   );
 }
 
-// A scrollbar that came and went would change the width of the rows while they are measured.
-const SCROLLER = { ...FULL_BLEED, scrollbarGutter: 'stable' };
 const CONTAINER = { position: 'relative', flexShrink: 0 } as const;
 const ROW = { position: 'absolute', left: 0, right: 0, display: 'flex', flexDirection: 'column' } as const;
