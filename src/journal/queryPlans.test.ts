@@ -71,14 +71,16 @@ test.each([
   expect(steps).not.toContain('USE TEMP B-TREE FOR ORDER BY');
 });
 
-test('no read takes more queries for giving more rows', async () => {
-  const [few, many] = [await journalOf(12, 2), await journalOf(900, 60)];
-  const readsOfMany = await readsOf(many, NOW);
-  for (const [name, read] of Object.entries(await readsOf(few, NOW))) {
-    const counts = [
-      (await statementsOf(few, read)).length,
-      (await statementsOf(many, readsOfMany[name])).length,
-    ];
-    expect([name, counts[1] <= counts[0], counts[0] <= 5]).toEqual([name, true, true]);
+test('each read takes the same few queries, however many rows it gives', async () => {
+  async function countsIn(journal) {
+    const counts = {};
+    for (const [name, read] of Object.entries(await readsOf(journal, NOW)))
+      counts[name] = (await statementsOf(journal, read)).length;
+    return counts;
   }
+  const few = await countsIn(await journalOf(12, 2));
+  // A full page of People spares the query for those who were never seen or rated.
+  const spared = { 'People: by last seen': 1, 'People: by rating': 1 };
+  expect(await countsIn(await journalOf(900, 60))).toEqual({ ...few, ...spared });
+  expect(Math.max(...Object.values<number>(few))).toBeLessThanOrEqual(5);
 });
