@@ -1,7 +1,6 @@
 import { addYears } from 'date-fns/addYears';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Birthday, Day } from './records';
-import { dateOf, dayOf } from './time';
+import { dateOf, dayOf, daysBetween } from './time';
 
 const NEAR_DAYS = 14;
 
@@ -14,7 +13,7 @@ export function birthdayNear(day: Day, birthday: Birthday): Day | undefined {
   const year = Number(day.slice(0, 4));
   return [year - 1, year, year + 1]
     .map((each) => birthdayIn(each, birthday))
-    .find((candidate) => Math.abs(differenceInCalendarDays(dateOf(candidate), dateOf(day))) <= NEAR_DAYS);
+    .find((candidate) => Math.abs(daysBetween(day, candidate)) <= NEAR_DAYS);
 }
 
 export const bornBy = (day: Day, birthday: Birthday): boolean => birthday.startsWith('--') || birthday <= day;

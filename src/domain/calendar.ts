@@ -1,8 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import type { Day } from './records';
-import { dateOf, dayOf, shiftDay } from './time';
+import { dateOf, dayOf, shiftDay, shiftMonths } from './time';
 import type { Weekday } from './time';
 
 /** `YYYY-MM`. */
@@ -11,7 +10,7 @@ export type Month = string;
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 export const shiftMonth = (month: Month, months: number): Month =>
-  monthOf(dayOf(addMonths(dateOf(`${month}-01`), months)));
+  monthOf(shiftMonths(`${month}-01`, months));
 
 export const daysOfMonth = (month: Month): { from: Day; to: Day } => ({
   from: `${month}-01`,

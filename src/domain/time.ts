@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Day, Start, TimeOfDay } from './records';
@@ -14,7 +15,7 @@ export const timeOf = (instant: Date | number): TimeOfDay => lightFormat(instant
 /** A day as a Date for date-fns. Noon keeps it clear of clock changes. */
 export const dateOf = (day: Day, time: TimeOfDay = NOON): Date => new Date(`${day}T${time}`);
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
@@ -23,6 +24,8 @@ export function shiftDay(day: Day, days: number): Day {
   const date = new Date(Date.parse(day) + days * DAY_MS);
   return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
+
+export const shiftMonths = (day: Day, months: number): Day => dayOf(addMonths(dateOf(day), months));
 
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

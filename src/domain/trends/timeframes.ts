@@ -1,9 +1,8 @@
-import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Day } from '../records';
-import { dateOf, dayOf, shiftDay } from '../time';
+import { dateOf, dayOf, shiftDay, shiftMonths } from '../time';
 import type { Weekday } from '../time';
 import type { Period } from './totals';
 
@@ -31,8 +30,6 @@ interface Steps {
   start(date: Date, options: Calendar): Date;
   next(day: Day): Day;
 }
-
-const shiftMonths = (day: Day, months: number): Day => dayOf(addMonths(dateOf(day), months));
 
 const UNITS: Record<Unit, Steps> = {
   day: { start: (date) => date, next: (day) => shiftDay(day, 1) },

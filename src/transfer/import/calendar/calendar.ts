@@ -2,7 +2,7 @@ import { addYears } from 'date-fns/addYears';
 import { Refusal } from '@/domain/failure';
 import type { Start } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { startOn } from '@/domain/time';
+import { DAY_MS, startOn } from '@/domain/time';
 import { admitActivity, BLANK_ACTIVITY } from '../admit';
 import { allOf, componentsOf, firstOf, textIn, unescapeText, type Component } from '../contentLines';
 import { forEachWithProgress, joinLines, quoted, type Job } from '../reading';
@@ -17,7 +17,7 @@ import {
   type Moment,
 } from './events';
 import { withoutMarkup } from './markup';
-import { DAY_MS, fullEffort } from './repeats';
+import { fullEffort } from './repeats';
 import { DEVICE_ZONE, UTC, zoneFinder } from './zones';
 
 /** An event that stands in for one occurrence of a repeating one, and all after it. */

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@/domain/time';
 import { allOf, firstOf, textIn, type Component, type Property } from '../contentLines';
 import { quoted } from '../reading';
-import { DAY_MS, partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
+import { partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
 import { instantIn, UTC, type Zone } from './zones';
 
 export interface Moment {

@@ -4,8 +4,6 @@ import { Refusal } from '@/domain/failure';
 /** A time on some clock, counted in milliseconds as if that clock were UTC. */
 export type WallTime = number;
 
-export const DAY_MS = 86_400_000;
-
 /** `20220705T090000` or `20220705`, with or without dashes, colons and Z. NaN for anything else. */
 export function wallTimeOf(value: string): WallTime {
   const [, year, month, day, hour = '00', minute = '00', second = '00'] =

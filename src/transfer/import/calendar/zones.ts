@@ -1,6 +1,7 @@
 import { findIana } from 'windows-iana';
+import { DAY_MS } from '@/domain/time';
 import { allOf, textIn, type Component } from '../contentLines';
-import { DAY_MS, partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
+import { partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
 
 /** How many milliseconds a zone's clock is ahead of UTC at an instant. */
 export type Zone = (instant: number) => number;
