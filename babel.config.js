@@ -1,5 +1,2 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Metro handles `import()` itself, and Jest cannot.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+// For Jest. Metro handles `import()` itself, and Jest cannot.
+module.exports = { extends: './app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] };

@@ -1,19 +1,44 @@
 const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 // Top to bottom. A layer imports only from those after it.
-const LAYERS = ['app', 'features', 'ui', 'transfer', 'journal', 'lock', 'platform', 'domain'];
+const SCREEN_LAYERS = ['app', 'root', 'features', 'parts', 'toolkit', 'ui', 'wording'];
+const LAYERS = [...SCREEN_LAYERS, 'transfer', 'journal', 'lock', 'platform', 'domain'];
+// The same among features, so that none of them import each other in a circle.
+const FEATURES = [
+  'settings',
+  'activities',
+  'people',
+  'trends',
+  'health',
+  'search',
+  'tags',
+  'unlock',
+  'import',
+  'backup',
+];
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 const zone = (layer, others, message) => ({
-  target: `src/${layer}`,
-  from: others.map((other) => `src/${other}`),
+  target: `app/src/${layer}`,
+  from: others.map((other) => `app/src/${other}`),
   message,
 });
+const downwards = (folders) =>
+  folders
+    .slice(1)
+    .map((folder, at) =>
+      zone(folder, folders.slice(0, at + 1), `Imports point down: ${folders.join(' → ')}.`),
+    );
 const zones = [
-  ...LAYERS.slice(1).map((layer, at) =>
-    zone(layer, LAYERS.slice(0, at + 1), `Imports point down: ${LAYERS.join(' → ')}.`),
-  ),
+  ...downwards(LAYERS),
+  ...downwards(FEATURES.map((feature) => `features/${feature}`)),
+  ...['transfer', 'journal', 'lock', 'platform', 'domain'].map((layer) => ({
+    target: `app/src/${layer}`,
+    from: 'node_modules/@lingui',
+    message: 'Return a code and its values. The words for it belong in wording/.',
+  })),
   zone('ui', ['transfer', 'journal', 'lock'], 'The design system knows nothing of journals.'),
 ];
 
@@ -56,7 +81,7 @@ const restrictImports = (...patterns) => ({
 const nodeModules = { group: ['node:*'], message: 'A phone has no Node modules.' };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results']),
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/ios', 'app/android', 'test-results']),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -73,14 +98,17 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  { files: ['*.js', '{test,plugins}/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['{src,scripts,bench,plugins}/**/*.{ts,tsx}'],
+    files: ['*.js', 'app/*.js', '{test,app/plugins}/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['{app/src,scripts,bench}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    files: ['app/src/**/*.{ts,tsx}'],
     ignores: TESTS,
     settings: { 'import/resolver': { typescript: true } },
     rules: {
@@ -92,8 +120,36 @@ module.exports = defineConfig([
       ...restrictImports(nodeModules),
     },
   },
+  // Each layer adds its problems' codes to one interface, by declaring it again.
+  { files: ['**/*.ts'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
   {
-    files: ['src/domain/**/*.ts'],
+    files: [`app/src/{${SCREEN_LAYERS}}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    plugins: { lingui },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name=/^use(JournalQuery|LongList)$/] > :function.arguments',
+          message: 'The function is part of the key, so it must be one of a module.',
+        },
+      ],
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // One word that is not capitalised, or a constant, is code.
+          ignore: ['^(?![A-Z])\\S*$', '^[A-Z0-9_-]+$', '^[^A-Za-z]*$'],
+          ignoreNames: ['boxShadow', 'fontFamily'],
+          ignoreFunctions: ['Error', 'require'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/domain/**/*.ts'],
     ignores: TESTS,
     rules: restrictImports(nodeModules, {
       regex: '^(react|expo)',
@@ -101,10 +157,10 @@ module.exports = defineConfig([
     }),
   },
   {
-    files: ['src/**/*.web.{ts,tsx}'],
+    files: ['app/src/**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...networkProperties] },
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
-  { files: ['src/**/node*.ts'], rules: restrictImports() },
+  { files: ['app/src/**/node*.ts'], rules: restrictImports() },
 ]);

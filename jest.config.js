@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
 
-const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const aliases = { '^@/(.*)$': '<rootDir>/app/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
 // A file in test/fakes stands in for the native package that it is named after.
 const fakes = Object.fromEntries(
@@ -12,7 +12,7 @@ const fakes = Object.fromEntries(
     ]),
 );
 
-const common = { roots: ['<rootDir>/src', '<rootDir>/test'], moduleNameMapper: { ...aliases, ...fakes } };
+const common = { roots: ['<rootDir>/app/src', '<rootDir>/test'], moduleNameMapper: { ...aliases, ...fakes } };
 
 const unit = {
   ...common,
@@ -22,12 +22,13 @@ const unit = {
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus|sql-template-tag)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/wording.ts'],
 };
 
 // These ship code that Node cannot run as it is.
 const uncompiled =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus';
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus|sql-template-tag|react-error-boundary';
 
 const phone = (platform) => ({
   ...common,
@@ -45,6 +46,7 @@ const phone = (platform) => ({
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/test/support/phoneSetup.ts',
+    '<rootDir>/test/support/wording.ts',
   ],
   fakeTimers: {
     advanceTimers: 5,

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { createJournal } from '@/journal/journal';
 import { setPreference } from '@/journal/preferences';
-import { nodeLoose } from '@/platform/database/nodeLoose';
+import { nodeStandalone } from '@/platform/database/nodeStandalone';
 import { nodeStorage } from '@/platform/database/nodeStorage';
 import { backUp } from '@/transfer/backup/backUp';
 import * as backups from '@/transfer/backup/restore';
@@ -26,7 +26,7 @@ async function generated() {
   const journal = await newJournal('original');
   await generateJournal(journal, { seed: 7, activities: 200, people: 8, photos: 10, now });
   await setPreference(journal, 'weekStartsOn', 0, now);
-  const made = await backUp(journal, nodeLoose(test.info().outputPath()), PASSPHRASE, now, quietly);
+  const made = await backUp(journal, nodeStandalone(test.info().outputPath()), PASSPHRASE, now, quietly);
   await made.save();
   return { path: test.info().outputPath(made.name), dump: await dumpOf(journal).finally(journal.close) };
 }
@@ -36,7 +36,7 @@ async function readInNode(path: string) {
   const file = bytesAsFile('chosen', readFileSync(path));
   const backup = await backups.openBackup(
     file,
-    nodeLoose(test.info().outputPath()),
+    nodeStandalone(test.info().outputPath()),
     PASSPHRASE,
     now,
     quietly,

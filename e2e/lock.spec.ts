@@ -201,7 +201,7 @@ test('when auto-lock is immediate, choosing a photo keeps both the draft and the
   await button(page, 'Add photos').click();
   await chooser;
   await stayAway(page, 60);
-  await (await chooser).setFiles('assets/icon.png');
+  await (await chooser).setFiles('app/assets/icon.png');
   await expect(button(page, 'Photo 1')).toBeVisible();
 
   // With the trip over, leaving locks at once.

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { explain } from '@/domain/failure';
+import { problemOf } from '@/domain/failure';
 import { connect } from '@/platform/database/connection';
 import type { Driver, Storage } from '@/platform/database/driver';
 import { KEY, storageContract } from '@test/support/storageContract';
@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 
 const bundle = (file: string, globalName?: string) =>
   buildSync({
-    entryPoints: [`src/platform/database/${file}`],
+    entryPoints: [`app/src/platform/database/${file}`],
     bundle: true,
     write: false,
     globalName,
@@ -91,7 +91,7 @@ test.describe('with no space left', () => {
     await database.exec("create table notes (body); insert into notes values ('kept')");
     const write = () => database.run([['insert into notes values (zeroblob(?))', [[9_000_000]]]]);
 
-    expect(await write().catch(explain)).toMatch('out of space');
+    expect(await write().catch(problemOf)).toEqual({ code: 'outOfSpace' });
     expect(await database.all('select body from notes')).toEqual([{ body: 'kept' }]);
     await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
     await write();

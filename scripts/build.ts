@@ -1,18 +1,15 @@
-import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { makeInstallable } from './installable';
 import { run } from './command';
 import { filesAt, fingerprint } from './files';
 
 const INPUTS = [
-  'src',
-  'public',
+  ...['src', 'public', 'web', 'app.config.ts', 'babel.config.js', 'metro.config.js'].map(
+    (path) => `app/${path}`,
+  ),
   'scripts',
-  'web',
   'bin/policy.mjs',
-  'app.config.ts',
-  'babel.config.js',
-  'metro.config.js',
   'package-lock.json',
 ];
 const STAMP = 'dist/.built-from';
@@ -30,17 +27,20 @@ function holdBackSharedCode(page: string): void {
 }
 
 async function build(): Promise<void> {
-  for (const file of WASM) copyFileSync(file, `public/${basename(file)}`);
+  for (const file of WASM) copyFileSync(file, `app/public/${basename(file)}`);
   const sources = fingerprint(INPUTS.flatMap(filesAt).filter((file) => !/\.test\.tsx?$/.test(file)));
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
 
   console.error('Building the web app…');
   rmSync(STAMP, { force: true });
-  const { ok, output } = await run('expo export --platform web --output-dir dist');
+  const { ok, output } = await run('expo export --platform web --output-dir dist', 'app');
   if (!ok) {
     console.error(output);
     process.exit(1);
   }
+  // Expo exports only into its own project.
+  rmSync('dist', { recursive: true, force: true });
+  renameSync('app/dist', 'dist');
   holdBackSharedCode('dist/index.html');
   makeInstallable('dist');
   writeFileSync(STAMP, sources);

@@ -6,9 +6,9 @@ export interface Outcome {
 }
 
 /** Runs a shell command to its end, with Expo kept off the network, and collects what it prints. */
-export function run(command: string): Promise<Outcome> {
+export function run(command: string, cwd = '.'): Promise<Outcome> {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  const child = spawn(command, { shell: true, env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(command, { shell: true, cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
   const chunks: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => chunks.push(chunk));
   return new Promise((resolve) => {

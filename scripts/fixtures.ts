@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createJournal } from '@/journal/journal';
 import { setPreference } from '@/journal/preferences';
-import { schema } from '@/journal/schema';
+import { schema } from '@/journal/store/schema';
 import { DATABASE_FILE } from '@/platform/database/driver';
-import { nodeLoose } from '@/platform/database/nodeLoose';
+import { nodeStandalone } from '@/platform/database/nodeStandalone';
 import { nodeStorage } from '@/platform/database/nodeStorage';
 import { backUp } from '@/transfer/backup/backUp';
 import { BACKUP_VERSION } from '@/transfer/backup/format';
@@ -24,7 +24,7 @@ async function main(formats: string[]): Promise<void> {
   await setPreference(journal, 'weekStartsOn', 0, now);
   journal.drafts.keep('/entry/edit', { notes: 'Half a thought' });
   const contents = `${JSON.stringify(await dumpOf(journal))}\n`;
-  const backup = await backUp(journal, nodeLoose(root), PASSPHRASE, now, () => undefined);
+  const backup = await backUp(journal, nodeStandalone(root), PASSPHRASE, now, () => undefined);
   await backup.save();
   await journal.close();
 

@@ -13,13 +13,13 @@ interface Icon {
 }
 
 const ICONS: Icon[] = [
-  { file: 'assets/icon.png', pixels: 1024, tile: 'square' },
+  { file: 'app/assets/icon.png', pixels: 1024, tile: 'square' },
   // Android shows only the middle two thirds.
-  { file: 'assets/adaptive-icon.png', pixels: 1024, tile: 'none', scale: 2 / 3 },
-  { file: 'assets/splash.png', pixels: 512, tile: 'rounded' },
-  { file: 'public/icons/192.png', pixels: 192, tile: 'rounded' },
-  { file: 'public/icons/512.png', pixels: 512, tile: 'rounded' },
-  { file: 'public/icons/full.png', pixels: 512, tile: 'square' },
+  { file: 'app/assets/adaptive-icon.png', pixels: 1024, tile: 'none', scale: 2 / 3 },
+  { file: 'app/assets/splash.png', pixels: 512, tile: 'rounded' },
+  { file: 'app/public/icons/192.png', pixels: 192, tile: 'rounded' },
+  { file: 'app/public/icons/512.png', pixels: 512, tile: 'rounded' },
+  { file: 'app/public/icons/full.png', pixels: 512, tile: 'square' },
 ];
 
 /** A closed notebook with a spine and a label, on a grid of 100. */

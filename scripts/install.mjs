@@ -13,7 +13,7 @@ const packagesIn = (lockfile) =>
 const installed = packagesIn('node_modules/.package-lock.json');
 const current = Object.entries(packagesIn('package-lock.json')).every(
   ([path, { version, optional }]) =>
-    path === '' || (installed[path] ? installed[path].version === version : optional),
+    !path.includes('node_modules/') || (installed[path] ? installed[path].version === version : optional),
 );
 
 if (!current) {

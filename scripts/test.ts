@@ -59,7 +59,8 @@ const STAGES: Stage[] = [
   { name: 'Screen tests, iOS and Android', ...jest('ios', 'android') },
   {
     name: 'Bundles, iOS and Android',
-    start: () => run(`expo export -p ios -p android --max-workers ${workers} --output-dir .cache/phones`),
+    start: () =>
+      run(`expo export -p ios -p android --max-workers ${workers} --output-dir .cache/phones`, 'app'),
   },
   { name: 'Unit tests', quick: true, ...jest('unit') },
   { name: 'Types', quick: true, start: () => run('npm run --silent types') },

@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { explain } from '@/domain/failure';
+import { explain } from '@/wording/problems';
 import { openJournal } from '@/journal/journal';
-import { nodeLoose } from '@/platform/database/nodeLoose';
+import { nodeStandalone } from '@/platform/database/nodeStandalone';
 import { nodeStorage } from '@/platform/database/nodeStorage';
 import { backUp } from '@/transfer/backup/backUp';
 import { generateJournal } from '../bench/generateJournal';
@@ -64,7 +64,7 @@ describe('on a full disk', () => {
   test('a backup says so, and leaves no part of a file', async () => {
     const root = scratchFolder();
     const cramped = async (name) => {
-      const file = await withRawKey(nodeLoose(root))(name);
+      const file = await withRawKey(nodeStandalone(root))(name);
       const open = async (key) => {
         const driver = await file.open(key);
         await driver.all('pragma max_page_count = 30');

@@ -30,7 +30,7 @@ function permissions(manifest: Awaited<ReturnType<typeof manifestAt>>, removed =
 /** The Android folders of the libraries that a build links. */
 function linkedLibraries(): string[] {
   const ask = (command: string) =>
-    JSON.parse(node('.', 'expo/bin/autolinking', `${command} --platform android --json`));
+    JSON.parse(node('app', 'expo/bin/autolinking', `${command} --platform android --json`));
   const { modules } = ask('resolve');
   const { dependencies } = ask('react-native-config');
   return [
@@ -41,8 +41,8 @@ function linkedLibraries(): string[] {
 }
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets'].filter(existsSync)) {
-    cpSync(name, join(project, name), { recursive: true });
+  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
+    cpSync(join('app', name), join(project, name), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
   node(project, 'expo/bin/cli', 'prebuild --no-install');

@@ -1,13 +1,18 @@
 import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { satisfies } from 'semver';
+import app from '../app/package.json';
 import manifest from '../package.json';
 
 const read = (file: string) => JSON.parse(readFileSync(`node_modules/${file}`, 'utf8'));
-const names = Object.keys(manifest.devDependencies);
+const names = Object.keys({ ...app.dependencies, ...manifest.devDependencies });
 
 test('installing the package brings only its file server', () => {
   expect(Object.keys(manifest.dependencies)).toEqual(['sirv']);
+});
+
+test('the app and its launcher have one version', () => {
+  expect(app.version).toBe(manifest.version);
 });
 
 test('every package that the Expo SDK has a version for is at that version', () => {
@@ -31,7 +36,11 @@ const hasNativeHalf = {
 
 test.each(['ios', 'android'])("%s links every native package but WatermelonDB's", (platform) => {
   const ask = (command: string) =>
-    JSON.parse(execSync(`npx expo-modules-autolinking ${command} --platform ${platform} --json`).toString());
+    JSON.parse(
+      execSync(`npx expo-modules-autolinking ${command} --platform ${platform} --json`, {
+        cwd: 'app',
+      }).toString(),
+    );
   const linked = [
     ...ask('resolve').modules.map((module) => module.packageName),
     ...Object.keys(ask('react-native-config').dependencies),

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { nodeLoose } from '@/platform/database/nodeLoose';
+import { nodeStandalone } from '@/platform/database/nodeStandalone';
 import { openNodeDriver } from '@/platform/database/nodeStorage';
 import { backUp } from '@/transfer/backup/backUp';
 import { openBackup, restore } from '@/transfer/backup/restore';
@@ -11,7 +11,7 @@ import { RAW_KEY, withRawKey } from './rawKey';
 
 export const quietly = () => undefined;
 
-const looseIn = (root, stretched) => (stretched ? nodeLoose(root) : withRawKey(nodeLoose(root)));
+const looseIn = (root, stretched) => (stretched ? nodeStandalone(root) : withRawKey(nodeStandalone(root)));
 
 /** The bytes of a backup. Unless `stretched`, a raw key stands in for the passphrase. */
 export async function backupOf(journal, { passphrase = PASSPHRASE, stretched = false, now = NOW } = {}) {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { schema } from '@/journal/schema';
+import { schema } from '@/journal/store/schema';
 import type { Reader } from '@/journal/store/access';
 import type { Row } from '@/platform/database/driver';
 

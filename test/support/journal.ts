@@ -8,6 +8,7 @@ import { saveActivity } from '@/journal/activities/write';
 import { createJournal } from '@/journal/journal';
 import { randomId } from '@/platform/crypto/random';
 import { nodeStorage } from '@/platform/database/nodeStorage';
+import { BLANK_ACTIVITY } from '@/domain/records';
 
 export const NOW = Date.parse('2026-11-18T12:00:00Z');
 export const KEY = { hex: 'ab'.repeat(32) };
@@ -36,14 +37,9 @@ export async function addActivity(
   { day = '2026-11-10', time = '19:00', people = ['Sam'], tags = [], rating = null, now = NOW, ...rest } = {},
 ) {
   const entry = {
+    ...BLANK_ACTIVITY,
     id: randomId(),
-    kind: 'date',
     ...startOn(day, time),
-    durationMin: null,
-    place: '',
-    notes: '',
-    protection: null,
-    cancelled: false,
     people: people.map((name) => ({ id: nameKey(name), name })),
     tagNames: tags,
     rating: rating && { chemistry: null, satisfaction: null, seeAgain: 'unsure', note: '', ...rating },

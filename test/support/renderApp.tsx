@@ -6,7 +6,7 @@ import { closeDatabases } from './device';
 /** Starts the real app on this test's device. The clock runs on from `now`, and Jest's timer calls move it. */
 export async function renderApp({ now = NOW as string | number, url = '/' } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
-  const app = renderRouter('src/app', { initialUrl: url });
+  const app = renderRouter('app/src/app', { initialUrl: url });
   await act(async () => undefined);
   return app;
 }

@@ -1,0 +1,3 @@
+export { Root as default } from '@/root/Root';
+
+export const unstable_settings = { anchor: '(tabs)' };

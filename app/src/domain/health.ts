@@ -1,0 +1,28 @@
+// Stored and exported as they are spelled here. wording/ has what the owner reads.
+
+export const BARRIERS = ['condom', 'other barrier'] as const;
+
+export const METHODS = [
+  ...BARRIERS,
+  'PrEP',
+  'doxy-PEP',
+  'pill',
+  'IUD',
+  'implant or injection',
+  'ring or patch',
+  'withdrawal',
+  'emergency contraception',
+] as const;
+
+export const INFECTIONS = [
+  'chlamydia',
+  'gonorrhoea',
+  'HIV',
+  'syphilis',
+  'hepatitis B',
+  'hepatitis C',
+  'herpes',
+  'HPV',
+  'trichomoniasis',
+  'mycoplasma',
+] as const;

@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { birthdayOf, checkBirthdayParts, partsOf } from './birthdayParts';
+import { checkPhone } from './checks';
+import { mergeContactValues } from './merge';
+import { initialsOf } from './people';
+import { phoneUrl } from './contactLinks';
+import { BLANK_CONTACT } from './records';
+import { nameKey } from './text';
+import { say } from '@/wording/problems';
+
+test.each([
+  ['sam', 'S'],
+  ['Ana María López', 'AM'],
+  ['E\u0301mile (gym)', 'ÉG'],
+  ['😀', '😀'],
+])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+
+describe('a phone number', () => {
+  test.each([
+    ['+44 (0)20 7946-0000', '+442079460000'],
+    ['0044 (0) 20 7946 0000', '00442079460000'],
+    ['(0)20 7946 0000', '02079460000'],
+    ['(020) 7946.0000', '02079460000'],
+    ['\u202a+1 (905) 555\u20111234\u202c', '+19055551234'],
+  ])('%s is accepted and dialled as %s', (typed, number) => {
+    expect(checkPhone(typed)).toBeUndefined();
+    expect([phoneUrl('call', typed), phoneUrl('text', typed)]).toEqual([`tel:${number}`, `sms:${number}`]);
+  });
+
+  test('can add no recipient or parameter', () => {
+    const typed = fc.string({ unit: fc.constantFrom(...'0123+,;?&=#*% body\n') });
+    fc.assert(
+      fc.property(typed, (phone) => /^sms:[\d+]*$/.test(phoneUrl('text', phone))),
+      { seed: 9 },
+    );
+  });
+});
+
+describe('a birthday', () => {
+  test.each(['1994-07-01', '--02-29', null])('%s comes back from its parts', (birthday) => {
+    expect(birthdayOf(partsOf(birthday))).toBe(birthday);
+    expect(checkBirthdayParts(partsOf(birthday), '2026-11-18')).toBeUndefined();
+  });
+
+  test.each([
+    ['', '', '1994', 'day and the month'],
+    ['29', '02', '1995', 'not a real day'],
+    ['x', '02', '', 'not a real day'],
+    ['1', '07', '94', 'like 1994'],
+    ['19', '11', '2026', 'future'],
+  ])('of day %j, month %j and year %j is refused', (day, month, year, cause) => {
+    expect(say(checkBirthdayParts({ day, month, year }, '2026-11-18'))).toContain(cause);
+  });
+});
+
+describe('a merge', () => {
+  test('fills blanks, repeats nothing, and moves what differs into the notes', () => {
+    const kept = {
+      ...BLANK_CONTACT,
+      name: 'Sam',
+      phone: '020 7946 0000',
+      birthday: '--07-01',
+      howMet: 'Gym',
+      notes: 'Vegan',
+    };
+    const other = {
+      ...kept,
+      name: 'sam',
+      nickname: 'S',
+      phone: '02079460000',
+      birthday: '1994-07-01',
+      howMet: 'App',
+      notes: 'Has a dog',
+    };
+    expect(mergeContactValues(kept, other)).toEqual({
+      ...kept,
+      nickname: 'S',
+      birthday: '1994-07-01',
+      notes: 'Vegan\n\nHas a dog\n\nAlso met: App',
+    });
+  });
+
+  test('loses no word', () => {
+    const text = fc.string({ maxLength: 4 });
+    const contact = fc.record({
+      name: text,
+      nickname: text,
+      email: text,
+      howMet: text,
+      notes: text,
+      phone: fc.constantFrom('', '123456', '654321'),
+      birthday: fc.constantFrom(null, '1994-07-01', '1995-07-01', '--08-01'),
+    });
+    fc.assert(
+      fc.property(contact, contact, (kept, other) => {
+        const merged = nameKey(Object.values(mergeContactValues(kept as never, other as never)).join(' '));
+        return [kept, other].flatMap(Object.values).every((value) => merged.includes(nameKey(value ?? '')));
+      }),
+      { seed: 6, numRuns: 300 },
+    );
+  });
+});

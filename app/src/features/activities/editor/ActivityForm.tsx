@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { canBeRated, checkActivityDraft, entryOf, hasStars, lossFromSaving } from '@/domain/activityDraft';
+import type { ActivityDraft } from '@/domain/activityDraft';
+import { KINDS } from '@/domain/records';
+import type { Activity } from '@/domain/records';
+import type { Suggestions } from '@/journal/activities/suggestions';
+import { saveActivity } from '@/journal/activities/write';
+import { Button } from '@/ui/Button';
+import { useConfirm } from '@/ui/confirm';
+import { Group } from '@/ui/Group';
+import { Segmented } from '@/ui/Segmented';
+import { space } from '@/ui/tokens';
+import { Page } from '@/toolkit/Page';
+import { goBack } from '@/toolkit/routes';
+import { SaveFooter } from '@/toolkit/SaveFooter';
+import { useEditor } from '@/toolkit/useEditor';
+import { useJournal } from '@/toolkit/useJournal';
+import { useNow } from '@/toolkit/useNow';
+import { KIND_ICONS } from '@/parts/activity/kinds';
+import { StarsFields } from '../rate/StarsFields';
+import { useActivityScreens } from '../useActivityScreens';
+import { useDeleteActivity } from '../useDeleteActivity';
+import { DetailFields } from './DetailFields';
+import { PeopleField } from './PeopleField';
+import { WhenField } from './WhenField';
+
+const KIND_LABELS = { date: 'Date', sex: 'Sex', both: 'Both' };
+const KIND_OPTIONS = KINDS.map((kind) => ({
+  value: kind,
+  label: KIND_LABELS[kind],
+  icon: KIND_ICONS[kind],
+  color: kind,
+}));
+const NO_STARS = { overall: null, chemistry: null, satisfaction: null };
+
+export interface ActivityFormProps {
+  route: string;
+  initial: ActivityDraft;
+  /** Null for a new activity. */
+  stored: Activity | null;
+  suggestions: Suggestions;
+}
+
+export function ActivityForm({ route, initial, stored, suggestions }: ActivityFormProps): ReactNode {
+  const journal = useJournal();
+  const confirm = useConfirm();
+  const now = useNow();
+  const countScreens = useActivityScreens(initial.id);
+  const deleteActivity = useDeleteActivity(initial.id);
+  const backToList = (): void => (countScreens() > 1 ? router.dismiss(countScreens()) : goBack());
+
+  const editor = useEditor({
+    route,
+    initial,
+    check: (draft) => checkActivityDraft(draft, stored, Date.now()),
+    async save(draft) {
+      const loss = lossFromSaving(draft, stored, Date.now());
+      const question = {
+        title: 'Save and remove?',
+        message: loss,
+        action: 'Save anyway',
+        cancel: 'Keep editing',
+        destructive: true,
+      };
+      if (loss && !(await confirm(question))) return false;
+      await saveActivity(journal, entryOf(draft, stored, Date.now()), Date.now());
+      return true;
+    },
+    onSaved: backToList,
+  });
+  const { draft, change } = editor;
+
+  return (
+    <Page title={stored ? 'Edit activity' : 'New activity'} footer={<SaveFooter editor={editor} />}>
+      <View style={{ gap: space.md }}>
+        <Segmented
+          label="Type"
+          options={KIND_OPTIONS}
+          value={draft.kind}
+          onChange={(kind) => change({ kind })}
+        />
+        <Group padded>
+          <PeopleField editor={editor} recent={suggestions.people} last={stored ? null : suggestions.last} />
+          <WhenField editor={editor} shortcuts={!stored} />
+          {canBeRated(draft, stored, now) && (
+            <View>
+              <StarsFields kind={draft.kind} {...editor} />
+              {hasStars(draft) && (
+                <Button label="Clear stars" look="plain" onPress={() => change(NO_STARS)} />
+              )}
+            </View>
+          )}
+        </Group>
+      </View>
+      <DetailFields editor={editor} suggestions={suggestions} />
+      {stored && (
+        <Button
+          label="Delete"
+          look="danger"
+          onPress={async () => (await deleteActivity()) && editor.leave(backToList)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { countOf } from '@/domain/text';
+import { countAwaitingRating } from '@/journal/activities/awaitingRating';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { routes } from '@/toolkit/routes';
+import { useJournalQuery } from '@/toolkit/useJournalQuery';
+
+export function AwaitingRating(): ReactNode {
+  const count = useJournalQuery(countAwaitingRating, []).data;
+  if (!count) return null;
+  return (
+    <Group>
+      <Row
+        icon={Star}
+        title={`${countOf(count, 'activity awaits', 'activities await')} a rating`}
+        onPress={() => router.navigate(routes.rateInTurn)}
+      />
+    </Group>
+  );
+}

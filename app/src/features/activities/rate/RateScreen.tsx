@@ -1,0 +1,35 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { canTakeRating } from '@/domain/activity';
+import { findActivity } from '@/journal/activities/read';
+import { Gone } from '@/toolkit/Loaded';
+import { LoadedPage } from '@/toolkit/Page';
+import { goBack, routes } from '@/toolkit/routes';
+import { useJournalSnapshot } from '@/toolkit/useJournalQuery';
+import { useNow } from '@/toolkit/useNow';
+import { useActivityScreens } from '../useActivityScreens';
+import { RateForm } from './RateForm';
+
+export function RateScreen(): ReactNode {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const now = useNow();
+  const countScreens = useActivityScreens(id);
+  const query = useJournalSnapshot((reader) => findActivity(reader, id));
+  return (
+    <LoadedPage query={query}>
+      {(activity) =>
+        activity && canTakeRating(activity, now) ? (
+          <RateForm
+            title="Rate"
+            activity={activity}
+            aside={{ label: 'Edit', go: () => router.replace(routes.activityEditor({ id })) }}
+            onRated={() => (countScreens() > 1 ? goBack() : router.replace(routes.activity(id)))}
+            onCancelled={goBack}
+          />
+        ) : (
+          <Gone draftRoute={routes.rate(id)} />
+        )
+      }
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,114 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Linking, View } from 'react-native';
+import { MOST_PHOTOS } from '@/domain/photos';
+import { hasCamera } from '@/platform/photos/pickPhotos';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Sheet } from '@/ui/Sheet';
+import { Notice } from '@/ui/states';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { useAttempt } from '@/toolkit/useAttempt';
+import { StoredPhoto } from '@/parts/person/StoredPhoto';
+import type { PhotoPicking } from './usePhotoPicking';
+
+interface Props {
+  ids: readonly string[];
+  onChange: (ids: string[]) => void;
+}
+
+const DENIALS = { library: 'see your photos', camera: 'use the camera' };
+
+function PhotoActions({
+  ids,
+  at,
+  onChange,
+  onClose,
+}: Props & { at: number; onClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const id = ids[at]!;
+  const others = ids.filter((other) => other !== id);
+  const moveTo = (place: number) => () => onChange([...others.slice(0, place), id, ...others.slice(place)]);
+  return (
+    <Sheet title={`Photo ${at + 1} of ${ids.length}`} onClose={onClose}>
+      <View style={styles.preview}>
+        <StoredPhoto id={id} sharp fit="contain" />
+      </View>
+      {at > 1 && <Button label="Make it the first" look="neutral" icon={CircleUser} onPress={moveTo(0)} />}
+      {at > 0 && <Button label="Move earlier" look="neutral" icon={ArrowLeft} onPress={moveTo(at - 1)} />}
+      {at < others.length && (
+        <Button label="Move later" look="neutral" icon={ArrowRight} onPress={moveTo(at + 1)} />
+      )}
+      <Button label="Remove photo" look="danger" onPress={() => onChange(others)} />
+    </Sheet>
+  );
+}
+
+function hintFor(count: number): string {
+  if (count === 0) return `Up to ${MOST_PHOTOS}. They are kept inside the journal, without their location.`;
+  if (count >= MOST_PHOTOS) return `A contact can have up to ${MOST_PHOTOS}. Tap one to move or remove it.`;
+  return 'The first shows in lists. Tap one to move or remove it.';
+}
+
+export function PhotosField({ ids, onChange, picking }: Props & { picking: PhotoPicking }): ReactNode {
+  const styles = useStyles();
+  const attempt = useAttempt();
+  const [chosen, choose] = useState<number | null>(null);
+  const { pick, preparing, problem, denied } = picking;
+  const source = { look: 'secondary', style: styles.source, busy: preparing } as const;
+
+  return (
+    <Field label="Photos" problem={problem} hint={hintFor(ids.length)}>
+      {ids.length > 0 && (
+        <View style={styles.wrap}>
+          {ids.map((id, at) => (
+            <Touchable key={id} aria-label={`Photo ${at + 1}`} onPress={() => choose(at)} style={styles.tile}>
+              <StoredPhoto id={id} />
+            </Touchable>
+          ))}
+        </View>
+      )}
+      {ids.length < MOST_PHOTOS && (
+        <View style={styles.wrap}>
+          <Button {...source} label="Add photos" icon={ImagePlus} onPress={() => pick('library')} />
+          {hasCamera() && <Button {...source} label="Camera" icon={Camera} onPress={() => pick('camera')} />}
+        </View>
+      )}
+      {denied && (
+        <>
+          <Notice>{`Diary is not allowed to ${DENIALS[denied]}. Allow it in the system’s settings, or save without photos.`}</Notice>
+          <Button
+            label="Open system settings"
+            look="plain"
+            onPress={() => attempt(() => Linking.openSettings())}
+          />
+        </>
+      )}
+      {chosen !== null && (
+        <PhotoActions
+          ids={ids}
+          at={chosen}
+          onClose={() => choose(null)}
+          onChange={(changed) => {
+            choose(null);
+            onChange(changed);
+          }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginBottom: 2 },
+  tile: { width: 75, height: 75, overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.fill },
+  source: { flexGrow: 1, paddingHorizontal: space.md },
+  preview: { height: 200 },
+}));

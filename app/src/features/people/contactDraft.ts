@@ -1,0 +1,35 @@
+import { birthdayOf, checkBirthdayParts, partsOf } from '@/domain/birthdayParts';
+import type { BirthdayParts } from '@/domain/birthdayParts';
+import { checkEmail, checkText, checkName, checkNotes, checkPhone } from '@/domain/checks';
+import type { Contact } from '@/domain/records';
+import { dayOf } from '@/domain/time';
+import type { ContactEntry } from '@/journal/contacts/write';
+import type { MaybeProblem } from '@/domain/failure';
+
+export interface ContactDraft extends Omit<Contact, 'birthday'> {
+  birthday: BirthdayParts;
+  photoIds: readonly string[];
+  /** Set while the owner is away picking photos. */
+  ticket: string | null;
+}
+
+export function draftOf(entry: ContactEntry): ContactDraft {
+  const { id, name, nickname, phone, email, birthday, howMet, status, notes, photoIds } = entry;
+  const details = { name, nickname, phone, email, howMet, status, notes };
+  return { id, ...details, birthday: partsOf(birthday), photoIds, ticket: null };
+}
+
+export const entryOf = (draft: ContactDraft): ContactEntry => ({
+  ...draft,
+  birthday: birthdayOf(draft.birthday),
+});
+
+export const checkDraft = (draft: ContactDraft): Partial<Record<keyof ContactDraft, MaybeProblem>> => ({
+  name: checkName(draft.name),
+  nickname: checkText(draft.nickname, 'nickname'),
+  phone: checkPhone(draft.phone),
+  email: checkEmail(draft.email),
+  birthday: checkBirthdayParts(draft.birthday, dayOf(Date.now())),
+  howMet: checkText(draft.howMet, 'howMet'),
+  notes: checkNotes(draft.notes),
+});

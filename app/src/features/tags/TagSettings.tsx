@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactNode } from 'react';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
+import { routes } from '@/toolkit/routes';
+
+export function TagSettings(): ReactNode {
+  return (
+    <Group>
+      <Row title="Tags" icon={Tags} onPress={() => router.navigate(routes.tags)} />
+    </Group>
+  );
+}

@@ -1,0 +1,54 @@
+import sql, { raw } from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
+import { ACTIVITY } from '@/domain/records';
+import type { Day, Kind } from '@/domain/records';
+import { among, columnList } from '../sqlParts';
+
+// Every condition here speaks of `activities a`.
+
+export interface ActivityFilter {
+  contactId?: string;
+  /** Only those with "Just me", or with false only the others. */
+  solo?: boolean;
+  tagId?: string;
+  kinds?: readonly Kind[];
+  /** Any of these, exactly as written. */
+  places?: readonly string[];
+  /** The first and last local day, both included. */
+  from?: Day;
+  to?: Day;
+  /** Only those that had happened at this instant, which leaves out the planned and the cancelled. */
+  happenedBy?: number;
+  /** Exactly these activities, for a figure that no other filter describes. */
+  ids?: readonly string[];
+}
+
+export const happenedBy = (now: number): Sql => sql`not a.cancelled and +a.startAt <= ${now}`;
+
+export function conditionsOf(filter: ActivityFilter): Sql[] {
+  const { contactId, solo, tagId, kinds, places, from, to, ids } = filter;
+  return [
+    contactId &&
+      sql`exists (select 1 from activityPeople where activityId = a.id and contactId = ${contactId})`,
+    solo !== undefined && sql`a.solo = ${Number(solo)}`,
+    tagId && sql`exists (select 1 from activityTags where activityId = a.id and tagId = ${tagId})`,
+    kinds && sql`a.kind in ${among(kinds)}`,
+    places && sql`a.place in ${among(places)}`,
+    from && sql`a.localStart >= ${from}`,
+    to && sql`a.localStart < ${`${to}T24`}`,
+    filter.happenedBy !== undefined && happenedBy(filter.happenedBy),
+    ids && sql`a.id in ${among(ids)}`,
+  ].filter((condition): condition is Sql => Boolean(condition));
+}
+
+// All but localStart, which must be the order's own for SQLite to read in that order.
+const COLUMNS = columnList(ACTIVITY, 'a');
+
+/** Where to look for a filter's activities. A person's or a tag's are read in their order, and no others. */
+export function sourceOf({ contactId, tagId }: ActivityFilter): Sql {
+  const ownerId = contactId || tagId;
+  if (!ownerId) return sql`activities a`;
+  return sql`(select a.rowid rowid, o.localStart, a.id, ${COLUMNS}
+    from ${raw(contactId ? 'peopleByTime' : 'tagsByTime')} o cross join activities a on a.id = o.activityId
+    where o.ownerId = ${ownerId}) a`;
+}

@@ -1,0 +1,115 @@
+import { BLANK_CONTACT } from '@/domain/records';
+import type { ActivityEntry, Person, RatingValues } from '@/domain/records';
+import { randomId } from '@/platform/crypto/random';
+import { findRow } from '../findRow';
+import type { Journal, Undo } from '../journal';
+import { activityColumns, contactColumns, newRow, ratingColumns } from '../rows';
+import type { Rows } from '../tables';
+import type { Writer } from '../store/access';
+import { ensureTags } from '../tagsByName';
+
+async function setPeople(writer: Writer, activityId: string, people: Person[], now: number): Promise<void> {
+  const ids = [...new Set(people.map(({ id }) => id))];
+  const known = await writer.select('contacts', { id: ids });
+  await writer.create(
+    'contacts',
+    people
+      .filter((person) => !known.some(({ id }) => id === person.id))
+      .map(({ id, name }) => ({ ...newRow(now, id), ...contactColumns({ ...BLANK_CONTACT, name }, now) })),
+  );
+  await writer.destroy('activityPeople', { activityId });
+  await writer.create(
+    'activityPeople',
+    ids.map((contactId) => ({ id: randomId(), activityId, contactId })),
+  );
+}
+
+async function setTags(writer: Writer, activityId: string, names: string[], now: number): Promise<void> {
+  await writer.destroy('activityTags', { activityId });
+  if (names.length === 0) return;
+  const ids = new Set(names.map(await ensureTags(writer, names, now)));
+  await writer.create(
+    'activityTags',
+    [...ids].map((tagId) => ({ id: randomId(), activityId, tagId })),
+  );
+}
+
+async function setRating(
+  writer: Writer,
+  activity: Pick<Rows['activities'], 'id' | 'kind' | 'startAt'>,
+  rating: RatingValues | null,
+  now: number,
+): Promise<void> {
+  const ofActivity = { activityId: activity.id };
+  if (!rating) return void (await writer.destroy('ratings', ofActivity));
+  const columns = ratingColumns(rating, activity, now);
+  const [stored] = await writer.select('ratings', ofActivity);
+  if (!stored) return writer.create('ratings', [{ id: randomId(), ...columns }]);
+  // Restore keeps the later rating, so one that did not change keeps its time.
+  const changed = Object.entries(columns).some(
+    ([column, value]) => column !== 'ratedAt' && stored[column as keyof typeof columns] !== value,
+  );
+  if (changed) await writer.update('ratings', stored.id, columns);
+}
+
+export function saveActivity(journal: Journal, entry: ActivityEntry, now: number): Promise<void> {
+  return journal.write(async (writer) => {
+    const columns = activityColumns(entry, now);
+    if (!(await writer.update('activities', entry.id, columns))) {
+      await writer.create('activities', [{ ...newRow(now, entry.id), ...columns }]);
+    }
+    await setPeople(writer, entry.id, entry.people, now);
+    await setTags(writer, entry.id, entry.tagNames, now);
+    await setRating(writer, entry, entry.rating, now);
+  });
+}
+
+export function rateActivity(journal: Journal, id: string, rating: RatingValues, now: number): Promise<void> {
+  return journal.write(async (writer) =>
+    setRating(writer, await findRow(writer, 'activities', id), rating, now),
+  );
+}
+
+export function setCancelled(journal: Journal, id: string, cancelled: boolean, now: number): Promise<void> {
+  return journal.write(async (writer) => {
+    await writer.update('activities', (await findRow(writer, 'activities', id)).id, {
+      cancelled,
+      updatedAt: now,
+    });
+  });
+}
+
+export function deleteActivity(journal: Journal, id: string): Promise<Undo> {
+  return journal.write(async (writer) => {
+    const ofActivity = { activityId: id };
+    const ratings = await writer.destroy('ratings', ofActivity);
+    const people = await writer.destroy('activityPeople', ofActivity);
+    const tags = await writer.destroy('activityTags', ofActivity);
+    const activities = await writer.destroy('activities', { id });
+
+    return () =>
+      journal.write(async (undo) => {
+        // A person or a tag may have gone in the meantime, and must leave no loose link.
+        const stillThere = async (table: 'contacts' | 'tags', ids: string[]): Promise<Set<string>> =>
+          new Set((await undo.select(table, { id: ids })).map((row) => row.id));
+        const contactIds = await stillThere(
+          'contacts',
+          people.map((link) => link.contactId),
+        );
+        const tagIds = await stillThere(
+          'tags',
+          tags.map((link) => link.tagId),
+        );
+        await undo.create('activities', activities);
+        await undo.create('ratings', ratings);
+        await undo.create(
+          'activityPeople',
+          people.filter((link) => contactIds.has(link.contactId)),
+        );
+        await undo.create(
+          'activityTags',
+          tags.filter((link) => tagIds.has(link.tagId)),
+        );
+      });
+  });
+}

@@ -1,0 +1,82 @@
+import { Refusal } from '@/domain/failure';
+import { connect } from '@/platform/database/connection';
+import type { Connection } from '@/platform/database/connection';
+import type { DatabaseKey, Storage } from '@/platform/database/driver';
+import { loadDrafts } from './drafts';
+import type { Drafts } from './drafts';
+import { readPreferences } from './preferences';
+import type { Preferences } from './preferences';
+import { readerOn, writerOn } from './store/access';
+import type { Reader, Writer } from './store/access';
+import { createTables, migrate, pendingMigration } from './store/migrate';
+
+/** One open journal. */
+export interface Journal extends Reader {
+  /** One transaction. Other calls wait for it, so `work` must read through the writer, not the journal. */
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Calls the listener after each write that was committed. Returns how to stop. */
+  subscribe(listener: () => void): () => void;
+  /** The same object for as long as no preference changes. */
+  preferences(): Preferences;
+  drafts: Drafts;
+  close(): Promise<void>;
+}
+
+/** Puts back what a deletion took. */
+export type Undo = () => Promise<void>;
+
+async function journalOn(connection: Connection, prepare: () => Promise<void>): Promise<Journal> {
+  let preferences: Preferences;
+  let drafts: Drafts;
+  try {
+    await prepare();
+    [preferences, drafts] = await Promise.all([readPreferences(connection), loadDrafts(connection)]);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const listeners = new Set<() => void>();
+
+  return {
+    ...readerOn(connection),
+    drafts,
+    preferences: () => preferences,
+
+    async write(work) {
+      const [result, stored] = await connection.transaction(
+        async (sql) => [await work(writerOn(sql)), await readPreferences(sql)] as const,
+      );
+      if (JSON.stringify(stored) !== JSON.stringify(preferences)) preferences = stored;
+      for (const listener of listeners) listener();
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async close() {
+      listeners.clear();
+      await drafts.flush();
+      await connection.close();
+    },
+  };
+}
+
+export async function createJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
+  const connection = await connect(storage, folder, key);
+  return journalOn(connection, () => createTables(connection));
+}
+
+/** Never creates: a journal that is missing, damaged or too new is refused and left as it is. */
+export async function openJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
+  if (!(await storage.exists(folder))) throw new Refusal({ code: 'journalMissing' });
+  let isOlder = false;
+  const connection = await connect(storage, folder, key, async (sql) => {
+    isOlder = (await pendingMigration(sql)) !== null;
+  });
+  return journalOn(connection, async () => {
+    if (isOlder) await migrate(connection);
+  });
+}

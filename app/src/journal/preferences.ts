@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { PEOPLE_ORDERS } from '@/domain/people';
+import { CHARTS } from '@/domain/trends/trends';
+import type { Journal } from './journal';
+import type { Reader, Writer } from './store/access';
+
+interface Preference<T> {
+  shape: v.GenericSchema<T>;
+  blank: T;
+  /** Whether a backup carries it to another device. */
+  travels: boolean;
+}
+
+const travelling = <T>(shape: v.GenericSchema<T>, blank: NoInfer<T>): Preference<T> => ({
+  shape,
+  blank,
+  travels: true,
+});
+const staying = <T>(shape: v.GenericSchema<T>, blank: NoInfer<T>): Preference<T> => ({
+  shape,
+  blank,
+  travels: false,
+});
+
+const PREFERENCES = {
+  /** Null follows the device's region. */
+  weekStartsOn: travelling(v.nullable(v.picklist([0, 1, 2, 3, 4, 5, 6])), null),
+  appearance: travelling(v.picklist(['system', 'light', 'dark']), 'system'),
+  foldedCharts: travelling(v.array(v.picklist(CHARTS)), []),
+  /** In the compatibility ranking. */
+  hideEnded: travelling(v.boolean(), false),
+  lastTestDay: travelling(v.nullable(v.string()), null),
+  peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
+  lastBackupAt: staying(v.nullable(v.number()), null),
+  reminderDismissedAt: staying(v.nullable(v.number()), null),
+};
+
+export type Preferences = { [Name in keyof typeof PREFERENCES]: (typeof PREFERENCES)[Name]['blank'] };
+
+const DECLARED = new Map<string, Preference<unknown>>(Object.entries(PREFERENCES));
+
+export const TRAVELLING_PREFERENCES = [...DECLARED]
+  .filter(([, { travels }]) => travels)
+  .map(([name]) => name);
+
+interface StoredPreference {
+  name: string;
+  /** JSON. */
+  value: string;
+}
+
+/** A later release may have a preference, or a value, that this one has no use for. */
+export function isUsable({ name, value }: StoredPreference): boolean {
+  const shape = DECLARED.get(name)?.shape;
+  return shape !== undefined && v.is(v.pipe(v.string(), v.parseJson(), shape), value);
+}
+
+export async function readPreferences(reader: Pick<Reader, 'all'>): Promise<Preferences> {
+  const rows = await reader.all<StoredPreference>('select name, value from preferences');
+  return Object.fromEntries([
+    ...[...DECLARED].map(([name, { blank }]) => [name, blank]),
+    ...rows.filter(isUsable).map(({ name, value }) => [name, JSON.parse(value)]),
+  ]);
+}
+
+export function writePreference<Name extends keyof Preferences>(
+  writer: Writer,
+  name: Name,
+  value: Preferences[Name],
+  now: number,
+): Promise<void> {
+  return writer.run([
+    ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
+  ]);
+}
+
+export function setPreference<Name extends keyof Preferences>(
+  journal: Journal,
+  name: Name,
+  value: Preferences[Name],
+  now: number,
+): Promise<void> {
+  return journal.write((writer) => writePreference(writer, name, value, now));
+}

@@ -1,0 +1,97 @@
+import { includesSex, isPlanned } from '@/domain/activity';
+import { Refusal, refuseIf } from '@/domain/failure';
+import { checkFields } from '@/domain/fields';
+import type { Fields, ValuesOf } from '@/domain/fields';
+import { checkActivity, CONTACT } from '@/domain/records';
+import type {
+  ActivityValues,
+  ContactValues,
+  NoteValues,
+  RatingValues,
+  Tag,
+  TestValues,
+} from '@/domain/records';
+import { fold, nameKey } from '@/domain/text';
+import { localStartOf } from '@/domain/time';
+import { randomId } from '@/platform/crypto/random';
+import { TABLES, toStored } from './tables';
+import type { ImportMarks, Rows, Stamps, Stored, Table, Values } from './tables';
+
+// From values to checked columns. Every write builds its rows here, so none can skip a check or a derived column.
+
+/** The columns that an edit sets. A new row also needs `newRow`'s. */
+type Columns<T extends Table> = Omit<Rows[T], 'id' | 'createdAt' | keyof ImportMarks>;
+
+export function searchTextOf<T extends Table>(table: T, values: Values<T>): string {
+  const fields: Fields = TABLES[table].values;
+  const given = values as ValuesOf<Fields>;
+  const lines: string[] = [];
+  for (const name in fields) {
+    const text = fields[name]!.searched?.(given[name]).trim();
+    if (text) lines.push(text);
+  }
+  // A contact's first line is what they are called, by which their activities are found too.
+  if (fields === CONTACT) {
+    const names = lines.splice(0, (given.nickname as string).trim() ? 2 : 1);
+    lines.unshift(names.join('\t').replaceAll('\n', ' '));
+  }
+  return fold(lines.join('\n'));
+}
+
+function stored<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
+  return {
+    ...toStored<(typeof TABLES)[T]['values']>(TABLES[table].values, values),
+    searchText: searchTextOf(table, values),
+  };
+}
+
+function checked<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
+  refuseIf(checkFields<(typeof TABLES)[T]['values']>(TABLES[table].values, values));
+  return stored(table, values);
+}
+
+export function newRow(
+  now: number,
+  id = randomId(),
+): { id: string } & Pick<Stamps, 'createdAt'> & ImportMarks {
+  return { id, createdAt: now, importId: null, fingerprint: null };
+}
+
+export const contactColumns = (contact: ContactValues, now: number): Columns<'contacts'> => ({
+  ...checked('contacts', contact),
+  nameKey: nameKey(contact.name),
+  updatedAt: now,
+});
+
+export function activityColumns(activity: ActivityValues, now: number): Columns<'activities'> {
+  refuseIf(checkActivity(activity, now));
+  const kept = includesSex(activity.kind) ? activity : { ...activity, protection: null, methods: [] };
+  return { ...stored('activities', kept), localStart: localStartOf(activity), updatedAt: now };
+}
+
+export function ratingColumns(
+  rating: RatingValues,
+  activity: Pick<Rows['activities'], 'id' | 'kind' | 'startAt'>,
+  now: number,
+): Columns<'ratings'> {
+  const columns = checked('ratings', rating);
+  if (isPlanned(activity, now)) throw new Refusal({ code: 'ratedTooEarly' });
+  const satisfaction = includesSex(activity.kind) ? rating.satisfaction : null;
+  return { ...columns, satisfaction, activityId: activity.id, ratedAt: now };
+}
+
+export const tagColumns = (tag: Omit<Tag, 'id'>, now: number): Columns<'tags'> => ({
+  ...checked('tags', tag),
+  nameKey: nameKey(tag.name),
+  updatedAt: now,
+});
+
+export const noteColumns = (note: NoteValues, now: number): Columns<'notes'> => ({
+  ...checked('notes', note),
+  updatedAt: now,
+});
+
+export const testColumns = (test: TestValues, now: number): Columns<'tests'> => ({
+  ...checked('tests', test),
+  updatedAt: now,
+});

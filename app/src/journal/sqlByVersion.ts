@@ -1,0 +1,48 @@
+// Blobs and JSON live outside the models. A photo with no contact belongs to an editor's draft.
+const PLAIN_TABLES = `
+  create table photos (
+    id text primary key, contactId text, sortOrder integer not null, createdAt integer not null,
+    thumbnail blob not null, image blob not null
+  );
+  create table preferences (name text primary key, value text not null, updatedAt integer not null);
+  create table absorbed (id text primary key, intoId text not null, updatedAt integer not null);
+  create table drafts (route text primary key, data text not null);`;
+
+const INDEXES = `
+  create index contacts_by_name on contacts (nameKey);
+  create index contacts_by_birth_month on contacts (substr(birthday, -5, 2));
+  create index activities_by_local_start on activities (localStart);
+  create index activities_by_text on activities (localStart, searchText);
+  create index ratings_by_text on ratings (searchText, activityId) where searchText <> '';
+  create index activities_by_instant on activities (startAt);
+  create unique index ratings_by_activity on ratings (activityId);
+  create unique index tags_by_name on tags (nameKey);
+  create unique index people_by_activity on activityPeople (activityId, contactId);
+  create index activities_by_contact on activityPeople (contactId, activityId);
+  create unique index tags_by_activity on activityTags (activityId, tagId);
+  create index activities_by_tag on activityTags (tagId, activityId);
+  create index photos_by_contact on photos (contactId, sortOrder, id);`;
+
+// SQLite uses these only for a query that spells the same expressions, as contacts/list.ts does.
+const PEOPLE_ORDERS = `
+  create index contacts_by_folded_name on contacts (substr(searchText, 1, 80), id);
+  create index contacts_by_last_day on contactSums (lastDay);
+  create index contacts_by_rating on contactSums (1.0 * overallSum / rated);`;
+
+const NOTES_AND_TESTS = `
+  create index notes_by_contact on notes (contactId, day);
+  create index tests_by_day on tests (day);`;
+
+// The one day that was kept of the last test becomes the first record. Its id is the same wherever this is done.
+const FIRST_TEST = `
+  insert into tests (id, _changed, _status, createdAt, updatedAt, day, results, told, note, searchText)
+  select 'test-' || (value ->> '$'), '', 'created', updatedAt, updatedAt, value ->> '$', '[]', '[]', '', ''
+  from preferences where name = 'lastTestDay' and value <> 'null';
+  delete from preferences where name = 'lastTestDay';`;
+
+/** What each version of the journal's format brought beside its declared tables and fields. A new journal runs it all. */
+export const SQL_BY_VERSION: Record<number, string> = {
+  1: PLAIN_TABLES + INDEXES,
+  2: PEOPLE_ORDERS,
+  3: NOTES_AND_TESTS + FIRST_TEST,
+};

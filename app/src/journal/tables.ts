@@ -1,0 +1,87 @@
+import { code, mapFields, number, optional } from '@/domain/fields';
+import type { Field, Fields, ValuesOf } from '@/domain/fields';
+import { ACTIVITY, CONTACT, NOTE, RATING, TAG, TEST } from '@/domain/records';
+
+export const JOURNAL_VERSION = 3;
+
+const STAMPS = { createdAt: number(), updatedAt: number() };
+
+/** Which import brought a record, and from which source row. Both are null for one made in the app. */
+const IMPORT_MARKS = { importId: optional(code()), fingerprint: optional(code()) };
+
+export type Stamps = ValuesOf<typeof STAMPS>;
+export type ImportMarks = ValuesOf<typeof IMPORT_MARKS>;
+
+interface TableDeclaration {
+  since: number;
+  /** What the owner gave. */
+  values: Fields;
+  /** What the app noted beside it. A backup holds both. */
+  marks: Fields;
+  /** Text that rows.ts works out from the values, for sorting and Search. */
+  derived: readonly string[];
+}
+
+const MARKS = { ...STAMPS, ...IMPORT_MARKS };
+
+/** The tables of records. Each row also has a random `id`. */
+export const TABLES = {
+  contacts: { since: 1, values: CONTACT, marks: MARKS, derived: ['nameKey', 'searchText'] },
+  tags: {
+    since: 1,
+    values: TAG,
+    marks: { ...STAMPS, importId: IMPORT_MARKS.importId },
+    derived: ['nameKey', 'searchText'],
+  },
+  activities: { since: 1, values: ACTIVITY, marks: MARKS, derived: ['localStart', 'searchText'] },
+  ratings: {
+    since: 1,
+    values: RATING,
+    marks: { activityId: code(), ratedAt: number() },
+    derived: ['searchText'],
+  },
+  notes: { since: 3, values: NOTE, marks: MARKS, derived: ['searchText'] },
+  tests: { since: 3, values: TEST, marks: MARKS, derived: ['searchText'] },
+  activityPeople: { since: 1, values: {}, marks: { activityId: code(), contactId: code() }, derived: [] },
+  activityTags: { since: 1, values: {}, marks: { activityId: code(), tagId: code() }, derived: [] },
+  // `filled` is JSON: which details it gave to contacts who were already there, for its undo.
+  imports: { since: 1, values: {}, marks: { createdAt: number(), filled: code() }, derived: [] },
+} as const satisfies Record<string, TableDeclaration>;
+
+type Tables = typeof TABLES;
+export type Table = keyof Tables;
+
+export type Values<T extends Table> = ValuesOf<Tables[T]['values']>;
+
+/** Values as their columns hold them, with a list as JSON. */
+export type Stored<V> = { [Name in keyof V]: V[Name] extends unknown[] ? string : V[Name] };
+
+export type Rows = {
+  [T in Table]: { id: string } & Stored<Values<T>> & {
+      -readonly [Name in keyof Tables[T]['marks']]: Tables[T]['marks'][Name] extends Field<infer V>
+        ? V
+        : never;
+    } & Record<Tables[T]['derived'][number], string>;
+};
+
+export const TABLE_NAMES = Object.keys(TABLES) as Table[];
+
+/** Every column but the id. The owner's text comes last, so that reading the others need not page through it. */
+export function columnsOf(table: Table): Fields {
+  const { values, marks, derived }: TableDeclaration = TABLES[table];
+  return { ...marks, ...Object.fromEntries(derived.map((name) => [name, code()])), ...values };
+}
+
+export const toStored = <F extends Fields>(fields: F, values: ValuesOf<F>): Stored<ValuesOf<F>> =>
+  mapFields(fields, ({ column, tidy }, name) => {
+    const value = tidy ? tidy(values[name]) : values[name];
+    return column === 'json' ? JSON.stringify(value) : value;
+  }) as Stored<ValuesOf<F>>;
+
+/** Also takes a row straight from SQL, where yes and no are 1 and 0. */
+export const fromStored = <F extends Fields>(fields: F, row: Record<keyof F, unknown>): ValuesOf<F> =>
+  mapFields(fields, ({ column }, name) => {
+    const value = row[name];
+    if (column === 'boolean') return Boolean(value);
+    return column === 'json' ? (value === '[]' ? [] : JSON.parse(value as string)) : value;
+  });

@@ -1,0 +1,72 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
+import type { Activity } from '@/domain/records';
+import { readActivitiesAt } from '@/journal/activities/read';
+import type { Entry } from '@/journal/activities/read';
+import type { ReadWith } from '@/toolkit/queryKeys';
+import { useJournal } from '@/toolkit/useJournal';
+import type { Pages } from './Listed';
+import { FIRST_RANGE, followRows, withinRange } from './readRange';
+import { liveKey } from '@/toolkit/queryKeys';
+
+/** The order of a list's first activities, with whatever else belongs to that reading of it. */
+interface Outline {
+  entries: Entry[];
+}
+
+export interface Listing {
+  /** How many entries to list. */
+  count: number;
+  signal: AbortSignal;
+  cache: QueryClient;
+}
+
+interface LongList<T> {
+  outline: T;
+  activities: Record<number, Activity>;
+}
+
+// A selected result keeps those of its parts that are as they were, also from one key to the next.
+const asItIs = <T>(list: T): T => list;
+
+/**
+ * A list of activities that follows the journal. Its outline is as long as the owner has scrolled, but only the
+ * activities around the drawn rows are read, so neither memory nor the wait after a save grows by much.
+ */
+export function useLongList<Args extends unknown[], T extends Outline>(
+  readOutline: ReadWith<Args, [Listing], T>,
+  args: [...Args],
+): { query: UseQueryResult<LongList<T>>; pages: Pages } {
+  const journal = useJournal();
+  const cache = useQueryClient();
+  const key = liveKey(readOutline, args);
+  const [range, setRange] = useState(FIRST_RANGE);
+  const [noteDrawn] = useState(() => followRows(setRange));
+
+  async function currentOutline(signal: AbortSignal): Promise<T> {
+    const { count } = range;
+    const kept = cache.getQueryState<{ count: number; outline: T }>(key);
+    if (kept?.data?.count === count && !kept.isInvalidated) return kept.data.outline;
+    const outline = await readOutline(journal, ...([...args, { count, signal, cache }] as never));
+    // A write calls off the reads that it overtook.
+    if (!signal.aborted) cache.setQueryData(key, { count, outline });
+    return outline;
+  }
+
+  const query = useQuery({
+    queryKey: [...key, range],
+    async queryFn({ signal }): Promise<LongList<T>> {
+      const outline = await currentOutline(signal);
+      const activities = await readActivitiesAt(journal, withinRange(outline.entries, range));
+      return { outline, activities };
+    },
+    select: asItIs,
+    placeholderData: keepPreviousData,
+    ...(range !== FIRST_RANGE && { gcTime: 0 }),
+    subscribed: useIsFocused(),
+  });
+  const activities = query.data?.activities;
+  return { query, pages: useMemo(() => ({ activities, noteDrawn }), [activities, noteDrawn]) };
+}

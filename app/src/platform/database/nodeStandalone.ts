@@ -1,0 +1,20 @@
+import { copyFile, mkdir, mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { NewStandaloneDatabase } from './standaloneDatabase';
+import { openNodeDriver } from './nodeStorage';
+
+/** Works in `root/cache`, and saves into `root` itself. */
+export function nodeStandalone(root: string): NewStandaloneDatabase {
+  return async (name) => {
+    await mkdir(join(root, 'cache'), { recursive: true });
+    const folder = await mkdtemp(join(root, 'cache', 'loose-'));
+    const file = join(folder, name);
+    return {
+      fill: (slices) => writeFile(file, slices),
+      open: async (key) => openNodeDriver(file, key),
+      size: async () => (await stat(file)).size,
+      save: () => copyFile(file, join(root, name)),
+      discard: () => rm(folder, { recursive: true, force: true }),
+    };
+  };
+}

@@ -1,0 +1,30 @@
+import { cacheFile, share } from '../files/shareSheet';
+import { LOOSE_TYPE } from './standaloneDatabase';
+import type { NewStandaloneDatabase } from './standaloneDatabase';
+import { openPhoneDriver } from './storage';
+
+export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
+  const file = cacheFile(name);
+  const folder = file.parentDirectory;
+  return {
+    async fill(slices) {
+      file.create({ overwrite: true });
+      const handle = file.open();
+      try {
+        for await (const slice of slices) {
+          handle.writeBytes(slice);
+          // Reading and writing both block here, so let the screen draw between slices.
+          await new Promise((resume) => setTimeout(resume));
+        }
+      } finally {
+        handle.close();
+      }
+    },
+    open: (key) => openPhoneDriver(folder, name, key),
+    size: async () => file.size,
+    save: () => share(file, LOOSE_TYPE),
+    async discard() {
+      if (folder.exists) folder.delete();
+    },
+  };
+};

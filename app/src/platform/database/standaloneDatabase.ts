@@ -1,0 +1,18 @@
+import type { DatabaseKey, Driver } from './driver';
+
+/** A database file on its way into or out of the app. It lies in the cache, so a crash leaves it for the next sweep. */
+export interface StandaloneDatabase {
+  /** Makes the file a copy of these slices. */
+  fill(slices: AsyncIterable<Uint8Array<ArrayBuffer>>): Promise<void>;
+  open(key: DatabaseKey): Promise<Driver>;
+  /** In bytes, while no driver has it open. */
+  size(): Promise<number>;
+  /** Hands the closed file to the share sheet, or downloads it. */
+  save(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+/** Makes an empty one, which would be saved under this name. */
+export type NewStandaloneDatabase = (name: string) => Promise<StandaloneDatabase>;
+
+export const LOOSE_TYPE = 'application/octet-stream';

@@ -1,0 +1,2 @@
+// Browsers and Node have all of Intl.
+export {};

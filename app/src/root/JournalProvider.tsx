@@ -1,0 +1,51 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+import { dayOf } from '@/domain/time';
+import { startsBetween } from '@/journal/activities/read';
+import type { Journal } from '@/journal/journal';
+import { JournalContext } from '@/toolkit/useJournal';
+import { useNow } from '@/toolkit/useNow';
+import { ALL_LIVE } from '@/toolkit/queryKeys';
+
+const newCache = (): QueryClient =>
+  new QueryClient({
+    // Results go stale by a write or the clock, never by age, and no read needs a network.
+    defaultOptions: { queries: { staleTime: Infinity, retry: false, networkMode: 'always' } },
+  });
+
+async function refresh(cache: QueryClient): Promise<void> {
+  // A read still under way may be from before the change, and must not be kept as fresh.
+  const live = { queryKey: ALL_LIVE };
+  await cache.cancelQueries(live);
+  await cache.invalidateQueries(live);
+}
+
+/** Gives screens the open journal, and a cache of what they read that lasts until the lock. */
+export function JournalProvider({ journal, children }: { journal: Journal; children: ReactNode }): ReactNode {
+  const [cache] = useState(newCache);
+  const now = useNow();
+  const before = useRef(now);
+
+  useEffect(() => {
+    const stop = journal.subscribe(() => void refresh(cache));
+    return () => {
+      stop();
+      cache.clear();
+    };
+  }, [journal, cache]);
+
+  useEffect(() => {
+    const then = before.current;
+    before.current = now;
+    if (then === now) return;
+    const moved = dayOf(then) === dayOf(now) ? startsBetween(journal, then, now) : Promise.resolve(true);
+    void moved.catch(() => true).then((stale) => (stale ? refresh(cache) : undefined));
+  }, [journal, cache, now]);
+
+  return (
+    <JournalContext value={journal}>
+      <QueryClientProvider client={cache}>{children}</QueryClientProvider>
+    </JournalContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import type { ScreenProps } from '@/ui/Screen';
+import { useLock } from './useLock';
+import { routes } from './routes';
+
+/** One of the three tabs, with the buttons that they all have. */
+export function TabPage(props: Pick<ScreenProps, 'title' | 'scroll' | 'children'>): ReactNode {
+  const { lockNow } = useLock();
+  return (
+    <Screen
+      {...props}
+      aboveTabs
+      actions={
+        <>
+          <IconButton label="Search" icon={Search} onPress={() => router.navigate(routes.search)} />
+          <IconButton label="Settings" icon={Settings} onPress={() => router.navigate(routes.settings)} />
+          <IconButton label="Lock now" icon={Lock} onPress={lockNow} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from 'react';
+import { explain } from '@/wording/problems';
+import type { Report } from '@/journal/merge/contents';
+import { Waiting } from '@/lock/wait';
+import { useToast } from '@/ui/toast';
+
+export interface Job {
+  /** Does nothing while the last one is still under way, so that a double press is one. */
+  run: (work: (report: Report) => Promise<unknown>) => Promise<void>;
+  /** Stops the work at its next report. So does leaving the screen, or a lock. */
+  cancel: () => void;
+  busy: boolean;
+  /** From 0 to 1, once the work has reported. */
+  share: number | null;
+  failure: string | undefined;
+  clearFailure: () => void;
+}
+
+class Cancelled extends Error {}
+
+/** One piece of work at a time, with its progress and its failure. `stopped` is said if it is cancelled. */
+export function useJob(stopped?: string): Job {
+  const toast = useToast();
+  const [busy, setBusy] = useState(false);
+  const [share, setShare] = useState<number | null>(null);
+  const [failure, setFailure] = useState<string>();
+  const running = useRef<{ cancelled: boolean } | null>(null);
+
+  function cancel(): void {
+    if (running.current) running.current.cancelled = true;
+  }
+  useEffect(() => cancel, []);
+
+  async function run(work: (report: Report) => Promise<unknown>): Promise<void> {
+    if (running.current) return;
+    const current = (running.current = { cancelled: false });
+    setBusy(true);
+    setFailure(undefined);
+    try {
+      await work((done) => {
+        if (current.cancelled) throw new Cancelled();
+        setShare(Math.floor(done * 100) / 100);
+      });
+    } catch (error) {
+      if (current.cancelled && stopped) toast({ message: stopped });
+      // A wait has its own countdown on screen.
+      if (!current.cancelled && !(error instanceof Waiting)) setFailure(explain(error));
+    }
+    running.current = null;
+    setBusy(false);
+    setShare(null);
+  }
+
+  return { run, cancel, busy, share, failure, clearFailure: () => setFailure(undefined) };
+}

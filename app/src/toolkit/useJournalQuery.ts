@@ -1,0 +1,48 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
+import type { Reader } from '@/journal/store/access';
+import { fixedKey, liveKey } from './queryKeys';
+import type { ReadWith } from './queryKeys';
+import { useJournal } from './useJournal';
+
+type Read<Args extends unknown[], T> = ReadWith<Args, [now: number, cache: QueryClient], T>;
+
+interface Options {
+  enabled?: boolean;
+  /** Shows the last result while that of a new key is read. */
+  keepPrevious?: boolean;
+}
+
+/**
+ * A read that follows the journal: it runs again after each write, at midnight, and when a planned
+ * activity turns past. A screen that is out of sight waits until it is back. `read` is a function of a
+ * module, since it is part of the key, and must not return undefined.
+ */
+export function useJournalQuery<Args extends unknown[], T>(
+  read: Read<Args, T>,
+  args: [...Args],
+  options: Options = {},
+): UseQueryResult<T> {
+  const cache = useQueryClient();
+  const journal = useJournal();
+  return useQuery({
+    queryKey: liveKey(read, args),
+    queryFn: () => read(journal, ...([...args, Date.now(), cache] as never)),
+    subscribed: useIsFocused(),
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** A read made once, as the screen opens, and never from the cache: what an editor starts from. */
+export function useJournalSnapshot<T>(read: (reader: Reader, now: number) => Promise<T>): UseQueryResult<T> {
+  const journal = useJournal();
+  return useQuery({
+    queryKey: fixedKey(useJournalSnapshot, [useId()]),
+    queryFn: () => read(journal, Date.now()),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}

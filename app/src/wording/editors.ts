@@ -1,0 +1,3 @@
+import type { Words } from './words';
+
+export const EDITOR_WORDS: Words<never> = {};

@@ -1,0 +1,18 @@
+import { t } from '@lingui/core/macro';
+import type { JournalProblems } from '@/journal/problems';
+import type { Words } from './words';
+
+export const JOURNAL_WORDS: Words<keyof JournalProblems> = {
+  journalMissing: () => t`The journal’s file is missing from this device.`,
+  journalTooNew: () => t`This journal was saved by a newer version of the app. Update the app to open it.`,
+  notAJournal: () => t`The journal’s file is damaged, or is not a journal.`,
+  ratedTooEarly: () => t`A planned activity cannot be rated yet.`,
+  recordGone: ({ table }) =>
+    ({
+      activities: t`This activity is no longer in the journal.`,
+      contacts: t`This contact is no longer in the journal.`,
+      tags: t`This tag is no longer in the journal.`,
+      notes: t`This note is no longer in the journal.`,
+      tests: t`This test is no longer in the journal.`,
+    })[table],
+};

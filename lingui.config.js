@@ -1,0 +1,13 @@
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/app/src/wording/catalogues/{locale}',
+      include: ['<rootDir>/app/src'],
+      exclude: ['**/*.test.*'],
+    },
+  ],
+  formatOptions: { origins: false },
+  orderBy: 'message',
+};

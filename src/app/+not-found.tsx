@@ -1,1 +1,0 @@
-export { Gone as default } from '@/features/shell/Loaded';
