@@ -26,3 +26,11 @@ export const INFECTIONS = [
   'trichomoniasis',
   'mycoplasma',
 ] as const;
+
+export type Method = (typeof METHODS)[number];
+export type Infection = (typeof INFECTIONS)[number];
+
+export const isMethod = (name: string): name is Method => (METHODS as readonly string[]).includes(name);
+
+export const isInfection = (name: string): name is Infection =>
+  (INFECTIONS as readonly string[]).includes(name);

@@ -33,10 +33,11 @@ const NOTES_AND_TESTS = `
   create index notes_by_contact on notes (contactId, day);
   create index tests_by_day on tests (day);`;
 
-// The one day that was kept of the last test becomes the first record. Its id is the same wherever this is done.
+// The one day that was kept of the last test becomes the first record, with the id that `firstTestId` gives it.
 const FIRST_TEST = `
   insert into tests (id, _changed, _status, createdAt, updatedAt, day, results, told, note, searchText)
-  select 'test-' || (value ->> '$'), '', 'created', updatedAt, updatedAt, value ->> '$', '[]', '[]', '', ''
+  select printf('%08x', unixepoch(value ->> '$') / 86400 * 2654435761 % 4294967296),
+    '', 'created', updatedAt, updatedAt, value ->> '$', '[]', '[]', '', ''
   from preferences where name = 'lastTestDay' and value <> 'null';
   delete from preferences where name = 'lastTestDay';`;
 

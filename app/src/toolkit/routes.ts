@@ -21,7 +21,11 @@ export const routes = {
   contactEditor: (id?: string): string => withQuery('/card/edit', { id }),
   standouts: '/more/highlights',
   year: '/more/year',
-  clinic: '/more/summary',
+  health: '/more/summary',
+  test: (id: string): string => `/more/record/${id}`,
+  testEditor: (id?: string): string => withQuery('/more/record/edit', { id }),
+  /** The look-back's figures, large and with no names. */
+  deskView: '/more/large',
   search: '/find',
   settings: '/settings',
   tags: '/settings/tags',

@@ -82,7 +82,7 @@ export function TrendsScreen(): ReactNode {
               <Row
                 icon={Stethoscope}
                 title="For a clinic visit"
-                onPress={() => router.navigate(routes.clinic)}
+                onPress={() => router.navigate(routes.health)}
               />
             </Group>
           </>
