@@ -22,13 +22,13 @@ const unit = {
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus|sql-template-tag)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus|country-to-currency|sql-template-tag)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/wording.ts'],
 };
 
 // These ship code that Node cannot run as it is.
 const uncompiled =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus|sql-template-tag|react-error-boundary';
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus|sql-template-tag|react-error-boundary|country-to-currency';
 
 const phone = (platform) => ({
   ...common,

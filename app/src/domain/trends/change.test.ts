@@ -1,5 +1,5 @@
 import { dayWith } from '@test/support/dayTotals';
-import { seeded } from '../../../../bench/seeded';
+import { seeded } from '@/domain/seeded';
 import { shiftDay } from '../time';
 import { frequencyChange, ratingChange } from './change';
 
