@@ -1,11 +1,12 @@
 import { addYears } from 'date-fns/addYears';
 import type { MaybeProblem, Problem } from './failure';
+import { firstNumberOf, plainPhone } from './phone';
 import type { Start } from './records';
 import { characterCount } from './text';
 import { isDay, isTimeOfDay } from './time';
 
 // A value's own limits. The editors, the importer and every write call these same checks. So does Restore, which
-// means that none may grow stricter: what an editor newly refuses is checked in its draft.
+// means that none may grow stricter: what an editor newly refuses is in a `checkTyped…`.
 
 const MOST_CHARACTERS = { name: 60, tag: 24, place: 500, nickname: 500, howMet: 500, note: 100_000 } as const;
 
@@ -18,8 +19,12 @@ type PlainProblem =
   | 'notAColor'
   | 'phoneLength'
   | 'phoneCharacters'
+  | 'twoPhones'
   | 'notAnEmail'
   | 'notABirthday'
+  | 'halfABirthday'
+  | 'notABirthYear'
+  | 'birthdayAhead'
   | 'notADuration'
   | 'notADay'
   | 'notATime'
@@ -58,12 +63,24 @@ export const checkName = (name: string): MaybeProblem =>
 export const checkTagName = (name: string): MaybeProblem =>
   name.trim() ? checkText(name.trim(), 'tag') : { code: 'noTagName' };
 
+// Beside spaces, controls and loose accents: Korean's fillers and the empty Braille cell.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/u;
+
+export const isVisible = (text: string): boolean => VISIBLE.test(text);
+
+export const checkTypedName = (name: string): MaybeProblem =>
+  isVisible(name) ? checkName(name) : { code: 'noName' };
+
+export const checkTypedTagName = (name: string): MaybeProblem =>
+  isVisible(name) ? checkTagName(name) : { code: 'noTagName' };
+
 export const checkColor = (color: string): MaybeProblem => unless(/^#[0-9a-f]{6}$/i.test(color), 'notAColor');
 
 export const checkNotes = (notes: string): MaybeProblem => checkText(notes, 'note');
 
-export function checkPhone(phone: string): MaybeProblem {
-  if (!phone.trim()) return undefined;
+export function checkPhone(typed: string): MaybeProblem {
+  const phone = plainPhone(typed);
+  if (!phone) return undefined;
   if (phone.length > MOST_CHARACTERS.name) return { code: 'phoneLength' };
   // A number copied from an address book comes wrapped in invisible direction marks.
   if (/[^\d\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]|\d.*\+|\+.*\+/s.test(phone)) {
@@ -71,6 +88,13 @@ export function checkPhone(phone: string): MaybeProblem {
   }
   const digits = phone.replace(/\D/g, '').length;
   return unless(digits >= 6 && digits <= 20, 'phoneLength');
+}
+
+export function checkTypedPhone(typed: string): MaybeProblem {
+  const phone = plainPhone(typed);
+  const problem = checkPhone(phone);
+  if (phone.length > MOST_CHARACTERS.name) return problem;
+  return firstNumberOf(phone) === phone ? problem : { code: 'twoPhones' };
 }
 
 export const checkEmail = (email: string): MaybeProblem =>

@@ -1,18 +1,18 @@
 import type { ListedPerson } from './people';
 import { dialable } from './contactLinks';
-import type { ContactValues, Person } from './records';
+import { CONTACT } from './records';
+import type { ContactValues, Person, Status } from './records';
 import { fold, nameKey } from './text';
 
-type Detail = Exclude<keyof ContactValues, 'status' | 'notes'>;
+export type Detail = Exclude<keyof ContactValues, 'status' | 'notes'>;
 
-const LABELS: Record<Detail, string> = {
-  name: 'Also entered as',
-  nickname: 'Other nickname',
-  phone: 'Other phone',
-  email: 'Other e-mail',
-  birthday: 'Other birthday',
-  howMet: 'Also met',
-};
+const DETAILS = Object.keys(CONTACT).filter((name) => name !== 'status' && name !== 'notes') as Detail[];
+
+export interface MergeChoices {
+  status: Status;
+  /** The line of the notes that keeps a value which the merged contact has no room for. */
+  lineFor(detail: Detail, value: string): string;
+}
 
 /** Whether the first value already says all that the second does. */
 function covers(detail: Detail, first: string, second: string): boolean {
@@ -22,14 +22,18 @@ function covers(detail: Detail, first: string, second: string): boolean {
 }
 
 /** One person from two entries. Where they differ, the kept one's value stays and the other goes into the notes. */
-export function mergeContactValues(kept: ContactValues, other: ContactValues): ContactValues {
-  const merged = { ...kept };
+export function mergeContactValues(
+  kept: ContactValues,
+  other: ContactValues,
+  { status, lineFor }: MergeChoices,
+): ContactValues {
+  const merged = { ...kept, status };
   const lines: string[] = [];
-  for (const detail of Object.keys(LABELS) as Detail[]) {
+  for (const detail of DETAILS) {
     const [ours, theirs] = [kept[detail], other[detail]];
     if (!theirs || (ours && covers(detail, ours, theirs))) continue;
     if (!ours || covers(detail, theirs, ours)) merged[detail] = theirs;
-    else lines.push(`${LABELS[detail]}: ${theirs}`);
+    else lines.push(lineFor(detail, theirs));
   }
   const notes = new Set([kept.notes, other.notes, lines.join('\n')]);
   return { ...merged, notes: [...notes].filter((text) => text.trim()).join('\n\n') };

@@ -42,6 +42,11 @@ describe('a birthday', () => {
     expect(checkBirthdayParts(partsOf(birthday), '2026-11-18')).toBeUndefined();
   });
 
+  test('can be typed in the digits of any script', () => {
+    const parts = { day: '۴', month: '05', year: '１９９４' };
+    expect([checkBirthdayParts(parts, '2026-11-18'), birthdayOf(parts)]).toEqual([undefined, '1994-05-04']);
+  });
+
   test.each([
     ['', '', '1994', 'day and the month'],
     ['29', '02', '1995', 'not a real day'],
@@ -54,6 +59,8 @@ describe('a birthday', () => {
 });
 
 describe('a merge', () => {
+  const choices = { status: 'active', lineFor: (detail, value) => `${detail}: ${value}` };
+
   test('fills blanks, repeats nothing, and moves what differs into the notes', () => {
     const kept = {
       ...BLANK_CONTACT,
@@ -72,11 +79,11 @@ describe('a merge', () => {
       howMet: 'App',
       notes: 'Has a dog',
     };
-    expect(mergeContactValues(kept, other)).toEqual({
+    expect(mergeContactValues(kept, other, choices)).toEqual({
       ...kept,
       nickname: 'S',
       birthday: '1994-07-01',
-      notes: 'Vegan\n\nHas a dog\n\nAlso met: App',
+      notes: 'Vegan\n\nHas a dog\n\nhowMet: App',
     });
   });
 
@@ -93,7 +100,9 @@ describe('a merge', () => {
     });
     fc.assert(
       fc.property(contact, contact, (kept, other) => {
-        const merged = nameKey(Object.values(mergeContactValues(kept as never, other as never)).join(' '));
+        const merged = nameKey(
+          Object.values(mergeContactValues(kept as never, other as never, choices)).join(' '),
+        );
         return [kept, other].flatMap(Object.values).every((value) => merged.includes(nameKey(value ?? '')));
       }),
       { seed: 6, numRuns: 300 },

@@ -15,6 +15,7 @@ import {
 import type { MaybeProblem } from './failure';
 import { blankOf, checkFields, choice, code, line, listOf, number, optional, text, yesOrNo } from './fields';
 import type { ValuesOf } from './fields';
+import { digitsOf, plainPhone } from './phone';
 
 // Each record is declared here, once. Text that was left out is '', and any other value that was left out is null.
 
@@ -74,7 +75,11 @@ export const RATING = {
 export const CONTACT = {
   name: line('name', { check: checkName }),
   nickname: line('nickname'),
-  phone: line('name', { check: checkPhone, searched: (phone) => `${phone} ${phone.replace(/\D/g, '')}` }),
+  phone: line('name', {
+    check: checkPhone,
+    tidy: plainPhone,
+    searched: (phone) => `${phone} ${digitsOf(phone)}`,
+  }),
   email: line('name', { check: checkEmail }),
   birthday: optional(code({ check: checkBirthday })),
   status: choice(STATUSES),

@@ -69,7 +69,7 @@ export async function readPhotos(
 export async function setPhotos(writer: Writer, contactId: string, ids: readonly string[]): Promise<void> {
   // A merge keeps every photo, so it may leave more than the limit.
   if (ids.length > Math.max(MOST_PHOTOS, (await photoIdsOf(writer, contactId)).length)) {
-    throw new Refusal(`A contact can have up to ${MOST_PHOTOS} photos. Remove some.`);
+    throw new Refusal({ code: 'tooManyPhotos', most: MOST_PHOTOS });
   }
   await writer.run([
     [

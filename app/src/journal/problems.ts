@@ -3,6 +3,10 @@ export interface JournalProblems {
   journalTooNew: object;
   notAJournal: object;
   ratedTooEarly: object;
+  mergedWithItself: object;
+  editedAfterMerge: object;
+  tagNameTaken: { name: string };
+  tooManyPhotos: { most: number };
   recordGone: { table: 'activities' | 'contacts' | 'tags' | 'notes' | 'tests' };
 }
 

@@ -29,7 +29,7 @@ export function saveTag(journal: Journal, tag: Tag, now: number): Promise<void> 
   return journal.write(async (writer) => {
     const columns = tagColumns(tag, now);
     const [namesake] = await writer.select('tags', { nameKey: columns.nameKey });
-    if (namesake && namesake.id !== tag.id) throw new Refusal(`There is already a tag “${namesake.name}”.`);
+    if (namesake && namesake.id !== tag.id) throw new Refusal({ code: 'tagNameTaken', name: namesake.name });
     await writer.update('tags', (await findRow(writer, 'tags', tag.id)).id, columns);
   });
 }
@@ -49,7 +49,7 @@ export function deleteTag(journal: Journal, id: string): Promise<Undo> {
 /** The kept tag takes over the other's activities, and the other goes. */
 export function mergeTags(journal: Journal, keptId: string, otherId: string): Promise<Undo> {
   return journal.write(async (writer) => {
-    if (keptId === otherId) throw new Refusal('Choose another tag to merge.');
+    if (keptId === otherId) throw new Refusal({ code: 'mergedWithItself' });
     await findRow(writer, 'tags', keptId);
     const other = await findRow(writer, 'tags', otherId);
     const moveBack = await moveLinks(writer, 'activityTags', otherId, keptId);

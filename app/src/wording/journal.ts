@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { JournalProblems } from '@/journal/problems';
 import type { Words } from './words';
 
@@ -7,6 +7,14 @@ export const JOURNAL_WORDS: Words<keyof JournalProblems> = {
   journalTooNew: () => t`This journal was saved by a newer version of the app. Update the app to open it.`,
   notAJournal: () => t`The journal’s file is damaged, or is not a journal.`,
   ratedTooEarly: () => t`A planned activity cannot be rated yet.`,
+  mergedWithItself: () => t`Choose another one to merge with.`,
+  editedAfterMerge: () => t`This contact was edited after the merge, and undoing would lose that.`,
+  tagNameTaken: ({ name }) => t`There is already a tag “${name}”.`,
+  tooManyPhotos: ({ most }) =>
+    plural(most, {
+      one: 'A contact can have up to # photo. Remove some.',
+      other: 'A contact can have up to # photos. Remove some.',
+    }),
   recordGone: ({ table }) =>
     ({
       activities: t`This activity is no longer in the journal.`,

@@ -16,6 +16,7 @@ import { Loaded } from '@/toolkit/Loaded';
 import { useUndoable } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
+import { mergedLine } from '@/parts/person/mergedLine';
 import { PersonRow } from './PersonRow';
 
 const MOST_SHOWN = 20;
@@ -53,7 +54,7 @@ function Candidates({ kept, everyone, onChoose }: CandidatesProps): ReactNode {
 }
 
 /** Picks the second entry of someone who was entered twice, and merges it into the one that is open. */
-export function MergeSheet({ kept, onClose }: { kept: Person; onClose: () => void }): ReactNode {
+export function MergeSheet({ kept, onClose }: { kept: ListedPerson; onClose: () => void }): ReactNode {
   const journal = useJournal();
   const confirm = useConfirm();
   const undoable = useUndoable();
@@ -67,7 +68,10 @@ export function MergeSheet({ kept, onClose }: { kept: Person; onClose: () => voi
         'They become one contact, with the activities, photos and notes of both. Where a detail differs, this profile’s stays and the other goes into the notes.',
       action: 'Merge',
     });
-    if (yes) await undoable('Contacts merged', () => mergeContacts(journal, kept.id, other.id, Date.now()));
+    if (yes)
+      await undoable('Contacts merged', () =>
+        mergeContacts(journal, kept.id, other.id, { status: kept.status, lineFor: mergedLine }, Date.now()),
+      );
   }
 
   return (

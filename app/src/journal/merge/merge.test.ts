@@ -2,13 +2,14 @@ import fc from 'fast-check';
 import { includesSex } from '@/domain/activity';
 import { BLANK_CONTACT } from '@/domain/records';
 import { exportActivities } from '@/transfer/export/csv';
+import { mergePeople } from '@test/support/contacts';
 import { backupOf, restoreInto } from '@test/support/backups';
 import { dumpOf } from '@test/support/dump';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { importFile, importSample } from '@test/support/sampleJournal';
 import { findActivity } from '../activities/read';
 import { deleteActivity, rateActivity } from '../activities/write';
-import { deleteContact, mergeContacts } from '../contacts/write';
+import { deleteContact } from '../contacts/write';
 import { photoIdsOf, setPhotos, storePhoto } from '../photos';
 import { setPreference } from '../preferences';
 import { contactColumns, newRow, tagColumns } from '../rows';
@@ -271,14 +272,14 @@ describe('after a duplicate was merged here', () => {
     await addPhotos(here, 2, T1);
     await addActivity(here, { id: 'b', people: ['Sam'], tags: ['gig'] });
     await merge(there, here);
-    const undo = await mergeContacts(here, 'ana', 'sam', T2);
+    const undo = await mergePeople(here, 'ana', 'sam', T2);
     return { here, there, undo };
   }
 
   test('an older backup brings back neither person nor tag, through any number of merges', async () => {
     const { here, there } = await mergedHere();
     await addActivity(here, { id: 'c', people: ['Ben'] });
-    await mergeContacts(here, 'ben', 'ana', T3);
+    await mergePeople(here, 'ben', 'ana', T3);
     await mergeTags(here, await tagId(here, 'walk'), await tagId(here, 'gig'));
     const before = await dumpOf(here);
     expect(changesNothing(await merge(here, there))).toBe(true);

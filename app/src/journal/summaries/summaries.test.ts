@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { Refusal } from '@/domain/failure';
 import { shiftDay } from '@/domain/time';
+import { mergePeople } from '@test/support/contacts';
 import { backupOf, restoreInto } from '@test/support/backups';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { importFile } from '@test/support/sampleJournal';
 import { deleteActivity, rateActivity, setCancelled } from '../activities/write';
 import { listEveryone } from '../contacts/list';
-import { deleteContact, mergeContacts } from '../contacts/write';
+import { deleteContact } from '../contacts/write';
 import { undoImport } from '../imports/undo';
 import { deleteTag, mergeTags } from '../tags';
 import { readDayTotals } from '../trends/days';
@@ -126,7 +127,7 @@ test('after any mix of writes, and at any time, the summaries equal a recount', 
           delete: async () => undos.push(await deleteActivity(journal, await pick('activities'))),
           deleteContact: async () => undos.push(await deleteContact(journal, await pick('contacts'))),
           mergeContacts: async () =>
-            undos.push(await mergeContacts(journal, await pick('contacts'), await pick('contacts', 1), now)),
+            undos.push(await mergePeople(journal, await pick('contacts'), await pick('contacts', 1), now)),
           deleteTag: async () => undos.push(await deleteTag(journal, await pick('tags'))),
           mergeTags: async () =>
             undos.push(await mergeTags(journal, await pick('tags'), await pick('tags', 1))),
