@@ -1,3 +1,5 @@
+import type { Field, Fields } from './fields';
+import { ACTIVITY, RATING } from './records';
 import type { ActivityValues, ContactValues, RatingValues } from './records';
 import { nameKey } from './text';
 
@@ -31,7 +33,14 @@ export interface ImportedRecords {
 /** Told how far a long job is, from 0 to 1. It may let the screen draw, or throw to stop the job. */
 export type OnProgress = (fraction: number) => Promise<void> | void;
 
-/** The same text for two activities that are equal in everything, however their names are cased or ordered. */
+const laterFieldsOf = (fields: Fields): [string, Field<unknown>][] =>
+  Object.entries(fields).filter(([, { since }]) => since > 2);
+const LATER_FIELDS = [...laterFieldsOf(ACTIVITY), ...laterFieldsOf(RATING)];
+
+/**
+ * The same text for two activities that are equal in everything, however their names are cased or ordered. Journals
+ * hold hashes of it, so it never changes: a later field is added to it only where it is not blank.
+ */
 export function meaningOf(
   activity: ActivityValues & { rating: RatingValues | null },
   people: string[],
@@ -42,10 +51,15 @@ export function meaningOf(
     rating.overall,
     rating.chemistry,
     rating.satisfaction,
-    rating.seeAgain,
+    // No answer was once stored as unsure.
+    rating.seeAgain ?? 'unsure',
     rating.note.trim(),
   ];
   const names = [people, tags].map((list) => [...new Set(list.map(nameKey))].sort());
+  const later = LATER_FIELDS.flatMap(([name, { blank }]) => {
+    const value = activity[name as keyof ActivityValues] ?? rating?.[name as keyof RatingValues] ?? blank;
+    return value === blank || (Array.isArray(value) && value.length === 0) ? [] : [[name, value]];
+  });
   return JSON.stringify([
     day,
     time,
@@ -57,5 +71,6 @@ export function meaningOf(
     cancelled,
     scores,
     names,
+    ...later,
   ]);
 }

@@ -1,23 +1,3 @@
-/** The columns of the journal's own spreadsheet, in the order that Export writes them. */
-export const CSV_COLUMNS = [
-  'Date',
-  'Time',
-  'Type',
-  'People',
-  'Place',
-  'Duration',
-  'Tags',
-  'Notes',
-  'Protection',
-  'Overall',
-  'Chemistry',
-  'Satisfaction',
-  'See again',
-  'Offset',
-  'Cancelled',
-  'Rating note',
-] as const;
-
 /** An apostrophe keeps a spreadsheet from running the cell as a formula. */
 export const escapeCell = (text: string): string => (/^'*[=+\-@\t\r]/.test(text) ? `'${text}` : text);
 
@@ -29,3 +9,9 @@ export const joinNames = (names: readonly string[]): string =>
 
 export const splitNames = (cell: string): string[] =>
   cell ? cell.split(' | ').map((name) => name.replaceAll('||', '|')) : [];
+
+/** The # keeps a spreadsheet from taking an id for a number and rounding it. */
+export const joinIds = (ids: readonly string[]): string => ids.map((id) => `#${id}`).join(' ');
+
+export const splitIds = (cell: string): string[] | undefined =>
+  /^#[\w~-]{1,70}( #[\w~-]{1,70})*$/.test(cell) ? cell.slice(1).split(' #') : undefined;

@@ -24,7 +24,7 @@ export const ratingInWords = (rating: Partial<RatingValues>): string =>
     rating.overall ? `Overall: ${rating.overall}` : '',
     rating.chemistry ? `Chemistry: ${rating.chemistry}` : '',
     rating.satisfaction ? `Satisfaction: ${rating.satisfaction}` : '',
-    rating.seeAgain && rating.seeAgain !== 'unsure' ? `See again: ${rating.seeAgain}` : '',
+    rating.seeAgain ? `See again: ${rating.seeAgain}` : '',
     rating.note ?? '',
   ]);
 

@@ -1,9 +1,10 @@
+import { FIELD_COLUMNS } from '@/transfer/csvColumns';
 import { ask, quoted, type Job } from '../reading';
 import { readDate } from './dates';
 import { FIELD_CHOICES, matchesOf, type Column, type Field } from './fields';
 import type { Table } from './table';
 import { readDuration, readFractionOfDay, readOffset, readTime } from './times';
-import { isNothing, readCancelled, readProtection, readScore, readSeeAgain, readYesOrNo } from './words';
+import { isNothing, readScore, readYesOrNo } from './words';
 
 const SAMPLE_SIZE = 200;
 
@@ -17,13 +18,13 @@ const READERS: Partial<Record<Field, (cell: string) => unknown>> = {
   end: anyTime,
   duration: readDuration,
   sex: readYesOrNo,
-  protection: readProtection,
   overall: readScore,
   chemistry: readScore,
   satisfaction: readScore,
-  seeAgain: readSeeAgain,
-  cancelled: readCancelled,
   offset: readOffset,
+  ...Object.fromEntries(
+    FIELD_COLUMNS.map(([name, { read }]) => [name, (cell: string) => read(cell, { isExport: false })]),
+  ),
 };
 
 /** Fields that several columns can fill together. */

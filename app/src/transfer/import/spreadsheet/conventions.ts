@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import { format } from 'date-fns/format';
 import { dateOf, dayOf } from '@/domain/time';
-import { CSV_COLUMNS } from '@/transfer/csvCells';
+import { FIRST_HEADINGS } from '@/transfer/csvColumns';
 import { ask, quoted, type Job } from '../reading';
 import { DATE_ORDERS, readDate, type DateOrder, type WrittenDate } from './dates';
 import type { Column, Field } from './fields';
@@ -38,7 +38,7 @@ const cellsIn = ({ rows }: Table, column: Column | undefined): { line: number; c
     : [];
 
 const hasOwnColumns = ({ headings }: Table): boolean =>
-  CSV_COLUMNS.slice(0, 13).every((name) =>
+  FIRST_HEADINGS.slice(0, 13).every((name) =>
     headings.some((heading) => heading.toLowerCase() === name.toLowerCase()),
   );
 

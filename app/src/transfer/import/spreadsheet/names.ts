@@ -1,3 +1,4 @@
+import { METHODS } from '@/domain/health';
 import { nameKey } from '@/domain/text';
 import { isNothing } from './words';
 
@@ -26,6 +27,9 @@ export const typedPeople = (cell: string): string[] =>
   isNothing(cell) || /^unknown( person)?$/i.test(cell) ? [] : split(cell, BETWEEN_PEOPLE);
 
 export const typedTags = (cell: string): string[] => (isNothing(cell) ? [] : split(cell, BETWEEN_TAGS));
+
+export const typedMethods = (cell: string): string[] =>
+  typedTags(cell).map((name) => METHODS.find((method) => nameKey(method) === nameKey(name)) ?? name);
 
 /** `Sam`, `SAM` and `Sam.` in one file are one name. Gives each the spelling that the file uses most. */
 export function usualSpelling(names: string[]): (name: string) => string {

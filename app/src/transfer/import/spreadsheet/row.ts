@@ -1,6 +1,9 @@
 import { Refusal } from '@/domain/failure';
 import { meaningOf, type ImportedActivity } from '@/domain/imported';
-import type { Kind, RatingValues, Start } from '@/domain/records';
+import { blankOf, pickFields } from '@/domain/fields';
+import { ACTIVITY, BLANK_ACTIVITY, RATING } from '@/domain/records';
+import { FIELD_COLUMNS } from '@/transfer/csvColumns';
+import type { ActivityValues, Kind, RatingValues, Start } from '@/domain/records';
 import { dayOf, localStartOf, startOn, timeOf } from '@/domain/time';
 import { keepInNotes, ratingInWords } from '../admit';
 import { joinLines, quoted } from '../reading';
@@ -17,19 +20,11 @@ import {
   readTime,
   type WrittenTime,
 } from './times';
-import {
-  isNothing,
-  readCancelled,
-  readKind,
-  readProtection,
-  readScore,
-  readSeeAgain,
-  readYesOrNo,
-} from './words';
-import { BLANK_ACTIVITY } from '@/domain/records';
+import { isNothing, readKind, readScore, readYesOrNo } from './words';
 
 export interface Layout extends Conventions {
   headings: string[];
+  isExport: boolean;
   columns: Partial<Record<Field, Column[]>>;
   peopleIn: (row: Row) => string[];
   tagsIn: (row: Row) => string[];
@@ -137,12 +132,22 @@ function readStars(cursor: Cursor, field: StarField): { stars: number | null; wr
   return { stars, written: `${heading}: ${value}/${outOf}` };
 }
 
-function readRating(cursor: Cursor): RatingValues | null {
+/** The fields that have a column to themselves. */
+function readFields(cursor: Cursor): ActivityValues & RatingValues {
+  const values = { ...BLANK_ACTIVITY, ...blankOf(RATING) };
+  for (const [name, { read }] of FIELD_COLUMNS) {
+    const value = valueOf(cursor, name, (cell) => read(cell, cursor.layout), 'understood');
+    if (value !== undefined) Object.assign(values, { [name]: value });
+  }
+  return values;
+}
+
+function readRating(cursor: Cursor, values: RatingValues): RatingValues | null {
   const scores = STAR_FIELDS.map((field) => readStars(cursor, field));
   const [overall, chemistry = null, satisfaction = null] = scores.map(({ stars }) => stars);
-  const seeAgain = valueOf(cursor, 'seeAgain', readSeeAgain, 'yes, no or unsure') ?? 'unsure';
+  const { seeAgain } = values;
   const note = joinLines([...textsOf(cursor, 'ratingNote'), ...scores.map(({ written }) => written)]);
-  if (overall) return { overall, chemistry, satisfaction, seeAgain, note };
+  if (overall) return { ...pickFields(RATING, values), overall, chemistry, satisfaction, note };
   const rest = ratingInWords({ chemistry, satisfaction, seeAgain, note });
   if (rest) keepInNotes(cursor.aside, rest, 'This rating has no overall score');
   return null;
@@ -163,9 +168,8 @@ export function readRow(row: Row, layout: Layout): ImportedActivity {
   const kind = readType(cursor);
   const durationMin =
     valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.durationUnit), 'a duration') ?? minutes;
-  const protection = valueOf(cursor, 'protection', readProtection, 'yes, no or unknown') ?? null;
-  const cancelled = valueOf(cursor, 'cancelled', readCancelled, 'yes or no') === 'yes';
-  const rating = readRating(cursor);
+  const values = readFields(cursor);
+  const rating = readRating(cursor, values);
   const others = (layout.columns.other ?? []).filter(({ index }) => row.cells[index]);
   const notesWith = (write: (cell: string) => string): string =>
     joinLines([
@@ -174,14 +178,12 @@ export function readRow(row: Row, layout: Layout): ImportedActivity {
       ...others.map(({ heading, index }) => `${heading}: ${write(row.cells[index]!)}`),
     ]);
   const activity: ImportedActivity = {
-    ...BLANK_ACTIVITY,
+    ...pickFields(ACTIVITY, values),
     startAt,
     day,
     time,
     kind,
     durationMin,
-    protection,
-    cancelled,
     rating,
     place: textsOf(cursor, 'place')[0] ?? '',
     notes: notesWith((cell) => cell),

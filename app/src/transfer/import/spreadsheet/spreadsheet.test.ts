@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { CSV_COLUMNS, escapeCell, joinNames } from '@/transfer/csvCells';
+import { escapeCell, joinNames } from '@/transfer/csvCells';
+import { FIRST_HEADINGS } from '@/transfer/csvColumns';
 import { readFile } from '@test/support/importing';
 
-const OWN = CSV_COLUMNS.slice(0, 13).join();
+const OWN = FIRST_HEADINGS.slice(0, 13).join();
 
 const activitiesIn = async (text, answers = {}) => (await readFile(text, answers)).activities;
 
@@ -155,7 +156,7 @@ describe('cells', () => {
     [
       'Date rating',
       '★★★★☆',
-      { rating: { overall: 4, chemistry: null, satisfaction: null, seeAgain: 'unsure', note: '' } },
+      { rating: { overall: 4, chemistry: null, satisfaction: null, seeAgain: null, note: '' } },
     ],
     ['Score', '7/10', { rating: { overall: 4, note: 'Score: 7/10' } }],
     ['Rating (1-10)', '2', { rating: { overall: 1 } }],
@@ -376,7 +377,7 @@ describe('tables', () => {
           'yes',
           note,
         ];
-        expect(await activitiesIn(Papa.unparse([[...CSV_COLUMNS], row.map(escapeCell)]))).toMatchObject([
+        expect(await activitiesIn(Papa.unparse([[...FIRST_HEADINGS], row.map(escapeCell)]))).toMatchObject([
           {
             people,
             tags,

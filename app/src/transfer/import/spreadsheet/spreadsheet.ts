@@ -42,6 +42,7 @@ function layoutOf(job: Job, table: Table, matched: Column[]): Layout {
   return {
     ...settleConventions(job, { ...table, rows: dated }, matched),
     headings: table.headings,
+    isExport: table.isExport,
     columns,
     peopleIn: columns.people
       ? nameReader(table, columns.people, typedPeople, columns.surname?.[0])

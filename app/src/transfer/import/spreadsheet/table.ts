@@ -1,6 +1,7 @@
 import { Refusal } from '@/domain/failure';
 import { fold } from '@/domain/text';
-import { CSV_COLUMNS, unescapeCell } from '@/transfer/csvCells';
+import { unescapeCell } from '@/transfer/csvCells';
+import { FIRST_HEADINGS } from '@/transfer/csvColumns';
 import { readDate } from './dates';
 import { fieldsNamedIn, matchesOf, MOST_COLUMNS, type Row, type Sheet } from './fields';
 
@@ -89,7 +90,7 @@ export function tableIn({ name, rows }: Sheet): Table | undefined {
   const index = headerIndex(rows);
   if (index === undefined) return undefined;
   const header = rows[index]?.cells ?? [];
-  const isExport = CSV_COLUMNS.every((column) => header.includes(column));
+  const isExport = FIRST_HEADINGS.every((column) => header.includes(column));
   const body = rows
     .slice(index + 1)
     .map(({ line, cells }) => ({ line, cells: cells.map(isExport ? unescapeCell : tidy) }));

@@ -21,7 +21,8 @@ function vocabulary<Meaning extends string>(
     );
 }
 
-const YES = 'yes, y, true, 1, x, ✓, ✔, ✅, 👍, yep, yeah, definitely, ja, oui, si, sim, wahr, vrai, да, はい';
+const YES =
+  'yes, y, true, checked, 1, x, ✓, ✔, ✅, 👍, yep, yeah, definitely, ja, oui, si, sim, wahr, vrai, да, はい';
 const NO = 'no, n, false, 0, ✗, ❌, 👎, nope, never, nein, non, nao, nee, falsch, faux, нет, いいえ';
 const UNSURE = 'unsure, unknown, maybe, perhaps, not sure, undecided, ?, vielleicht, peut etre, quizas';
 
@@ -30,7 +31,14 @@ export const isNothing = (cell: string): boolean => /^(|[-–—?]+|n\/?a|none|n
 
 export const readYesOrNo = vocabulary({ yes: YES, no: NO });
 
-export const readCancelled = vocabulary({ yes: `${YES}, cancelled, canceled`, no: NO });
+function ticks(yes: string): (cell: string) => boolean | undefined {
+  const read = vocabulary({ yes, no: NO });
+  return (cell) => read(cell) && read(cell) === 'yes';
+}
+
+export const readTick = ticks(YES);
+
+export const readCancelled = ticks(`${YES}, cancelled, canceled`);
 
 export const readSeeAgain = vocabulary<SeeAgain>({ yes: YES, no: NO, unsure: UNSURE });
 
