@@ -1,4 +1,4 @@
-const { readdirSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 
 const aliases = { '^@/(.*)$': '<rootDir>/app/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
@@ -30,11 +30,17 @@ const unit = {
 const uncompiled =
   'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|victory-native|d3-|internmap|@exodus|sql-template-tag|react-error-boundary|country-to-currency';
 
+// Android runs only the tests of a branch on the system, which say so in their names.
+const withPlatformTests = readdirSync(`${__dirname}/app/src`, { recursive: true })
+  .filter((file) => file.endsWith('.test.tsx'))
+  .filter((file) => readFileSync(`${__dirname}/app/src/${file}`, 'utf8').includes('[platform]'))
+  .map((file) => `**/${file.replaceAll('\\', '/')}`);
+
 const phone = (platform) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.test.tsx'],
+  testMatch: platform === 'ios' ? ['**/*.test.tsx'] : withPlatformTests,
   testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }] },

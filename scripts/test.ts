@@ -13,6 +13,8 @@ interface Stage {
   name: string;
   /** Part of `npm run test:quick`. */
   quick?: boolean;
+  /** The stages that must end first. */
+  needs?: string[];
   start(): Promise<Outcome>;
   /** Its tests, when it has some. Any other stage counts as one. */
   tally?(): Tally | undefined;
@@ -28,26 +30,30 @@ function readReport<T>(name: string): T | undefined {
   return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : undefined;
 }
 
-const jest = (...projects: string[]): Pick<Stage, 'start' | 'tally'> => ({
-  async start() {
-    await compileSqlite();
-    const report = `--json --outputFile ${REPORTS}/${projects[0]}.json`;
-    return run(`jest --ci --maxWorkers ${workers} ${report} --selectProjects ${projects.join(' ')}`);
-  },
+const SQLITE = 'SQLite for Node';
+const WEB_APP = 'Web app';
+
+const jest = (project: string, options = ''): Pick<Stage, 'needs' | 'start' | 'tally'> => ({
+  needs: [SQLITE],
+  start: () =>
+    run(
+      `jest --ci --maxWorkers ${workers} --json --outputFile ${REPORTS}/${project}.json ${options} --selectProjects ${project}`,
+    ),
   tally() {
-    const report = readReport<{ numPassedTests: number; numFailedTests: number }>(`${projects[0]}`);
+    const report = readReport<{ numPassedTests: number; numFailedTests: number }>(project);
     return report && { passed: report.numPassedTests, failed: report.numFailedTests };
   },
 });
 
-// The longest come first, so that the short ones fill the gaps.
+// What others wait for comes first, then the longest, so that the short ones fill the gaps.
 const STAGES: Stage[] = [
+  { name: SQLITE, quick: true, start: () => compileSqlite().then(() => ({ ok: true, output: '' })) },
+  { name: WEB_APP, start: () => installChromium().then(() => run('tsx scripts/build.ts')) },
   {
     name: 'Chromium tests',
-    async start() {
-      await installChromium();
-      // Some of these tests read the app's files in Node.
-      await Promise.all([compileSqlite(), run('tsx scripts/build.ts')]);
+    // Some of these tests read the app's files in Node.
+    needs: [SQLITE, WEB_APP],
+    start() {
       process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = `${REPORTS}/chromium.json`;
       return run(`playwright test --workers ${workers} --reporter dot,json`);
     },
@@ -56,15 +62,16 @@ const STAGES: Stage[] = [
       return report && { passed: report.stats.expected, failed: report.stats.unexpected };
     },
   },
-  { name: 'Screen tests, iOS and Android', ...jest('ios', 'android') },
+  { name: 'Screen tests, iOS', ...jest('ios') },
+  { name: 'Unit tests', quick: true, ...jest('unit') },
+  { name: 'Screen tests, where Android differs', ...jest('android', '--testNamePattern "[[]platform]"') },
   {
     name: 'Bundles, iOS and Android',
     start: () =>
       run(`expo export -p ios -p android --max-workers ${workers} --output-dir .cache/phones`, 'app'),
   },
-  { name: 'Unit tests', quick: true, ...jest('unit') },
-  { name: 'Types', quick: true, start: () => run('npm run --silent types') },
   { name: 'Lint', quick: true, start: () => run('npm run --silent lint') },
+  { name: 'Types', quick: true, start: () => run('npm run --silent types') },
   { name: 'Unused code', start: () => run('npm run --silent unused') },
 ];
 
@@ -87,15 +94,25 @@ async function main(): Promise<void> {
   const waiting = STAGES.filter((stage) => stage.quick || !process.argv.includes('--quick'));
   const total: Tally = { passed: 0, failed: 0 };
 
-  async function lane(): Promise<void> {
-    for (let stage = waiting.shift(); stage; stage = waiting.shift()) {
-      const { passed, failed } = await runStage(stage);
+  const ended = new Set<string>();
+  const running = new Set<Promise<void>>();
+
+  while (waiting.length + running.size > 0) {
+    const ready = waiting.findIndex(({ needs = [] }) => needs.every((name) => ended.has(name)));
+    if (ready < 0 || running.size >= Math.min(2, cores)) {
+      await Promise.race(running);
+      continue;
+    }
+    const [stage] = waiting.splice(ready, 1) as [Stage];
+    const work = runStage(stage).then(({ passed, failed }) => {
       total.passed += passed;
       total.failed += failed;
-    }
+      ended.add(stage.name);
+      running.delete(work);
+    });
+    running.add(work);
   }
 
-  await Promise.all(cores > 1 ? [lane(), lane()] : [lane()]);
   console.log(`${total.passed} passed, ${total.failed} failed`);
   process.exitCode = total.failed ? 1 : 0;
 }
