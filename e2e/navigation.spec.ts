@@ -109,6 +109,7 @@ test("after a reload, the browser's Back and Forward keep the journal open", asy
 test('two people with nothing but one name are told apart by when they were added', async ({ page }) => {
   await addActivity(page);
   await page.clock.setSystemTime('2026-11-20T12:00Z');
+  await unlock(page);
   await addContact(page, { Name: 'Sam' });
   await tab(page, 'Activities').click();
   await button(page, 'Add activity').click();

@@ -44,3 +44,13 @@ export const leftInStorage = (page: Page) =>
     });
     return { folders, secrets, other: localStorage.length + sessionStorage.length };
   });
+
+/** Moves the clock on as if the owner were reading all the while, so that the journal does not lock for idleness. */
+export async function readUntil(page: Page, time: string) {
+  const until = Date.parse(time);
+  for (let now = await page.evaluate(() => Date.now()); now < until;) {
+    now = Math.min(now + 240_000, until);
+    await page.keyboard.press('Shift');
+    await page.clock.setSystemTime(now);
+  }
+}

@@ -12,6 +12,8 @@ import { createTables, migrate, pendingMigration } from './store/migrate';
 
 /** One open journal. */
 export interface Journal extends Reader {
+  /** Random, and the same each time that this journal is opened. */
+  id: string;
   /** One transaction. Other calls wait for it, so `work` must read through the writer, not the journal. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
   /** Calls the listener after each write that was committed. Returns how to stop. */
@@ -25,7 +27,7 @@ export interface Journal extends Reader {
 /** Puts back what a deletion took. */
 export type Undo = () => Promise<void>;
 
-async function journalOn(connection: Connection, prepare: () => Promise<void>): Promise<Journal> {
+async function journalOn(id: string, connection: Connection, prepare: () => Promise<void>): Promise<Journal> {
   let preferences: Preferences;
   let drafts: Drafts;
   try {
@@ -39,6 +41,7 @@ async function journalOn(connection: Connection, prepare: () => Promise<void>): 
 
   return {
     ...readerOn(connection),
+    id,
     drafts,
     preferences: () => preferences,
 
@@ -66,7 +69,7 @@ async function journalOn(connection: Connection, prepare: () => Promise<void>): 
 
 export async function createJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
   const connection = await connect(storage, folder, key);
-  return journalOn(connection, () => createTables(connection));
+  return journalOn(folder, connection, () => createTables(connection));
 }
 
 /** Never creates: a journal that is missing, damaged or too new is refused and left as it is. */
@@ -76,7 +79,7 @@ export async function openJournal(storage: Storage, folder: string, key: Databas
   const connection = await connect(storage, folder, key, async (sql) => {
     isOlder = (await pendingMigration(sql)) !== null;
   });
-  return journalOn(connection, async () => {
+  return journalOn(folder, connection, async () => {
     if (isOlder) await migrate(connection);
   });
 }

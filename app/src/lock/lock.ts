@@ -1,6 +1,6 @@
 import { Refusal, problemOf } from '@/domain/failure';
-import { absenceFrom, isTooLong } from './absence';
-import type { Absence } from './absence';
+import { isAwayTooLong, isIdleTooLong, momentOn } from './autoLock';
+import type { Absence, Moment } from './autoLock';
 import { createKeyringStore } from './keyringStore';
 import { withSlotChanged } from './keyring';
 import type { AutoLockSec, Slot } from './keyring';
@@ -35,16 +35,19 @@ export interface Lock<Journal> {
   setAutoLock(seconds: AutoLockSec): Promise<void>;
   disableBiometrics(): Promise<void>;
 
-  /** The app went to the background, perhaps on a trip of its own that is allowed this long. */
+  /** The app went to the background, perhaps for a picker or share sheet, which is allowed this long. */
   leave(allowanceMs: number): void;
   comeBack(): void;
-  /** Time has passed: locks if the app is away too long, and saves what is left of a wait. */
+  /** A touch, a key, or progress in a long job. It does not rescue a journal that is already due to lock. */
+  noteUse(): void;
+  /** Time has passed: locks if the app is away or idle too long, and saves what is left of a wait. */
   tick(): Promise<void>;
 }
 
 interface Session<Journal> {
   depth: number;
   journal: Journal;
+  lastUse: Moment;
 }
 
 export function createLock<Journal extends Closable>(parts: LockParts<Journal>): Lock<Journal> {
@@ -100,8 +103,8 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
       .catch((error) => {
         throw new Refusal({ code: 'couldNotOpen', cause: problemOf(error) });
       });
-    session = { depth: entered.depth, journal };
-    if (isAwayTooLong()) await closeSession();
+    session = { depth: entered.depth, journal, lastUse: momentOn(parts.clock) };
+    if (isDueToLock()) await closeSession();
   }
 
   function lockNow(): Promise<void> {
@@ -111,13 +114,15 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     return step(() => closing);
   }
 
-  function isAwayTooLong(): boolean {
+  function isDueToLock(): boolean {
     const slot = session && store.current().slots[session.depth];
-    return !!absence && !!slot && isTooLong(absence, parts.clock, slot.autoLockSec);
+    if (!session || !slot) return false;
+    if (isIdleTooLong(session.lastUse, parts.clock)) return true;
+    return !!absence && isAwayTooLong(absence, parts.clock, slot.autoLockSec);
   }
 
-  function lockIfAwayTooLong(): void {
-    if (isAwayTooLong()) void lockNow();
+  function lockIfDue(): void {
+    if (isDueToLock()) void lockNow();
   }
 
   const changeSlot = (change: Partial<Slot>): Promise<void> =>
@@ -179,15 +184,20 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
 
     leave(allowanceMs) {
       // An iPhone may report the background again on its way back, so the first time stands.
-      absence ??= absenceFrom(parts.clock, allowanceMs);
-      lockIfAwayTooLong();
+      absence ??= { ...momentOn(parts.clock), allowanceMs };
+      lockIfDue();
     },
     comeBack() {
-      lockIfAwayTooLong();
+      lockIfDue();
       absence = undefined;
     },
+    noteUse() {
+      lockIfDue();
+      if (session) session.lastUse = momentOn(parts.clock);
+    },
     tick() {
-      lockIfAwayTooLong();
+      lockIfDue();
+      if (state.waitSec === 0) return Promise.resolve();
       // Ticks that pile up behind a slow disk share one save. If it fails, a restart finds a little more to wait.
       nextTick ??= step(() => {
         nextTick = undefined;

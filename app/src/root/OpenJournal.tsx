@@ -7,6 +7,7 @@ import { loadOtherScreens } from '@/platform/screens/screens';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
 import { useWaitingBackup } from '@/features/backup/chosenBackup';
+import { StoppedByLock } from '@/features/unlock/StoppedByLock';
 import { PinPrompt } from '@/parts/pin/PinPrompt';
 import { JournalProvider } from './JournalProvider';
 import { useJournal, usePreferences } from '@/toolkit/useJournal';
@@ -42,6 +43,7 @@ function Themed(): ReactNode {
     <UiProvider appearance={usePreferences().appearance}>
       <Screens />
       <PinPrompt />
+      <StoppedByLock />
     </UiProvider>
   );
 }

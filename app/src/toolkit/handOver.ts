@@ -17,3 +17,15 @@ export function handOver<T>(): HandOver<T> {
     take: (journal) => values.get(journal),
   };
 }
+
+/**
+ * Like `handOver`, but the value waits in memory through a lock, for the same journal alone. It is not encrypted,
+ * so it suits a chosen file and not a passphrase or a journal's content.
+ */
+export function heldThroughLock<T>(): HandOver<T> {
+  const values = new Map<string, T>();
+  return {
+    give: (journal, value) => void values.set(journal.id, value),
+    take: (journal) => values.get(journal.id),
+  };
+}

@@ -3,6 +3,8 @@ import { explain } from '@/wording/problems';
 import type { Report } from '@/journal/merge/contents';
 import { Waiting } from '@/lock/wait';
 import { useToast } from '@/ui/toast';
+import { tellAfterUnlock } from './stoppedByLock';
+import { openJournalOf, useLock } from './useLock';
 
 export interface Job {
   /** Does nothing while the last one is still under way, so that a double press is one. */
@@ -18,8 +20,13 @@ export interface Job {
 
 class Cancelled extends Error {}
 
-/** One piece of work at a time, with its progress and its failure. `stopped` is said if it is cancelled. */
+/**
+ * One piece of work at a time, with its progress and its failure. Each report counts as use, so the journal does not
+ * lock for idleness meanwhile. `stopped` says what did not happen: at once if the work is cancelled, and after the
+ * next unlock if a lock ends it. So work must not report again once its result is stored.
+ */
 export function useJob(stopped?: string): Job {
+  const lock = useLock();
   const toast = useToast();
   const [busy, setBusy] = useState(false);
   const [share, setShare] = useState<number | null>(null);
@@ -34,17 +41,25 @@ export function useJob(stopped?: string): Job {
   async function run(work: (report: Report) => Promise<unknown>): Promise<void> {
     if (running.current) return;
     const current = (running.current = { cancelled: false });
+    const journal = openJournalOf(lock.state());
+    const wasLocked = (): boolean => journal !== null && journal !== openJournalOf(lock.state());
     setBusy(true);
     setFailure(undefined);
     try {
       await work((done) => {
-        if (current.cancelled) throw new Cancelled();
+        lock.noteUse();
+        if (current.cancelled || wasLocked()) throw new Cancelled();
         setShare(Math.floor(done * 100) / 100);
       });
     } catch (error) {
-      if (current.cancelled && stopped) toast({ message: stopped });
-      // A wait has its own countdown on screen.
-      if (!current.cancelled && !(error instanceof Waiting)) setFailure(explain(error));
+      if (journal && wasLocked()) {
+        if (stopped) tellAfterUnlock(journal, stopped);
+      } else if (current.cancelled) {
+        if (stopped) toast({ message: stopped });
+      } else if (!(error instanceof Waiting)) {
+        // A wait has its own countdown on screen.
+        setFailure(explain(error));
+      }
     }
     running.current = null;
     setBusy(false);

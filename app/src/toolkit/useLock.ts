@@ -17,3 +17,6 @@ export function useLockState<T>(select: (state: LockState<Journal>) => T): T {
   const lock = useLock();
   return useSyncExternalStore(lock.subscribe, () => select(lock.state()));
 }
+
+export const openJournalOf = (state: LockState<Journal>): Journal | null =>
+  state.name === 'open' ? state.journal : null;

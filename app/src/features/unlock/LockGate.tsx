@@ -16,6 +16,7 @@ import { FirstRunScreen } from './FirstRunScreen';
 import { ForgetHistory } from './ForgetHistory';
 import { LockScreen } from './LockScreen';
 import { StrandedScreen } from './StrandedScreen';
+import { UseDetector } from '@/platform/privacy/UseDetector';
 import { LockContext, useLockState } from '@/toolkit/useLock';
 import { PinRequestContext } from '@/parts/pin/usePinCheck';
 import type { PinRequest } from '@/parts/pin/usePinCheck';
@@ -72,7 +73,9 @@ export function LockGate({ children }: Props): ReactNode {
   }, [lock]);
   return (
     <LockContext value={lock}>
-      <Stages>{children}</Stages>
+      <UseDetector onUse={lock.noteUse}>
+        <Stages>{children}</Stages>
+      </UseDetector>
     </LockContext>
   );
 }

@@ -11,7 +11,7 @@ const TICK_MS = 1000;
 export function usePresence(): boolean {
   const lock = useLock();
   const [active, setActive] = useState(true);
-  const ticking = useLockState(({ name, waitSec }) => waitSec > 0 || (name === 'open' && !active));
+  const ticking = useLockState(({ name, waitSec }) => waitSec > 0 || name === 'open');
 
   useEffect(() => {
     function follow(status: AppStateStatus | null): void {
