@@ -25,9 +25,13 @@ const config: ExpoConfig = {
     versionCode: BUILD,
     permissions: ['android.permission.USE_BIOMETRIC'],
     // Expo's template and libraries ask for these, and nothing here uses them.
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'READ_MEDIA_IMAGES'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'READ_MEDIA_IMAGES',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -58,6 +62,14 @@ const config: ExpoConfig = {
         photosPermission: 'Diary adds the photos that you choose to a contact.',
         cameraPermission: 'Diary adds the photo that you take to a contact.',
         microphonePermission: false,
+      },
+    ],
+    // Only iOS 16 asks, before it shows its form for a new event.
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Diary adds the appointments that you choose to your calendar.',
+        remindersPermission: false,
       },
     ],
     [

@@ -113,9 +113,11 @@ describe('iOS', () => {
   const read = (file: string) => readFileSync(join(project, 'ios', file), 'utf8');
   const info = () => plist.parse(read('Diary/Info.plist'));
 
-  test('it explains the camera, photos and Face ID in neutral words, and asks for no microphone', () => {
+  test('it explains the calendar, camera, photos and Face ID in neutral words, and asks for no microphone', () => {
     const reasons = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'));
     expect(reasons.map(([key]) => key).sort()).toEqual([
+      'NSCalendarsFullAccessUsageDescription',
+      'NSCalendarsUsageDescription',
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       // The development client's, which its own build phase strips from a release.

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import { device } from '../support/device';
+import { outsideUri } from './expo-file-system';
 
 function place(folder: string, { name, content }: NonNullable<typeof device.chosenFile>) {
   mkdirSync(join(device.folder, folder), { recursive: true });
@@ -17,6 +18,11 @@ export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
   let path = place('elsewhere', chosenFile);
   if (Platform.OS === 'ios') path = place('inbox', chosenFile);
   if (copyToCacheDirectory) path = place('cache/DocumentPicker', chosenFile);
-  const asset = { name: chosenFile.name, uri: pathToFileURL(path).href, size: statSync(path).size };
+  const lent = Platform.OS === 'android' && !copyToCacheDirectory;
+  const asset = {
+    name: chosenFile.name,
+    uri: lent ? outsideUri(path) : pathToFileURL(path).href,
+    size: lent && chosenFile.inCloud ? undefined : statSync(path).size,
+  };
   return { canceled: false, assets: [asset] };
 }

@@ -7,12 +7,26 @@ export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
 
 type CreateOptions = { intermediates?: boolean; overwrite?: boolean; idempotent?: boolean };
 
+export const coded = (code: string, message: string) => Object.assign(new Error(message), { code });
+
+const onAndroid = () => process.env.EXPO_OS === 'android';
+
+/** Android lends what is outside the app under a URI that has no path. */
+export const outsideUri = (file: string) =>
+  onAndroid() ? `content://provider/document/${Buffer.from(file).toString('hex')}` : pathToFileURL(file).href;
+
+export const pathOf = (uri: string) =>
+  uri.startsWith('content:') ? Buffer.from(path.basename(uri), 'hex').toString() : fileURLToPath(uri);
+
 /** Real files in the device's folder. As in the library, whatever is missing or in the way is an error. */
 abstract class Entry {
   protected path: string;
+  protected lent: boolean;
 
   constructor(first: string | Entry, ...rest: string[]) {
-    this.path = path.resolve(typeof first === 'string' ? fileURLToPath(first) : first.path, ...rest);
+    this.lent = typeof first === 'string' ? first.startsWith('content:') : first.lent;
+    if (this.lent && rest.length > 0) throw new Error('Invalid URI');
+    this.path = path.resolve(typeof first === 'string' ? pathOf(first) : first.path, ...rest);
   }
   get uri() {
     return pathToFileURL(this.path).href;
@@ -26,13 +40,28 @@ abstract class Entry {
   protected get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
   }
+  /** A cloud drive streams its files: they cannot seek, and have no size. */
+  protected get piped() {
+    return this.lent && device.chosenFile?.inCloud;
+  }
+  rename(name: string) {
+    fs.renameSync(this.path, (this.path = path.resolve(this.path, '..', name)));
+  }
   delete() {
     fs.rmSync(this.path, { recursive: true });
   }
   copySync(to: Entry, { overwrite = false } = {}) {
     const target = to instanceof Directory && to.exists ? path.join(to.path, this.name) : to.path;
     fs.accessSync(path.dirname(target));
-    fs.cpSync(this.path, target, { recursive: true, force: overwrite, errorOnExist: true });
+    if (!overwrite && fs.existsSync(target))
+      throw coded(
+        onAndroid() ? 'ERR_DESTINATION_ALREADY_EXISTS' : 'ERR_UNEXPECTED',
+        'Destination already exists',
+      );
+    if (device.writeError) throw new Error(device.writeError);
+    // The library copies as many bytes as the source says it has, and calls that success.
+    if (this.piped) fs.writeFileSync(target, '');
+    else fs.cpSync(this.path, target, { recursive: true });
     return target;
   }
   moveSync(to: Entry, options?) {
@@ -53,6 +82,14 @@ abstract class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!device.picksFolder)
+      throw coded(
+        onAndroid() ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED',
+        'Cancelled by the user',
+      );
+    return new Directory(outsideUri(path.join(device.folder, 'saved')));
+  }
   get uri() {
     return pathToFileURL(this.path + path.sep).href;
   }
@@ -76,7 +113,7 @@ export class File extends Entry {
     return this.stats?.isFile() ?? false;
   }
   get size() {
-    return this.stats?.size ?? 0;
+    return this.piped ? 0 : (this.stats?.size ?? 0);
   }
   create(options: CreateOptions = {}) {
     this.makeRoom(options);
@@ -98,6 +135,7 @@ export class File extends Entry {
     return fs.readFileSync(this.path, 'base64');
   }
   open(mode = FileMode.ReadWrite) {
+    if (this.piped) throw new Error('lseek failed: ESPIPE (Illegal seek)');
     const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
     return {
       offset: 0,

@@ -11,7 +11,8 @@ export async function composeAsync({ attachments = [] as string[], ...rest }) {
   if (error) throw new Error(error);
   const paths = attachments.map((uri) => fileURLToPath(uri));
   if (!paths.every((path) => path.startsWith(device.folder))) throw new Error('The file cannot be read');
-  drafts.push({ ...rest, attachments: paths.map((path) => readFileSync(path)) });
-  // As Android answers, whatever the owner did.
+  // Some Android phones show an empty chooser, and the answer is the same whatever happened.
+  if (process.env.EXPO_OS !== 'android')
+    drafts.push({ ...rest, attachments: paths.map((path) => readFileSync(path)) });
   return { status: 'sent' };
 }

@@ -3,6 +3,8 @@ import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { device } from '../support/device';
 
+export const isAvailableAsync = async () => device.hasShareSheet;
+
 /** As in the library, it takes only a file that the app can read, and says nothing of what became of it. */
 export async function shareAsync(url: string, { mimeType }: { mimeType?: string } = {}) {
   const path = fileURLToPath(url);

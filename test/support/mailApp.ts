@@ -1,10 +1,11 @@
 import { device } from './device';
 
 interface MailApp {
+  /** In Apple's Mail, on iOS. An owner with only Gmail has none. */
   hasAccount: boolean;
   /** While set, opening a draft fails with this message. */
   error?: string;
-  drafts: { recipients?: string[]; subject?: string; attachments: Buffer[] }[];
+  drafts: { recipients?: string[]; subject?: string; body?: string; attachments: Buffer[] }[];
 }
 
 const byDevice: Record<string, MailApp> = {};

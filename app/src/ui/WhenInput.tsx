@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { dateOf, dayOf, timeOf } from '@/domain/time';
+import { dateOf, dayOf, startOn, timeOf } from '@/domain/time';
 import { region } from '@/platform/region/region';
 import { Button } from './Button';
 import { formatDay, formatTime } from './dates';
@@ -23,7 +23,11 @@ export interface WhenInputProps {
 
 const MODES = {
   // Any day on which no clocks change will do to carry a time.
-  time: { toDate: (time: string) => dateOf('2001-01-10', time), fromDate: timeOf, format: formatTime },
+  time: {
+    toDate: (time: string) => new Date(startOn('2001-01-10', time).startAt),
+    fromDate: (date: Date) => timeOf(date.getTime()),
+    format: formatTime,
+  },
   date: { toDate: (day: string) => dateOf(day), fromDate: dayOf, format: (day: string) => formatDay(day) },
 };
 

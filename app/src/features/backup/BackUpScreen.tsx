@@ -24,9 +24,9 @@ export function BackUpScreen(): ReactNode {
     const now = Date.now();
     report(0);
     const backup = await backUp(journal, newStandaloneDatabase, passphrase, now, report);
-    await backup.save();
+    const outcome = await backup.save();
     setMade(backup);
-    await setPreference(journal, 'lastBackupAt', now, now);
+    if (outcome !== 'notKept') await setPreference(journal, 'lastBackupAt', now, now);
   }
 
   if (!made) return <BackUpForm job={job} make={make} />;
@@ -39,7 +39,7 @@ export function BackUpScreen(): ReactNode {
         <>
           {job.failure ? <Notice problem>{job.failure}</Notice> : null}
           <Button label="Done" onPress={goBack} />
-          <Button label="Get the file again" look="plain" onPress={() => job.run(made.save)} />
+          <Button label="Get the file again" look="plain" onPress={() => job.run(() => made.save())} />
         </>
       }
     >

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { explain } from '@/wording/problems';
-import { canComposeMail, composeMail } from '@/platform/mail/mail';
+import { canSharePicture, sharePicture } from '@/platform/sharing/sharePicture';
 import { useToast } from '@/ui/toast';
 import type { PictureContent } from './drawing/picture';
 import { loadDrawing } from './loadDrawing';
@@ -19,7 +19,7 @@ export function useShare(): Sharing {
   const onScreen = useRef(false);
 
   useEffect(() => {
-    const check = (): void => void canComposeMail().then(setHasMail);
+    const check = (): void => void canSharePicture().then(setHasMail);
     check();
     onScreen.current = true;
     // The owner may have left to set an account up.
@@ -37,7 +37,7 @@ export function useShare(): Sharing {
       // The journal was locked in the meantime, and a draft would open over the lock.
       if (!onScreen.current) return;
       const attachment = { name: 'chart.png', type: 'image/png', bytes };
-      if ((await composeMail({ subject: 'My chart', attachment })) === 'downloaded')
+      if ((await sharePicture(attachment, 'My chart')) === 'downloaded')
         toast({ message: 'A draft with the picture was downloaded. Open it in your mail app.' });
     } catch (error) {
       toast({ message: `No draft was opened. ${explain(error)}` });

@@ -1,23 +1,39 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addressFor, WAYS } from '@/domain/contactLinks';
+import { addressesFor, WAYS } from '@/domain/contactLinks';
 import type { Way } from '@/domain/contactLinks';
 import type { ContactValues } from '@/domain/records';
 import { canContactBy, contactBy } from '@/platform/contactApps/contactApps';
+import { fixedKey } from '@/toolkit/queryKeys';
+import { useHandOff } from '@/toolkit/useHandOff';
 import { Button } from '@/ui/Button';
 import type { IconShape } from '@/ui/Icon';
+import { Sheet } from '@/ui/Sheet';
 import { useToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
-import { fixedKey } from '@/toolkit/queryKeys';
 
-const BUTTONS: Record<Way, { label: string; icon: IconShape; failure: string }> = {
-  call: { label: 'Call', icon: Phone, failure: 'The call was not started.' },
-  text: { label: 'Text', icon: MessageCircle, failure: 'The messages app did not open.' },
-  email: { label: 'E-mail', icon: Mail, failure: 'The mail app did not open.' },
+const BUTTONS: Record<Way, { icon: IconShape; label: () => string; failure: () => string }> = {
+  call: {
+    icon: Phone,
+    label: () => t({ message: 'Call', context: 'verb: phone someone' }),
+    failure: () => t`The call was not started.`,
+  },
+  text: {
+    icon: MessageCircle,
+    label: () => t({ message: 'Text', context: 'verb: send a text message' }),
+    failure: () => t`The messages app did not open.`,
+  },
+  email: {
+    icon: Mail,
+    label: () => t({ message: 'E-mail', context: 'verb: write an e-mail' }),
+    failure: () => t`The mail app did not open.`,
+  },
 };
 
 async function possibleWays(): Promise<Way[]> {
@@ -25,32 +41,64 @@ async function possibleWays(): Promise<Way[]> {
   return WAYS.filter((_, index) => possible[index]);
 }
 
+interface Props {
+  contact: Pick<ContactValues, 'phone' | 'email'>;
+  /** What a text or an e-mail starts with. */
+  message?: string;
+}
+
 /** Call, Text and E-mail, each only when its field is filled and the device can do it. */
-export function ContactButtons({ contact }: { contact: Pick<ContactValues, 'phone' | 'email'> }): ReactNode {
+export function ContactButtons({ contact, message }: Props): ReactNode {
   const toast = useToast();
+  const handOffs = { call: useHandOff(), text: useHandOff(), email: useHandOff() };
+  const [asking, setAsking] = useState<Way | null>(null);
   // Asked again by each screen, since a mail account may have been set up meanwhile.
   const { data: possible = [] } = useQuery({
     queryKey: fixedKey(canContactBy, []),
     queryFn: possibleWays,
     staleTime: 0,
   });
-  const ways = possible.filter((way) => addressFor(way, contact));
+  const ways = possible.filter((way) => addressesFor(way, contact).length > 0);
   if (ways.length === 0) return null;
+
+  function open(way: Way, address: string): void {
+    setAsking(null);
+    handOffs[way](() =>
+      contactBy(way, address, message).catch(() => toast({ message: BUTTONS[way].failure() })),
+    );
+  }
+
+  function choose(way: Way): void {
+    const [first, ...others] = addressesFor(way, contact);
+    if (others.length > 0) setAsking(way);
+    else open(way, first!);
+  }
+
   return (
     <View style={styles.row}>
-      {ways.map((way) => {
-        const { label, icon, failure } = BUTTONS[way];
-        return (
-          <Button
-            key={way}
-            look="secondary"
-            label={label}
-            icon={icon}
-            style={styles.button}
-            onPress={() => contactBy(way, addressFor(way, contact)).catch(() => toast({ message: failure }))}
-          />
-        );
-      })}
+      {ways.map((way) => (
+        <Button
+          key={way}
+          look="secondary"
+          label={BUTTONS[way].label()}
+          icon={BUTTONS[way].icon}
+          style={styles.button}
+          onPress={() => choose(way)}
+        />
+      ))}
+      {asking && (
+        <Sheet title={t`Which number?`} onClose={() => setAsking(null)}>
+          {addressesFor(asking, contact).map((number, at) => (
+            <Button
+              key={at}
+              look="secondary"
+              label={number}
+              icon={BUTTONS[asking].icon}
+              onPress={() => open(asking, number)}
+            />
+          ))}
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -7,13 +7,13 @@ import { openNodeDriver } from './nodeStorage';
 export function nodeStandalone(root: string): NewStandaloneDatabase {
   return async (name) => {
     await mkdir(join(root, 'cache'), { recursive: true });
-    const folder = await mkdtemp(join(root, 'cache', 'loose-'));
+    const folder = await mkdtemp(join(root, 'cache', 'standalone-'));
     const file = join(folder, name);
     return {
       fill: (slices) => writeFile(file, slices),
       open: async (key) => openNodeDriver(file, key),
       size: async () => (await stat(file)).size,
-      save: () => copyFile(file, join(root, name)),
+      save: () => copyFile(file, join(root, name)).then(() => 'kept'),
       discard: () => rm(folder, { recursive: true, force: true }),
     };
   };

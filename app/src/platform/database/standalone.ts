@@ -1,5 +1,6 @@
-import { cacheFile, share } from '../files/shareSheet';
-import { LOOSE_TYPE } from './standaloneDatabase';
+import { cacheFile } from '../files/cacheFile';
+import { saveCachedFile } from '../files/saveFile';
+import { STANDALONE_TYPE } from './standaloneDatabase';
 import type { NewStandaloneDatabase } from './standaloneDatabase';
 import { openPhoneDriver } from './storage';
 
@@ -22,7 +23,7 @@ export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
     },
     open: (key) => openPhoneDriver(folder, name, key),
     size: async () => file.size,
-    save: () => share(file, LOOSE_TYPE),
+    save: (to) => saveCachedFile(file, STANDALONE_TYPE, to),
     async discard() {
       if (folder.exists) folder.delete();
     },

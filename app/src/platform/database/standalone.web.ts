@@ -1,6 +1,6 @@
 import { randomId } from '../crypto/random';
 import { download } from '../files/download.web';
-import { LOOSE_TYPE } from './standaloneDatabase';
+import { STANDALONE_TYPE } from './standaloneDatabase';
 import type { NewStandaloneDatabase } from './standaloneDatabase';
 import { CACHE_FOLDER, found, root } from './storage.web';
 import { openInWorker } from './workerDriver';
@@ -24,7 +24,10 @@ export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
     open: (key) => openInWorker(`${CACHE_FOLDER}/${id}/${name}`, key),
     size: async () => (await file.getFile()).size,
     // The browser reads it from disk, so no part of it passes through the page.
-    save: async () => download(await file.getFile(), name, LOOSE_TYPE),
+    async save() {
+      download(await file.getFile(), name, STANDALONE_TYPE);
+      return 'unknown';
+    },
     discard: async () => void (await found(() => cache.removeEntry(id, { recursive: true }))),
   };
 };

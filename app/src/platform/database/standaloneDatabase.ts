@@ -1,3 +1,4 @@
+import type { Destination, SaveOutcome } from '../files/fileToSave';
 import type { DatabaseKey, Driver } from './driver';
 
 /** A database file on its way into or out of the app. It lies in the cache, so a crash leaves it for the next sweep. */
@@ -7,12 +8,12 @@ export interface StandaloneDatabase {
   open(key: DatabaseKey): Promise<Driver>;
   /** In bytes, while no driver has it open. */
   size(): Promise<number>;
-  /** Hands the closed file to the share sheet, or downloads it. */
-  save(): Promise<void>;
+  /** Saves the closed file, as `saveFile` does. It can be called again. */
+  save(to?: Destination): Promise<SaveOutcome>;
   discard(): Promise<void>;
 }
 
 /** Makes an empty one, which would be saved under this name. */
 export type NewStandaloneDatabase = (name: string) => Promise<StandaloneDatabase>;
 
-export const LOOSE_TYPE = 'application/octet-stream';
+export const STANDALONE_TYPE = 'application/octet-stream';

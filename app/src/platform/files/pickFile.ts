@@ -1,50 +1,42 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, type FileHandle } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { duringSystemScreen } from '../systemScreens/systemScreens';
+import { cacheFile } from './cacheFile';
 import type { PickedFile } from './pickedFile';
 
-type Access = Pick<PickedFile, 'read' | 'close'>;
-
-function sliceOf(handle: FileHandle, start: number, length: number): Uint8Array<ArrayBuffer> {
-  handle.offset = start;
-  return handle.readBytes(length);
-}
-
-/** iOS hands over a plain copy. Deleted while open, it stays readable, and not even a crash leaves it behind. */
-function openCopy(file: File): Access {
-  try {
-    const handle = file.open(FileMode.ReadOnly);
-    return { read: async (start, length) => sliceOf(handle, start, length), close: () => handle.close() };
-  } finally {
-    file.delete();
-  }
-}
-
-/** Android lends the original, and may close a descriptor that is kept, so each read opens its own. */
-function openOriginal(file: File): Access {
+/** Deleted while open, a copy stays readable, and not even a crash leaves it behind. */
+function open(copy: File, name: string): PickedFile {
+  const { size } = copy;
+  const handle = copy.open(FileMode.ReadOnly);
   return {
+    name,
+    size,
     async read(start, length) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        return sliceOf(handle, start, length);
-      } finally {
-        handle.close();
-      }
+      handle.offset = start;
+      return handle.readBytes(length);
     },
-    close: () => undefined,
+    close: () => handle.close(),
   };
 }
 
 /** Opens the system's file chooser. Null when the owner backs out. */
 export async function pickFile(): Promise<PickedFile | null> {
-  // Any type, because apps label CSV and vCard files in too many ways for a filter to be safe.
+  // Any type, because apps label CSV and vCard files in too many ways for a filter to be safe. The picker's own
+  // copying would freeze the screen.
   const { assets } = await duringSystemScreen(() =>
     getDocumentAsync({ type: '*/*', copyToCacheDirectory: false }),
   );
   const asset = assets?.[0];
   if (!asset) return null;
-  const file = new File(asset.uri);
-  const size = asset.size ?? file.size;
-  return { name: asset.name, size, ...(Platform.OS === 'ios' ? openCopy(file) : openOriginal(file)) };
+  // iOS hands over a copy. Android lends the original, which from a cloud drive cannot seek and has no size.
+  const copy = Platform.OS === 'ios' ? new File(asset.uri) : cacheFile('picked');
+  try {
+    // File.copy takes a source with no size for an empty one.
+    if (Platform.OS === 'android') await copyAsync({ from: asset.uri, to: copy.uri });
+    return open(copy, asset.name);
+  } finally {
+    if (copy.exists) copy.delete();
+  }
 }

@@ -1,7 +1,9 @@
 import { download } from './download.web';
-import type { FileToSave } from './fileToSave';
+import type { Destination, FileToSave, SaveOutcome } from './fileToSave';
 
-/** Downloads a file. A browser does not say whether the owner kept it. */
-export async function saveFile({ name, type, bytes }: FileToSave): Promise<void> {
+export const DESTINATIONS: readonly Destination[] = ['download'];
+
+export async function saveFile({ name, type, bytes }: FileToSave, _to?: Destination): Promise<SaveOutcome> {
   download(bytes as Uint8Array<ArrayBuffer>, name, type);
+  return 'unknown';
 }

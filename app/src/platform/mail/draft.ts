@@ -11,11 +11,8 @@ export interface Attachment {
 export interface MailDraft {
   to?: string;
   subject?: string;
-  attachment?: Attachment;
+  body?: string;
 }
-
-/** Where the draft went. No system says reliably whether it was then sent. */
-export type HandOff = 'opened' | 'downloaded';
 
 /** None or one. Refuses whatever a mail app could read as a list or as a further header. */
 export function recipientsOf({ to = '' }: MailDraft): string[] {

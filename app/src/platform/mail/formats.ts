@@ -1,11 +1,15 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { forUrl } from '@/domain/contactLinks';
 import { recipientsOf } from './draft';
 import type { Attachment, MailDraft } from './draft';
 
 export function mailtoUrl(draft: MailDraft): string {
   const to = recipientsOf(draft).map((address) => address.split('@').map(encodeURIComponent).join('@'));
-  const subject = draft.subject?.replace(/\s+/g, ' ');
-  return `mailto:${to.join()}${subject ? `?subject=${encodeURIComponent(subject)}` : ''}`;
+  const query = Object.entries({
+    subject: draft.subject?.replace(/\s+/g, ' '),
+    body: draft.body?.replace(/\r?\n/g, '\r\n'),
+  }).flatMap(([name, value]) => (value ? [`${name}=${forUrl(value)}`] : []));
+  return `mailto:${to.join()}${query.length > 0 ? '?' : ''}${query.join('&')}`;
 }
 
 /** Plain words stay readable. Anything else becomes encoded words, short enough for a header's line. */

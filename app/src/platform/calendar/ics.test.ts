@@ -1,8 +1,9 @@
 import ICAL from 'ical.js';
-import { reminderIcs } from './reminderIcs';
+import { icsOf } from './ics';
 
 const PLAN = {
   id: 'abc',
+  title: 'Appointment',
   startAt: Date.parse('2026-11-19T18:30Z'),
   day: '2026-11-19',
   time: '19:30',
@@ -10,7 +11,7 @@ const PLAN = {
 };
 
 const eventOf = (plan) =>
-  new ICAL.Event(ICAL.Component.fromString(reminderIcs(plan, 0)).getFirstSubcomponent('vevent'));
+  new ICAL.Event(ICAL.Component.fromString(icsOf(plan, 0)).getFirstSubcomponent('vevent'));
 
 test('a calendar reads the plan’s instant, length and alarm', () => {
   const event = eventOf(PLAN);
