@@ -1,8 +1,9 @@
+import * as v from 'valibot';
 import { includesSex, isPlanned } from './activity';
 import { checkDayAndTime, checkDuration, checkText, checkNotes, checkStart, checkTagName } from './checks';
 import type { MaybeProblem } from './failure';
 import { pickFields } from './fields';
-import { ACTIVITY, BLANK_ACTIVITY } from './records';
+import { ACTIVITY, BLANK_ACTIVITY, KINDS, PROTECTIONS } from './records';
 import { BLANK_RATING, checkStarsGiven } from './ratingDraft';
 import type { StarsDraft } from './ratingDraft';
 import type { Activity, ActivityEntry, Day, Kind, Person, Protection, Start } from './records';
@@ -25,6 +26,26 @@ export interface ActivityDraft extends StarsDraft {
   /** A tag that is being typed. Save takes it as it stands. */
   typedTag: string;
 }
+
+const STARS = v.nullable(v.number());
+
+export const ACTIVITY_DRAFT = v.object({
+  id: v.string(),
+  kind: v.picklist(KINDS),
+  day: v.string(),
+  time: v.string(),
+  duration: v.string(),
+  people: v.array(v.object({ id: v.string(), name: v.string() })),
+  typedName: v.string(),
+  place: v.string(),
+  notes: v.string(),
+  protection: v.picklist(PROTECTIONS),
+  tagNames: v.array(v.string()),
+  typedTag: v.string(),
+  overall: STARS,
+  chemistry: STARS,
+  satisfaction: STARS,
+});
 
 type When = Pick<ActivityDraft, 'day' | 'time'>;
 

@@ -109,8 +109,8 @@ export const differences = <F extends Fields>(
 ): (keyof F & string)[] =>
   Object.keys(fields).filter((name) => JSON.stringify(a[name]) !== JSON.stringify(b[name]));
 
-/** For the schema of a stored draft: each field's shape, with its default in place of what is missing or misshapen. */
+/** For the schema of a stored draft: each field's shape, without its limits. */
 export const draftShapesOf = <F extends Fields>(
   fields: F,
 ): { [Name in keyof F]: v.GenericSchema<unknown, F[Name]['blank']> } =>
-  mapFields(fields, ({ shape, blank }) => v.fallback(shape, blank));
+  mapFields(fields, ({ shape }) => shape);

@@ -1,6 +1,9 @@
+import * as v from 'valibot';
 import { includesSex } from './activity';
 import { checkNotes } from './checks';
 import type { MaybeProblem } from './failure';
+import { draftShapesOf } from './fields';
+import { RATING } from './records';
 import type { Activity, Kind, RatingValues } from './records';
 
 export interface RatingDraft extends Omit<RatingValues, 'overall'> {
@@ -8,6 +11,8 @@ export interface RatingDraft extends Omit<RatingValues, 'overall'> {
 }
 
 export type StarsDraft = Pick<RatingDraft, 'overall' | 'chemistry' | 'satisfaction'>;
+
+export const RATING_DRAFT = v.object({ ...draftShapesOf(RATING), overall: v.nullable(v.number()) });
 
 export const BLANK_RATING: RatingDraft = {
   overall: null,

@@ -1,27 +1,36 @@
+import * as v from 'valibot';
 import type { Connection } from '@/platform/database/connection';
 
 /** What open editors hold, by each editor's route, so that a lock or a crash loses nothing typed. */
 export interface Drafts {
-  /** Stores plain data shortly after the last change. */
+  /** Stores plain data within half a second, also while the typing goes on. */
   keep(route: string, data: unknown): void;
   drop(route: string): void;
-  find<T>(route: string): T | undefined;
+  /** Any release may have stored it, so it must be checked. */
+  find(route: string): unknown;
   /** Oldest first. */
   routes(): string[];
   /** Stores now whatever is waiting. */
   flush(): Promise<void>;
 }
 
-const TYPING_PAUSE_MS = 400;
+const STORED_WITHIN_MS = 500;
+
+const STORED = v.pipe(v.string(), v.parseJson());
 
 export async function loadDrafts(connection: Connection): Promise<Drafts> {
   const stored = await connection.all<{ route: string; data: string }>('select * from drafts order by rowid');
-  const drafts = new Map<string, unknown>(stored.map(({ route, data }) => [route, JSON.parse(data)]));
+  const drafts = new Map<string, unknown>();
+  for (const { route, data } of stored) {
+    const read = v.safeParse(STORED, data);
+    if (read.success) drafts.set(route, read.output);
+  }
   let timer: ReturnType<typeof setTimeout> | undefined;
   let unsaved = false;
 
   async function flush(): Promise<void> {
     clearTimeout(timer);
+    timer = undefined;
     if (!unsaved) return;
     unsaved = false;
     const rows = [...drafts].map(([route, data]) => [route, JSON.stringify(data)]);
@@ -40,15 +49,14 @@ export async function loadDrafts(connection: Connection): Promise<Drafts> {
     keep(route, data) {
       drafts.set(route, data);
       unsaved = true;
-      clearTimeout(timer);
-      timer = setTimeout(flush, TYPING_PAUSE_MS);
+      timer ??= setTimeout(flush, STORED_WITHIN_MS);
     },
     drop(route) {
       if (!drafts.delete(route)) return;
       unsaved = true;
       void flush();
     },
-    find: <T>(route: string) => drafts.get(route) as T | undefined,
+    find: (route) => drafts.get(route),
     routes: () => [...drafts.keys()],
     flush,
   };

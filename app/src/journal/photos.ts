@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { Refusal } from '@/domain/failure';
 import { MOST_PHOTOS } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
@@ -105,11 +106,13 @@ export async function deletePhotos(
   return (undo) => undo.run([[insert, photos.map((photo) => columns.map((column) => photo[column]!))]]);
 }
 
+const WITH_PHOTOS = v.fallback(v.object({ photoIds: v.array(v.string()) }), { photoIds: [] });
+
 /** Deletes the photos that were picked for a draft which no longer holds them. */
 export async function sweepDraftPhotos(journal: Journal): Promise<void> {
   const unattached = await journal.all<{ id: string }>('select id from photos where contactId is null');
   const { routes, find } = journal.drafts;
-  const held = new Set(routes().flatMap((route) => find<{ photoIds?: string[] }>(route)?.photoIds ?? []));
+  const held = new Set(routes().flatMap((route) => v.parse(WITH_PHOTOS, find(route)).photoIds));
   const stray = unattached.filter(({ id }) => !held.has(id)).map(({ id }) => [id]);
   if (stray.length === 0) return;
   await journal.write((writer) =>

@@ -10,13 +10,21 @@ import { useWaitingBackup } from '@/features/backup/chosenBackup';
 import { StoppedByLock } from '@/features/unlock/StoppedByLock';
 import { PinPrompt } from '@/parts/pin/PinPrompt';
 import { JournalProvider } from './JournalProvider';
+import { isEditorRoute } from '@/toolkit/routes';
 import { useJournal, usePreferences } from '@/toolkit/useJournal';
 import { useLastingRoot } from './useLastingRoot';
 
 /** Opens again the editors that held something at the last lock or crash. */
 function useReopenedDrafts(): void {
   const journal = useJournal();
-  useEffect(() => journal.drafts.routes().forEach((route) => router.push(route)), [journal]);
+  useEffect(
+    () =>
+      journal.drafts
+        .routes()
+        .filter(isEditorRoute)
+        .forEach((route) => router.push(route)),
+    [journal],
+  );
   // What cannot be swept now is swept at the next opening.
   useEffect(() => void sweepDraftPhotos(journal).catch(() => undefined), [journal]);
 }

@@ -2,7 +2,20 @@ import { router } from 'expo-router';
 
 // A URL outlives the lock in a browser's history, so it holds random ids and neutral words only.
 
-function withQuery(path: string, query: Record<string, string | undefined>): string {
+/** The screens whose drafts are opened again after a lock. */
+const EDITORS = ['/entry/edit', '/entry/review', '/card/edit', '/more/record/edit'] as const;
+
+type WithQuery<Path extends string> = Path | `${Path}?${string}`;
+
+export type EditorRoute = WithQuery<(typeof EDITORS)[number]>;
+
+export const isEditorRoute = (route: string): route is EditorRoute =>
+  EDITORS.some((path) => route.split('?')[0] === path);
+
+function withQuery<Path extends string>(
+  path: Path,
+  query: Record<string, string | undefined>,
+): WithQuery<Path> {
   const given = Object.entries(query).filter(([, value]) => value);
   return given.length ? `${path}?${given.map((pair) => pair.join('=')).join('&')}` : path;
 }
@@ -12,18 +25,18 @@ export const routes = {
   people: '/people',
   activity: (id: string): string => `/entry/${id}`,
   /** `card` is a contact to start with. */
-  activityEditor: ({ id, card }: { id?: string; card?: string } = {}): string =>
+  activityEditor: ({ id, card }: { id?: string; card?: string } = {}): EditorRoute =>
     withQuery('/entry/edit', { id, card }),
-  rate: (id: string): string => withQuery('/entry/review', { id }),
+  rate: (id: string): EditorRoute => withQuery('/entry/review', { id }),
   rateInTurn: '/entry/queue',
   selection: '/entry/list',
   contact: (id: string): string => `/card/${id}`,
-  contactEditor: (id?: string): string => withQuery('/card/edit', { id }),
+  contactEditor: (id?: string): EditorRoute => withQuery('/card/edit', { id }),
   standouts: '/more/highlights',
   year: '/more/year',
   health: '/more/summary',
   test: (id: string): string => `/more/record/${id}`,
-  testEditor: (id?: string): string => withQuery('/more/record/edit', { id }),
+  testEditor: (id?: string): EditorRoute => withQuery('/more/record/edit', { id }),
   /** The look-back's figures, large and with no names. */
   deskView: '/more/large',
   search: '/find',

@@ -1,12 +1,18 @@
 import { createContext, use, useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Text } from './Text';
-import { useAnnounced } from './useAnnounced';
 
-/** How a field asks the screen around it to scroll it into view. */
-export const RevealContext = createContext<(field: View) => void>(() => undefined);
+export type Reveal = (field: View, problem: string) => void;
+
+/** How a field asks the screen around it to scroll it into view, and to have its problem read out. */
+export const RevealContext = createContext<Reveal>((_, problem) =>
+  AccessibilityInfo.announceForAccessibility(problem),
+);
+
+/** Changes each time that a form is refused, so that a problem which was there already is shown again. */
+export const RefusalsContext = createContext(0);
 
 export interface FieldProps {
   label: string;
@@ -23,11 +29,10 @@ interface Props extends FieldProps {
 export function Field({ label, problem, hint, style, children }: Props): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
-  useAnnounced(problem);
-  const wrong = Boolean(problem);
+  const refusals = problem ? use(RefusalsContext) : 0;
   useEffect(() => {
-    if (wrong && view.current) reveal(view.current);
-  }, [wrong, reveal]);
+    if (problem && view.current) reveal(view.current, problem);
+  }, [problem, refusals, reveal]);
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>
@@ -36,7 +41,8 @@ export function Field({ label, problem, hint, style, children }: Props): ReactNo
       </Text>
       {children}
       {problem ? (
-        <Text key="problem" variant="detail" color="danger" role="alert" aria-live="assertive">
+        // A browser reads an alert out when it is new.
+        <Text key={`problem ${refusals}`} variant="detail" color="danger" role="alert" aria-live="assertive">
           {problem}
         </Text>
       ) : hint ? (

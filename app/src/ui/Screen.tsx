@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { RevealContext } from './Field';
+import type { Reveal } from './Field';
 import { AboveKeyboard, FormScrollView } from './keyboard';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -77,10 +78,11 @@ function Scroller({ bottom, children }: { bottom: number; children: ReactNode })
   const revealing = useRef(false);
 
   // Of the fields that go wrong together, the first is the one to show.
-  const reveal = useCallback((field: View): void => {
+  const reveal = useCallback<Reveal>((field, problem) => {
     if (revealing.current || !content.current) return;
     revealing.current = true;
     queueMicrotask(() => (revealing.current = false));
+    AccessibilityInfo.announceForAccessibility(problem);
     field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: Math.max(0, y - 120) }));
   }, []);
 

@@ -10,22 +10,36 @@ import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
 import { Notice } from '@/ui/states';
-import { TextField } from '@/ui/TextField';
+import { DraftField, DraftText, useDraft } from '@/toolkit/editor/binding';
+import { EditorPage } from '@/toolkit/editor/EditorPage';
+import { useEditor } from '@/toolkit/editor/useEditor';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { Gone } from '@/toolkit/Loaded';
-import { LoadedPage, Page } from '@/toolkit/Page';
+import { LoadedPage } from '@/toolkit/Page';
 import { goBack, routes } from '@/toolkit/routes';
-import { SaveFooter } from '@/toolkit/SaveFooter';
-import { useEditor } from '@/toolkit/useEditor';
+import type { EditorRoute } from '@/toolkit/routes';
 import { useJournal } from '@/toolkit/useJournal';
 import { useJournalQuery, useJournalSnapshot } from '@/toolkit/useJournalQuery';
 import { BirthdayField } from './BirthdayField';
-import { checkDraft, draftOf, entryOf } from './contactDraft';
+import { checkDraft, CONTACT_DRAFT, draftOf, entryOf } from './contactDraft';
+import type { ContactDraft } from './contactDraft';
 import { PhotosField } from './PhotosField';
 import { usePhotoPicking } from './usePhotoPicking';
 
 const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] }));
 
-type TextName = 'name' | 'nickname' | 'phone' | 'email' | 'howMet' | 'notes';
+function NameTaken({ editor }: { editor: Editor<ContactDraft> }): ReactNode {
+  const name = useDraft(editor, (draft) => draft.name);
+  const { data: taken } = useJournalQuery(isNameTaken, [name, editor.draft().id]);
+  return (
+    taken && (
+      <Notice>
+        Someone with this name is already in the journal. You can still save, and a nickname or a photo will
+        tell them apart.
+      </Notice>
+    )
+  );
+}
 
 function ContactEditor({
   title,
@@ -33,79 +47,61 @@ function ContactEditor({
   entry,
 }: {
   title: string;
-  route: string;
+  route: EditorRoute;
   entry: ContactEntry;
 }): ReactNode {
   const journal = useJournal();
   const editor = useEditor({
     route,
     initial: draftOf(entry),
+    schema: CONTACT_DRAFT,
     check: checkDraft,
     save: (draft) => saveContact(journal, entryOf(draft), Date.now()),
     onSaved: goBack,
   });
-  const { draft, problems, change } = editor;
   const picking = usePhotoPicking(editor);
-  const { data: nameTaken } = useJournalQuery(isNameTaken, [draft.name, draft.id]);
-
-  const text = (
-    name: TextName,
-  ): { value: string; problem?: string; onChangeText: (text: string) => void } => ({
-    value: draft[name],
-    problem: problems[name],
-    onChangeText: (value) => change({ [name]: value }),
-  });
 
   return (
-    <Page
-      title={title}
-      footer={<SaveFooter editor={{ ...editor, saving: editor.saving || picking.preparing }} />}
-    >
+    <EditorPage editor={editor} title={title} busy={picking.preparing}>
       <Group padded>
-        <TextField
+        <DraftText
+          editor={editor}
+          name="name"
           label="Name"
-          {...text('name')}
           autoCapitalize="words"
           autoCorrect={false}
-          autoFocus={!draft.name}
+          autoFocus={!editor.draft().name}
         />
-        {nameTaken && (
-          <Notice>
-            Someone with this name is already in the journal. You can still save, and a nickname or a photo
-            will tell them apart.
-          </Notice>
-        )}
-        <TextField label="Nickname" {...text('nickname')} autoCorrect={false} />
-        <PhotosField ids={draft.photoIds} onChange={(photoIds) => change({ photoIds })} picking={picking} />
+        <NameTaken editor={editor} />
+        <DraftText editor={editor} name="nickname" label="Nickname" autoCorrect={false} />
+        <DraftField editor={editor} name="photoIds">
+          {({ value, onChange }) => <PhotosField ids={value} onChange={onChange} picking={picking} />}
+        </DraftField>
       </Group>
       <Group padded>
-        <TextField label="Phone" {...text('phone')} inputMode="tel" />
-        <TextField
+        <DraftText editor={editor} name="phone" label="Phone" inputMode="tel" />
+        <DraftText
+          editor={editor}
+          name="email"
           label="E-mail"
-          {...text('email')}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
         />
       </Group>
       <Group padded>
-        <BirthdayField
-          value={draft.birthday}
-          problem={problems.birthday}
-          onChange={(birthday) => change({ birthday })}
-        />
-        <TextField label="How you met" {...text('howMet')} />
+        <DraftField editor={editor} name="birthday">
+          {(field) => <BirthdayField {...field} />}
+        </DraftField>
+        <DraftText editor={editor} name="howMet" label="How you met" />
         <Field label="Status">
-          <Segmented
-            label="Status"
-            options={STATUS_OPTIONS}
-            value={draft.status}
-            onChange={(status) => change({ status })}
-          />
+          <DraftField editor={editor} name="status">
+            {(field) => <Segmented label="Status" options={STATUS_OPTIONS} {...field} />}
+          </DraftField>
         </Field>
-        <TextField label="Notes" {...text('notes')} multiline />
+        <DraftText editor={editor} name="notes" label="Notes" multiline />
       </Group>
-    </Page>
+    </EditorPage>
   );
 }
 

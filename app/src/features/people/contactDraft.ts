@@ -1,6 +1,9 @@
+import * as v from 'valibot';
 import { birthdayOf, checkBirthdayParts, partsOf } from '@/domain/birthdayParts';
 import type { BirthdayParts } from '@/domain/birthdayParts';
 import { checkEmail, checkText, checkName, checkNotes, checkPhone } from '@/domain/checks';
+import { draftShapesOf } from '@/domain/fields';
+import { CONTACT } from '@/domain/records';
 import type { Contact } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import type { ContactEntry } from '@/journal/contacts/write';
@@ -12,6 +15,14 @@ export interface ContactDraft extends Omit<Contact, 'birthday'> {
   /** Set while the owner is away picking photos. */
   ticket: string | null;
 }
+
+export const CONTACT_DRAFT = v.object({
+  ...draftShapesOf(CONTACT),
+  id: v.string(),
+  birthday: v.object({ day: v.string(), month: v.string(), year: v.string() }),
+  photoIds: v.array(v.string()),
+  ticket: v.nullable(v.string()),
+});
 
 export function draftOf(entry: ContactEntry): ContactDraft {
   const { id, name, nickname, phone, email, birthday, howMet, status, notes, photoIds } = entry;

@@ -6,7 +6,7 @@ import { randomId } from '@/platform/crypto/random';
 import { claimPick, holdPick } from '@/platform/photos/picked';
 import type { Picked, PhotoSource } from '@/platform/photos/picked';
 import { pickPhotos } from '@/platform/photos/pickPhotos';
-import type { Editor } from '@/toolkit/useEditor';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { useJournal } from '@/toolkit/useJournal';
 import type { ContactDraft } from './contactDraft';
 
@@ -26,15 +26,11 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
   const [preparing, setPreparing] = useState(false);
   const [{ problem, denied }, setOutcome] = useState<Outcome>({});
   const open = useRef(true);
-  const photoIds = useRef(draft.photoIds);
-  useEffect(() => {
-    photoIds.current = draft.photoIds;
-  });
 
   async function add(picked: Picked): Promise<void> {
-    const photos = picked.photos.slice(0, Math.max(0, MOST_PHOTOS - photoIds.current.length));
+    const photos = picked.photos.slice(0, Math.max(0, MOST_PHOTOS - draft().photoIds.length));
     const added = photos.length > 0 ? await storeDraftPhotos(journal, photos, Date.now()) : [];
-    change({ photoIds: [...photoIds.current, ...added] });
+    change({ photoIds: [...draft().photoIds, ...added] });
     setOutcome({
       problem: [...new Set(picked.problems.map((problem) => say(problem)))].join(' '),
       denied: picked.denied,
@@ -51,7 +47,8 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
       });
 
   const resume = useEffectEvent(() => {
-    if (draft.ticket) void receive(draft.ticket, Promise.resolve(claimPick(draft.ticket)));
+    const { ticket } = draft();
+    if (ticket) void receive(ticket, Promise.resolve(claimPick(ticket)));
   });
 
   useEffect(() => {
@@ -64,16 +61,13 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
     };
   }, [journal]);
 
-  // At once, because Android stops timers while its picker is open, and may end the app.
-  useEffect(() => {
-    if (draft.ticket) void journal.drafts.flush();
-  }, [journal, draft.ticket]);
-
   function pick(source: PhotoSource): void {
     const ticket = randomId();
-    const room = MOST_PHOTOS - draft.photoIds.length;
+    const room = MOST_PHOTOS - draft().photoIds.length;
     setOutcome({});
     change({ ticket });
+    // At once, because Android stops timers while its picker is open, and may end the app.
+    void journal.drafts.flush();
     void receive(ticket, pickPhotos({ source, room, ticket, onChosen: () => setPreparing(true) }));
   }
 

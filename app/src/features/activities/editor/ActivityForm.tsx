@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { canBeRated, checkActivityDraft, entryOf, hasStars, lossFromSaving } from '@/domain/activityDraft';
+import {
+  ACTIVITY_DRAFT,
+  canBeRated,
+  checkActivityDraft,
+  entryOf,
+  hasStars,
+  lossFromSaving,
+} from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { KINDS } from '@/domain/records';
 import type { Activity } from '@/domain/records';
@@ -12,10 +19,11 @@ import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
 import { space } from '@/ui/tokens';
-import { Page } from '@/toolkit/Page';
+import { useDraft } from '@/toolkit/editor/binding';
+import { EditorPage } from '@/toolkit/editor/EditorPage';
 import { goBack } from '@/toolkit/routes';
-import { SaveFooter } from '@/toolkit/SaveFooter';
-import { useEditor } from '@/toolkit/useEditor';
+import type { EditorRoute } from '@/toolkit/routes';
+import { useEditor } from '@/toolkit/editor/useEditor';
 import { useJournal } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
 import { KIND_ICONS } from '@/parts/activity/kinds';
@@ -36,7 +44,7 @@ const KIND_OPTIONS = KINDS.map((kind) => ({
 const NO_STARS = { overall: null, chemistry: null, satisfaction: null };
 
 export interface ActivityFormProps {
-  route: string;
+  route: EditorRoute;
   initial: ActivityDraft;
   /** Null for a new activity. */
   stored: Activity | null;
@@ -54,6 +62,7 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
   const editor = useEditor({
     route,
     initial,
+    schema: ACTIVITY_DRAFT,
     check: (draft) => checkActivityDraft(draft, stored, Date.now()),
     async save(draft) {
       const loss = lossFromSaving(draft, stored, Date.now());
@@ -70,26 +79,22 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
     },
     onSaved: backToList,
   });
-  const { draft, change } = editor;
+  const { change } = editor;
+  const kind = useDraft(editor, (draft) => draft.kind);
+  const rateable = useDraft(editor, (draft) => canBeRated(draft, stored, now));
+  const starred = useDraft(editor, hasStars);
 
   return (
-    <Page title={stored ? 'Edit activity' : 'New activity'} footer={<SaveFooter editor={editor} />}>
+    <EditorPage editor={editor} title={stored ? 'Edit activity' : 'New activity'}>
       <View style={{ gap: space.md }}>
-        <Segmented
-          label="Type"
-          options={KIND_OPTIONS}
-          value={draft.kind}
-          onChange={(kind) => change({ kind })}
-        />
+        <Segmented label="Type" options={KIND_OPTIONS} value={kind} onChange={(kind) => change({ kind })} />
         <Group padded>
           <PeopleField editor={editor} recent={suggestions.people} last={stored ? null : suggestions.last} />
           <WhenField editor={editor} shortcuts={!stored} />
-          {canBeRated(draft, stored, now) && (
+          {rateable && (
             <View>
-              <StarsFields kind={draft.kind} {...editor} />
-              {hasStars(draft) && (
-                <Button label="Clear stars" look="plain" onPress={() => change(NO_STARS)} />
-              )}
+              <StarsFields kind={kind} editor={editor} />
+              {starred && <Button label="Clear stars" look="plain" onPress={() => change(NO_STARS)} />}
             </View>
           )}
         </Group>
@@ -102,6 +107,6 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
           onPress={async () => (await deleteActivity()) && editor.leave(backToList)}
         />
       )}
-    </Page>
+    </EditorPage>
   );
 }

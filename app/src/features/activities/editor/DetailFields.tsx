@@ -9,8 +9,9 @@ import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
-import { Input, TextField } from '@/ui/TextField';
-import type { Editor } from '@/toolkit/useEditor';
+import { Input } from '@/ui/TextField';
+import { DraftText, useDraft, useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { ANSWER_NAMES } from '@/parts/activity/wording';
 import { TagsField } from './TagsField';
 
@@ -24,27 +25,30 @@ export function DetailFields({
   editor: Editor<ActivityDraft>;
   suggestions: Suggestions;
 }): ReactNode {
-  const { draft, problems, change } = editor;
+  const { change } = editor;
+  const typed = useDraftField(editor, 'place');
+  const protection = useDraftField(editor, 'protection');
+  const kind = useDraft(editor, (draft) => draft.kind);
   const places = suggestions.places
-    .filter((place) => place !== draft.place && fold(place).includes(fold(draft.place.trim())))
+    .filter((place) => place !== typed.value && fold(place).includes(fold(typed.value.trim())))
     .slice(0, MOST_PLACES);
   return (
     <Group padded>
-      {includesSex(draft.kind) && (
+      {includesSex(kind) && (
         <Field label="Protection used">
           <Segmented
             label="Protection used"
             options={PROTECTION_OPTIONS}
-            value={draft.protection}
-            onChange={(protection) => change({ protection })}
+            value={protection.value}
+            onChange={protection.onChange}
           />
         </Field>
       )}
-      <Field label="Place" problem={problems.place}>
+      <Field label="Place" problem={typed.problem}>
         <Input
           label="Place"
-          wrong={Boolean(problems.place)}
-          value={draft.place}
+          wrong={Boolean(typed.problem)}
+          value={typed.value}
           onChangeText={(place) => change({ place })}
         />
         {places.length > 0 && (
@@ -55,21 +59,9 @@ export function DetailFields({
           </Chips>
         )}
       </Field>
-      <TextField
-        label="Notes"
-        multiline
-        value={draft.notes}
-        problem={problems.notes}
-        onChangeText={(notes) => change({ notes })}
-      />
+      <DraftText editor={editor} name="notes" label="Notes" multiline />
       <TagsField editor={editor} tags={suggestions.tags} />
-      <TextField
-        label="Duration in minutes"
-        inputMode="numeric"
-        value={draft.duration}
-        problem={problems.duration}
-        onChangeText={(duration) => change({ duration })}
-      />
+      <DraftText editor={editor} name="duration" label="Duration in minutes" inputMode="numeric" />
     </Group>
   );
 }

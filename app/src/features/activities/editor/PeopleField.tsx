@@ -13,7 +13,8 @@ import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Input } from '@/ui/TextField';
 import { Avatar } from '@/parts/person/Avatar';
-import type { Editor } from '@/toolkit/useEditor';
+import { useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { distinction, peopleMatching, usePersonChoices } from '@/parts/person/personChoices';
 import { say } from '@/wording/problems';
 
@@ -27,13 +28,14 @@ interface Props {
 }
 
 export function PeopleField({ editor, recent, last }: Props): ReactNode {
-  const { people, typedName } = editor.draft;
+  const { value: people, problem } = useDraftField(editor, 'people');
+  const typedName = useDraftField(editor, 'typedName').value;
   const name = typedName.trim();
   const isRecent = ({ id }: Person): boolean => recent.some((person) => person.id === id);
   const isChosen = ({ id }: Person): boolean => people.some((person) => person.id === id);
   const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
   const needsEveryone = name !== '' || !people.every(isRecent);
-  const choices = usePersonChoices(needsEveryone && !editor.saving);
+  const choices = usePersonChoices(needsEveryone && !editor.hasLeft());
   // What an earlier editor read lacks whoever was added since, and Return would add them a second time.
   const everyone = needsEveryone && !choices.isStale ? choices.data : undefined;
   const known = everyone ?? recent;
@@ -62,7 +64,7 @@ export function PeopleField({ editor, recent, last }: Props): ReactNode {
   return (
     <Field
       label="With"
-      problem={say(nameProblem) ?? editor.problems.people}
+      problem={say(nameProblem) ?? problem}
       hint={namesakes[0] && `You already have a contact named ${namesakes[0].name}.`}
     >
       <Input
@@ -73,7 +75,7 @@ export function PeopleField({ editor, recent, last }: Props): ReactNode {
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        wrong={Boolean(say(nameProblem) ?? editor.problems.people)}
+        wrong={Boolean(say(nameProblem) ?? problem)}
         value={typedName}
         onChangeText={(text) => editor.change({ typedName: text })}
         onSubmitEditing={submit}

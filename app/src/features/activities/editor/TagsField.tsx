@@ -7,13 +7,15 @@ import { fold, nameKey } from '@/domain/text';
 import { Chip, Chips, Dot } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Input } from '@/ui/TextField';
-import type { Editor } from '@/toolkit/useEditor';
+import { useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { say } from '@/wording/problems';
 
 const MOST_OFFERED = 8;
 
 export function TagsField({ editor, tags }: { editor: Editor<ActivityDraft>; tags: Tag[] }): ReactNode {
-  const { tagNames, typedTag } = editor.draft;
+  const tagNames = useDraftField(editor, 'tagNames').value;
+  const typedTag = useDraftField(editor, 'typedTag').value;
   const typed = typedTag.trim();
   const problem = typed ? checkTagName(typed) : undefined;
   const existing = (name: string): Tag | undefined => tags.find((tag) => nameKey(tag.name) === nameKey(name));

@@ -8,33 +8,37 @@ import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
-import type { Editor } from '@/toolkit/useEditor';
+import { useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 
 interface Props {
   editor: Editor<ActivityDraft>;
   shortcuts: boolean;
 }
 
-export function WhenField({ editor: { draft, problems, change }, shortcuts }: Props): ReactNode {
+export function WhenField({ editor, shortcuts }: Props): ReactNode {
+  const { change } = editor;
+  const day = useDraftField(editor, 'day');
+  const time = useDraftField(editor, 'time');
   return (
-    <Field label="When" problem={problems.day ?? problems.time}>
+    <Field label="When" problem={day.problem ?? time.problem}>
       <View style={styles.row}>
         <View style={styles.day}>
           <WhenInput
             mode="date"
             label="Day"
-            value={draft.day}
-            wrong={Boolean(problems.day)}
-            onChange={(day) => change({ day })}
+            value={day.value}
+            wrong={Boolean(day.problem)}
+            onChange={day.onChange}
           />
         </View>
         <View style={styles.time}>
           <WhenInput
             mode="time"
             label="Time"
-            value={draft.time}
-            wrong={Boolean(problems.time)}
-            onChange={(time) => change({ time })}
+            value={time.value}
+            wrong={Boolean(time.problem)}
+            onChange={time.onChange}
           />
         </View>
       </View>

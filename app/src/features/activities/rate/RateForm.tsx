@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BLANK_RATING, checkRatingDraft } from '@/domain/ratingDraft';
+import { BLANK_RATING, checkRatingDraft, RATING_DRAFT } from '@/domain/ratingDraft';
 import type { RatingDraft } from '@/domain/ratingDraft';
 import { SEE_AGAIN } from '@/domain/records';
 import type { Activity } from '@/domain/records';
@@ -8,12 +8,12 @@ import { Button, HeaderButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
-import { TextField } from '@/ui/TextField';
-import { Page } from '@/toolkit/Page';
+import { DraftField, DraftText } from '@/toolkit/editor/binding';
+import { EditorPage } from '@/toolkit/editor/EditorPage';
+import { useMayDiscard } from '@/toolkit/editor/LeaveGuard';
 import { routes } from '@/toolkit/routes';
-import { SaveFooter } from '@/toolkit/SaveFooter';
 import { useAttempt } from '@/toolkit/useAttempt';
-import { useEditor } from '@/toolkit/useEditor';
+import { useEditor } from '@/toolkit/editor/useEditor';
 import { useJournal } from '@/toolkit/useJournal';
 import { ActivityHeading } from '../ActivityHeading';
 import { ANSWER_NAMES } from '@/parts/activity/wording';
@@ -36,49 +36,40 @@ export function RateForm({ title, activity, aside, onRated, onCancelled }: Props
   const editor = useEditor<RatingDraft>({
     route: routes.rate(activity.id),
     initial: activity.rating ?? BLANK_RATING,
+    schema: RATING_DRAFT,
     check: (draft) => checkRatingDraft(draft, activity),
     save: (draft) => rateActivity(journal, activity.id, { ...draft, overall: draft.overall! }, Date.now()),
     onSaved: onRated,
   });
-  const { draft, problems, change } = editor;
+  const mayDiscard = useMayDiscard(editor);
 
   async function cancel(): Promise<void> {
-    if (!(await editor.mayDiscard())) return;
+    if (!(await mayDiscard())) return;
     if (await attempt(() => setCancelled(journal, activity.id, true, Date.now()))) editor.leave(onCancelled);
   }
 
   return (
-    <Page
+    <EditorPage
+      editor={editor}
       title={title}
       actions={
         <HeaderButton
           label={aside.label}
-          onPress={async () => (await editor.mayDiscard()) && editor.leave(aside.go)}
+          onPress={async () => (await mayDiscard()) && editor.leave(aside.go)}
         />
       }
-      footer={<SaveFooter editor={editor} />}
     >
       <ActivityHeading activity={activity} />
       <Group padded>
-        <StarsFields kind={activity.kind} {...editor} />
+        <StarsFields kind={activity.kind} editor={editor} />
         <Field label="Would see again">
-          <Segmented
-            label="Would see again"
-            options={SEE_AGAIN_OPTIONS}
-            value={draft.seeAgain}
-            onChange={(seeAgain) => change({ seeAgain })}
-          />
+          <DraftField editor={editor} name="seeAgain">
+            {(field) => <Segmented label="Would see again" options={SEE_AGAIN_OPTIONS} {...field} />}
+          </DraftField>
         </Field>
-        <TextField
-          label="Note"
-          multiline
-          placeholder="Optional"
-          value={draft.note}
-          problem={problems.note}
-          onChangeText={(note) => change({ note })}
-        />
+        <DraftText editor={editor} name="note" label="Note" multiline placeholder="Optional" />
       </Group>
       {!activity.rating && <Button label="It didn't happen" look="plain" onPress={cancel} />}
-    </Page>
+    </EditorPage>
   );
 }

@@ -4,7 +4,8 @@ import { includesSex } from '@/domain/activity';
 import type { StarsDraft } from '@/domain/ratingDraft';
 import type { Kind } from '@/domain/records';
 import { StarsField } from '@/ui/Stars';
-import type { Problems } from '@/toolkit/useEditor';
+import { DraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 
 export const SCORE_NAMES = {
   overall: 'Overall',
@@ -15,24 +16,13 @@ export const SCORE_NAMES = {
 export const scoresFor = (kind: Kind): (keyof StarsDraft)[] =>
   includesSex(kind) ? ['overall', 'chemistry', 'satisfaction'] : ['overall', 'chemistry'];
 
-interface Props {
-  kind: Kind;
-  draft: StarsDraft;
-  problems: Problems<StarsDraft>;
-  change: (changes: Partial<StarsDraft>) => void;
-}
-
-export function StarsFields({ kind, draft, problems, change }: Props): ReactNode {
+export function StarsFields({ kind, editor }: { kind: Kind; editor: Editor<StarsDraft> }): ReactNode {
   return (
     <View>
       {scoresFor(kind).map((score) => (
-        <StarsField
-          key={score}
-          label={SCORE_NAMES[score]}
-          value={draft[score]}
-          problem={problems[score]}
-          onChange={(stars) => change({ [score]: stars })}
-        />
+        <DraftField key={score} editor={editor} name={score}>
+          {(field) => <StarsField label={SCORE_NAMES[score]} {...field} />}
+        </DraftField>
       ))}
     </View>
   );
