@@ -6,10 +6,10 @@ import { Text } from './Text';
 
 export type Reveal = (field: View, problem: string) => void;
 
+export const announceOnly: Reveal = (_, problem) => AccessibilityInfo.announceForAccessibility(problem);
+
 /** How a field asks the screen around it to scroll it into view, and to have its problem read out. */
-export const RevealContext = createContext<Reveal>((_, problem) =>
-  AccessibilityInfo.announceForAccessibility(problem),
-);
+export const RevealContext = createContext(announceOnly);
 
 /** Changes each time that a form is refused, so that a problem which was there already is shown again. */
 export const RefusalsContext = createContext(0);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { RevealContext } from './Field';
+import { announceOnly, RevealContext } from './Field';
 import { ClearOfKeyboard } from './keyboard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -18,8 +18,6 @@ interface Props {
   /** Keep a text field's state inside this content: on a phone, new props reach it a render late. */
   children: ReactNode;
 }
-
-const stayPut = (): void => undefined;
 
 /** A dialog that rises from the bottom, in reach of a thumb. Render it to show it. */
 export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
@@ -41,7 +39,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
             >
-              <RevealContext value={stayPut}>{children}</RevealContext>
+              <RevealContext value={announceOnly}>{children}</RevealContext>
             </ScrollView>
           </View>
         </View>
