@@ -10,7 +10,9 @@ export interface RatingDraft extends Omit<RatingValues, 'overall'> {
   overall: number | null;
 }
 
-export type StarsDraft = Pick<RatingDraft, 'overall' | 'chemistry' | 'satisfaction'>;
+export type Score = 'overall' | 'chemistry' | 'satisfaction';
+
+export type StarsDraft = Pick<RatingDraft, Score>;
 
 export const RATING_DRAFT = v.object({ ...draftShapesOf(RATING), overall: v.nullable(v.number()) });
 
