@@ -31,6 +31,8 @@ const PREFERENCES = {
   hideEnded: travelling(v.boolean(), false),
   lastTestDay: travelling(v.nullable(v.string()), null),
   peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
+  passphraseDeclined: staying(v.boolean(), false),
+  evictionWarningSeen: staying(v.boolean(), false),
   lastBackupAt: staying(v.nullable(v.number()), null),
   reminderDismissedAt: staying(v.nullable(v.number()), null),
 };
