@@ -29,6 +29,7 @@ const PREFERENCES = {
   foldedCharts: travelling(v.array(v.picklist(CHARTS)), []),
   /** In the compatibility ranking. */
   hideEnded: travelling(v.boolean(), false),
+  hideRanking: travelling(v.boolean(), false),
   lastTestDay: travelling(v.nullable(v.string()), null),
   peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
   passphraseDeclined: staying(v.boolean(), false),

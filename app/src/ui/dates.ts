@@ -10,7 +10,9 @@ const STYLES = {
   monthAndYear: { month: 'long', year: 'numeric' },
   shortMonthAndYear: { month: 'short', year: 'numeric' },
   month: { month: 'short' },
+  longMonth: { month: 'long' },
   weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
   weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -2,6 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 import type { Sql } from 'sql-template-tag';
 import { ACTIVITY } from '@/domain/records';
 import type { Day, Kind } from '@/domain/records';
+import type { Weekday } from '@/domain/time';
 import { among, columnList } from '../sqlParts';
 
 // Every condition here speaks of `activities a`.
@@ -21,12 +22,32 @@ export interface ActivityFilter {
   happenedBy?: number;
   /** Exactly these activities, for a figure that no other filter describes. */
   ids?: readonly string[];
+  /** With any of these people. */
+  contactIds?: readonly string[];
+  weekday?: Weekday;
+  /** Those that started in any of these hours of the day. */
+  hours?: readonly number[];
+  /** The shortest and the longest length, both included. */
+  minutes?: readonly [least: number, most: number];
+  /** Only those for which the owner gave this. */
+  given?: keyof typeof GIVEN;
 }
+
+const rated = (part: string): Sql =>
+  raw(`exists (select 1 from ratings where activityId = a.id and ${part} is not null)`);
+
+const GIVEN = {
+  overall: rated('overall'),
+  satisfaction: rated('satisfaction'),
+  cost: sql`a.cost is not null`,
+  length: sql`a.durationMin is not null`,
+};
 
 export const happenedBy = (now: number): Sql => sql`not a.cancelled and +a.startAt <= ${now}`;
 
 export function conditionsOf(filter: ActivityFilter): Sql[] {
   const { contactId, solo, tagId, kinds, places, from, to, ids } = filter;
+  const { contactIds, weekday, hours, minutes, given } = filter;
   return [
     contactId &&
       sql`exists (select 1 from activityPeople where activityId = a.id and contactId = ${contactId})`,
@@ -38,6 +59,12 @@ export function conditionsOf(filter: ActivityFilter): Sql[] {
     to && sql`a.localStart < ${`${to}T24`}`,
     filter.happenedBy !== undefined && happenedBy(filter.happenedBy),
     ids && sql`a.id in ${among(ids)}`,
+    contactIds &&
+      sql`exists (select 1 from activityPeople where activityId = a.id and +contactId in ${among(contactIds)})`,
+    weekday !== undefined && sql`strftime('%w', a.day) = ${String(weekday)}`,
+    hours && sql`cast(a.time as integer) in ${among(hours)}`,
+    minutes && sql`a.durationMin between ${minutes[0]} and ${minutes[1]}`,
+    given && GIVEN[given],
   ].filter((condition): condition is Sql => Boolean(condition));
 }
 
