@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { LOOK_BACK, USUAL_LOOK_BACK } from '@/domain/clinic/lookBack';
+import { TEST_INTERVALS } from '@/domain/clinic/tests';
 import { PEOPLE_ORDERS } from '@/domain/people';
 import { CHARTS } from '@/domain/trends/trends';
 import type { Journal } from './journal';
@@ -30,7 +32,12 @@ const PREFERENCES = {
   /** In the compatibility ranking. */
   hideEnded: travelling(v.boolean(), false),
   hideRanking: travelling(v.boolean(), false),
-  lastTestDay: travelling(v.nullable(v.string()), null),
+  /** Months from one test to the next. */
+  testInterval: travelling(v.nullable(v.picklist(TEST_INTERVALS)), null),
+  clinicLookBack: travelling(LOOK_BACK, USUAL_LOOK_BACK),
+  tellLookBack: travelling(LOOK_BACK, USUAL_LOOK_BACK),
+  /** For partners, after a positive result. Null is the suggested wording. */
+  tellMessage: travelling(v.nullable(v.string()), null),
   peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
   passphraseDeclined: staying(v.boolean(), false),
   evictionWarningSeen: staying(v.boolean(), false),

@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 // A URL outlives the lock in a browser's history, so it holds random ids and neutral words only.
 
 /** The screens whose drafts are opened again after a lock. */
-const EDITORS = ['/entry/edit', '/entry/review', '/card/edit', '/more/record/edit'] as const;
+const EDITORS = [
+  '/entry/edit',
+  '/entry/review',
+  '/card/edit',
+  '/more/record/edit',
+  '/more/record/text',
+] as const;
 
 type WithQuery<Path extends string> = Path | `${Path}?${string}`;
 
@@ -41,6 +47,8 @@ export const routes = {
   health: '/more/summary',
   test: (id: string): string => `/more/record/${id}`,
   testEditor: (id?: string): EditorRoute => withQuery('/more/record/edit', { id }),
+  whoToTell: (id: string): string => withQuery('/more/record/list', { id }),
+  messageEditor: '/more/record/text' as const,
   /** The look-back's figures, large and with no names. */
   deskView: '/more/large',
   search: '/find',

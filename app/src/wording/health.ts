@@ -1,7 +1,15 @@
 import { t } from '@lingui/core/macro';
+import { infectionsWith } from '@/domain/clinic/tests';
+import type { HealthProblems } from '@/domain/clinic/tests';
 import { isInfection, isMethod } from '@/domain/health';
 import type { Infection, Method } from '@/domain/health';
-import type { TestResult } from '@/domain/records';
+import type { TestResult, TestValues } from '@/domain/records';
+import { formatList } from './lists';
+import type { Words } from './words';
+
+export const HEALTH_WORDS: Words<keyof HealthProblems> = {
+  dayToCome: () => t`Choose today or an earlier day.`,
+};
 
 const METHOD_NAMES: Record<Method, () => string> = {
   condom: () => t`Condom`,
@@ -42,3 +50,18 @@ export const resultName = (result: TestResult): string =>
     negative: t({ message: 'Negative', context: 'result of a medical test' }),
     positive: t({ message: 'Positive', context: 'result of a medical test' }),
   })[result];
+
+const RESULT_LINES: [TestResult, (infections: string) => string][] = [
+  ['positive', (infections) => t`Positive: ${infections}`],
+  ['waiting', (infections) => t`Waiting: ${infections}`],
+  ['negative', (infections) => t`Negative: ${infections}`],
+];
+
+/** A line for each kind of result that a test has, the positive first. */
+export function describeResults(test: Pick<TestValues, 'results'>): string {
+  const lines = RESULT_LINES.flatMap(([result, line]) => {
+    const names = infectionsWith(result, test).map(infectionName);
+    return names.length > 0 ? [line(formatList(names))] : [];
+  });
+  return lines.join('\n') || t`No results recorded`;
+}

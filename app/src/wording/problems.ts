@@ -5,6 +5,7 @@ import { BACKUP_WORDS } from './backup';
 import { CHECK_WORDS } from './checks';
 import { DEVICE_WORDS } from './device';
 import { EDITOR_WORDS } from './editors';
+import { HEALTH_WORDS } from './health';
 import { IMPORT_WORDS } from './import';
 import { JOURNAL_WORDS } from './journal';
 import { LOCK_WORDS } from './lock';
@@ -18,6 +19,7 @@ const WORDS: Words<ProblemCode> = {
   ...CHECK_WORDS,
   ...DEVICE_WORDS,
   ...EDITOR_WORDS,
+  ...HEALTH_WORDS,
   ...IMPORT_WORDS,
   ...JOURNAL_WORDS,
   ...LOCK_WORDS,

@@ -1,1 +1,1 @@
-export { ClinicScreen as default } from '@/features/trends/ClinicScreen';
+export { HealthScreen as default } from '@/features/health/HealthScreen';

@@ -5,7 +5,6 @@ import { meanOverall, meanSatisfaction } from '@/domain/trends/totals';
 import { frameOf, trendsOf } from '@/domain/trends/trends';
 import { generateJournal } from '../../../../bench/generateJournal';
 import { readDayTotals, readTrends } from './days';
-import { readSexHistory } from './partners';
 import { readLatestRatings, readRanking, readStandouts } from './ratings';
 
 const FIVES = { overall: 5, chemistry: 5, satisfaction: 5 };
@@ -27,7 +26,6 @@ test('planned and cancelled activities count nowhere', async () => {
   expect(await readRanking(journal, NOW)).toEqual([]);
   expect(await readStandouts(journal, NOW)).toBeNull();
   expect(await readLatestRatings(journal, 'sam', 9, NOW)).toEqual([]);
-  expect(await readSexHistory(journal, undefined, NOW)).toMatchObject({ all: { no: 0 }, partners: [] });
 });
 
 test('both counts in both charts; an activity counts once there, and once for each person in the ranking', async () => {
@@ -98,24 +96,6 @@ test('tags and places stand out against all rated dates, and sex alone is no dat
     count: 6,
     better: [{ name: 'Park', count: 3, mean: 5 }],
     worse: [{ name: 'gig', count: 3, mean: 2 }],
-  });
-});
-
-test('the history since a test includes its day, every partner, and sex with nobody recorded', async () => {
-  const journal = await emptyJournal();
-  const sex = (day, people, protection) => addActivity(journal, { kind: 'sex', day, people, protection });
-  await sex('2026-07-31', ['Old'], 'no');
-  await sex('2026-08-01', ['Ana', 'Ben'], 'no');
-  await sex('2026-09-01', ['Ben'], 'yes');
-  await sex('2026-10-01', [], null);
-  await addActivity(journal, { day: '2026-11-01', people: ['Ana', 'Only dates'] });
-  expect(await readSexHistory(journal, '2026-08-01', NOW)).toMatchObject({
-    all: { yes: 1, no: 1, unknown: 1 },
-    partners: [
-      { name: 'Ben', lastDay: '2026-09-01', yes: 1, no: 1 },
-      { name: 'Ana', lastDay: '2026-08-01', yes: 0, no: 1 },
-    ],
-    unnamed: { lastDay: '2026-10-01', unknown: 1 },
   });
 });
 

@@ -1,0 +1,1 @@
+export { TestEditorScreen as default } from '@/features/health/TestEditorScreen';

@@ -1,0 +1,1 @@
+export { WhoToTellScreen as default } from '@/features/health/tell/WhoToTellScreen';

@@ -1,0 +1,1 @@
+export { MessageEditorScreen as default } from '@/features/health/tell/MessageEditorScreen';

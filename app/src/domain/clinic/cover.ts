@@ -1,0 +1,18 @@
+import { BARRIERS, isMethod } from '../health';
+import type { ActivityValues } from '../records';
+
+export const COVERS = ['barrier', 'noBarrier', 'unspecified', 'unknown'] as const;
+
+/** What an entry says about a barrier. `unspecified` is protection of a kind that it does not give. */
+export type Cover = (typeof COVERS)[number];
+
+export const isBarrier = (method: string): boolean => (BARRIERS as readonly string[]).includes(method);
+
+export function coverOf({ protection, methods }: Pick<ActivityValues, 'protection' | 'methods'>): Cover {
+  // "No" beside a condom may be one that broke, so the answer outweighs the method.
+  if (protection === 'no') return 'noBarrier';
+  if (methods.some(isBarrier)) return 'barrier';
+  if (protection !== 'yes') return 'unknown';
+  // A method in the owner's own words may or may not be a barrier.
+  return methods.length > 0 && methods.every(isMethod) ? 'noBarrier' : 'unspecified';
+}

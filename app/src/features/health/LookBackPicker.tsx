@@ -1,0 +1,90 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LOOK_BACK_MONTHS } from '@/domain/clinic/lookBack';
+import type { LookBack, Period } from '@/domain/clinic/lookBack';
+import { checkPastDay } from '@/domain/clinic/tests';
+import type { Day } from '@/domain/records';
+import { setPreference } from '@/journal/preferences';
+import { Chip, Chips } from '@/ui/Chip';
+import { formatDay } from '@/ui/dates';
+import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { WhenInput } from '@/ui/WhenInput';
+import { useAttempt } from '@/toolkit/useAttempt';
+import { useJournal } from '@/toolkit/useJournal';
+import { say } from '@/wording/problems';
+
+function FirstDay({ period, onChange }: { period: Period; onChange: (from: Day) => void }): ReactNode {
+  // A browser reports each keystroke of a year, so what is typed is kept apart until it is a day.
+  const [typed, setTyped] = useState(period.from);
+  const problem = checkPastDay(typed, period.anchor);
+  const latest = formatDay(period.anchor);
+  const label = t`First day`;
+  return (
+    <Field
+      label={label}
+      problem={typed > period.anchor ? t`Choose ${latest} or an earlier day.` : say(problem)}
+    >
+      <WhenInput
+        mode="date"
+        label={label}
+        value={typed}
+        wrong={Boolean(problem)}
+        onChange={(day) => {
+          setTyped(day);
+          if (!checkPastDay(day, period.anchor)) onChange(day);
+        }}
+      />
+    </Field>
+  );
+}
+
+interface Props {
+  period: Period;
+  /** Where the choice is kept, so that it outlasts a lock. */
+  preference: 'clinicLookBack' | 'tellLookBack';
+}
+
+export function LookBackPicker({ period, preference }: Props): ReactNode {
+  const journal = useJournal();
+  const attempt = useAttempt();
+  const { lookBack, from, lastTestDay } = period;
+  const choose = (chosen: LookBack): void =>
+    void attempt(() => setPreference(journal, preference, chosen, Date.now()));
+  const fromADay = typeof lookBack === 'object';
+  const day = formatDay(from);
+
+  return (
+    <View style={styles.picker}>
+      <View role="group" aria-label={t`Look-back`}>
+        <Chips>
+          {LOOK_BACK_MONTHS.map((months) => (
+            <Chip
+              key={months}
+              label={plural(months, { one: '# month', other: '# months' })}
+              pressed={lookBack === months}
+              onPress={() => choose(months)}
+            />
+          ))}
+          {lastTestDay && (
+            <Chip
+              label={preference === 'tellLookBack' ? t`Since the test before` : t`Since the last test`}
+              pressed={lookBack === 'lastTest'}
+              onPress={() => choose('lastTest')}
+            />
+          )}
+          <Chip label={t`From a day`} pressed={fromADay} onPress={() => choose({ from })} />
+        </Chips>
+      </View>
+      {fromADay && <FirstDay period={period} onChange={(from) => choose({ from })} />}
+      <Text variant="caption" color="muted">
+        {t`From ${day} to today. Your clinic decides how far to look back.`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { gap: space.sm } });

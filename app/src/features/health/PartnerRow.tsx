@@ -1,0 +1,60 @@
+import { plural, t } from '@lingui/core/macro';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PartnerContact, Times } from '@/domain/clinic/history';
+import { formatDay } from '@/ui/dates';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { makeStyles } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { Avatar } from '@/parts/person/Avatar';
+
+const AVATAR = 36;
+
+/** With what tells them from another of the same name. */
+export function partnerName(
+  contact: PartnerContact | null,
+  everyone: { contact: PartnerContact | null }[],
+): string {
+  if (!contact) return t`A deleted contact`;
+  const { id, name, nickname, howMet } = contact;
+  const isShared = everyone.some((other) => other.contact?.name === name && other.contact.id !== id);
+  const distinction = nickname || (isShared && howMet);
+  return distinction ? `${name} (${distinction})` : name;
+}
+
+export const unnamedName = (someoneElse: boolean): string =>
+  someoneElse ? t`Someone else` : t`Nobody recorded`;
+
+export function describeTimes({ ids: { length: count }, lastDay }: Times): string {
+  const day = formatDay(lastDay!);
+  return plural(count, { one: `Once, on ${day}`, other: `# times, last on ${day}` });
+}
+
+/** A row with a partner's picture, or a blank one for a partner with no name. */
+export function PartnerRow({
+  contact,
+  ...rest
+}: { contact: PartnerContact | null } & ComponentProps<typeof Row>): ReactNode {
+  const styles = useStyles();
+  const picture = contact ? (
+    <Avatar person={contact} size={AVATAR} />
+  ) : (
+    <View style={styles.blank}>
+      <Icon shape={UserRound} size={20} color="muted" />
+    </View>
+  );
+  return <Row leading={picture} {...rest} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  blank: {
+    width: AVATAR,
+    height: AVATAR,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.fill,
+  },
+}));
