@@ -5,7 +5,9 @@ import { setPreference } from '@/journal/preferences';
 import { nodeStandalone } from '@/platform/database/nodeStandalone';
 import { nodeStorage } from '@/platform/database/nodeStorage';
 import { backUp } from '@/transfer/backup/backUp';
-import * as backups from '@/transfer/backup/restore';
+import * as backups from '@/transfer/backup/open';
+import { restore } from '@/transfer/backup/restore';
+import { restoringAt } from '@test/support/restoring';
 import { NOW, PASSPHRASE, PIN } from '@test/support/defaults';
 import { dumpOf } from '@test/support/dump';
 import { bytesAsFile } from '@test/support/files';
@@ -41,7 +43,7 @@ async function readInNode(path: string) {
     now,
     quietly,
   );
-  await backups.restore(journal, backup, quietly).finally(backup.close);
+  await restore(journal, backup, restoringAt(now), quietly).finally(backup.close);
   return dumpOf(journal).finally(journal.close);
 }
 

@@ -26,6 +26,7 @@ export async function dumpOf(reader: Pick<Reader, 'all'>) {
   dump.preferences = await reader.all(
     "select * from preferences where name not in ('lastBackupAt', 'reminderDismissedAt') order by name",
   );
+  dump.absorbed = await reader.all('select * from absorbed order by id');
   dump.photos = [];
   for (const { id } of await reader.all('select id from photos where contactId is not null order by id')) {
     const [photo] = await reader.all('select * from photos where id = ?', [id!]);

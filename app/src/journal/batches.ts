@@ -3,9 +3,11 @@ import type { Sql, SqlValue } from '@/platform/database/driver';
 /** Few enough rows that the screen can draw between batches. */
 export const ROWS_AT_ONCE = 500;
 
+type Reading = Pick<Sql, 'all'>;
+
 /** A table's rows in the order in which they were added, a batch at a time. */
 export async function* batchesOf<T = Record<string, SqlValue>>(
-  reader: Pick<Sql, 'all'>,
+  reader: Reading,
   table: string,
   columns: string,
   { where = 'true', size = ROWS_AT_ONCE } = {},
@@ -21,9 +23,55 @@ export async function* batchesOf<T = Record<string, SqlValue>>(
   }
 }
 
-export async function rowsOf<T>(reader: Pick<Sql, 'all'>, table: string, columns: string): Promise<T[]> {
+// Each value that passes between JavaScript and SQLite has its cost, so rows without pictures pass as one JSON text.
+
+const JSON_ROWS_AT_ONCE = 2 * ROWS_AT_ONCE;
+
+/** Each batch is a JSON list that holds `row`, an SQL expression, for each of its rows. */
+export async function* jsonBatchesOf(
+  reader: Reading,
+  table: string,
+  row: string,
+  where = 'true',
+): AsyncGenerator<{ json: string; count: number }> {
+  for (let after = Number.MIN_SAFE_INTEGER; ;) {
+    const [batch] = await reader.all<{ json: string; count: number; last: number }>(
+      `select json_group_array(${row}) json, count(*) count, max(position) last
+       from (select rowid position, * from ${table} where rowid > ? and ${where} order by rowid limit ?)`,
+      [after, JSON_ROWS_AT_ONCE],
+    );
+    if (batch!.count > 0) yield batch!;
+    if (batch!.count < JSON_ROWS_AT_ONCE) return;
+    after = batch!.last;
+  }
+}
+
+/** For `jsonBatchesOf`: a row as an object. */
+export const jsonObjectOf = (columns: string[]): string =>
+  `json_object(${columns.map((column) => `'${column}', ${column}`)})`;
+
+export async function rowsOf<T>(reader: Reading, table: string, columns: string[]): Promise<T[]> {
   const rows: T[] = [];
-  for await (const batch of batchesOf<T>(reader, table, columns, { size: 4 * ROWS_AT_ONCE }))
-    rows.push(...batch);
+  for await (const { json } of jsonBatchesOf(reader, table, jsonObjectOf(columns)))
+    rows.push(...(JSON.parse(json) as T[]));
   return rows;
+}
+
+/** Selects the rows of its one argument: a JSON list with a list of this many values for each row. */
+export const selectFromJson = (width: number): string =>
+  `select ${Array.from({ length: width }, (_, index) => `value ->> ${index}`)} from json_each(?)`;
+
+/** The argument for `selectFromJson`. */
+export function toJsonRows(rows: readonly object[], columns: readonly string[]): string {
+  const lists = rows.map((row) => {
+    const values = [];
+    for (let index = 0; index < columns.length; index++)
+      values[index] = (row as Record<string, unknown>)[columns[index]!];
+    return values;
+  });
+  const json = JSON.stringify(lists);
+  // Half of a surrogate pair is written as an escape, which SQLite would store as bytes that are not UTF-8.
+  return json.includes('\\ud')
+    ? json.replace(/\\\\|\\ud[89a-f]../g, (escape) => (escape.length === 2 ? escape : '\ufffd'))
+    : json;
 }

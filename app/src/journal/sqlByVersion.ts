@@ -41,9 +41,11 @@ const FIRST_TEST = `
   from preferences where name = 'lastTestDay' and value <> 'null';
   delete from preferences where name = 'lastTestDay';`;
 
+const MERGED_CARDS = 'alter table absorbed add fingerprint text;';
+
 /** What each version of the journal's format brought beside its declared tables and fields. A new journal runs it all. */
 export const SQL_BY_VERSION: Record<number, string> = {
   1: PLAIN_TABLES + INDEXES,
   2: PEOPLE_ORDERS,
-  3: NOTES_AND_TESTS + FIRST_TEST,
+  3: NOTES_AND_TESTS + FIRST_TEST + MERGED_CARDS,
 };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { countOf } from '@/domain/text';
 import { dayOf } from '@/domain/time';
-import { changesNothing } from '@/journal/merge/plan';
-import type { MergeSummary } from '@/journal/merge/plan';
+import { changesNothing } from '@/journal/merge/summary';
+import type { MergeSummary } from '@/journal/merge/summary';
 import type { Backup } from '@/transfer/backup/read';
 import { formatDay } from '@/ui/dates';
 import { Group } from '@/ui/Group';
@@ -38,9 +38,9 @@ export function RestorePreview({ backup, summary }: { backup: Backup; summary: M
         title="To add"
         footer="Anyone or anything deleted since this backup was made comes back."
         lines={[
-          [summary.newActivities, 'activity', 'activities'],
-          [summary.newPhotos, 'photo'],
-          [summary.newTags, 'tag'],
+          [summary.added.activities, 'activity', 'activities'],
+          [summary.added.photos, 'photo'],
+          [summary.added.tags, 'tag'],
           [newPeople.length, 'person', 'people', newPeople],
         ]}
       />
@@ -48,9 +48,9 @@ export function RestorePreview({ backup, summary }: { backup: Backup; summary: M
         title="To update"
         footer="Where a record is both here and in the backup, the later edit stays."
         lines={[
-          [summary.changedActivities, 'activity', 'activities'],
-          [summary.changedTags, 'tag'],
-          [summary.preferences, 'setting'],
+          [summary.changed.activities, 'activity', 'activities'],
+          [summary.changed.tags, 'tag'],
+          [summary.changed.preferences, 'setting'],
           [changedPeople.length, 'person', 'people', changedPeople],
         ]}
       />

@@ -5,13 +5,15 @@ import type { ReactNode } from 'react';
 import { Refusal } from '@/domain/failure';
 import { explain } from '@/wording/problems';
 import type { Report } from '@/journal/merge/contents';
-import { changesNothing } from '@/journal/merge/plan';
-import type { MergeSummary } from '@/journal/merge/plan';
+import { changesNothing } from '@/journal/merge/summary';
+import type { MergeSummary } from '@/journal/merge/summary';
 import { newStandaloneDatabase } from '@/platform/database/standalone';
 import { pickFile } from '@/platform/files/pickFile';
 import type { PickedFile } from '@/platform/files/pickedFile';
 import type { Backup } from '@/transfer/backup/read';
-import { checkLooks, openBackup, previewRestore, restore } from '@/transfer/backup/restore';
+import { mergedLine } from '@/parts/person/mergedLine';
+import { checkLooks, openBackup } from '@/transfer/backup/open';
+import { previewRestore, restore } from '@/transfer/backup/restore';
 import { Button } from '@/ui/Button';
 import { Group } from '@/ui/Group';
 import { ChoiceRow, Row } from '@/ui/Row';
@@ -63,7 +65,7 @@ export function RestoreScreen(): ReactNode {
       report(0);
       const backup = await openBackup(file, newStandaloneDatabase, passphrase, Date.now(), report);
       try {
-        const summary = await previewRestore(journal, backup);
+        const { summary } = await previewRestore(journal, backup, { now: Date.now(), lineFor: mergedLine });
         report(1);
         setOpened({ backup, summary });
       } catch (error) {
@@ -111,9 +113,11 @@ function Merge({ backup, summary }: Opened): ReactNode {
 
   async function add(report: Report): Promise<void> {
     report(0);
-    const done = await restore(journal, backup, report).catch((error: unknown) => {
-      throw new Refusal(`Nothing was changed. ${explain(error)}`);
-    });
+    const done = await restore(journal, backup, { now: Date.now(), lineFor: mergedLine }, report).catch(
+      (error: unknown) => {
+        throw new Refusal(`Nothing was changed. ${explain(error)}`);
+      },
+    );
     toast({ message: changesNothing(done) ? 'There was nothing new to add.' : 'Backup restored.' });
     router.dismissTo(routes.home);
   }

@@ -1,48 +1,83 @@
+import sql from 'sql-template-tag';
 import type { Reader, Writer } from '../store/access';
 
-interface Versioned {
+/** A contact or tag that its owner merged into another. */
+export interface Absorbed {
   id: string;
-  updatedAt: number;
-}
-
-/** A contact or tag that its owner merged into another, with the time of its own last edit. */
-export interface Absorbed extends Versioned {
   intoId: string;
+  /** The time of its own last edit. The other record holds all that it said by then. */
+  updatedAt: number;
+  /** Of the card that it was imported from. */
+  fingerprint: string | null;
 }
 
-/** Remembers a merge, so that an older backup does not bring the duplicate back. Returns how to forget it. */
+type Merged = Pick<Absorbed, 'id' | 'updatedAt'> & { fingerprint?: string | null };
+
+export const absorbedInto = (intoId: string, { id, updatedAt, fingerprint = null }: Merged): Absorbed => ({
+  id,
+  intoId,
+  updatedAt,
+  fingerprint,
+});
+
+/** Remembers a merge, so that no backup or import brings the duplicate back. Returns how to forget it. */
 export async function noteAbsorbed(
   writer: Writer,
-  { id, updatedAt }: Versioned,
+  { id, updatedAt, fingerprint = null }: Merged,
   intoId: string,
 ): Promise<(writer: Writer) => Promise<void>> {
-  await writer.run([['insert or replace into absorbed values (?, ?, ?)', [[id, intoId, updatedAt]]]]);
-  return (undo) => undo.run([['delete from absorbed where id = ?', [[id]]]]);
+  await writer.execute(
+    sql`insert or replace into absorbed values (${id}, ${intoId}, ${updatedAt}, ${fingerprint})`,
+  );
+  return (undo) => undo.execute(sql`delete from absorbed where id = ${id}`);
+}
+
+/**
+ * Records that were merged, on either side and through any number of steps, are one. For each such id, this gives the
+ * id that stays: the first of `present` that was never merged away, or else the first of them.
+ */
+export function keptIdsOf(
+  present: readonly { id: string }[],
+  merges: readonly Absorbed[],
+): Map<string, string> {
+  const groups = new Map<string, Set<string>>();
+  for (const { id, intoId } of merges) {
+    const group = groups.get(intoId) ?? new Set([intoId]);
+    for (const each of groups.get(id) ?? [id]) groups.set(each, group.add(each));
+    groups.set(intoId, group);
+  }
+  const mergedAway = new Set(merges.map(({ id }) => id));
+  const keptIds = new Map<string, string>();
+  for (const { id } of [...present.filter((row) => !mergedAway.has(row.id)), ...present]) {
+    if (!keptIds.has(id)) groups.get(id)?.forEach((each) => keptIds.set(each, id));
+  }
+  return keptIds;
 }
 
 export const readAbsorbed = (reader: Reader): Promise<Absorbed[]> =>
-  reader.all('select id, intoId, updatedAt from absorbed');
+  reader.all('select id, intoId, updatedAt, fingerprint from absorbed order by rowid');
 
-/**
- * For each of the backup's records that was merged away here, the one that holds it now. There is none if the
- * backup has a later edit of it, or the other has been deleted: then only its return loses nothing.
- */
-export function mergeTargetsOf(
-  ours: Versioned[],
-  theirs: Versioned[],
-  absorbed: Absorbed[],
-): Map<string, string> {
-  const here = new Set(ours.map(({ id }) => id));
-  const merges = new Map(absorbed.map((merge) => [merge.id, merge]));
-  const mergeTargets = new Map<string, string>();
-  for (const { id, updatedAt } of theirs) {
-    if (here.has(id) || updatedAt > (merges.get(id)?.updatedAt ?? -Infinity)) continue;
-    // A set's loop also visits what is added to it, and each only once.
-    const line = new Set([id]);
-    for (const each of line) {
-      if (here.has(each)) mergeTargets.set(id, each);
-      else line.add(merges.get(each)?.intoId ?? each);
-    }
+/** The contact who now holds each one that was merged away, by the id that they had and by their card's fingerprint. */
+export async function readMergedContacts(
+  reader: Reader,
+): Promise<Record<'byId' | 'byFingerprint', Map<string, string>>> {
+  const merges = await readAbsorbed(reader);
+  const contacts = await reader.all<{ id: string }>('select id from contacts');
+  const byId = keptIdsOf(contacts, merges);
+  for (const { id } of contacts) byId.delete(id);
+  const byFingerprint = new Map<string, string>();
+  for (const { id, fingerprint } of merges)
+    if (fingerprint !== null && byId.has(id)) byFingerprint.set(fingerprint, byId.get(id)!);
+  return { byId, byFingerprint };
+}
+
+/** The merges that this journal has yet to remember. */
+export function newMerges(ours: Absorbed[], others: Absorbed[]): Absorbed[] {
+  const known = new Map(ours.map((merge) => [merge.id, merge]));
+  const added = new Map<string, Absorbed>();
+  for (const merge of others) {
+    const before = added.get(merge.id) ?? known.get(merge.id);
+    if (!before || merge.updatedAt > before.updatedAt) added.set(merge.id, merge);
   }
-  return mergeTargets;
+  return [...added.values()];
 }

@@ -1,58 +1,69 @@
 import { includesSex, isPlanned } from '@/domain/activity';
-import type { ImportMarks, Rows, Stamps } from '../tables';
-import { isAsImported, noChanges } from './changes';
-import type { Changes, Union } from './changes';
-import { byId, groupBy } from './contents';
-import type { Contents, Link } from './contents';
+import type { Rows } from '../tables';
+import { isAsImported, isExportedCopy } from './changes';
+import type { Contents } from './contents';
+import { byId, groupBy, indexBy } from './grouping';
 import { findTwins } from './twins';
 
 type ActivityRow = Rows['activities'];
 type RatingRow = Rows['ratings'];
 
-/** As much of an activity here as a merge needs. */
-export type ActivitySummary = Pick<
-  ActivityRow,
-  'id' | 'kind' | 'startAt' | 'durationMin' | 'protection' | 'cancelled' | 'searchText'
-> &
-  Stamps &
-  ImportMarks;
-
-export interface Side<Activity> extends Omit<Contents, 'activities' | 'photos' | 'preferences'> {
-  activities: Activity[];
-}
-
+/** One side's activity and its rating, with the times by which they are compared. */
 interface Version {
-  activity: ActivitySummary;
+  activity: ActivityRow;
+  rating: RatingRow | undefined;
   editedAt: number;
-  rating?: RatingRow;
   ratedAt: number;
 }
 
-type Winner = 'ours' | 'theirs' | 'both';
+/** Whose edit an activity keeps, and so whose people and tags. It is both's when neither edited it. */
+export type Winner = 'ours' | 'theirs' | 'both';
 
-export interface ActivityChanges {
-  activities: Changes<ActivityRow>;
-  ratings: Changes<RatingRow>;
-  /** For each of the backup's activities: its id after the merge, and whose people and tags it takes. */
-  outcomes: Map<string, { id: string; winner: Winner }>;
+export interface MergedActivities {
+  rows: Map<string, ActivityRow>;
+  ratings: RatingRow[];
+  /** For each activity that both sides have, by its id after the merge. */
+  winners: Map<string, Winner>;
+  /** The two ids of each such activity, both ways round. Mostly they are the same. */
+  pairs: Map<string, string>;
+  /** The ids, on either side, of the activities that only repeated one of the other's. */
+  copies: Set<string>;
 }
 
-/** Importing is no edit: a row that was imported again today must not win over last year's changes to it. */
-function versionOf(
-  activity: ActivitySummary,
-  rating: RatingRow | undefined,
-  importedTwice: boolean,
-): Version {
-  const cameWithImport = importedTwice && rating?.ratedAt === activity.createdAt;
+const NEVER = -1;
+const BEFORE_ANY_EDIT = 0;
+
+const asStamped = (activity: ActivityRow, rating: RatingRow | undefined): Version => ({
+  activity,
+  rating,
+  editedAt: activity.updatedAt,
+  ratedAt: rating?.ratedAt ?? NEVER,
+});
+
+/** Importing is no edit, so what came straight from a file counts as older than the other side's version. */
+function beforeAnyEdit(version: Version): Version {
+  const { activity, rating, editedAt, ratedAt } = version;
   return {
-    activity,
-    editedAt: importedTwice && isAsImported(activity) ? 0 : activity.updatedAt,
-    rating,
-    ratedAt: !rating ? -1 : cameWithImport ? 0 : rating.ratedAt,
+    ...version,
+    editedAt: isAsImported(activity) ? BEFORE_ANY_EDIT : editedAt,
+    ratedAt: rating?.ratedAt === activity.createdAt ? BEFORE_ANY_EDIT : ratedAt,
   };
 }
 
-/** The later edit and the later rating, each by its own time, unless the one was put off to after the other. */
+/** Whether a version holds nothing newer than a file that the other side has, or that was exported from it. */
+function cameFromFile(version: Version, other: Version): boolean {
+  const { activity } = version;
+  if (activity.id !== other.activity.id) return true;
+  // An exported copy is stamped with the last change that its file knew of.
+  return (
+    isExportedCopy(activity, other.activity) && activity.createdAt <= Math.max(other.editedAt, other.ratedAt)
+  );
+}
+
+/**
+ * The details and the rating are settled apart: each comes from the side that changed it later. They clash when one side
+ * rated the activity and the other moved it to a day still to come. Then the side that acted last keeps both.
+ */
 function settle(ours: Version, theirs: Version): { winner: Winner; rating?: RatingRow } {
   const edited = theirs.editedAt > ours.editedAt ? theirs : ours;
   const rated = theirs.ratedAt > ours.ratedAt ? theirs : ours;
@@ -66,96 +77,59 @@ function settle(ours: Version, theirs: Version): { winner: Winner; rating?: Rati
   return { winner: ours.editedAt === theirs.editedAt ? 'both' : sideOf(edited), rating: rated.rating };
 }
 
-export function mergeActivities(ours: Side<ActivitySummary>, theirs: Side<ActivityRow>): ActivityChanges {
-  const changes: ActivityChanges = { activities: noChanges(), ratings: noChanges(), outcomes: new Map() };
-  const { activities, ratings, outcomes } = changes;
-  const [here, there] = [byId(ours.activities), byId(theirs.activities)];
-  const ratingsOf = (side: Side<unknown>): Map<string, RatingRow> =>
-    new Map(side.ratings.map((rating) => [rating.activityId, rating]));
-  const [ratingsHere, ratingsThere] = [ratingsOf(ours), ratingsOf(theirs)];
-  const importedOnlyHere = groupBy(
-    ours.activities.filter(({ id, fingerprint }) => fingerprint !== null && !there.has(id)),
-    ({ fingerprint }) => fingerprint!,
-  );
+/** A rating as the merged activity has it: in place of the one here, and with no satisfaction for a plain date. */
+function ratingFor(activity: ActivityRow, rating: RatingRow, ours: RatingRow | undefined): RatingRow {
+  const satisfaction = includesSex(activity.kind) ? rating.satisfaction : null;
+  if (rating === ours && satisfaction === rating.satisfaction) return rating;
+  return { ...rating, id: (ours ?? rating).id, activityId: activity.id, satisfaction };
+}
 
+export function mergeActivities(ours: Contents, theirs: Contents): MergedActivities {
+  const rows = byId(ours.activities);
+  const ratings = indexBy(ours.ratings, 'activityId');
+  const ratingsThere = indexBy(theirs.ratings, 'activityId');
+  const [winners, pairs] = [new Map<string, Winner>(), new Map<string, string>()];
+  const there = byId(theirs.activities);
+  const onlyHere = new Set(ours.activities.filter(({ id }) => !there.has(id)));
+  const bySourceRow = groupBy([...onlyHere], ({ fingerprint }) => fingerprint ?? '');
   const onlyThere: ActivityRow[] = [];
-  const onlyHere = new Map(here);
 
   for (const activity of theirs.activities) {
-    const same = here.get(activity.id) ?? importedOnlyHere.get(activity.fingerprint ?? '')?.shift();
+    const { fingerprint } = activity;
+    const same = rows.get(activity.id) ?? (fingerprint ? bySourceRow.get(fingerprint)?.shift() : undefined);
     if (!same) {
       onlyThere.push(activity);
       continue;
     }
-
-    onlyHere.delete(same.id);
-    const theirRating = ratingsThere.get(activity.id);
     const { id } = same;
-    const ourRating = ratingsHere.get(id);
+    const [our, their] = [
+      asStamped(same, ratings.get(id)),
+      asStamped(activity, ratingsThere.get(activity.id)),
+    ];
     const { winner, rating } = settle(
-      versionOf(same, ourRating, id !== activity.id),
-      versionOf(activity, theirRating, id !== activity.id),
+      cameFromFile(our, their) ? beforeAnyEdit(our) : our,
+      cameFromFile(their, our) ? beforeAnyEdit(their) : their,
     );
-    outcomes.set(activity.id, { id, winner });
-    if (winner === 'theirs') activities.updated.push({ ...activity, id });
-
-    const { kind } = winner === 'theirs' ? activity : same;
-    const satisfaction = includesSex(kind) ? (rating?.satisfaction ?? null) : null;
-    if (!rating) {
-      if (ourRating) ratings.removedIds.push(ourRating.id);
-    } else if (!ourRating) ratings.added.push({ ...rating, activityId: id, satisfaction });
-    else if (rating !== ourRating || satisfaction !== rating.satisfaction)
-      ratings.updated.push({ ...rating, id: ourRating.id, activityId: id, satisfaction });
+    if (winner === 'theirs') rows.set(id, { ...activity, id });
+    if (rating) ratings.set(id, ratingFor(rows.get(id)!, rating, our.rating));
+    else ratings.delete(id);
+    onlyHere.delete(same);
+    winners.set(id, winner);
+    pairs.set(id, activity.id).set(activity.id, id);
   }
 
-  const { originalOf, replaced } = findTwins(ours, [...onlyHere.values()], theirs, onlyThere);
-  activities.removedIds = [...replaced];
-  for (const id of replaced) if (ratingsHere.has(id)) ratings.removedIds.push(ratingsHere.get(id)!.id);
+  const copies = new Set<string>();
+  for (const twins of findTwins(ours, [...onlyHere], theirs, onlyThere)) {
+    pairs.set(twins.here.id, twins.there.id).set(twins.there.id, twins.here.id);
+    copies.add(twins.copy.id);
+    rows.delete(twins.copy.id);
+    ratings.delete(twins.copy.id);
+  }
   for (const activity of onlyThere) {
-    const original = originalOf.get(activity.id);
-    outcomes.set(activity.id, { id: original ?? activity.id, winner: original ? 'ours' : 'theirs' });
-    if (original) continue;
-    activities.added.push(activity);
-    if (ratingsThere.has(activity.id)) ratings.added.push(ratingsThere.get(activity.id)!);
+    const { id } = activity;
+    if (copies.has(id)) continue;
+    rows.set(id, activity);
+    if (ratingsThere.has(id)) ratings.set(id, ratingsThere.get(id)!);
   }
-  return changes;
-}
-
-export interface LinkChanges {
-  added: Link[];
-  removed: Link[];
-}
-
-const keyOf = ({ activityId, targetId }: Link): string => `${activityId}\n${targetId}`;
-
-/**
- * An activity takes the links of its later edit. It also keeps the other side's links to people or tags that
- * the later side lacks, so one that was deleted comes back with its links.
- */
-export function mergeLinks(
-  ours: Link[],
-  theirs: Link[],
-  targets: Union<{ id: string }>,
-  { activities, outcomes }: ActivityChanges,
-): LinkChanges {
-  const replaced = new Set(activities.removedIds);
-  const winners = new Map([...outcomes.values()].map(({ id, winner }) => [id, winner]));
-  const knownThere = new Set(targets.idOf.values());
-  const newHere = byId(targets.added);
-  for (const id of targets.successorOf.values()) newHere.delete(id);
-
-  const wanted = new Map<string, Link>();
-  const want = (link: Link): unknown => wanted.set(keyOf(link), link);
-  for (const link of ours) {
-    if (replaced.has(link.activityId)) continue;
-    const targetId = targets.successorOf.get(link.targetId) ?? link.targetId;
-    if (winners.get(link.activityId) !== 'theirs' || !knownThere.has(targetId)) want({ ...link, targetId });
-  }
-  for (const link of theirs) {
-    const { id: activityId, winner } = outcomes.get(link.activityId)!;
-    const targetId = targets.idOf.get(link.targetId)!;
-    if (winner !== 'ours' || newHere.has(targetId)) want({ activityId, targetId });
-  }
-  const removed = ours.filter((link) => !wanted.delete(keyOf(link)));
-  return { added: [...wanted.values()], removed };
+  return { rows, ratings: [...ratings.values()], winners, pairs, copies };
 }

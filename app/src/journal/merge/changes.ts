@@ -1,4 +1,7 @@
 import type { ImportMarks, Stamps } from '../tables';
+import { valueFieldsOf } from './contents';
+import type { RecordTable } from './contents';
+import { byId } from './grouping';
 
 /** What a merge does to one table. */
 export interface Changes<Row> {
@@ -9,20 +12,60 @@ export interface Changes<Row> {
 
 export const noChanges = <Row>(): Changes<Row> => ({ added: [], updated: [], removedIds: [] });
 
-/** How the two sides' people, or their tags, come together. */
-export interface Union<Row> extends Changes<Row> {
-  /** The id after the merge, for each of the backup's. */
-  idOf: Map<string, string>;
-  /** For each record here that becomes one with another, that other's id. */
-  successorOf: Map<string, string>;
+/** What turns our rows into the merged ones. A row that stays as it is must be the very same object. */
+export function changesTo<Row extends { id: string }>(ours: Row[], merged: Iterable<Row>): Changes<Row> {
+  const changes = noChanges<Row>();
+  const left = byId(ours);
+  for (const row of merged) {
+    const before = left.get(row.id);
+    if (before !== row) (before ? changes.updated : changes.added).push(row);
+    left.delete(row.id);
+  }
+  return { ...changes, removedIds: [...left.keys()] };
 }
 
-export const emptyUnion = <Row>(): Union<Row> => ({
-  ...noChanges(),
-  idOf: new Map(),
-  successorOf: new Map(),
-});
+/** The two sides' people, or their tags, brought together. */
+export interface Union<Row> {
+  rows: Map<string, Row>;
+  /** What an id of either side has become. One that neither side has stays as it is. */
+  idOf: (id: string) => string;
+}
+
+export type Versioned = { id: string } & Stamps & Pick<ImportMarks, 'importId'>;
 
 /** Whether a record is still just as an import made it, and so holds nothing that its file does not. */
-export const isAsImported = (row: Stamps & Pick<ImportMarks, 'importId'>): boolean =>
+export const isAsImported = (row: Versioned): boolean =>
   row.importId !== null && row.updatedAt === row.createdAt;
+
+/** Whether a record came from one of the app's own exports, which gave it the id that it had there. */
+export const keptItsId = (row: Versioned & ImportMarks): boolean =>
+  row.createdAt === 0 || Boolean(row.fingerprint?.startsWith('id:'));
+
+/** Whether one version of a record is only the other, exported and imported again. */
+export const isExportedCopy = (row: Versioned, other: Versioned): boolean =>
+  isAsImported(row) && row.importId !== other.importId;
+
+/** The later edit. Of two equally late, an exported copy gives way, since a file keeps less than a backup. */
+export function laterOf<Row extends Versioned>(ours: Row | undefined, theirs: Row): Row {
+  if (!ours || theirs.updatedAt > ours.updatedAt) return theirs;
+  const givesWay = isExportedCopy(ours, theirs) && !isExportedCopy(theirs, ours);
+  return givesWay && theirs.updatedAt === ours.updatedAt ? theirs : ours;
+}
+
+/** Every record of either side by its id, each in its later version. */
+export function laterOfEach<Row extends Versioned>(ours: Row[], theirs: Row[]): Map<string, Row> {
+  const rows = byId(ours);
+  for (const row of theirs) rows.set(row.id, laterOf(rows.get(row.id), row));
+  return rows;
+}
+
+/** The fields in which two rows of a table differ. SQL gives yes and no as 1 and 0. */
+export function fieldsThatDiffer(table: RecordTable, a: object, b: object): string[] {
+  const fields = valueFieldsOf(table);
+  const names: string[] = [];
+  for (const name in fields) {
+    const [one, other] = [Reflect.get(a, name), Reflect.get(b, name)];
+    if (one !== other && (fields[name]!.column !== 'boolean' || !one !== !other)) names.push(name);
+  }
+  return names;
+}

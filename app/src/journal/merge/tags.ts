@@ -1,37 +1,31 @@
 import type { Rows } from '../tables';
-import { mergeTargetsOf } from './absorbed';
-import type { Absorbed } from './absorbed';
-import { emptyUnion } from './changes';
+import { keptIdsOf } from './absorbed';
+import { isAsImported, laterOfEach } from './changes';
 import type { Union } from './changes';
-import { byId } from './contents';
+import type { Contents } from './contents';
+import { byId } from './grouping';
 
 type TagRow = Rows['tags'];
 
-/** A tag on both sides takes its later name. Then tags of one name become one, with the later colour. */
-export function mergeTags(ours: TagRow[], backedUp: TagRow[], absorbed: Absorbed[]): Union<TagRow> {
-  const mergeTargets = mergeTargetsOf(ours, backedUp, absorbed);
-  const theirs = backedUp.filter(({ id }) => !mergeTargets.has(id));
-  const union = emptyUnion<TagRow>();
-  const here = byId(ours);
-  const isLater = (tag: TagRow): boolean => tag.updatedAt > (here.get(tag.id)?.updatedAt ?? -Infinity);
-  const arriving = byId(theirs.filter(isLater));
-  // Of two that become one, the tag whose name was already here lives on, so a second restore finds it again.
-  const byName = new Map(ours.filter(({ id }) => !arriving.has(id)).map((tag) => [tag.nameKey, tag]));
+/** Merged tags stay merged, and each takes its later name. Then tags of one name become one, with the later colour. */
+export function uniteTags(ours: Contents, theirs: Contents): Union<TagRow> {
+  const keptIds = keptIdsOf([...ours.tags, ...theirs.tags], [...ours.absorbed, ...theirs.absorbed]);
+  const keptId = (id: string): string => keptIds.get(id) ?? id;
+  const later = [...laterOfEach(ours.tags, theirs.tags).values()].filter(({ id }) => keptId(id) === id);
+  const unchanged = new Set(ours.tags);
+  const byName = new Map<string, TagRow>();
+  const namesakeIds = new Map<string, string>();
 
-  for (const tag of theirs) {
-    const namesake = arriving.has(tag.id) ? byName.get(tag.nameKey) : here.get(tag.id);
-    union.idOf.set(tag.id, namesake?.id ?? tag.id);
-    if (!arriving.has(tag.id)) continue;
+  // Of two that become one, the tag whose name was already here keeps its id, so a second restore finds it again.
+  for (const tag of later.sort((a, b) => Number(unchanged.has(b)) - Number(unchanged.has(a)))) {
+    const namesake = byName.get(tag.nameKey);
+    if (namesake) namesakeIds.set(tag.id, namesake.id);
     if (!namesake) byName.set(tag.nameKey, tag);
-    else {
-      if (tag.updatedAt > namesake.updatedAt) byName.set(tag.nameKey, { ...tag, id: namesake.id });
-      if (here.has(tag.id)) union.successorOf.set(tag.id, namesake.id);
-    }
+    else if (isChosenLater(tag, namesake)) byName.set(tag.nameKey, { ...tag, id: namesake.id });
   }
-
-  for (const [id, target] of mergeTargets) union.idOf.set(id, union.successorOf.get(target) ?? target);
-  for (const tag of byName.values()) {
-    if (tag !== here.get(tag.id)) (here.has(tag.id) ? union.updated : union.added).push(tag);
-  }
-  return { ...union, removedIds: [...union.successorOf.keys()] };
+  return { rows: byId([...byName.values()]), idOf: (id) => namesakeIds.get(keptId(id)) ?? keptId(id) };
 }
+
+/** A file holds only a tag's name, so the colour that an import gave it never wins over the owner's. */
+const isChosenLater = (tag: TagRow, other: TagRow): boolean =>
+  isAsImported(tag) === isAsImported(other) ? tag.updatedAt > other.updatedAt : isAsImported(other);

@@ -3,6 +3,8 @@ import type { Model } from '@nozbe/watermelondb';
 import type { Value } from '@nozbe/watermelondb/QueryDescription';
 import type { Sql as Query } from 'sql-template-tag';
 import type { Sql, SqlValue } from '@/platform/database/driver';
+import { selectFromJson, toJsonRows } from '../batches';
+import { columnsOf } from '../tables';
 import type { Rows, Table } from '../tables';
 import { modelsOn } from './models';
 
@@ -65,14 +67,17 @@ export function writerOn(sql: Sql): Writer {
     run: (statements) => sql.run(statements),
     execute: (statement) => sql.run([[statement.sql, [statement.values as SqlValue[]]]]),
 
-    create: (table, rows) =>
-      inBatches(rows, (batch) => {
+    async create(table, rows) {
+      if (rows.length === 1) {
         const database = modelsOn(sql);
-        const collection = database.get(table);
-        return database.write(() =>
-          database.batch(batch.map((row) => collection.prepareCreateFromDirtyRaw(row))),
-        );
-      }),
+        return database.write(() => database.batch(database.get(table).prepareCreateFromDirtyRaw(rows[0]!)));
+      }
+      // WatermelonDB would send a statement for each row, and on a phone each is a trip to native code.
+      const columns = ['id', ...Object.keys(columnsOf(table))];
+      const insert = `insert into ${table} ("${columns.join('", "')}", _changed, _status)
+                      select *, '', 'created' from (${selectFromJson(columns.length)})`;
+      return inBatches(rows, (batch) => sql.run([[insert, [[toJsonRows(batch, columns)]]]]));
+    },
 
     async update(table, id, changes) {
       const models = await fetchModels(sql, table, { id });

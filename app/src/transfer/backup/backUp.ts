@@ -2,16 +2,17 @@ import { refuseIf, Refusal } from '@/domain/failure';
 import { dayOf } from '@/domain/time';
 import type { Journal } from '@/journal/journal';
 import { meter } from '@/journal/merge/contents';
-import { batchesOf } from '@/journal/batches';
+import { batchesOf, jsonBatchesOf, selectFromJson } from '@/journal/batches';
 import type { Report } from '@/journal/merge/contents';
 import { TRAVELLING_PREFERENCES } from '@/journal/preferences';
 import type { Reader } from '@/journal/store/access';
 import type { Sql } from '@/platform/database/driver';
 import type { StandaloneDatabase, NewStandaloneDatabase } from '@/platform/database/standaloneDatabase';
-import { columnsOf, CREATE_TABLES, TABLE_NAMES } from './format';
+import { BACKUP_TABLES, BACKUP_VERSION, columnNamesOf, CREATE_TABLES, referencesOf } from './format';
 import type { BackupTable } from './format';
 import { checkPassphrase, keyOf } from './passphrase';
-import { batchSizeOf, readBackup, workIn, workOf } from './read';
+import { refusal } from './problems';
+import { PHOTOS_AT_ONCE, readBackup, workIn, workOf } from './read';
 
 type Counts = Record<BackupTable, number>;
 
@@ -21,32 +22,42 @@ export interface MadeBackup extends Pick<StandaloneDatabase, 'save' | 'discard'>
   counts: Counts;
 }
 
-const exists = (table: string, column: string): string =>
-  `exists (select 1 from ${table} t where t.id = ${column})`;
+/** This device's own preferences stay behind, and so does a row whose record is gone, such as a draft's photo. */
+function conditionFor(table: BackupTable): string | undefined {
+  if (table === 'preferences') return `name in ('${TRAVELLING_PREFERENCES.join("', '")}')`;
+  const conditions = referencesOf(table).map(
+    ([column, other]) => `exists (select 1 from ${other} t where t.id = ${table}.${column})`,
+  );
+  return conditions.join(' and ') || undefined;
+}
 
-/** A draft's photos and this device's own preferences stay behind, and so would a link that led nowhere. */
-const CONDITIONS: Partial<Record<BackupTable, string>> = {
-  ratings: exists('activities', 'activityId'),
-  activityPeople: `${exists('activities', 'activityId')} and ${exists('contacts', 'contactId')}`,
-  activityTags: `${exists('activities', 'activityId')} and ${exists('tags', 'tagId')}`,
-  preferences: `name in ('${TRAVELLING_PREFERENCES.join("', '")}')`,
-  photos: exists('contacts', 'contactId'),
-};
+/** Copies a table, and yields the number of rows in each batch. */
+async function* copyTable(journal: Reader, file: Sql, table: BackupTable): AsyncGenerator<number> {
+  const [columns, where] = [columnNamesOf(table), conditionFor(table)];
+  if (table === 'photos') {
+    const insert = `insert into photos values (${columns.map(() => '?')})`;
+    for await (const rows of batchesOf(journal, table, columns.join(), { where, size: PHOTOS_AT_ONCE })) {
+      await file.run([[insert, rows.map((row) => columns.map((column) => row[column]!))]]);
+      yield rows.length;
+    }
+    return;
+  }
+  for await (const { json, count } of jsonBatchesOf(journal, table, `json_array(${columns})`, where)) {
+    await file.run([[`insert into ${table} ${selectFromJson(columns.length)}`, [[json]]]]);
+    yield count;
+  }
+}
 
 async function copyRows(journal: Reader, file: Sql, now: number, report: Report): Promise<Counts> {
-  const advance = meter(await workIn(journal), report);
-  const counts = Object.fromEntries(TABLE_NAMES.map((table) => [table, 0])) as Counts;
+  const advance = meter(await workIn(journal, BACKUP_VERSION), report);
+  const counts = Object.fromEntries(BACKUP_TABLES.map((table) => [table, 0])) as Counts;
   // A file that is left half written is thrown away, so it needs no log on disk.
-  await file.exec(`pragma journal_mode = memory; begin; ${CREATE_TABLES}`);
+  await file.exec(`pragma journal_mode = memory; pragma temp_store = memory; begin; ${CREATE_TABLES}`);
   await file.run([['insert into backup values (?)', [[now]]]]);
-  for (const table of TABLE_NAMES) {
-    const columns = columnsOf(table);
-    const insert = `insert into ${table} values (${columns.map(() => '?').join()})`;
-    const options = { where: CONDITIONS[table], size: batchSizeOf(table) };
-    for await (const rows of batchesOf(journal, table, columns.join(), options)) {
-      await file.run([[insert, rows.map((row) => columns.map((column) => row[column] ?? null))]]);
-      counts[table] += rows.length;
-      advance(workOf(table, rows.length));
+  for (const table of BACKUP_TABLES) {
+    for await (const count of copyTable(journal, file, table)) {
+      counts[table] += count;
+      advance(workOf(table, count));
     }
   }
   await file.exec('commit');
@@ -77,8 +88,8 @@ export async function backUp(
       throw error instanceof Refusal ? new Refusal({ code: 'failedReadBack', cause: error.problem }) : error;
     });
     await close();
-    if (TABLE_NAMES.some((table) => contents[table].length !== counts[table]))
-      throw new Refusal('The file did not read back whole. Try again.');
+    if (BACKUP_TABLES.some((table) => contents[table].length !== counts[table]))
+      throw refusal('incompleteReadBack');
     return { name, size: await file.size(), counts, save: file.save, discard: file.discard };
   } catch (error) {
     await file.discard().catch(() => undefined);

@@ -1,50 +1,38 @@
-import * as v from 'valibot';
-import { blankOf, mapFields } from '@/domain/fields';
-import { ACTIVITY } from '@/domain/records';
-import { isUsable, TRAVELLING_PREFERENCES } from '@/journal/preferences';
-import { fromStored, toStored } from '@/journal/tables';
 import { Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
-import type { Contents, Link, PhotoEntry, PreferenceRow } from '@/journal/merge/contents';
-import { activityColumns, contactColumns, ratingColumns, tagColumns } from '@/journal/rows';
+import { ACTIVITY, TEST } from '@/domain/records';
+import { isDay } from '@/domain/time';
+import { firstTestId } from '@/journal/health/firstTest';
+import type { Contents, PreferenceRow } from '@/journal/merge/contents';
+import { isUsable, TRAVELLING_PREFERENCES } from '@/journal/preferences';
+import {
+  activityColumns,
+  contactColumns,
+  newRow,
+  noteColumns,
+  ratingColumns,
+  tagColumns,
+  testColumns,
+} from '@/journal/rows';
+import { fromStored } from '@/journal/tables';
 import type { Rows } from '@/journal/tables';
-import type { Row, SqlValue } from '@/platform/database/driver';
-import { columnsIn, fieldsOf, TABLE_NAMES } from './format';
-import type { BackupTable, Column } from './format';
+import type { Row } from '@/platform/database/driver';
+import { BACKUP_TABLES, columnsIn, referencesOf } from './format';
+import type { BackupTable } from './format';
+import { shapeCheckOf } from './rowChecks';
 
-interface Stored extends Rows {
-  photos: PhotoEntry & Photo;
-  preferences: PreferenceRow;
+type Item<T extends BackupTable> = Contents[T][number];
+
+/** The first format kept only the day of the last test, as a preference. */
+function firstTestIn({ name, value, updatedAt }: PreferenceRow): Rows['tests'][] {
+  const day = value.slice(1, -1);
+  if (name !== 'lastTestDay' || !isDay(day)) return [];
+  const columns = testColumns({ day, results: [], told: [], note: '' }, updatedAt);
+  return [{ ...newRow(updatedAt, firstTestId(day)), ...columns }];
 }
 
-const hasType = (value: SqlValue | undefined, type: Column): boolean =>
-  value === null
-    ? type.endsWith('?')
-    : type === 'blob'
-      ? ArrayBuffer.isView(value)
-      : typeof value === (type.startsWith('text') ? 'string' : 'number');
-
-interface Layout {
-  columns: Record<string, Column>;
-  /** What stands in for the columns that came after the file's version. */
-  blanks: object;
-  lists: Record<string, v.GenericSchema | undefined>;
-}
-
-function layoutOf(table: BackupTable, version: number): Layout {
-  const fields = fieldsOf(table);
-  return {
-    columns: columnsIn(table, version),
-    blanks: toStored(fields, blankOf(fields)),
-    lists: mapFields(fields, ({ column, shape }) =>
-      column === 'json' ? v.pipe(v.string(), v.parseJson(), shape) : undefined,
-    ),
-  };
-}
-
-function need(fine: unknown, problem: string): asserts fine {
-  if (!fine) throw new Refusal(problem);
-}
+// An id ends up in a route.
+const ID = /^[^\s/?#&%]{1,64}$/;
 
 /**
  * Builds a journal's contents from a backup's rows, given in the format's order of tables. Each passes the checks
@@ -53,77 +41,67 @@ function need(fine: unknown, problem: string): asserts fine {
 export function collectRows(
   version: number,
   now: number,
-): { contents: Contents; add(table: BackupTable, row: Row): void } {
-  const contents: Contents = {
-    contacts: [],
-    tags: [],
-    activities: [],
-    ratings: [],
-    activityPeople: [],
-    activityTags: [],
-    preferences: [],
-    photos: [],
-  };
-  const activities = new Map<string, Rows['activities']>();
-  const seen = new Set<string>();
-  const layouts = new Map(TABLE_NAMES.map((table) => [table, layoutOf(table, version)]));
+): { contents: Contents; adderFor(table: BackupTable): (row: Row) => void } {
+  const contents = Object.fromEntries(BACKUP_TABLES.map((table) => [table, []])) as unknown as Contents;
+  const seen = new Map(BACKUP_TABLES.map((table) => [table, new Map<unknown, unknown>()]));
+  const rated = new Set<string>();
 
-  function once(kind: string, id: string): void {
-    // An id ends up in a route.
-    need(/^[^\s/?#&%]{1,64}$/.test(id), 'Its id is not a valid one.');
-    need(!seen.has(`${kind} ${id}`), 'It repeats an earlier row.');
-    seen.add(`${kind} ${id}`);
-  }
-
-  function link(activityId: string, table: 'contacts' | 'tags', targetId: string): Link {
-    need(
-      activities.has(activityId) && seen.has(`${table} ${targetId}`),
-      'It links to a record that is missing.',
-    );
-    return { activityId, targetId };
-  }
-
-  const adders: { [T in BackupTable]: (row: Stored[T]) => void } = {
-    contacts: (row) => contents.contacts.push({ ...row, ...contactColumns(row, row.updatedAt) }),
-    tags: (row) => contents.tags.push({ ...row, ...tagColumns(row, row.updatedAt) }),
+  /** Each gives a row with its derived columns, or nothing for one that is passed over. */
+  const builders: { [T in BackupTable]: (row: Item<T>) => Item<T> | undefined } = {
+    contacts: (row) => Object.assign(row, contactColumns(row, row.updatedAt)),
+    tags: (row) => Object.assign(row, tagColumns(row, row.updatedAt)),
+    notes: (row) => Object.assign(row, noteColumns(row, row.updatedAt)),
+    tests: (row) => Object.assign(row, testColumns(fromStored(TEST, row), row.updatedAt)),
     activities(row) {
       const { updatedAt } = row;
-      const columns = activityColumns(fromStored(ACTIVITY, row), Math.max(now, updatedAt));
-      const activity = { ...row, ...columns, updatedAt };
-      activities.set(row.id, activity);
-      contents.activities.push(activity);
+      return Object.assign(row, activityColumns(fromStored(ACTIVITY, row), Math.max(now, updatedAt)), {
+        updatedAt,
+      });
     },
     ratings(row) {
-      const { ratedAt } = row;
-      const activity = activities.get(row.activityId);
-      need(activity, 'Its activity is missing.');
-      once('rated', activity.id);
-      const columns = ratingColumns(row, activity, Math.max(now, ratedAt, activity.updatedAt));
-      contents.ratings.push({ id: row.id, ...columns, ratedAt });
+      const { ratedAt, activityId } = row;
+      const activity = seen.get('activities')!.get(activityId) as Rows['activities'];
+      if (rated.has(activityId)) throw new Refusal({ code: 'repeatedRow' });
+      rated.add(activityId);
+      return Object.assign(row, ratingColumns(row, activity, Math.max(now, ratedAt, activity.updatedAt)), {
+        ratedAt,
+      });
     },
-    activityPeople: (row) => contents.activityPeople.push(link(row.activityId, 'contacts', row.contactId)),
-    activityTags: (row) => contents.activityTags.push(link(row.activityId, 'tags', row.tagId)),
+    activityPeople: (row) => row,
+    activityTags: (row) => row,
+    absorbed: (row) => row,
     preferences(row) {
-      if (TRAVELLING_PREFERENCES.includes(row.name) && isUsable(row)) contents.preferences.push(row);
+      if (version === 1) contents.tests.push(...firstTestIn(row));
+      const isKept = row.name !== 'lastTestDay' && TRAVELLING_PREFERENCES.includes(row.name) && isUsable(row);
+      return isKept ? row : undefined;
     },
-    photos({ id, contactId, sortOrder, createdAt, thumbnail, image }) {
-      need(seen.has(`contacts ${contactId}`), 'Its contact is missing.');
-      need(thumbnail.length > 0 && image.length > 0, 'It holds no picture.');
-      contents.photos.push({ id, contactId, sortOrder, createdAt });
+    photos(row) {
+      const { id, contactId, sortOrder, createdAt, thumbnail, image } = row as typeof row & Photo;
+      if (thumbnail.length === 0 || image.length === 0) throw new Refusal({ code: 'noPicture' });
+      return { id, contactId, sortOrder, createdAt, size: image.length };
     },
   };
 
-  return {
-    contents,
-    add(table, row) {
-      const { columns, blanks, lists } = layouts.get(table)!;
-      for (const name in columns) {
-        const isList = !lists[name] || v.is(lists[name], row[name]);
-        if (!hasType(row[name], columns[name]!) || !isList)
-          throw new Refusal(`Its ${name} is the wrong kind of value.`);
-      }
-      if ('id' in columns) once(table, row.id as string);
-      adders[table]({ ...blanks, ...row } as never);
-    },
-  };
+  function adderFor(table: BackupTable): (row: Row) => void {
+    const checkShape = shapeCheckOf(table, version);
+    const references = referencesOf(table).map(([column, other]) => ({ column, ids: seen.get(other)! }));
+    const ids = 'id' in columnsIn(table, version) ? seen.get(table) : undefined;
+    const [build, rows] = [
+      builders[table] as (row: object) => object | undefined,
+      contents[table] as object[],
+    ];
+    return (row) => {
+      checkShape(row);
+      if (ids && !ID.test(row.id as string)) throw new Refusal({ code: 'notAnId' });
+      if (ids?.has(row.id)) throw new Refusal({ code: 'repeatedRow' });
+      for (const reference of references)
+        if (!reference.ids.has(row[reference.column])) throw new Refusal({ code: 'missingRecord' });
+      const built = build(row);
+      if (!built) return;
+      ids?.set(row.id, built);
+      rows.push(built);
+    };
+  }
+
+  return { contents, adderFor };
 }

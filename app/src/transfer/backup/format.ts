@@ -1,9 +1,11 @@
 import type { Field, Fields } from '@/domain/fields';
-import { TABLES } from '@/journal/tables';
+import { LINK_TARGETS } from '@/journal/merge/contents';
+import type { Contents, LinkTable, RecordTable } from '@/journal/merge/contents';
+import { TABLE_NAMES, TABLES } from '@/journal/tables';
 
-// A backup holds what the journal's declarations say, less the derived columns. docs/files.md gives its tables.
+// A backup holds what the journal's declarations say, less the derived columns.
 
-/** For each version of the backup, the last version of the journal whose fields it holds. */
+/** For each version of the backup, the last version of the journal whose tables and fields it holds. */
 const JOURNAL_VERSIONS: Record<number, number> = { 1: 2, 2: 3 };
 
 export const BACKUP_VERSION = 2;
@@ -16,25 +18,42 @@ export const PAGE_BYTES = 4096;
 type Type = 'text' | 'integer' | 'blob';
 export type Column = Type | `${Type}?`;
 
-const LINKS = ['activityPeople', 'activityTags'] as const;
-const RECORDS = ['contacts', 'tags', 'activities', 'ratings'] as const;
+export type BackupTable = keyof Contents;
+type DeclaredTable = RecordTable | LinkTable;
+type PlainTable = Exclude<BackupTable, DeclaredTable>;
 
-const PLAIN_TABLES = {
-  preferences: { name: 'text', value: 'text', updatedAt: 'integer' },
+/** The tables that the journal makes in plain SQL. `since` is the version of the backup that brought each. */
+const PLAIN_TABLES: Record<PlainTable, { since: number; columns: Record<string, Column> }> = {
+  absorbed: { since: 2, columns: { id: 'text', intoId: 'text', updatedAt: 'integer', fingerprint: 'text?' } },
+  preferences: { since: 1, columns: { name: 'text', value: 'text', updatedAt: 'integer' } },
   photos: {
-    id: 'text',
-    contactId: 'text',
-    sortOrder: 'integer',
-    createdAt: 'integer',
-    thumbnail: 'blob',
-    image: 'blob',
+    since: 1,
+    columns: {
+      id: 'text',
+      contactId: 'text',
+      sortOrder: 'integer',
+      createdAt: 'integer',
+      thumbnail: 'blob',
+      image: 'blob',
+    },
   },
-} as const;
+};
+
+export const isDeclared = (table: BackupTable): table is DeclaredTable => !(table in PLAIN_TABLES);
 
 /** A row refers only to tables before its own. */
-export const TABLE_NAMES = [...RECORDS, ...LINKS, 'preferences', 'photos'] as const;
+export const BACKUP_TABLES = [
+  ...TABLE_NAMES.filter((table) => table !== 'imports'),
+  ...(Object.keys(PLAIN_TABLES) as PlainTable[]),
+];
 
-export type BackupTable = (typeof TABLE_NAMES)[number];
+/** The tables in a file of this version. */
+export const tablesIn = (version: number): BackupTable[] =>
+  BACKUP_TABLES.filter((table) =>
+    isDeclared(table)
+      ? TABLES[table].since <= JOURNAL_VERSIONS[version]!
+      : PLAIN_TABLES[table].since <= version,
+  );
 
 // SQLite keeps a fraction in an integer column as it is.
 const typeOf = ({ column, nullable }: Field<unknown>): Column =>
@@ -42,20 +61,26 @@ const typeOf = ({ column, nullable }: Field<unknown>): Column =>
 
 /** The declared fields of a table's rows. */
 export const fieldsOf = (table: BackupTable): Fields =>
-  table === 'preferences' || table === 'photos' ? {} : { ...TABLES[table].values, ...TABLES[table].marks };
+  isDeclared(table) ? { ...TABLES[table].values, ...TABLES[table].marks } : {};
 
 /** A table's columns in a file of this version. */
 export function columnsIn(table: BackupTable, version = BACKUP_VERSION): Record<string, Column> {
-  if (table === 'preferences' || table === 'photos') return PLAIN_TABLES[table];
+  if (!isDeclared(table)) return PLAIN_TABLES[table].columns;
   const held = Object.entries(fieldsOf(table)).filter(([, { since }]) => since <= JOURNAL_VERSIONS[version]!);
   return {
-    ...(!LINKS.some((link) => link === table) && { id: 'text' }),
+    ...(!(table in LINK_TARGETS) && { id: 'text' }),
     ...Object.fromEntries(held.map(([name, field]) => [name, typeOf(field)])),
   };
 }
 
-export const columnsOf = (table: BackupTable, version?: number): string[] =>
+export const columnNamesOf = (table: BackupTable, version?: number): string[] =>
   Object.keys(columnsIn(table, version));
+
+const REFERENCES = { activityId: 'activities', contactId: 'contacts', tagId: 'tags' } as const;
+
+/** A table's columns that hold another record's id, each with that record's table. */
+export const referencesOf = (table: BackupTable): [column: string, table: RecordTable][] =>
+  Object.entries(REFERENCES).filter(([column]) => column in columnsIn(table));
 
 function definitionOf(table: BackupTable): string {
   const columns = Object.entries(columnsIn(table)).map(
@@ -69,4 +94,4 @@ export const CREATE_TABLES = `
   pragma application_id = ${APPLICATION_ID};
   pragma user_version = ${BACKUP_VERSION};
   create table backup (madeAt integer not null);
-  ${TABLE_NAMES.map(definitionOf).join(';')}`;
+  ${BACKUP_TABLES.map(definitionOf).join(';')}`;

@@ -16,12 +16,11 @@ export const suggestPassphrase = (): string =>
 
 export function checkPassphrase(passphrase: string): MaybeProblem {
   if (characterCount(passphrase.trim().normalize()) < SHORTEST_PASSPHRASE)
-    return `Use at least ${SHORTEST_PASSPHRASE} characters.`;
-  if (passphrase !== passphrase.trim())
-    return 'Remove the space at the start or end: it is easily missed later.';
-  if (/[\0-\x1f]/.test(passphrase)) return 'This holds a character that cannot be typed. Type it again.';
+    return { code: 'shortBackupPassphrase', least: SHORTEST_PASSPHRASE };
+  if (passphrase !== passphrase.trim()) return { code: 'spaceAroundPassphrase' };
+  if (/[\0-\x1f]/.test(passphrase)) return { code: 'untypablePassphrase' };
   // Some builds of SQLCipher take these as a raw key and others do not, so the file would not open everywhere.
-  return /^(raw:|x')/i.test(passphrase) ? `Start with something other than “raw:” or “x'”.` : undefined;
+  return /^(raw:|x')/i.test(passphrase) ? { code: 'passphraseLikeAKey' } : undefined;
 }
 
 /** Keyboards differ in how they encode an accent, and the same words must open the file on any of them. */

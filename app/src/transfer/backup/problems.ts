@@ -1,10 +1,31 @@
+import { Refusal } from '@/domain/failure';
 import type { Problem } from '@/domain/failure';
 
-export interface BackupProblems {
+type PlainProblem =
+  | 'notABackup'
+  | 'cutOrForeign'
+  | 'wrongBackupPassphrase'
+  | 'damagedBackup'
+  | 'backupTooNew'
+  | 'incompleteReadBack'
+  | 'notAnId'
+  | 'repeatedRow'
+  | 'missingRecord'
+  | 'noPicture'
+  | 'spaceAroundPassphrase'
+  | 'untypablePassphrase'
+  | 'passphraseLikeAKey';
+
+export interface BackupProblems extends Record<PlainProblem, object> {
   badRow: { table: string; row: number; cause: Problem | string };
+  wrongKindOfValue: { column: string };
   failedReadBack: { cause: Problem | string };
+  nothingRestored: { cause: Problem | string };
+  shortBackupPassphrase: { least: number };
 }
 
 declare module '@/domain/failure' {
   interface ProblemValues extends BackupProblems {}
 }
+
+export const refusal = (code: PlainProblem): Refusal => new Refusal({ code });

@@ -1,15 +1,15 @@
 import { problemOf, Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
+import { batchesOf, jsonBatchesOf, jsonObjectOf } from '@/journal/batches';
 import { meter, PHOTO_WORK } from '@/journal/merge/contents';
-import { batchesOf, ROWS_AT_ONCE } from '@/journal/batches';
 import type { Contents, ReadPhoto, Report } from '@/journal/merge/contents';
 import type { Driver, Row, Sql } from '@/platform/database/driver';
 import type { StandaloneDatabase } from '@/platform/database/standaloneDatabase';
 import { collectRows } from './checkedRows';
-import { APPLICATION_ID, BACKUP_VERSION, columnsOf, PAGE_BYTES, TABLE_NAMES } from './format';
+import { APPLICATION_ID, BACKUP_VERSION, columnNamesOf, PAGE_BYTES, tablesIn } from './format';
 import type { BackupTable } from './format';
 import { keyOf } from './passphrase';
-import { damaged, notABackup, tooNew, wrongPassphrase } from './refusals';
+import { refusal } from './problems';
 
 /** A backup that was read to its last page, and found whole. */
 export interface Backup {
@@ -21,13 +21,13 @@ export interface Backup {
 
 type Reading = Pick<Sql, 'all'>;
 
-export const batchSizeOf = (table: BackupTable): number => (table === 'photos' ? 2 : ROWS_AT_ONCE);
+export const PHOTOS_AT_ONCE = 2;
 
 export const workOf = (table: BackupTable, rows: number): number =>
   rows * (table === 'photos' ? PHOTO_WORK : 1);
 
-export async function workIn(database: Reading): Promise<number> {
-  const counts = TABLE_NAMES.map((table) => `(select ${workOf(table, 1)} * count(*) from ${table})`);
+export async function workIn(database: Reading, version: number): Promise<number> {
+  const counts = tablesIn(version).map((table) => `(select ${workOf(table, 1)} * count(*) from ${table})`);
   const [total] = await database.all<{ work: number }>(`select ${counts.join(' + ')} work`);
   return total!.work;
 }
@@ -35,8 +35,12 @@ export async function workIn(database: Reading): Promise<number> {
 /** Each build of SQLCipher has its own words for a page that fails its HMAC. */
 const refusingDamage = (driver: Driver): Reading => ({
   all: <T>(...query: Parameters<Sql['all']>) =>
-    driver.all<T>(...query).catch(() => Promise.reject(damaged())),
+    driver.all<T>(...query).catch(() => Promise.reject(refusal('damagedBackup'))),
 });
+
+/** Encryption leaves no way to tell a wrong passphrase from a change to the file's first page. */
+const orWrongPassphrase = (error: Error): Error =>
+  /not a database/.test(error.message) ? refusal('wrongBackupPassphrase') : error;
 
 /** Returns the file's version. */
 async function checkHeader(driver: Driver, size: number): Promise<number> {
@@ -44,15 +48,21 @@ async function checkHeader(driver: Driver, size: number): Promise<number> {
     driver.all(`pragma ${name}`).then(
       ([row]) => row?.[name],
       (error: Error) => {
-        if (/not a database/.test(error.message)) throw wrongPassphrase();
-        throw /malformed|corrupt|logic error/i.test(error.message) ? damaged() : error;
+        const isDamage = /malformed|corrupt|logic error/i.test(error.message);
+        throw isDamage ? refusal('damagedBackup') : orWrongPassphrase(error);
       },
     );
-  if ((await read('application_id')) !== APPLICATION_ID) throw notABackup();
+  if ((await read('application_id')) !== APPLICATION_ID) throw refusal('notABackup');
   const version = Number(await read('user_version'));
-  if (version > BACKUP_VERSION) throw tooNew();
-  if (Number(await read('page_count')) * PAGE_BYTES !== size || version < 1) throw damaged();
+  if (version > BACKUP_VERSION) throw refusal('backupTooNew');
+  if (Number(await read('page_count')) * PAGE_BYTES !== size || version < 1) throw refusal('damagedBackup');
   return version;
+}
+
+async function* rowsIn(file: Reading, table: BackupTable, version: number): AsyncGenerator<Row[]> {
+  const columns = columnNamesOf(table, version);
+  if (table === 'photos') return yield* batchesOf(file, table, columns.join(), { size: PHOTOS_AT_ONCE });
+  for await (const { json } of jsonBatchesOf(file, table, jsonObjectOf(columns))) yield JSON.parse(json);
 }
 
 async function readWhole(
@@ -62,23 +72,23 @@ async function readWhole(
   report: Report,
 ): Promise<Omit<Backup, 'close'>> {
   const [about] = await file.all('select madeAt from backup');
-  if (typeof about?.madeAt !== 'number') throw damaged();
-  const { contents, add } = collectRows(version, Math.max(now, about.madeAt));
-  const advance = meter(await workIn(file), report);
+  if (typeof about?.madeAt !== 'number') throw refusal('damagedBackup');
+  const { contents, adderFor } = collectRows(version, Math.max(now, about.madeAt));
+  const advance = meter(await workIn(file, version), report);
   const photoPositions = new Map<unknown, number>();
 
-  for (const table of TABLE_NAMES) {
-    const batches = batchesOf<Row & { position: number }>(file, table, columnsOf(table, version).join(), {
-      size: batchSizeOf(table),
-    });
-    for await (const rows of batches) {
-      for (const { position, ...row } of rows) {
+  for (const table of tablesIn(version)) {
+    const add = adderFor(table);
+    let count = 0;
+    for await (const rows of rowsIn(file, table, version)) {
+      for (const row of rows) {
+        count++;
         try {
-          add(table, row);
+          add(row);
         } catch (error) {
-          throw new Refusal({ code: 'badRow', table, row: position, cause: problemOf(error) });
+          throw new Refusal({ code: 'badRow', table, row: count, cause: problemOf(error) });
         }
-        if (table === 'photos') photoPositions.set(row.id, position);
+        if (table === 'photos') photoPositions.set(row.id, row.position as number);
       }
       advance(workOf(table, rows.length));
     }
@@ -99,7 +109,7 @@ export async function readBackup(
 ): Promise<Backup> {
   const size = await file.size();
   const driver = await file.open(keyOf(passphrase)).catch((error: Error) => {
-    throw /not a database/.test(error.message) ? wrongPassphrase() : error;
+    throw orWrongPassphrase(error);
   });
   try {
     const version = await checkHeader(driver, size);
