@@ -41,6 +41,8 @@ const PREFERENCES = {
   peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
   passphraseDeclined: staying(v.boolean(), false),
   evictionWarningSeen: staying(v.boolean(), false),
+  /** Lists and the calendar leave out notes, tags, places, photos and the kind of activity. */
+  discreet: staying(v.boolean(), false),
   lastBackupAt: staying(v.nullable(v.number()), null),
   reminderDismissedAt: staying(v.nullable(v.number()), null),
 };

@@ -17,4 +17,10 @@ export function usePreferences(): Preferences {
   return useSyncExternalStore(subscribe, preferences);
 }
 
+/** Whether lists are to show nothing that would embarrass at a table. Other preferences do not redraw the caller. */
+export function useDiscreet(): boolean {
+  const { subscribe, preferences } = useJournal();
+  return useSyncExternalStore(subscribe, () => preferences().discreet);
+}
+
 export const useWeekStart = (): Weekday => usePreferences().weekStartsOn ?? region().weekStartsOn;

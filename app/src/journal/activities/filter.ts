@@ -43,6 +43,12 @@ const GIVEN = {
   length: sql`a.durationMin is not null`,
 };
 
+/** What the Person filter holds in place of a contact's id, for solo activities. */
+export const JUST_ME = 'just me';
+
+export const personFilter = (who: string | undefined): ActivityFilter =>
+  who === JUST_ME ? { solo: true } : { contactId: who };
+
 export const happenedBy = (now: number): Sql => sql`not a.cancelled and +a.startAt <= ${now}`;
 
 export function conditionsOf(filter: ActivityFilter): Sql[] {
