@@ -53,7 +53,7 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
       /^A deleted contactNewOnce, on 5 Sept 2026$/,
       /^Nobody recordedOnce, on 2 Oct 2026/,
     ]);
-    for (const name of ['Partners: 3–4', 'New partners: 2–3', 'Times: 4'])
+    for (const name of ['Partners 3–4', 'New partners 2–3', 'Times 4'])
       await expect(button(page, name)).toBeVisible();
     await expect(row(page, /^Last without a barrier 20 Oct 2026 .* not known .* 10 Nov 2026/)).toBeVisible();
     await expectAccessible(page);
@@ -75,7 +75,7 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
     await field(page, 'First day').fill('2026-12-01');
     await expect(page.getByRole('alert')).toHaveText('Choose 18 Nov 2026 or an earlier day.');
     await field(page, 'First day').fill('2026-02-01');
-    await expect(button(page, 'Partners: 5–6')).toBeVisible();
+    await expect(button(page, 'Partners 5–6')).toBeVisible();
   });
 
   await test.step('the next test goes to the calendar under a neutral title', async () => {

@@ -25,16 +25,11 @@ function Tiles({ figures }: { figures: [Figure, ...Figure[]] }): ReactNode {
     <View style={styles.block}>
       <View style={styles.tiles}>
         {figures.map(({ label, value, ids }) => (
-          <Touchable
-            key={label}
-            aria-label={`${label}: ${value}`}
-            onPress={() => showEntries(label, ids)}
-            style={styles.tile}
-          >
+          <Touchable key={label} onPress={() => showEntries(label, ids)} style={styles.tile}>
+            <Text variant="detail">{label}</Text>
             <Text variant="display" color="accent">
               {value}
             </Text>
-            <Text variant="detail">{label}</Text>
           </Touchable>
         ))}
       </View>

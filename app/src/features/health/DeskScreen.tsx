@@ -21,10 +21,10 @@ function Large({ figures }: { figures: Omit<Figure, 'ids'>[] }): ReactNode {
       {figures.map(({ label, value, detail }) => (
         <View key={label} accessible style={styles.figure}>
           <View style={styles.line}>
-            <Text variant="headline" style={styles.wrapping}>
+            <Text variant="headline" style={styles.label}>
               {label}
             </Text>
-            <Text variant="display" style={styles.wrapping}>
+            <Text variant="display" style={styles.value}>
               {value}
             </Text>
           </View>
@@ -35,10 +35,16 @@ function Large({ figures }: { figures: Omit<Figure, 'ids'>[] }): ReactNode {
   );
 }
 
-function DeskPage({ tests: [test], period, history }: Health): ReactNode {
+function DeskPage({ tests, period, history }: Health): ReactNode {
   const day = formatDay(period.from);
   // The owner's own words for a method may hold a name.
   const methods = methodFigures(history.otherMethods.filter(({ method }) => isMethod(method)));
+  // Two, since the latest may be the one that is being taken now.
+  const latest = tests.slice(0, 2).map((test, at) => ({
+    label: at === 0 ? t`Last test` : t`The test before`,
+    value: formatDay(test.day),
+    detail: describeResults(test),
+  }));
   return (
     <Page title={t`Since ${day}`}>
       <Large figures={headlineFigures(history)} />
@@ -48,11 +54,7 @@ function DeskPage({ tests: [test], period, history }: Health): ReactNode {
           <Large figures={[...coverFigures(history), ...methods]} />
         </>
       )}
-      {test && (
-        <Large
-          figures={[{ label: t`Last test`, value: formatDay(test.day), detail: describeResults(test) }]}
-        />
-      )}
+      {latest.length > 0 && <Large figures={latest} />}
     </Page>
   );
 }
@@ -68,9 +70,9 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: space.md,
   },
-  wrapping: { maxWidth: '100%' },
+  label: { flexGrow: 1, flexBasis: 120, minWidth: '30%' },
+  value: { maxWidth: '100%' },
 });

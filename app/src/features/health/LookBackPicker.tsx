@@ -7,9 +7,9 @@ import type { LookBack, Period } from '@/domain/clinic/lookBack';
 import { checkPastDay } from '@/domain/clinic/tests';
 import type { Day } from '@/domain/records';
 import { setPreference } from '@/journal/preferences';
-import { Chip, Chips } from '@/ui/Chip';
 import { formatDay } from '@/ui/dates';
 import { Field } from '@/ui/Field';
+import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
@@ -55,30 +55,25 @@ export function LookBackPicker({ period, preference }: Props): ReactNode {
   const choose = (chosen: LookBack): void =>
     void attempt(() => setPreference(journal, preference, chosen, Date.now()));
   const fromADay = typeof lookBack === 'object';
+  const sinceTest = preference === 'tellLookBack' ? t`Since the test before` : t`Since the last test`;
   const day = formatDay(from);
 
   return (
     <View style={styles.picker}>
-      <View role="group" aria-label={t`Look-back`}>
-        <Chips>
-          {LOOK_BACK_MONTHS.map((months) => (
-            <Chip
-              key={months}
-              label={plural(months, { one: '# month', other: '# months' })}
-              pressed={lookBack === months}
-              onPress={() => choose(months)}
-            />
-          ))}
-          {lastTestDay && (
-            <Chip
-              label={preference === 'tellLookBack' ? t`Since the test before` : t`Since the last test`}
-              pressed={lookBack === 'lastTest'}
-              onPress={() => choose('lastTest')}
-            />
-          )}
-          <Chip label={t`From a day`} pressed={fromADay} onPress={() => choose({ from })} />
-        </Chips>
-      </View>
+      <Segmented<LookBack>
+        role="button"
+        label={t`Look-back`}
+        options={[
+          ...LOOK_BACK_MONTHS.map((months) => ({
+            value: months,
+            label: plural(months, { one: '# month', other: '# months' }),
+          })),
+          ...(lastTestDay ? [{ value: 'lastTest' as const, label: sinceTest }] : []),
+          { value: fromADay ? lookBack : { from }, label: t`From a day` },
+        ]}
+        value={lookBack}
+        onChange={choose}
+      />
       {fromADay && <FirstDay period={period} onChange={(from) => choose({ from })} />}
       <Text variant="caption" color="muted">
         {t`From ${day} to today. Your clinic decides how far to look back.`}

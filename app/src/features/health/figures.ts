@@ -18,7 +18,7 @@ export interface Figure {
   ids: string[];
 }
 
-export const timesCount = ({ ids: { length: count } }: Times): string =>
+const timesCount = ({ ids: { length: count } }: Times): string =>
   plural(count, { one: '# time', other: '# times' });
 
 const rangeOf = ({ least, most }: Headcount): string =>
@@ -31,14 +31,17 @@ function whoIsCounted({ partners, unnamed, everyone }: SexHistory): string | und
   const nameless = unnamed.length;
   if (deleted + nameless === 0) return undefined;
   return [
-    named > 0 && plural(named, { one: '# partner is named.', other: '# partners are named.' }),
+    named > 0 && plural(named, { one: 'One partner is named.', other: '# partners are named.' }),
     deleted > 0 &&
-      plural(deleted, { one: '# was deleted, and still counts.', other: '# were deleted, and still count.' }),
+      plural(deleted, {
+        one: 'One was deleted, and still counts.',
+        other: '# were deleted, and still count.',
+      }),
     nameless > 0 &&
       (everyone.least === everyone.most
         ? t`One entry has a partner with no name.`
         : plural(nameless, {
-            one: '# entry names nobody, so it may be one more person.',
+            one: 'One entry names nobody, so there may be one more.',
             other: '# entries have a partner with no name, and each may be a different person.',
           })),
   ]
@@ -88,8 +91,8 @@ const COVER_WORDS: Record<Cover, () => Pick<Figure, 'label' | 'detail'>> = {
   barrier: () => ({ label: t`With a barrier` }),
   noBarrier: () => ({ label: t`Without a barrier` }),
   unspecified: () => ({
-    label: t`Protected, barrier not known`,
-    detail: t`These say Yes to protection, but not whether it was a barrier.`,
+    label: t`Barrier not known`,
+    detail: t`Protection was used, but whether it was a barrier is not recorded.`,
   }),
   unknown: () => ({ label: t`Protection unknown` }),
 };
