@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { TRAVELLING_PREFERENCES } from '@/journal/preferences';
 import { schema } from '@/journal/store/schema';
 import type { Reader } from '@/journal/store/access';
 import type { Row } from '@/platform/database/driver';
@@ -24,7 +25,8 @@ export async function dumpOf(reader: Pick<Reader, 'all'>) {
     dump[name] = inOrder(await reader.all(`select ${names.join()} from ${name}`));
   }
   dump.preferences = await reader.all(
-    "select * from preferences where name not in ('lastBackupAt', 'reminderDismissedAt') order by name",
+    'select * from preferences where name in (select value from json_each(?)) order by name',
+    [JSON.stringify(TRAVELLING_PREFERENCES)],
   );
   dump.absorbed = await reader.all('select * from absorbed order by id');
   dump.photos = [];

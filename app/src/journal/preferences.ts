@@ -43,6 +43,8 @@ const PREFERENCES = {
   evictionWarningSeen: staying(v.boolean(), false),
   /** Lists and the calendar leave out notes, tags, places, photos and the kind of activity. */
   discreet: staying(v.boolean(), false),
+  /** Kept at the owner's wish, so that a backup takes the PIN alone. */
+  backupPassphrase: staying(v.nullable(v.string()), null),
   lastBackupAt: staying(v.nullable(v.number()), null),
   reminderDismissedAt: staying(v.nullable(v.number()), null),
 };

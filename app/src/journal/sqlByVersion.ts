@@ -43,9 +43,17 @@ const FIRST_TEST = `
 
 const MERGED_CARDS = 'alter table absorbed add fingerprint text;';
 
+// The reminder to back up asks what has changed since a given time.
+const LAST_CHANGES = `
+  create index activities_by_change on activities (updatedAt);
+  create index ratings_by_change on ratings (ratedAt);
+  create index contacts_by_change on contacts (updatedAt);
+  create index notes_by_change on notes (updatedAt);
+  create index tests_by_change on tests (updatedAt);`;
+
 /** What each version of the journal's format brought beside its declared tables and fields. A new journal runs it all. */
 export const SQL_BY_VERSION: Record<number, string> = {
   1: PLAIN_TABLES + INDEXES,
   2: PEOPLE_ORDERS,
-  3: NOTES_AND_TESTS + FIRST_TEST + MERGED_CARDS,
+  3: NOTES_AND_TESTS + FIRST_TEST + MERGED_CARDS + LAST_CHANGES,
 };

@@ -9,6 +9,8 @@ const EDITORS = [
   '/card/edit',
   '/more/record/edit',
   '/more/record/text',
+  '/settings/data/backup',
+  '/settings/data/restore',
 ] as const;
 
 type WithQuery<Path extends string> = Path | `${Path}?${string}`;

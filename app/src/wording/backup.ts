@@ -12,6 +12,9 @@ export const BACKUP_WORDS: Words<keyof BackupProblems> = {
   damagedBackup: () =>
     t`This backup is damaged: it was cut short or altered. Copy it again, or choose another.`,
   backupTooNew: () => t`This backup was made by a newer version of the app. Update the app to restore it.`,
+  noBackupChosen: () => t`Choose the backup’s file first.`,
+  noBackupPassphrase: () => t`Enter the passphrase that this backup was made with.`,
+  nothingToExport: () => t`There is nothing of this kind to export yet.`,
   nothingRestored({ cause }, say) {
     const why = say(cause);
     return t`Nothing was changed. ${why}`;

@@ -1,46 +1,46 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { explain, say } from '@/wording/problems';
 import type { Report } from '@/journal/merge/contents';
 import { checkPin } from '@/lock/pin';
 import { Waiting } from '@/lock/wait';
-import { checkPassphrase, SHORTEST_PASSPHRASE, suggestPassphrase } from '@/transfer/backup/passphrase';
-import { Button } from '@/ui/Button';
+import type { Destination } from '@/platform/files/fileToSave';
+import { checkPassphrase } from '@/transfer/backup/passphrase';
 import { Group } from '@/ui/Group';
-import { ChoiceRow } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { explain, say } from '@/wording/problems';
 import { Page } from '@/toolkit/Page';
-import { PinField } from '@/parts/pin/PinField';
-import { useLock } from '@/toolkit/useLock';
-import { WaitNotice } from '@/parts/pin/WaitNotice';
-import { JobFooter } from './JobFooter';
-import { PassphraseField } from './PassphraseField';
 import type { Job } from '@/toolkit/useJob';
+import { usePreferences } from '@/toolkit/useJournal';
+import { useLock } from '@/toolkit/useLock';
+import { PinField } from '@/parts/pin/PinField';
+import { WaitNotice } from '@/parts/pin/WaitNotice';
+import type { BackUpDraft } from './backUpDraft';
+import { JobFooter } from './JobFooter';
+import { KeptPassphrase } from './KeptPassphrase';
+import { NewPassphrase } from './NewPassphrase';
+import { FIRST_DESTINATION, SaveButtons } from './SaveButtons';
 
 interface Props {
   job: Job;
+  draft: BackUpDraft;
+  onChange: (changes: Partial<BackUpDraft>) => void;
   /** Called once the PIN has been checked. */
-  make: (passphrase: string, report: Report) => Promise<void>;
+  make: (passphrase: string, to: Destination, report: Report) => Promise<void>;
 }
 
-export function BackUpForm({ job, make }: Props): ReactNode {
+export function BackUpForm({ job, draft, onChange, make }: Props): ReactNode {
   const lock = useLock();
+  const kept = usePreferences().backupPassphrase;
   const [pin, setPin] = useState('');
-  const [passphrase, setPassphrase] = useState('');
-  const [repeat, setRepeat] = useState('');
-  const [shown, setShown] = useState(false);
   const [tried, setTried] = useState(false);
   const [refusedPin, setRefusedPin] = useState<string>();
-  const problems = [
-    checkPin(pin),
-    checkPassphrase(passphrase),
-    repeat === passphrase ? undefined : 'The two passphrases differ. Type it again.',
-  ];
-  const [pinProblem, passphraseProblem, repeatProblem] = tried ? problems : [];
+  const pinProblem = say(checkPin(pin));
 
-  function save(): void {
+  function save(to: Destination = FIRST_DESTINATION): void {
     setTried(true);
-    if (problems.some(Boolean)) return;
+    const isPassphraseFit = !checkPassphrase(draft.passphrase) && draft.repeat === draft.passphrase;
+    if (pinProblem || !(kept || isPassphraseFit)) return;
     void job.run(async (report) => {
       setRefusedPin(undefined);
       try {
@@ -48,67 +48,49 @@ export function BackUpForm({ job, make }: Props): ReactNode {
       } catch (error) {
         return setRefusedPin(error instanceof Waiting ? undefined : explain(error));
       }
-      await make(passphrase, report);
+      await make(kept ?? draft.passphrase, to, report);
     });
-  }
-
-  // The second field is left to be typed, from wherever the owner wrote the passphrase down.
-  function suggest(): void {
-    setPassphrase(suggestPassphrase());
-    setRepeat('');
-    setShown(true);
   }
 
   return (
     <Page
-      title="Back up"
+      title={t`Back up`}
       footer={
         <>
           <WaitNotice />
-          <JobFooter job={job} doing="Backing up" action="Save" onPress={save} />
+          <JobFooter job={job} doing={t`Backing up`}>
+            <SaveButtons label={t`Save`} busy={job.busy} onSave={save} />
+          </JobFooter>
         </>
       }
     >
       <Text variant="detail" color="muted">
-        A backup is one encrypted file that holds this whole journal, with its photos. You choose where it
-        goes.
+        {t`A backup is one encrypted file that holds this whole journal, with its photos. You choose where it goes.`}
       </Text>
       <Group padded>
         <PinField
-          label="PIN"
-          problem={say(pinProblem) ?? refusedPin}
+          label={t`PIN`}
+          problem={(tried && pinProblem) || refusedPin}
           editable={!job.busy}
           value={pin}
           onChangeText={(typed) => {
             setPin(typed);
             setRefusedPin(undefined);
           }}
+          onSubmitEditing={kept ? () => save() : undefined}
         />
       </Group>
-      <Group padded>
-        <PassphraseField
-          label="Passphrase"
-          hint={`At least ${SHORTEST_PASSPHRASE} characters. Write it down: without it nobody can open the file, not even you.`}
-          problem={say(passphraseProblem)}
-          shown={shown}
-          editable={!job.busy}
-          value={passphrase}
-          onChangeText={setPassphrase}
+      {kept ? (
+        <KeptPassphrase passphrase={kept} busy={job.busy} />
+      ) : (
+        <NewPassphrase
+          draft={draft}
+          onChange={onChange}
+          tried={tried}
+          busy={job.busy}
+          onSubmit={() => save()}
         />
-        <PassphraseField
-          label="Confirm passphrase"
-          problem={say(repeatProblem)}
-          shown={shown}
-          editable={!job.busy}
-          value={repeat}
-          onChangeText={setRepeat}
-          onSubmitEditing={save}
-        />
-        <Button label="Suggest a strong one" look="secondary" disabled={job.busy} onPress={suggest} />
-      </Group>
-      <Group>
-        <ChoiceRow role="switch" title="Show what I type" checked={shown} onPress={() => setShown(!shown)} />
-      </Group>
+      )}
     </Page>
   );
 }

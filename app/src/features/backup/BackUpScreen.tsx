@@ -1,53 +1,63 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Report } from '@/journal/merge/contents';
 import { setPreference } from '@/journal/preferences';
 import { newStandaloneDatabase } from '@/platform/database/standalone';
+import type { Destination } from '@/platform/files/fileToSave';
 import { backUp } from '@/transfer/backup/backUp';
 import type { MadeBackup } from '@/transfer/backup/backUp';
-import { Button } from '@/ui/Button';
-import { EmptyState, Notice } from '@/ui/states';
-import { Page } from '@/toolkit/Page';
-import { goBack } from '@/toolkit/routes';
-import { useJournal } from '@/toolkit/useJournal';
-import { BackUpForm } from './BackUpForm';
+import { goBack, routes } from '@/toolkit/routes';
 import { useJob } from '@/toolkit/useJob';
-import { holdings, sizeOf } from './wording';
+import { useJournal } from '@/toolkit/useJournal';
+import { BACK_UP_DRAFT } from './backUpDraft';
+import { BackUpForm } from './BackUpForm';
+import { BackUpResult } from './BackUpResult';
+import { useKeptThroughLock } from './useKeptThroughLock';
 
 export function BackUpScreen(): ReactNode {
   const journal = useJournal();
-  const job = useJob('Stopped. No backup was made.');
-  const [made, setMade] = useState<MadeBackup | null>(null);
+  const job = useJob(t`The backup was stopped. No file was made.`);
+  const [draft, change] = useKeptThroughLock(routes.data('backup'), BACK_UP_DRAFT);
+  const [made, setMade] = useState<MadeBackup>();
+  const [isKept, setIsKept] = useState(false);
+  const { unconfirmed } = draft;
 
-  async function make(passphrase: string, report: Report): Promise<void> {
-    const now = Date.now();
-    report(0);
-    const backup = await backUp(journal, newStandaloneDatabase, passphrase, now, report);
-    const outcome = await backup.save();
-    setMade(backup);
-    if (outcome !== 'notKept') await setPreference(journal, 'lastBackupAt', now, now);
+  async function count(madeAt: number): Promise<void> {
+    await setPreference(journal, 'lastBackupAt', madeAt, Date.now());
+    change({ unconfirmed: null });
+    setIsKept(true);
   }
 
-  if (!made) return <BackUpForm job={job} make={make} />;
+  async function save(backup: MadeBackup, to: Destination): Promise<void> {
+    // Noted first, since the journal may lock while the owner is away choosing a place.
+    change({ unconfirmed: { name: backup.name, madeAt: backup.madeAt } });
+    const outcome = await backup.save(to).catch((error: unknown) => {
+      change({ unconfirmed });
+      throw error;
+    });
+    if (outcome === 'kept') await count(backup.madeAt);
+    else if (outcome === 'notKept') change({ unconfirmed });
+  }
 
-  const { activities, contacts, photos } = made.counts;
+  async function make(passphrase: string, to: Destination, report: Report): Promise<void> {
+    report(0);
+    const backup = await backUp(journal, newStandaloneDatabase, passphrase, Date.now(), report);
+    if (draft.keepsPassphrase) await setPreference(journal, 'backupPassphrase', passphrase, Date.now());
+    await save(backup, to).finally(() => setMade(backup));
+  }
+
+  if (!made && (!unconfirmed || (job.busy && job.share !== null)))
+    return <BackUpForm job={job} draft={draft} onChange={change} make={make} />;
+
   return (
-    <Page
-      title="Back up"
-      footer={
-        <>
-          {job.failure ? <Notice problem>{job.failure}</Notice> : null}
-          <Button label="Done" onPress={goBack} />
-          <Button label="Get the file again" look="plain" onPress={() => job.run(() => made.save())} />
-        </>
-      }
-    >
-      <EmptyState
-        icon={ShieldCheck}
-        title="Backup made and checked"
-        message={`${made.name} (${sizeOf(made.size)}) holds ${holdings(activities, contacts, photos)}. Keep it somewhere other than this device, and keep its passphrase apart from it.`}
-      />
-    </Page>
+    <BackUpResult
+      job={job}
+      name={(made ?? unconfirmed)!.name}
+      made={made}
+      outcome={isKept ? 'kept' : unconfirmed ? 'unknown' : 'notKept'}
+      onKept={() => job.run(() => count(unconfirmed!.madeAt).then(goBack))}
+      onSave={(to) => (made ? job.run(() => save(made, to)) : change({ unconfirmed: null }))}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import X from 'lucide-react-native/icons/x';
@@ -17,7 +18,8 @@ import { useJournalQuery } from '@/toolkit/useJournalQuery';
 export function BackupReminder(): ReactNode {
   const journal = useJournal();
   const attempt = useAttempt();
-  const due = useJournalQuery(isBackupDue, [usePreferences()]).data;
+  const { lastBackupAt, reminderDismissedAt } = usePreferences();
+  const due = useJournalQuery(isBackupDue, [lastBackupAt, reminderDismissedAt]).data;
   if (!due) return null;
   return (
     <Group>
@@ -25,13 +27,13 @@ export function BackupReminder(): ReactNode {
         <View style={styles.message}>
           <Row
             icon={Archive}
-            title="Your latest entries have no backup"
+            title={t`Your latest entries have no backup`}
             trailing={null}
             onPress={() => router.navigate(routes.data('backup'))}
           />
         </View>
         <IconButton
-          label="Not now"
+          label={t`Not now`}
           icon={X}
           color="muted"
           onPress={() => attempt(() => setPreference(journal, 'reminderDismissedAt', Date.now(), Date.now()))}

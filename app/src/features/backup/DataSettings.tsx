@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -18,10 +19,9 @@ export function DataSettings({ children }: { children?: ReactNode }): ReactNode 
   const journal = useJournal();
   const attempt = useAttempt();
   const { lastBackupAt } = usePreferences();
-  const lastBackup =
-    lastBackupAt === null
-      ? 'No backup yet: this journal is only on this device.'
-      : `Last backup: ${formatDay(dayOf(lastBackupAt))}.`;
+  const day = lastBackupAt !== null && formatDay(dayOf(lastBackupAt));
+  const lastBackup = day ? t`Last backup: ${day}.` : t`No backup yet: this journal is only on this device.`;
+  const aboutImport = t`Import reads a spreadsheet, contacts, a calendar or Apple Health.`;
 
   async function chooseBackup(): Promise<void> {
     const file = await pickFile();
@@ -29,14 +29,11 @@ export function DataSettings({ children }: { children?: ReactNode }): ReactNode 
   }
 
   return (
-    <Group
-      title="Your data"
-      footer={`${lastBackup}\nImport reads a spreadsheet, contacts, a calendar or Apple Health.`}
-    >
+    <Group title={t`Your data`} footer={`${lastBackup}\n${aboutImport}`}>
       {children}
-      <Row icon={Archive} title="Back up" onPress={() => router.navigate(routes.data('backup'))} />
-      <Row icon={ArchiveRestore} title="Restore" onPress={() => attempt(chooseBackup)} />
-      <Row icon={FileOutput} title="Export" onPress={() => router.navigate(routes.data('export'))} />
+      <Row icon={Archive} title={t`Back up`} onPress={() => router.navigate(routes.data('backup'))} />
+      <Row icon={ArchiveRestore} title={t`Restore`} onPress={() => attempt(chooseBackup)} />
+      <Row icon={FileOutput} title={t`Export`} onPress={() => router.navigate(routes.data('export'))} />
     </Group>
   );
 }

@@ -1,20 +1,35 @@
+import { t } from '@lingui/core/macro';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/states';
+import { Button, IconButton } from '@/ui/Button';
+import { Group } from '@/ui/Group';
+import { Row } from '@/ui/Row';
 import { useLock } from '@/toolkit/useLock';
-import { useEarlyChoice, waitingBackup } from './chosenBackup';
+import { dropWaitingBackup, useEarlyChoice, waitingBackup } from './waitingBackup';
 
 export function FirstRunRestore(): ReactNode {
   const lock = useLock();
-  const choose = useEarlyChoice();
+  const chooseFile = useEarlyChoice();
   const [file, setFile] = useState(waitingBackup.get(lock));
-  if (file) return <Notice>{`First set a PIN for this device. Then ${file.name} opens.`}</Notice>;
+  const choose = (): Promise<void> => chooseFile().then(() => setFile(waitingBackup.get(lock)));
+
+  function drop(): void {
+    dropWaitingBackup(lock);
+    setFile(undefined);
+  }
+
+  if (!file) return <Button label={t`Restore`} look="plain" onPress={choose} />;
   return (
-    <Button
-      label="Restore"
-      look="plain"
-      onPress={() => choose().then(() => setFile(waitingBackup.get(lock)))}
-    />
+    <Group>
+      <Row
+        icon={FileLock}
+        title={file.name}
+        detail={t`First set a PIN for this device. Then this file opens.`}
+        trailing={<IconButton label={t`Do not restore`} icon={X} color="muted" onPress={drop} />}
+      />
+      <Button label={t`Choose another file`} look="plain" onPress={choose} />
+    </Group>
   );
 }

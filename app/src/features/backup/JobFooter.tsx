@@ -1,31 +1,35 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { Notice, Progress } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { numberFormat } from '@/wording/numbers';
 import type { Job } from '@/toolkit/useJob';
 
 interface Props {
   job: Job;
   /** What the job is doing, such as "Restoring". */
   doing: string;
-  action: string;
-  onPress: () => void;
+  /** The buttons that start it. */
+  children: ReactNode;
 }
 
-/** A screen's main button, which gives way to progress and Cancel while its job runs. */
-export function JobFooter({ job, doing, action, onPress }: Props): ReactNode {
-  const { share, failure } = job;
+/** A screen's buttons, which give way to progress and Cancel while its job runs. */
+export function JobFooter({ job: { share, failure, cancel }, doing, children }: Props): ReactNode {
+  const percent = numberFormat({ style: 'percent' }).format(share ?? 0);
   return (
     <>
       {failure ? <Notice problem>{failure}</Notice> : null}
       {share === null ? (
-        <Button label={action} busy={job.busy} onPress={onPress} />
+        children
       ) : (
         <>
-          <Text variant="detail" color="muted" centered>{`${doing}… ${Math.round(share * 100)}%`}</Text>
+          <Text variant="detail" color="muted" centered>
+            {t({ message: `${doing}… ${percent}`, comment: 'Such as “Restoring… 40%”' })}
+          </Text>
           <Progress label={doing} share={share} />
-          <CancelButton onPress={job.cancel} />
+          <CancelButton onPress={cancel} />
         </>
       )}
     </>
@@ -40,7 +44,7 @@ function CancelButton({ onPress }: { onPress: () => void }): ReactNode {
   const [shownAt] = useState(() => performance.now());
   return (
     <Button
-      label="Cancel"
+      label={t`Cancel`}
       look="neutral"
       onPress={() => performance.now() - shownAt > SETTLE_MS && onPress()}
     />

@@ -1,59 +1,73 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { countOf } from '@/domain/text';
+import { problemOf, Refusal } from '@/domain/failure';
 import { dayOf } from '@/domain/time';
+import type { Report } from '@/journal/merge/contents';
 import { changesNothing } from '@/journal/merge/summary';
-import type { MergeSummary } from '@/journal/merge/summary';
 import type { Backup } from '@/transfer/backup/read';
+import { restore } from '@/transfer/backup/restore';
+import type { Preview } from '@/transfer/backup/restore';
+import { Button } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
-import { Group } from '@/ui/Group';
-import { Row } from '@/ui/Row';
 import { Notice } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { holdings } from './wording';
+import { useToast } from '@/ui/toast';
+import { Page } from '@/toolkit/Page';
+import { routes } from '@/toolkit/routes';
+import { useJob } from '@/toolkit/useJob';
+import { useJournal } from '@/toolkit/useJournal';
+import { mergedLine } from '@/parts/person/mergedLine';
+import { holdingsOf } from './counts';
+import { Differences } from './Differences';
+import { JobFooter } from './JobFooter';
+import { MergeCounts } from './MergeCounts';
 
-type Line = [count: number, one: string, many?: string, names?: string[]];
-
-function Lines({ title, footer, lines }: { title: string; footer: string; lines: Line[] }): ReactNode {
-  const shown = lines.filter(([count]) => count > 0);
-  if (shown.length === 0) return null;
-  return (
-    <Group title={title} footer={footer}>
-      {shown.map(([count, one, many, names]) => (
-        <Row key={one} title={countOf(count, one, many)} detail={names?.join(', ')} />
-      ))}
-    </Group>
-  );
+export interface OpenedBackup extends Preview {
+  backup: Backup;
 }
 
-export function RestorePreview({ backup, summary }: { backup: Backup; summary: MergeSummary }): ReactNode {
-  const { activities, contacts, photos } = backup.contents;
-  const { newPeople, changedPeople } = summary;
+export function RestorePreview({ backup, summary, differences }: OpenedBackup): ReactNode {
+  const journal = useJournal();
+  const toast = useToast();
+  const job = useJob(t`Restore was stopped. Nothing was changed.`);
+  const [preferred, setPreferred] = useState<ReadonlySet<string>>(new Set());
+  const day = formatDay(dayOf(backup.madeAt));
+  const holdings = holdingsOf((table) => backup.contents[table].length);
+
+  async function add(report: Report): Promise<void> {
+    report(0);
+    const options = { now: Date.now(), lineFor: mergedLine, preferred };
+    const done = await restore(journal, backup, options, report).catch((error: unknown) => {
+      throw new Refusal({ code: 'nothingRestored', cause: problemOf(error) });
+    });
+    toast({ message: changesNothing(done) ? t`There was nothing new to add.` : t`Backup restored.` });
+    router.dismissTo(routes.home);
+  }
+
   return (
-    <>
+    <Page
+      title={t`Restore`}
+      footer={
+        <JobFooter job={job} doing={t`Restoring`}>
+          <Button label={t`Add to journal`} busy={job.busy} onPress={() => job.run(add)} />
+        </JobFooter>
+      }
+    >
       <Text variant="detail" color="muted">
-        {`This backup was made on ${formatDay(dayOf(backup.madeAt))}. It holds ${holdings(activities.length, contacts.length, photos.length)}.`}
+        {t`This backup was made on ${day}. It holds ${holdings}.`}
       </Text>
-      {changesNothing(summary) && <Notice>There is nothing new in it for this journal.</Notice>}
-      <Lines
-        title="To add"
-        footer="Anyone or anything deleted since this backup was made comes back."
-        lines={[
-          [summary.added.activities, 'activity', 'activities'],
-          [summary.added.photos, 'photo'],
-          [summary.added.tags, 'tag'],
-          [newPeople.length, 'person', 'people', newPeople],
-        ]}
+      {changesNothing(summary) && differences.length === 0 && (
+        <Notice>{t`There is nothing new in it for this journal.`}</Notice>
+      )}
+      <MergeCounts summary={summary} />
+      <Differences
+        differences={differences}
+        preferred={preferred}
+        disabled={job.busy}
+        onChange={setPreferred}
       />
-      <Lines
-        title="To update"
-        footer="Where a record is both here and in the backup, the later edit stays."
-        lines={[
-          [summary.changed.activities, 'activity', 'activities'],
-          [summary.changed.tags, 'tag'],
-          [summary.changed.preferences, 'setting'],
-          [changedPeople.length, 'person', 'people', changedPeople],
-        ]}
-      />
-    </>
+    </Page>
   );
 }

@@ -1,52 +1,48 @@
-import { router } from 'expo-router';
+import { t } from '@lingui/core/macro';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
+import * as v from 'valibot';
 import { Refusal } from '@/domain/failure';
-import { explain } from '@/wording/problems';
-import type { Report } from '@/journal/merge/contents';
-import { changesNothing } from '@/journal/merge/summary';
-import type { MergeSummary } from '@/journal/merge/summary';
 import { newStandaloneDatabase } from '@/platform/database/standalone';
 import { pickFile } from '@/platform/files/pickFile';
 import type { PickedFile } from '@/platform/files/pickedFile';
-import type { Backup } from '@/transfer/backup/read';
-import { mergedLine } from '@/parts/person/mergedLine';
 import { checkLooks, openBackup } from '@/transfer/backup/open';
-import { previewRestore, restore } from '@/transfer/backup/restore';
+import type { Backup } from '@/transfer/backup/read';
+import { previewRestore } from '@/transfer/backup/restore';
 import { Button } from '@/ui/Button';
 import { Group } from '@/ui/Group';
 import { ChoiceRow, Row } from '@/ui/Row';
-import { useToast } from '@/ui/toast';
-import { Gone } from '@/toolkit/Loaded';
+import { explain } from '@/wording/problems';
 import { Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
+import { useJob } from '@/toolkit/useJob';
 import { useJournal } from '@/toolkit/useJournal';
-import { chosenBackup } from './chosenBackup';
+import { mergedLine } from '@/parts/person/mergedLine';
+import { chosenBackup, setChosenBackup } from './chosenBackup';
 import { JobFooter } from './JobFooter';
 import { PassphraseField } from './PassphraseField';
 import { RestorePreview } from './RestorePreview';
-import { useJob } from '@/toolkit/useJob';
-import { sizeOf } from './wording';
+import type { OpenedBackup } from './RestorePreview';
+import { sizeOf } from './sizeOf';
+import { useKeptThroughLock } from './useKeptThroughLock';
 
-interface Opened {
-  backup: Backup;
-  summary: MergeSummary;
-}
+const DRAFT = v.object({ passphrase: v.optional(v.string(), '') });
 
 const letGo = (backup: Backup | undefined): void => void backup?.close().catch(() => undefined);
 
 export function RestoreScreen(): ReactNode {
   const journal = useJournal();
   const job = useJob();
-  const [file, setFile] = useState(() => chosenBackup.take(journal));
-  const [passphrase, setPassphrase] = useState('');
+  const [{ passphrase }, change] = useKeptThroughLock(routes.data('restore'), DRAFT, () =>
+    setChosenBackup(journal, undefined),
+  );
+  // There is none after the app was ended, which a chosen file does not outlive.
+  const [file, setFile] = useState(() => chosenBackup(journal));
   const [shown, setShown] = useState(false);
-  const [opened, setOpened] = useState<Opened | null>(null);
+  const [opened, setOpened] = useState<OpenedBackup>();
   const [misfit, setMisfit] = useState<{ file: PickedFile; problem: string }>();
 
-  useEffect(() => chosenBackup.give(journal, undefined), [journal]);
-  useEffect(() => () => file?.close(), [file]);
   // A file that is plainly something else says so before anyone types a passphrase for it.
   useEffect(
     () => void (file && checkLooks(file).catch((error) => setMisfit({ file, problem: explain(error) }))),
@@ -54,80 +50,74 @@ export function RestoreScreen(): ReactNode {
   );
   useEffect(() => () => letGo(opened?.backup), [opened]);
 
-  if (!file) return <Gone />;
-  if (opened) return <Merge {...opened} />;
+  if (opened) return <RestorePreview {...opened} />;
 
-  const failure = misfit?.file === file ? misfit.problem : job.failure;
+  const failure = misfit && misfit.file === file ? misfit.problem : job.failure;
 
   const open = (): Promise<void> =>
     job.run(async (report) => {
-      if (!passphrase) throw new Refusal('Enter the passphrase that this backup was made with.');
+      if (!file) throw new Refusal({ code: 'noBackupChosen' });
+      if (!passphrase) throw new Refusal({ code: 'noBackupPassphrase' });
       report(0);
       const backup = await openBackup(file, newStandaloneDatabase, passphrase, Date.now(), report);
       try {
-        const { summary } = await previewRestore(journal, backup, { now: Date.now(), lineFor: mergedLine });
+        const preview = await previewRestore(journal, backup, { now: Date.now(), lineFor: mergedLine });
         report(1);
-        setOpened({ backup, summary });
+        setOpened({ backup, ...preview });
       } catch (error) {
         letGo(backup);
         throw error;
       }
     });
 
-  const chooseAnother = (): Promise<void> => job.run(async () => setFile((await pickFile()) ?? file));
+  const choose = (): Promise<void> =>
+    job.run(async () => {
+      const picked = await pickFile();
+      if (!picked) return;
+      setChosenBackup(journal, picked);
+      setFile(picked);
+    });
 
   return (
     <Page
-      title="Restore"
-      footer={<JobFooter job={{ ...job, failure }} doing="Checking" action="Open" onPress={open} />}
+      title={t`Restore`}
+      footer={
+        <JobFooter job={{ ...job, failure }} doing={t({ message: 'Checking', comment: 'A backup file' })}>
+          <Button label={t({ message: 'Open', context: 'a file' })} busy={job.busy} onPress={open} />
+        </JobFooter>
+      }
     >
       <Group>
-        <Row icon={FileLock} title={file.name} detail={sizeOf(file.size)} />
-        <Button label="Choose another file" look="plain" disabled={job.busy} onPress={chooseAnother} />
+        {file && <Row icon={FileLock} title={file.name} detail={sizeOf(file.size)} />}
+        <Button
+          label={file ? t`Choose another file` : t`Choose the file`}
+          look="plain"
+          disabled={job.busy}
+          onPress={choose}
+        />
       </Group>
       <Group padded>
         <PassphraseField
-          label="Passphrase"
-          hint="The one chosen when this backup was made. You will see what it holds before anything is added."
+          label={t`Passphrase`}
+          hint={t`The one chosen when this backup was made. You will see what it holds before anything is added.`}
           shown={shown}
           editable={!job.busy}
           value={passphrase}
           onChangeText={(typed) => {
-            setPassphrase(typed);
+            change({ passphrase: typed });
             job.clearFailure();
           }}
           onSubmitEditing={open}
         />
       </Group>
       <Group>
-        <ChoiceRow role="switch" title="Show what I type" checked={shown} onPress={() => setShown(!shown)} />
+        <ChoiceRow
+          role="switch"
+          title={t`Show what I type`}
+          checked={shown}
+          onPress={() => setShown(!shown)}
+        />
       </Group>
-    </Page>
-  );
-}
-
-function Merge({ backup, summary }: Opened): ReactNode {
-  const journal = useJournal();
-  const toast = useToast();
-  const job = useJob('Restore stopped. Nothing was changed.');
-
-  async function add(report: Report): Promise<void> {
-    report(0);
-    const done = await restore(journal, backup, { now: Date.now(), lineFor: mergedLine }, report).catch(
-      (error: unknown) => {
-        throw new Refusal(`Nothing was changed. ${explain(error)}`);
-      },
-    );
-    toast({ message: changesNothing(done) ? 'There was nothing new to add.' : 'Backup restored.' });
-    router.dismissTo(routes.home);
-  }
-
-  return (
-    <Page
-      title="Restore"
-      footer={<JobFooter job={job} doing="Restoring" action="Add to journal" onPress={() => job.run(add)} />}
-    >
-      <RestorePreview backup={backup} summary={summary} />
     </Page>
   );
 }

@@ -1,38 +1,26 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { Journal } from '@/journal/journal';
-import type { Lock } from '@/lock/lock';
-import { pickFile } from '@/platform/files/pickFile';
 import type { PickedFile } from '@/platform/files/pickedFile';
-import { handOver } from '@/toolkit/handOver';
+import { heldThroughLock } from '@/toolkit/handOver';
 import { routes } from '@/toolkit/routes';
-import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { useLock } from '@/toolkit/useLock';
+import { waitingBackup } from './waitingBackup';
 
-export const chosenBackup = handOver<PickedFile | undefined>();
+const chosen = heldThroughLock<PickedFile | undefined>();
 
-/** A file that was chosen before any journal was open, and waits for a PIN to be set. */
-export const waitingBackup = new WeakMap<Lock<Journal>, PickedFile>();
+export const chosenBackup = chosen.take;
 
-export function startRestore(journal: Journal, file: PickedFile): void {
-  chosenBackup.give(journal, file);
-  router.navigate(routes.data('restore'));
+/** Lets go of the file that was chosen before. */
+export function setChosenBackup(journal: Journal, file: PickedFile | undefined): void {
+  chosen.take(journal)?.close();
+  chosen.give(journal, file);
 }
 
-/** Opens the file chooser, and lets the file wait unless `goOn` answers no. */
-export function useEarlyChoice(): (goOn?: () => Promise<boolean>) => Promise<unknown> {
-  const lock = useLock();
-  const attempt = useAttempt();
-  return (goOn) =>
-    attempt(async () => {
-      const file = await pickFile();
-      if (!file) return;
-      waitingBackup.get(lock)?.close();
-      // Held before the question, whose yes brings up First run.
-      waitingBackup.set(lock, file);
-      if ((await goOn?.()) === false && waitingBackup.delete(lock)) file.close();
-    });
+export function startRestore(journal: Journal, file: PickedFile): void {
+  setChosenBackup(journal, file);
+  router.navigate(routes.data('restore'));
 }
 
 /** Carries on with Restore as soon as the journal that it waited for is open. */

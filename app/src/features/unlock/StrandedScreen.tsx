@@ -3,7 +3,7 @@ import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
-import { useEarlyChoice } from '../backup/chosenBackup';
+import { useEarlyChoice } from '../backup/waitingBackup';
 import { useLock } from '@/toolkit/useLock';
 import { useJob } from '@/toolkit/useJob';
 import { Welcome } from './Welcome';

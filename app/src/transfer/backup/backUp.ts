@@ -18,6 +18,7 @@ type Counts = Record<BackupTable, number>;
 
 export interface MadeBackup extends Pick<StandaloneDatabase, 'save' | 'discard'> {
   name: string;
+  madeAt: number;
   size: number;
   counts: Counts;
 }
@@ -90,7 +91,7 @@ export async function backUp(
     await close();
     if (BACKUP_TABLES.some((table) => contents[table].length !== counts[table]))
       throw refusal('incompleteReadBack');
-    return { name, size: await file.size(), counts, save: file.save, discard: file.discard };
+    return { name, madeAt: now, size: await file.size(), counts, save: file.save, discard: file.discard };
   } catch (error) {
     await file.discard().catch(() => undefined);
     throw error;

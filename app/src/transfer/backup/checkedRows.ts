@@ -72,8 +72,7 @@ export function collectRows(
     absorbed: (row) => row,
     preferences(row) {
       if (version === 1) contents.tests.push(...firstTestIn(row));
-      const isKept = row.name !== 'lastTestDay' && TRAVELLING_PREFERENCES.includes(row.name) && isUsable(row);
-      return isKept ? row : undefined;
+      return TRAVELLING_PREFERENCES.includes(row.name) && isUsable(row) ? row : undefined;
     },
     photos(row) {
       const { id, contactId, sortOrder, createdAt, thumbnail, image } = row as typeof row & Photo;

@@ -18,7 +18,7 @@ export interface RestoreOptions {
   preferred?: ReadonlySet<string>;
 }
 
-export interface RestorePreview {
+export interface Preview {
   summary: MergeSummary;
   differences: Difference[];
 }
@@ -27,7 +27,7 @@ export async function previewRestore(
   journal: Journal,
   { contents: theirs }: Backup,
   { now, lineFor }: RestoreOptions,
-): Promise<RestorePreview> {
+): Promise<Preview> {
   const ours = await readContents(journal);
   const plan = planMerge(ours, theirs, lineFor);
   return { summary: summarise(ours, plan), differences: findDifferences(ours, theirs, plan, now) };
