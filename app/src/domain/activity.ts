@@ -1,8 +1,26 @@
-import type { Activity, Kind, Person, Start } from './records';
+import type { Activity, ActivityValues, Day, Kind, Person, Start, TimeOfDay } from './records';
+import { dayAtWall, timeAtWall, wallOf } from './time';
 
 export type ActivityState = 'planned' | 'unrated' | 'rated' | 'cancelled';
 
 export const KIND_NAMES: Record<Kind, string> = { date: 'Date', sex: 'Sex', both: 'Date with sex' };
+
+/** The fields with a place of their own on screen. */
+type Placed =
+  | keyof Start
+  | 'kind'
+  | 'cancelled'
+  | 'solo'
+  | 'someoneElse'
+  | 'deletedPeople'
+  | 'ratingSkipped'
+  | 'protection'
+  | 'methods'
+  | 'place'
+  | 'notes';
+
+/** Any other is a plain detail, and needs an input in the editor and a row on the activity's page. */
+export type DetailName = Exclude<keyof ActivityValues, Placed>;
 
 export const includesSex = (kind: Kind): boolean => kind !== 'date';
 
@@ -22,3 +40,14 @@ export const namesOf = (people: readonly Pick<Person, 'name'>[]): string =>
 
 export const canTakeRating = (activity: Pick<Activity, 'startAt' | 'cancelled'>, now: number): boolean =>
   !activity.cancelled && !isPlanned(activity, now);
+
+const USUAL_MINUTES = 180;
+
+/** When a friend should expect word: at its end, or after three hours. One with no time is taken as an evening. */
+export function checkInAfter({ day, time, durationMin }: Pick<Activity, 'day' | 'time' | 'durationMin'>): {
+  day: Day;
+  time: TimeOfDay;
+} {
+  const end = wallOf(day, time ?? '19:00') + (durationMin ?? USUAL_MINUTES) * 60_000;
+  return { day: dayAtWall(end), time: timeAtWall(end) };
+}

@@ -1,104 +1,101 @@
 import * as v from 'valibot';
 import { includesSex, isPlanned } from './activity';
-import { checkDayAndTime, checkDuration, checkText, checkNotes, checkStart, checkTagName } from './checks';
+import { checkDayAndTime, checkStart, checkTypedName, checkTypedTagName } from './checks';
+import type { DraftSchema } from './draft';
 import type { MaybeProblem } from './failure';
-import { pickFields } from './fields';
-import { ACTIVITY, BLANK_ACTIVITY, KINDS, PROTECTIONS } from './records';
-import { BLANK_RATING, checkStarsGiven } from './ratingDraft';
+import { draftShapesOf, mapFields, pickFields } from './fields';
+import { withMethod } from './methods';
+import { BLANK_RATING, checkStarsGiven, scoresFor } from './ratingDraft';
 import type { StarsDraft } from './ratingDraft';
-import type { Activity, ActivityEntry, Day, Kind, Person, Protection, Start } from './records';
-import { dayOf, shiftDay, startOn, timeOf } from './time';
+import { ACTIVITY, BLANK_ACTIVITY } from './records';
+import type { Activity, ActivityEntry, ActivityValues, Start } from './records';
+import { plainDigits } from './text';
+import { startOn } from './time';
 
-/** What the Activity Editor holds, as typed. */
-export interface ActivityDraft extends StarsDraft {
-  id: string;
-  kind: Kind;
-  day: string;
-  time: string;
-  duration: string;
-  people: Person[];
-  /** A name that is being typed, and is not among `people` yet. */
-  typedName: string;
-  place: string;
-  notes: string;
-  protection: Protection;
-  tagNames: string[];
-  /** A tag that is being typed. Save takes it as it stands. */
-  typedTag: string;
+declare module './failure' {
+  interface ProblemValues {
+    nobodyChosen: object;
+    nameNotChosen: { name: string };
+    noTime: object;
+  }
 }
 
+type NumberName = Exclude<
+  {
+    [Name in keyof ActivityValues]: number extends ActivityValues[Name] ? Name : never;
+  }[keyof ActivityValues],
+  'startAt'
+>;
+
+const wholeNumber = (typed: string): number => (/^\d+$/.test(typed) ? Number(typed) : NaN);
+
+/** A draft holds each number as it was typed, and this reads it. Any other field is held as it is stored. */
+const NUMBERS: Record<NumberName, (typed: string) => number> = { durationMin: wholeNumber };
+
+const forNumbers = <T>(make: (name: NumberName) => T): Record<NumberName, T> =>
+  Object.fromEntries(Object.keys(NUMBERS).map((name) => [name, make(name as NumberName)])) as never;
+
+/** What the Activity Editor holds, as typed. */
+export interface ActivityDraft
+  extends Omit<ActivityValues, NumberName | 'startAt' | 'time'>, Record<NumberName, string>, StarsDraft {
+  id: string;
+  time: string;
+  people: ActivityEntry['people'];
+  tagNames: string[];
+  /** A name that is being typed, and is not among `people` yet. */
+  typedName: string;
+  /** A tag or a method that is being typed. Save takes it as it stands. */
+  typedTag: string;
+  typedMethod: string;
+}
+
+export type When = Pick<ActivityDraft, 'day' | 'time'>;
+
+const { startAt: _startAt, ...HELD } = ACTIVITY;
 const STARS = v.nullable(v.number());
 
-export const ACTIVITY_DRAFT = v.object({
-  id: v.string(),
-  kind: v.picklist(KINDS),
-  day: v.string(),
-  time: v.string(),
-  duration: v.string(),
-  people: v.array(v.object({ id: v.string(), name: v.string() })),
-  typedName: v.string(),
-  place: v.string(),
-  notes: v.string(),
-  protection: v.picklist(PROTECTIONS),
-  tagNames: v.array(v.string()),
-  typedTag: v.string(),
-  overall: STARS,
-  chemistry: STARS,
-  satisfaction: STARS,
-});
-
-type When = Pick<ActivityDraft, 'day' | 'time'>;
-
-const EVENING = '19:00';
-const NIGHT = '21:00';
-
-/** Now on today, and the evening on any other day. */
-export const startingOn = (day: Day, now: number): When => ({
-  day,
-  time: day === dayOf(now) ? timeOf(now) : EVENING,
-});
-
-export const lastNight = (now: number): When => ({ day: shiftDay(dayOf(now), -1), time: NIGHT });
-
-export const tomorrow = (now: number): When => startingOn(shiftDay(dayOf(now), 1), now);
-
-/** The same people, type and place. Tags and notes were about that one time. */
-export const againLike = ({ people, kind, place }: Activity): Partial<ActivityDraft> => ({
-  people,
-  kind,
-  ...(place && { place }),
-});
-
-export const blankDraft = (id: string, when: When): ActivityDraft => ({
-  id,
-  kind: 'date',
-  ...when,
-  duration: '',
-  people: [],
-  typedName: '',
-  place: '',
-  notes: '',
-  protection: 'unknown',
-  tagNames: [],
-  typedTag: '',
-  overall: null,
-  chemistry: null,
-  satisfaction: null,
-});
+export const ACTIVITY_DRAFT: DraftSchema<ActivityDraft> = {
+  ...v.object({
+    ...draftShapesOf(HELD),
+    ...forNumbers(() => v.string()),
+    id: v.string(),
+    time: v.string(),
+    people: v.array(v.object({ id: v.string(), name: v.string(), howMet: v.optional(v.string()) })),
+    tagNames: v.array(v.string()),
+    typedName: v.string(),
+    typedTag: v.string(),
+    typedMethod: v.string(),
+    overall: STARS,
+    chemistry: STARS,
+    satisfaction: STARS,
+  }),
+  formerNames: { durationMin: 'duration' },
+};
 
 export const draftOf = (activity: Activity): ActivityDraft => ({
-  ...blankDraft(activity.id, { day: activity.day, time: activity.time ?? '' }),
-  kind: activity.kind,
-  duration: String(activity.durationMin ?? ''),
+  ...pickFields(HELD, activity),
+  ...forNumbers((name) => String(activity[name] ?? '')),
+  id: activity.id,
+  time: activity.time ?? '',
   people: activity.people,
-  place: activity.place,
-  notes: activity.notes,
-  protection: activity.protection ?? 'unknown',
   tagNames: activity.tags.map(({ name }) => name),
+  typedName: '',
+  typedTag: '',
+  typedMethod: '',
   overall: activity.rating?.overall ?? null,
   chemistry: activity.rating?.chemistry ?? null,
   satisfaction: activity.rating?.satisfaction ?? null,
 });
+
+export const blankDraft = (id: string, when: When): ActivityDraft =>
+  draftOf({ ...BLANK_ACTIVITY, ...when, id, protection: 'unknown', people: [], tags: [], rating: null });
+
+function numbersOf(draft: ActivityDraft): Record<NumberName, number | null> {
+  return forNumbers((name) => {
+    const typed = plainDigits(draft[name]).trim();
+    return typed ? NUMBERS[name](typed) : null;
+  });
+}
 
 /** Null while the day or the time is not a real one. An untouched start keeps its instant, in whatever zone. */
 function startOf({ day, time: typedTime }: When, stored: Activity | null): Start | null {
@@ -107,23 +104,25 @@ function startOf({ day, time: typedTime }: When, stored: Activity | null): Start
   return checkDayAndTime({ day, time }) ? null : startOn(day, time);
 }
 
-function minutesOf(duration: string): number | null {
-  if (!duration.trim()) return null;
-  return /^\d+$/.test(duration.trim()) ? Number(duration) : NaN;
-}
-
 export function canBeRated(draft: ActivityDraft, stored: Activity | null, now: number): boolean {
   const start = startOf(draft, stored);
-  return !(start && isPlanned(start, now)) && !(stored?.cancelled && !stored.rating);
+  return !(start && isPlanned(start, now)) && !(draft.cancelled && !stored?.rating);
 }
 
-export const hasStars = ({ overall, chemistry, satisfaction, kind }: ActivityDraft): boolean =>
-  Boolean(overall ?? chemistry ?? (includesSex(kind) && satisfaction));
+export const hasStars = (draft: ActivityDraft): boolean => scoresFor(draft).some((score) => draft[score]);
 
-function checkPeople({ people, typedName }: ActivityDraft, stored: Activity | null): MaybeProblem {
-  if (typedName.trim()) return `Choose who “${typedName.trim()}” is, or clear the name.`;
+export const asksProtection = ({ kind, solo }: Pick<Activity, 'kind' | 'solo'>): boolean =>
+  includesSex(kind) && !solo;
+
+const namesAnyone = ({ people, solo, someoneElse }: ActivityDraft | Activity): boolean =>
+  people.length > 0 || solo || someoneElse;
+
+function checkPeople(draft: ActivityDraft, stored: Activity | null): MaybeProblem {
+  const name = draft.typedName.trim();
+  if (name) return checkTypedName(name) ?? { code: 'nameNotChosen', name };
   // One that was imported with nobody, or whose people were deleted, may stay so.
-  return people.length > 0 || stored?.people.length === 0 ? undefined : 'Choose at least one person.';
+  const fine = namesAnyone(draft) || draft.deletedPeople.length > 0 || (stored && !namesAnyone(stored));
+  return fine ? undefined : { code: 'nobodyChosen' };
 }
 
 export function checkActivityDraft(
@@ -132,62 +131,37 @@ export function checkActivityDraft(
   now: number,
 ): Partial<Record<keyof ActivityDraft, MaybeProblem>> {
   const start = startOf(draft, stored);
+  const values = { ...draft, ...numbersOf(draft) };
+  const { typedTag, typedMethod } = draft;
   return {
+    ...mapFields(HELD, ({ check }, name) => check?.(values[name])),
     people: checkPeople(draft, stored),
     day: start ? checkStart(start, now) : checkDayAndTime({ day: draft.day, time: draft.time || null }),
-    time: draft.time || stored?.time === null ? undefined : 'Choose a time.',
-    duration: checkDuration(minutesOf(draft.duration)),
-    place: checkText(draft.place, 'place'),
-    notes: checkNotes(draft.notes),
-    typedTag: draft.typedTag.trim() ? checkTagName(draft.typedTag) : undefined,
-    ...(hasStars(draft) && canBeRated(draft, stored, now) && checkStarsGiven(draft, draft.kind, stored)),
+    time: draft.time || stored?.time === null ? undefined : { code: 'noTime' },
+    typedTag: typedTag.trim() ? checkTypedTagName(typedTag) : undefined,
+    typedMethod: asksProtection(draft) && typedMethod.trim() ? checkTypedName(typedMethod) : undefined,
+    ...(hasStars(draft) && canBeRated(draft, stored, now) && checkStarsGiven(draft, draft, stored)),
   };
-}
-
-/** What saving would throw away, in words, or undefined when nothing. */
-export function lossFromSaving(
-  draft: ActivityDraft,
-  stored: Activity | null,
-  now: number,
-): string | undefined {
-  const rating = stored?.rating?.note ? 'The rating and its note' : 'The rating';
-  const losses: string[] = [];
-  const keepsRating = hasStars(draft) && canBeRated(draft, stored, now);
-  if (hasStars(draft) && !keepsRating)
-    losses.push(`${rating} will be removed, as this is now in the future.`);
-  if (!hasStars(draft) && stored?.rating) losses.push(`${rating} will be removed.`);
-  if (!includesSex(draft.kind)) {
-    const gone = [
-      keepsRating && draft.satisfaction && 'satisfaction',
-      draft.protection !== 'unknown' && 'protection',
-    ];
-    const names = gone.filter(Boolean).join(' and ');
-    if (names)
-      losses.push(`The ${names} that you recorded will be removed, as this is now a date without sex.`);
-  }
-  return losses.join(' ') || undefined;
 }
 
 /** For a draft that has passed `checkActivityDraft`. */
 export function entryOf(draft: ActivityDraft, stored: Activity | null, now: number): ActivityEntry {
-  const { id, kind, people, place, notes, protection, overall, chemistry, satisfaction } = draft;
-  const start = startOf(draft, stored)!;
-  const rescheduled = start.startAt !== stored?.startAt && isPlanned(start, now);
+  const { id, people, overall, chemistry, satisfaction } = draft;
+  // One that was solo already keeps whatever it was imported with.
+  const turnsSolo = draft.solo && !stored?.solo;
+  const scores = turnsSolo
+    ? { chemistry: null, satisfaction: null, seeAgain: null }
+    : { chemistry, satisfaction };
   return {
-    ...pickFields(ACTIVITY, stored ?? BLANK_ACTIVITY),
+    ...pickFields(ACTIVITY, { ...draft, ...numbersOf(draft), ...startOf(draft, stored)! }),
+    methods: withMethod(draft.methods, draft.typedMethod),
+    ...(turnsSolo && { protection: null, methods: [] }),
     id,
-    kind,
-    ...start,
-    durationMin: minutesOf(draft.duration),
-    place,
-    notes,
-    protection,
-    cancelled: Boolean(stored?.cancelled) && !rescheduled,
     people,
     tagNames: [...draft.tagNames, draft.typedTag.trim()].filter(Boolean),
     rating:
       overall && canBeRated(draft, stored, now)
-        ? { ...(stored?.rating ?? BLANK_RATING), overall, chemistry, satisfaction }
+        ? { ...(stored?.rating ?? BLANK_RATING), overall, ...scores }
         : null,
   };
 }

@@ -2,50 +2,53 @@ import * as v from 'valibot';
 import { includesSex } from './activity';
 import { checkNotes } from './checks';
 import type { MaybeProblem } from './failure';
-import { draftShapesOf } from './fields';
+import { blankOf, draftShapesOf } from './fields';
 import { RATING } from './records';
-import type { Activity, Kind, RatingValues } from './records';
+import type { Activity, RatingValues } from './records';
+
+declare module './failure' {
+  interface ProblemValues {
+    noStars: { score: Score };
+  }
+}
 
 export interface RatingDraft extends Omit<RatingValues, 'overall'> {
   overall: number | null;
 }
 
-export type Score = 'overall' | 'chemistry' | 'satisfaction';
+export const SCORES = ['overall', 'chemistry', 'satisfaction'] as const;
+
+export type Score = (typeof SCORES)[number];
 
 export type StarsDraft = Pick<RatingDraft, Score>;
 
 export const RATING_DRAFT = v.object({ ...draftShapesOf(RATING), overall: v.nullable(v.number()) });
 
-export const BLANK_RATING: RatingDraft = {
-  overall: null,
-  chemistry: null,
-  satisfaction: null,
-  seeAgain: null,
-  note: '',
-};
+export const BLANK_RATING: RatingDraft = { ...blankOf(RATING), overall: null };
+
+type Rated = Pick<Activity, 'kind' | 'solo'>;
+
+export function scoresFor({ kind, solo }: Rated): Score[] {
+  if (solo) return ['overall'];
+  return includesSex(kind) ? [...SCORES] : ['overall', 'chemistry'];
+}
 
 /** An editor asks for every score, except one that the stored rating has always been without. */
 export function checkStarsGiven(
-  { overall, chemistry, satisfaction }: StarsDraft,
-  kind: Kind,
-  stored: Pick<Activity, 'kind' | 'rating'> | null,
-): Record<keyof StarsDraft, MaybeProblem> {
-  const neverHadChemistry = stored?.rating?.chemistry === null;
-  const neverHadSatisfaction = stored?.rating?.satisfaction === null && includesSex(stored.kind);
-  return {
-    overall: overall ? undefined : 'Choose 1 to 5 stars for overall.',
-    chemistry: chemistry || neverHadChemistry ? undefined : 'Choose 1 to 5 stars for chemistry.',
-    satisfaction:
-      satisfaction || !includesSex(kind) || neverHadSatisfaction
-        ? undefined
-        : 'Choose 1 to 5 stars for satisfaction.',
-  };
+  stars: StarsDraft,
+  activity: Rated,
+  stored: (Rated & Pick<Activity, 'rating'>) | null,
+): Partial<Record<Score, MaybeProblem>> {
+  const neverHad = (score: Score): boolean =>
+    stored?.rating?.[score] === null && scoresFor(stored).includes(score);
+  const missing = scoresFor(activity).filter((score) => !stars[score] && !neverHad(score));
+  return Object.fromEntries(missing.map((score) => [score, { code: 'noStars', score }]));
 }
 
 export const checkRatingDraft = (
   draft: RatingDraft,
-  activity: Pick<Activity, 'kind' | 'rating'>,
+  activity: Activity,
 ): Partial<Record<keyof RatingDraft, MaybeProblem>> => ({
-  ...checkStarsGiven(draft, activity.kind, activity),
+  ...checkStarsGiven(draft, activity, activity),
   note: checkNotes(draft.note),
 });

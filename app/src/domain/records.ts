@@ -139,8 +139,8 @@ export interface Activity extends ActivityValues {
 export interface ActivityEntry extends ActivityValues {
   /** Chosen before the first save, so that saving twice stores one activity. */
   id: string;
-  /** One who is not in the journal yet becomes a contact. */
-  people: Person[];
+  /** One who is not in the journal yet becomes a contact. The editor gives only those a `howMet`. */
+  people: (Person & { howMet?: string })[];
   tagNames: string[];
   rating: RatingValues | null;
 }

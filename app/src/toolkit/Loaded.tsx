@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback } from 'react';
@@ -21,8 +22,8 @@ export const isReady = <T,>(query: LoadedProps<T>['query']): query is typeof que
 export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
   if (query.error) {
     return (
-      <EmptyState icon={CircleAlert} title="This could not be read" message={explain(query.error)}>
-        <Button label="Try again" look="plain" onPress={query.refetch} />
+      <EmptyState icon={CircleAlert} title={t`This could not be read`} message={explain(query.error)}>
+        <Button label={t`Try again`} look="plain" onPress={query.refetch} />
       </EmptyState>
     );
   }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
@@ -18,9 +19,9 @@ export function TabPage(props: Pick<ScreenProps, 'title' | 'scroll' | 'children'
       aboveTabs
       actions={
         <>
-          <IconButton label="Search" icon={Search} onPress={() => router.navigate(routes.search)} />
-          <IconButton label="Settings" icon={Settings} onPress={() => router.navigate(routes.settings)} />
-          <IconButton label="Lock now" icon={Lock} onPress={lockNow} />
+          <IconButton label={t`Search`} icon={Search} onPress={() => router.navigate(routes.search)} />
+          <IconButton label={t`Settings`} icon={Settings} onPress={() => router.navigate(routes.settings)} />
+          <IconButton label={t`Lock now`} icon={Lock} onPress={lockNow} />
         </>
       }
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { explain } from '@/wording/problems';
 import type { Undo } from '@/journal/journal';
 import { useToast } from '@/ui/toast';
@@ -11,7 +12,8 @@ export function useAttempt(): (write: () => Promise<unknown>) => Promise<boolean
       await write();
       return true;
     } catch (error) {
-      toast({ message: `Nothing was changed. ${explain(error)}` });
+      const cause = explain(error);
+      toast({ message: t`Nothing was changed. ${cause}` });
       return false;
     }
   };
@@ -28,6 +30,6 @@ export function useUndoable(): (
   return (message, write, offer) =>
     attempt(async () => {
       const undo = await write();
-      toast({ message, offer, action: { label: 'Undo', onPress: () => void attempt(undo) } });
+      toast({ message, offer, action: { label: t`Undo`, onPress: () => void attempt(undo) } });
     });
 }

@@ -46,3 +46,20 @@ export function useJournalSnapshot<T>(read: (reader: Reader, now: number) => Pro
     gcTime: 0,
   });
 }
+
+/** A read for what is being typed or chosen in an editor. No write repeats it, and the last result stays up meanwhile. */
+export function useJournalLookup<Args extends unknown[], T>(
+  read: ReadWith<Args, [now: number], T>,
+  args: [...Args],
+  enabled = true,
+): UseQueryResult<T> {
+  const journal = useJournal();
+  return useQuery({
+    queryKey: fixedKey(read, args),
+    queryFn: () => read(journal, ...([...args, Date.now()] as never)),
+    enabled,
+    placeholderData: keepPreviousData,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}

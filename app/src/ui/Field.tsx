@@ -21,12 +21,14 @@ export interface FieldProps {
 }
 
 interface Props extends FieldProps {
+  /** The label and the control share a line where there is room. */
+  inline?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A label above a control, and its problem or hint beneath. The control names itself. */
-export function Field({ label, problem, hint, style, children }: Props): ReactNode {
+export function Field({ label, problem, hint, inline, style, children }: Props): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
   const refusals = problem ? use(RefusalsContext) : 0;
@@ -35,7 +37,7 @@ export function Field({ label, problem, hint, style, children }: Props): ReactNo
   }, [problem, refusals, reveal]);
 
   return (
-    <View ref={view} collapsable={false} style={[styles.field, style]}>
+    <View ref={view} collapsable={false} style={[styles.field, inline && styles.inline, style]}>
       <Text variant="detail" color="muted" strong>
         {label}
       </Text>
@@ -54,4 +56,14 @@ export function Field({ label, problem, hint, style, children }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 2,
+  },
+});

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useRef } from 'react';
 import type { ReactNode } from 'react';
@@ -44,7 +45,7 @@ export function Screen({
       <View style={styles.column}>
         {title || onBack ? (
           <View style={[styles.header, !onBack && styles.largeHeader]}>
-            {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+            {onBack && <IconButton label={t`Back`} icon={ChevronLeft} onPress={onBack} />}
             <Text
               variant={onBack ? 'headline' : 'display'}
               heading={title ? 1 : undefined}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { deleteActivity } from '@/journal/activities/write';
 import { useConfirm } from '@/ui/confirm';
 import { useUndoable } from '@/toolkit/useAttempt';
@@ -10,9 +11,9 @@ export function useDeleteActivity(id: string): () => Promise<boolean> {
   const undoable = useUndoable();
   return async () =>
     (await confirm({
-      title: 'Delete this activity?',
-      message: 'Its notes and rating go with it.',
-      action: 'Delete',
+      title: t`Delete this activity?`,
+      message: t`Its notes and rating go with it.`,
+      action: t`Delete`,
       destructive: true,
-    })) && undoable('Activity deleted', () => deleteActivity(journal, id));
+    })) && undoable(t`Activity deleted`, () => deleteActivity(journal, id));
 }

@@ -12,6 +12,7 @@ const RECENT_DAYS = 30;
 const recentAndUnrated = (now: number): Sql[] => [
   ...conditionsOf({ from: shiftDay(dayOf(now), -RECENT_DAYS) }),
   happenedBy(now),
+  sql`not a.ratingSkipped`,
   sql`not exists (select 1 from ratings where activityId = a.id)`,
 ];
 

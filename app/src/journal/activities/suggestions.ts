@@ -1,7 +1,10 @@
+import sql from 'sql-template-tag';
 import type { Activity, Contact, Person, Tag } from '@/domain/records';
+import { fold, nameKey } from '@/domain/text';
+import { among } from '../sqlParts';
 import type { Reader } from '../store/access';
-import { selectActivities } from './read';
 import { happenedBy } from './filter';
+import { selectActivities } from './read';
 
 export interface PersonChoice extends Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'status'> {
   /** 1 when another contact has the same name. */
@@ -14,66 +17,95 @@ export interface Suggestions {
   places: string[];
   /** Every tag, the recently used first. */
   tags: Tag[];
-  /** The last activity that happened, if its people may be suggested. */
+  /** Of how the latest contacts were met, the commonest first. */
+  howMet: string[];
+  /** The last activity that happened with a contact, unless the owner has since ended it or said no to them. */
   last: Activity | null;
 }
 
-const LATEST = 'latest as (select id, localStart, place from activities order by localStart desc limit 100)';
+const LATEST = sql`latest as (select id, localStart, place from activities order by localStart desc limit 100)`;
 
-const CHOICE = `c.id, c.name, c.nickname, c.howMet, c.status, c.createdAt,
+const CHOICE = sql`c.id, c.name, c.nickname, c.howMet, c.status, c.createdAt,
   exists (select 1 from contacts other where other.nameKey = c.nameKey and other.rowid <> c.rowid) sharesName`;
 
 const NEW_CONTACT_MS = 14 * 24 * 60 * 60 * 1000;
+const MOST_MATCHES = 8;
 
 /** Those last seen, after any who were just added and are yet to be met. */
 const recentPeople = (reader: Reader, now: number): Promise<PersonChoice[]> =>
-  reader.all(
-    `with ${LATEST},
+  reader.query(
+    sql`with ${LATEST},
        seen as (select contactId, max(localStart) at
                 from latest cross join activityPeople on activityId = latest.id group by contactId)
      select ${CHOICE} from contacts c left join seen on seen.contactId = c.id
      where c.status <> 'ended'
-     order by c.createdAt > ? and c.importId is null
+     order by c.createdAt > ${now - NEW_CONTACT_MS} and c.importId is null
                 and not exists (select 1 from activityPeople where contactId = c.id) desc,
               seen.at desc, c.rowid desc
      limit 6`,
-    [now - NEW_CONTACT_MS],
   );
 
+async function lastToRepeat(reader: Reader, now: number): Promise<Activity | null> {
+  const last = sql`(with ${LATEST} select a.id from latest cross join activities a on a.id = latest.id
+    where ${happenedBy(now)} and exists (select 1 from activityPeople where activityId = a.id)
+    order by a.localStart desc, a.rowid desc limit 1)`;
+  const noneEnded = sql`not exists (select 1 from activityPeople p cross join contacts c on c.id = p.contactId
+    where p.activityId = a.id and c.status = 'ended')`;
+  const [activity] = await selectActivities(reader, [sql`a.id = ${last}`, noneEnded], 'desc', 1);
+  return activity && activity.rating?.seeAgain !== 'no' ? activity : null;
+}
+
 export async function readSuggestions(reader: Reader, now: number): Promise<Suggestions> {
-  const [people, places, tags, [last]] = await Promise.all([
+  const [people, places, tags, answers, last] = await Promise.all([
     recentPeople(reader, now),
-    reader.all<{ place: string }>(
-      `with ${LATEST} select place from latest where place <> '' group by place order by max(localStart) desc`,
+    reader.query<{ place: string }>(
+      sql`with ${LATEST} select place from latest where place <> '' group by place order by max(localStart) desc`,
     ),
     listTags(reader),
-    selectActivities(reader, [happenedBy(now)], 'desc', 1),
+    reader.query<{ howMet: string }>(
+      sql`select howMet from (select rowid, howMet from contacts order by rowid desc limit 100)
+       where howMet <> '' group by howMet order by count(*) desc, max(rowid) desc limit 6`,
+    ),
+    lastToRepeat(reader, now),
   ]);
-  const ids = last?.people.map(({ id }) => id) ?? [];
-  const ended = await reader.all(
-    `select 1 from contacts where status = 'ended' and id in (select value from json_each(?))`,
-    [JSON.stringify(ids)],
-  );
   return {
     people,
     places: places.map(({ place }) => place),
     tags,
-    last: last && ids.length > 0 && ended.length === 0 ? last : null,
+    howMet: answers.map(({ howMet }) => howMet),
+    last,
   };
 }
 
 export const listTags = (reader: Reader): Promise<Tag[]> =>
-  reader.all(
-    `with ${LATEST},
+  reader.query(
+    sql`with ${LATEST},
        used as (select tagId, max(localStart) at
                 from latest cross join activityTags on activityId = latest.id group by tagId)
      select id, name, color from tags left join used on tagId = id order by used.at desc, nameKey`,
   );
 
 export const listPersonChoices = (reader: Reader): Promise<PersonChoice[]> =>
-  reader.all(`select ${CHOICE} from contacts c order by c.status = 'ended', c.searchText`);
+  reader.query(sql`select ${CHOICE} from contacts c order by c.status = 'ended', c.searchText`);
+
+export const findPersonChoices = (reader: Reader, ids: readonly string[]): Promise<PersonChoice[]> =>
+  reader.query(sql`select ${CHOICE} from contacts c where c.id in ${among(ids)}`);
+
+/** Everyone of exactly this name, then a few whose name or nickname holds it: first those that start with it. */
+export function matchPeople(reader: Reader, typed: string): Promise<PersonChoice[]> {
+  const key = nameKey(typed);
+  // The first line of a contact's search text is their name and nickname.
+  const at = sql`instr(searchText, ${fold(typed.trim())})`;
+  const order = sql`order by nameKey <> ${key}, status = 'ended', ${at} > 1, searchText`;
+  return reader.query(
+    sql`select ${CHOICE} from contacts c where c.nameKey = ${key} or c.rowid in
+       (select rowid from contacts where ${at} between 1 and instr(searchText || char(10), char(10))
+        ${order} limit ${MOST_MATCHES})
+     ${order}`,
+  );
+}
 
 export async function findPerson(reader: Reader, id: string): Promise<Person | null> {
-  const [person] = await reader.all<Person>('select id, name from contacts where id = ?', [id]);
+  const [person] = await reader.query<Person>(sql`select id, name from contacts where id = ${id}`);
   return person ?? null;
 }

@@ -1,5 +1,5 @@
 import { BLANK_CONTACT } from '@/domain/records';
-import type { ActivityEntry, Person, RatingValues } from '@/domain/records';
+import type { ActivityEntry, RatingValues } from '@/domain/records';
 import { randomId } from '@/platform/crypto/random';
 import { findRow } from '../findRow';
 import type { Journal, Undo } from '../journal';
@@ -8,14 +8,22 @@ import type { Rows } from '../tables';
 import type { Writer } from '../store/access';
 import { ensureTags } from '../tagsByName';
 
-async function setPeople(writer: Writer, activityId: string, people: Person[], now: number): Promise<void> {
+async function setPeople(
+  writer: Writer,
+  activityId: string,
+  people: ActivityEntry['people'],
+  now: number,
+): Promise<void> {
   const ids = [...new Set(people.map(({ id }) => id))];
   const known = await writer.select('contacts', { id: ids });
   await writer.create(
     'contacts',
     people
       .filter((person) => !known.some(({ id }) => id === person.id))
-      .map(({ id, name }) => ({ ...newRow(now, id), ...contactColumns({ ...BLANK_CONTACT, name }, now) })),
+      .map(({ id, name, howMet = '' }) => ({
+        ...newRow(now, id),
+        ...contactColumns({ ...BLANK_CONTACT, name, howMet }, now),
+      })),
   );
   await writer.destroy('activityPeople', { activityId });
   await writer.create(
@@ -70,14 +78,34 @@ export function rateActivity(journal: Journal, id: string, rating: RatingValues,
   );
 }
 
-export function setCancelled(journal: Journal, id: string, cancelled: boolean, now: number): Promise<void> {
+function setFlag(
+  journal: Journal,
+  id: string,
+  flag: 'cancelled' | 'ratingSkipped',
+  on: boolean,
+  now: number,
+): Promise<Undo> {
   return journal.write(async (writer) => {
-    await writer.update('activities', (await findRow(writer, 'activities', id)).id, {
-      cancelled,
-      updatedAt: now,
-    });
+    const before = await findRow(writer, 'activities', id);
+    await writer.update('activities', id, { [flag]: on, updatedAt: now });
+    return () =>
+      journal.write(async (undo) => {
+        const { updatedAt } = await findRow(undo, 'activities', id);
+        // An edit made in the meantime keeps its own time.
+        await undo.update('activities', id, {
+          [flag]: before[flag],
+          updatedAt: updatedAt === now ? before.updatedAt : updatedAt,
+        });
+      });
   });
 }
+
+export const setCancelled = (journal: Journal, id: string, cancelled: boolean, now: number): Promise<Undo> =>
+  setFlag(journal, id, 'cancelled', cancelled, now);
+
+/** It stays unrated, and is no longer counted among those that await a rating. */
+export const skipRating = (journal: Journal, id: string, now: number): Promise<Undo> =>
+  setFlag(journal, id, 'ratingSkipped', true, now);
 
 export function deleteActivity(journal: Journal, id: string): Promise<Undo> {
   return journal.write(async (writer) => {

@@ -46,12 +46,24 @@ export function KindBadge({ kind, state, size = 40 }: KindBadgeProps): ReactNode
 export const KindDot = memo(function KindDot({
   kind,
   planned,
+  large,
 }: {
   kind: Kind;
   planned?: boolean;
+  large?: boolean;
 }): ReactNode {
   const styles = useStyles();
-  return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], planned && styles.planned]} />;
+  return (
+    <View
+      testID={`dot-${kind}`}
+      style={[
+        styles.dot,
+        styles[kind],
+        large && (kind === 'both' ? styles.largeBoth : styles.large),
+        planned && styles.planned,
+      ]}
+    />
+  );
 });
 
 const useStyles = makeStyles((colors) => {
@@ -62,6 +74,8 @@ const useStyles = makeStyles((colors) => {
     date: filled('date'),
     sex: { ...filled('sex'), borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
     both: { ...filled('both'), width: 13 },
+    large: { width: 12, height: 12, borderWidth: 2 },
+    largeBoth: { width: 19, height: 12, borderWidth: 2 },
     planned: { backgroundColor: 'transparent' },
   };
 });

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { blankDraft, draftOf, startingOn, tomorrow } from '@/domain/activityDraft';
+import { startingOn, tomorrow } from '@/domain/activityChanges';
+import { blankDraft, draftOf } from '@/domain/activityDraft';
 import { dayOf } from '@/domain/time';
 import { findActivity } from '@/journal/activities/read';
 import { findPerson, readSuggestions } from '@/journal/activities/suggestions';

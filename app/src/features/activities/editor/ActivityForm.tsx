@@ -1,49 +1,37 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  ACTIVITY_DRAFT,
-  canBeRated,
-  checkActivityDraft,
-  entryOf,
-  hasStars,
-  lossFromSaving,
-} from '@/domain/activityDraft';
+import { StyleSheet, View } from 'react-native';
+import { ACTIVITY_DRAFT, checkActivityDraft, entryOf } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
-import { KINDS } from '@/domain/records';
+import { lossesFromSaving } from '@/domain/activityLosses';
 import type { Activity } from '@/domain/records';
 import type { Suggestions } from '@/journal/activities/suggestions';
 import { saveActivity } from '@/journal/activities/write';
+import { whenOf } from '@/parts/activity/wording';
+import { EditorPage } from '@/toolkit/editor/EditorPage';
+import { useEditor } from '@/toolkit/editor/useEditor';
+import { goBack } from '@/toolkit/routes';
+import type { EditorRoute } from '@/toolkit/routes';
+import { useJournal } from '@/toolkit/useJournal';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/Group';
-import { Segmented } from '@/ui/Segmented';
+import { useToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
-import { useDraft } from '@/toolkit/editor/binding';
-import { EditorPage } from '@/toolkit/editor/EditorPage';
-import { goBack } from '@/toolkit/routes';
-import type { EditorRoute } from '@/toolkit/routes';
-import { useEditor } from '@/toolkit/editor/useEditor';
-import { useJournal } from '@/toolkit/useJournal';
-import { useNow } from '@/toolkit/useNow';
-import { KIND_ICONS } from '@/parts/activity/kinds';
-import { StarsFields } from '../rate/StarsFields';
+import { lossesInWords } from '@/wording/editors';
 import { useActivityScreens } from '../useActivityScreens';
 import { useDeleteActivity } from '../useDeleteActivity';
+import { CancelledField } from './CancelledField';
 import { DetailFields } from './DetailFields';
+import { HowMetFields } from './HowMetFields';
+import { KindField } from './KindField';
 import { PeopleField } from './PeopleField';
+import { ProtectionFields } from './ProtectionFields';
+import { RatingFields } from './RatingFields';
 import { WhenField } from './WhenField';
 
-const KIND_LABELS = { date: 'Date', sex: 'Sex', both: 'Both' };
-const KIND_OPTIONS = KINDS.map((kind) => ({
-  value: kind,
-  label: KIND_LABELS[kind],
-  icon: KIND_ICONS[kind],
-  color: kind,
-}));
-const NO_STARS = { overall: null, chemistry: null, satisfaction: null };
-
-export interface ActivityFormProps {
+interface Props {
   route: EditorRoute;
   initial: ActivityDraft;
   /** Null for a new activity. */
@@ -51,13 +39,25 @@ export interface ActivityFormProps {
   suggestions: Suggestions;
 }
 
-export function ActivityForm({ route, initial, stored, suggestions }: ActivityFormProps): ReactNode {
+export function ActivityForm({ route, initial, stored, suggestions }: Props): ReactNode {
   const journal = useJournal();
   const confirm = useConfirm();
-  const now = useNow();
+  const toast = useToast();
   const countScreens = useActivityScreens(initial.id);
   const deleteActivity = useDeleteActivity(initial.id);
   const backToList = (): void => (countScreens() > 1 ? router.dismiss(countScreens()) : goBack());
+
+  async function mayLose(draft: ActivityDraft): Promise<boolean> {
+    const losses = lossesFromSaving(draft, stored, Date.now());
+    if (losses.length === 0) return true;
+    return confirm({
+      title: t`Save and remove?`,
+      message: lossesInWords(losses),
+      action: t`Save anyway`,
+      cancel: t`Keep editing`,
+      destructive: true,
+    });
+  }
 
   const editor = useEditor({
     route,
@@ -65,44 +65,34 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
     schema: ACTIVITY_DRAFT,
     check: (draft) => checkActivityDraft(draft, stored, Date.now()),
     async save(draft) {
-      const loss = lossFromSaving(draft, stored, Date.now());
-      const question = {
-        title: 'Save and remove?',
-        message: loss,
-        action: 'Save anyway',
-        cancel: 'Keep editing',
-        destructive: true,
-      };
-      if (loss && !(await confirm(question))) return false;
-      await saveActivity(journal, entryOf(draft, stored, Date.now()), Date.now());
+      if (!(await mayLose(draft))) return false;
+      const entry = entryOf(draft, stored, Date.now());
+      await saveActivity(journal, entry, Date.now());
+      // Its row may be out of sight: on another day, behind a filter, or far down the list.
+      const when = whenOf(entry, Date.now());
+      toast({ message: t({ message: `Saved for ${when}`, comment: 'The day and time of an activity' }) });
       return true;
     },
     onSaved: backToList,
   });
-  const { change } = editor;
-  const kind = useDraft(editor, (draft) => draft.kind);
-  const rateable = useDraft(editor, (draft) => canBeRated(draft, stored, now));
-  const starred = useDraft(editor, hasStars);
 
   return (
-    <EditorPage editor={editor} title={stored ? 'Edit activity' : 'New activity'}>
-      <View style={{ gap: space.md }}>
-        <Segmented label="Type" options={KIND_OPTIONS} value={kind} onChange={(kind) => change({ kind })} />
+    <EditorPage editor={editor} title={stored ? t`Edit activity` : t`New activity`}>
+      <View style={styles.essentials}>
+        <KindField editor={editor} />
+        {stored?.cancelled && <CancelledField editor={editor} />}
         <Group padded>
-          <PeopleField editor={editor} recent={suggestions.people} last={stored ? null : suggestions.last} />
+          <PeopleField editor={editor} suggestions={suggestions} stored={stored} />
+          <HowMetFields editor={editor} answers={suggestions.howMet} />
+          <ProtectionFields editor={editor} />
           <WhenField editor={editor} shortcuts={!stored} />
-          {rateable && (
-            <View>
-              <StarsFields kind={kind} editor={editor} />
-              {starred && <Button label="Clear stars" look="plain" onPress={() => change(NO_STARS)} />}
-            </View>
-          )}
+          <RatingFields editor={editor} stored={stored} />
         </Group>
       </View>
       <DetailFields editor={editor} suggestions={suggestions} />
       {stored && (
         <Button
-          label="Delete"
+          label={t`Delete`}
           look="danger"
           onPress={async () => (await deleteActivity()) && editor.leave(backToList)}
         />
@@ -110,3 +100,5 @@ export function ActivityForm({ route, initial, stored, suggestions }: ActivityFo
     </EditorPage>
   );
 }
+
+const styles = StyleSheet.create({ essentials: { gap: space.md } });

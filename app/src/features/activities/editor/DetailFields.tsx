@@ -1,67 +1,35 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { t } from '@lingui/core/macro';
+import { Fragment } from 'react';
 import type { ReactNode } from 'react';
-import { includesSex } from '@/domain/activity';
+import type { DetailName } from '@/domain/activity';
 import type { ActivityDraft } from '@/domain/activityDraft';
-import { PROTECTIONS } from '@/domain/records';
-import { fold } from '@/domain/text';
 import type { Suggestions } from '@/journal/activities/suggestions';
-import { Chip, Chips } from '@/ui/Chip';
-import { Field } from '@/ui/Field';
-import { Group } from '@/ui/Group';
-import { Segmented } from '@/ui/Segmented';
-import { Input } from '@/ui/TextField';
-import { DraftText, useDraft, useDraftField } from '@/toolkit/editor/binding';
+import { DraftText } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
-import { ANSWER_NAMES } from '@/parts/activity/wording';
+import { Group } from '@/ui/Group';
+import { PlaceField } from './PlaceField';
 import { TagsField } from './TagsField';
 
-const PROTECTION_OPTIONS = PROTECTIONS.map((value) => ({ value, label: ANSWER_NAMES[value] }));
-const MOST_PLACES = 4;
-
-export function DetailFields({
-  editor,
-  suggestions,
-}: {
+interface Props {
   editor: Editor<ActivityDraft>;
   suggestions: Suggestions;
-}): ReactNode {
-  const { change } = editor;
-  const typed = useDraftField(editor, 'place');
-  const protection = useDraftField(editor, 'protection');
-  const kind = useDraft(editor, (draft) => draft.kind);
-  const places = suggestions.places
-    .filter((place) => place !== typed.value && fold(place).includes(fold(typed.value.trim())))
-    .slice(0, MOST_PLACES);
+}
+
+/** All that may be left empty. */
+export function DetailFields({ editor, suggestions }: Props): ReactNode {
+  const inputs: Record<'tags' | 'place' | 'notes' | DetailName, ReactNode> = {
+    tags: <TagsField editor={editor} tags={suggestions.tags} />,
+    place: <PlaceField editor={editor} places={suggestions.places} />,
+    notes: <DraftText editor={editor} name="notes" label={t`Notes`} multiline />,
+    durationMin: (
+      <DraftText editor={editor} name="durationMin" label={t`Duration in minutes`} inputMode="numeric" />
+    ),
+  };
   return (
     <Group padded>
-      {includesSex(kind) && (
-        <Field label="Protection used">
-          <Segmented
-            label="Protection used"
-            options={PROTECTION_OPTIONS}
-            value={protection.value}
-            onChange={protection.onChange}
-          />
-        </Field>
-      )}
-      <Field label="Place" problem={typed.problem}>
-        <Input
-          label="Place"
-          wrong={Boolean(typed.problem)}
-          value={typed.value}
-          onChangeText={(place) => change({ place })}
-        />
-        {places.length > 0 && (
-          <Chips>
-            {places.map((place) => (
-              <Chip key={place} label={place} icon={MapPin} onPress={() => change({ place })} />
-            ))}
-          </Chips>
-        )}
-      </Field>
-      <DraftText editor={editor} name="notes" label="Notes" multiline />
-      <TagsField editor={editor} tags={suggestions.tags} />
-      <DraftText editor={editor} name="duration" label="Duration in minutes" inputMode="numeric" />
+      {Object.entries(inputs).map(([name, input]) => (
+        <Fragment key={name}>{input}</Fragment>
+      ))}
     </Group>
   );
 }

@@ -1,116 +1,141 @@
-import Repeat from 'lucide-react-native/icons/repeat';
+import { t } from '@lingui/core/macro';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useCallback, useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { namesOf } from '@/domain/activity';
-import { againLike } from '@/domain/activityDraft';
+import { withPeople } from '@/domain/activityChanges';
 import type { ActivityDraft } from '@/domain/activityDraft';
-import { checkName } from '@/domain/checks';
+import { checkTypedName } from '@/domain/checks';
 import type { Activity, Person } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import type { PersonChoice } from '@/journal/activities/suggestions';
+import { findPersonChoices, matchPeople } from '@/journal/activities/suggestions';
+import type { Suggestions } from '@/journal/activities/suggestions';
+import { distinction } from '@/parts/person/personChoices';
 import { randomId } from '@/platform/crypto/random';
+import { useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
+import { useJournal } from '@/toolkit/useJournal';
+import { useJournalLookup } from '@/toolkit/useJournalQuery';
 import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Input } from '@/ui/TextField';
-import { Avatar } from '@/parts/person/Avatar';
-import { useDraftField } from '@/toolkit/editor/binding';
-import type { Editor } from '@/toolkit/editor/useEditor';
-import { distinction, peopleMatching, usePersonChoices } from '@/parts/person/personChoices';
 import { say } from '@/wording/problems';
+import { AgainChip } from './AgainChip';
+import { PersonChip, UnnamedChips } from './personChips';
 
-const MOST_MATCHES = 8;
+type Chosen = ActivityDraft['people'][number];
+
+const isNew = (person: Chosen): boolean => person.howMet !== undefined;
+
+const has = (people: readonly Person[], { id }: Person): boolean => people.some((person) => person.id === id);
 
 interface Props {
   editor: Editor<ActivityDraft>;
-  recent: PersonChoice[];
-  /** The activity that one tap repeats. */
-  last: Activity | null;
+  suggestions: Suggestions;
+  stored: Activity | null;
 }
 
-export function PeopleField({ editor, recent, last }: Props): ReactNode {
+export function PeopleField({ editor, suggestions: { people: recent, last }, stored }: Props): ReactNode {
+  const journal = useJournal();
   const { value: people, problem } = useDraftField(editor, 'people');
-  const typedName = useDraftField(editor, 'typedName').value;
-  const name = typedName.trim();
-  const isRecent = ({ id }: Person): boolean => recent.some((person) => person.id === id);
-  const isChosen = ({ id }: Person): boolean => people.some((person) => person.id === id);
+  const typed = useDraftField(editor, 'typedName');
+  const name = typed.value.trim();
+  const nameProblem = name ? say(checkTypedName(name)) : undefined;
   const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
-  const needsEveryone = name !== '' || !people.every(isRecent);
-  const choices = usePersonChoices(needsEveryone && !editor.hasLeft());
-  // What an earlier editor read lacks whoever was added since, and Return would add them a second time.
-  const everyone = needsEveryone && !choices.isStale ? choices.data : undefined;
-  const known = everyone ?? recent;
 
-  const matches = name ? peopleMatching(known, name) : [];
-  const namesakes = matches.filter(isNamesake);
-  const nameProblem = name ? checkName(name) : undefined;
-  const offered: Person[] = name ? [...new Set([...namesakes, ...matches.slice(0, MOST_MATCHES)])] : recent;
-  const shown = [...offered, ...people.filter(({ id }) => !offered.some((person) => person.id === id))];
+  const found = useJournalLookup(matchPeople, [name], name !== '').data;
+  const otherIds = people.filter((person) => !isNew(person) && !has(recent, person)).map(({ id }) => id);
+  const others = useJournalLookup(findPersonChoices, [otherIds], otherIds.length > 0).data;
+  // The recent ones stay until the first matches are read, so that the form does not jump twice.
+  const offered = (name && found) || recent;
+  const shown = [...offered, ...people.filter((person) => !has(offered, person))];
 
-  function choose({ id, name: chosenName }: Person): void {
-    editor.change({
-      people: [...people.filter((person) => person.id !== id), { id, name: chosenName }],
-      typedName: '',
-    });
+  function detailOf(person: Person): string | undefined {
+    const choice = [...offered, ...recent, ...(others ?? [])].find(({ id }) => id === person.id);
+    if (choice) return distinction(choice);
+    return isNew(person)
+      ? t({ message: 'new', comment: 'After the name of a contact who is not saved yet' })
+      : undefined;
   }
+
+  const choose = useCallback(
+    (person: Chosen) => editor.change({ ...withPeople(editor.draft(), [person]), typedName: '' }),
+    [editor],
+  );
+  const toggle = useCallback(
+    (person: Person) => {
+      const draft = editor.draft();
+      // With a name typed, a tap says who that is.
+      if (!has(draft.people, person) || nameKey(draft.typedName) === nameKey(person.name)) {
+        choose({ id: person.id, name: person.name });
+      } else editor.change({ people: draft.people.filter(({ id }) => id !== person.id) });
+    },
+    [editor, choose],
+  );
+  const addNew = (): void => choose({ id: randomId(), name, howMet: '' });
 
   async function submit(): Promise<void> {
     if (!name || nameProblem) return;
-    // Return may be pressed before the contacts have been read.
-    const all = everyone ?? (await choices.refetch()).data;
-    const same = all?.filter(isNamesake);
-    if (same && same.length <= 1) choose(same[0] ?? { id: randomId(), name });
+    // Return may be pressed before the matches have been read. If they cannot be, the chips still serve.
+    const contacts = await matchPeople(journal, name).catch(() => null);
+    if (!contacts || editor.draft().typedName.trim() !== name) return;
+    const same = [...contacts, ...editor.draft().people.filter((person) => !has(contacts, person))].filter(
+      isNamesake,
+    );
+    if (same.length === 0) addNew();
+    else if (same.length === 1) toggle(same[0]!);
   }
+
+  function hint(): string | undefined {
+    const namesake = name && shown.find(isNamesake);
+    if (!namesake) return undefined;
+    const taken = namesake.name;
+    return has(people, namesake)
+      ? t`${taken} is on this activity already.`
+      : t`You already have a contact named ${taken}.`;
+  }
+
+  const standing = useMemo(
+    () => (
+      <>
+        <UnnamedChips editor={editor} deletedPeople={stored?.deletedPeople ?? []} />
+        {last && !stored && <AgainChip editor={editor} last={last} />}
+      </>
+    ),
+    [editor, last, stored],
+  );
 
   return (
     <Field
-      label="With"
-      problem={say(nameProblem) ?? problem}
-      hint={namesakes[0] && `You already have a contact named ${namesakes[0].name}.`}
+      label={t({ message: 'With', comment: 'Above the people of an activity' })}
+      problem={nameProblem ?? problem}
+      hint={hint()}
     >
       <Input
-        label="Find or add a person"
+        label={t`Find or add a person`}
         placeholder={
-          recent.length > 0 ? 'Find someone, or add a new contact' : 'Type a name to add a new contact'
+          recent.length > 0 ? t`Find someone, or add a new contact` : t`Type a name to add a new contact`
         }
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        wrong={Boolean(say(nameProblem) ?? problem)}
-        value={typedName}
-        onChangeText={(text) => editor.change({ typedName: text })}
+        wrong={Boolean(nameProblem ?? problem)}
+        value={typed.value}
+        onChangeText={typed.onChange}
         onSubmitEditing={submit}
       />
       <Chips>
-        {shown.map((person) => {
-          const choice = known.find(({ id }) => id === person.id);
-          return (
-            <Chip
-              key={person.id}
-              label={person.name}
-              detail={choice ? distinction(choice) : everyone && 'new'}
-              leading={<Avatar person={person} size={24} />}
-              pressed={isChosen(person)}
-              onPress={() =>
-                isChosen(person)
-                  ? editor.change({ people: people.filter(({ id }) => id !== person.id) })
-                  : choose(person)
-              }
-            />
-          );
-        })}
+        {shown.map((person) => (
+          <PersonChip
+            key={person.id}
+            person={person}
+            detail={detailOf(person)}
+            pressed={has(people, person)}
+            onPress={toggle}
+          />
+        ))}
+        {!name && standing}
         {name && !nameProblem ? (
-          <Chip
-            label={`New contact “${name}”`}
-            icon={UserPlus}
-            onPress={() => choose({ id: randomId(), name })}
-          />
-        ) : null}
-        {last && !name ? (
-          <Chip
-            label={`Again with ${namesOf(last.people)}`}
-            icon={Repeat}
-            onPress={() => editor.change(againLike(last))}
-          />
+          <Chip label={t`New contact “${name}”`} icon={UserPlus} onPress={addNew} />
         ) : null}
       </Chips>
     </Field>

@@ -1,64 +1,99 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo, useCallback, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import type { ActivityDraft } from '@/domain/activityDraft';
-import { checkTagName } from '@/domain/checks';
+import { checkTypedTagName } from '@/domain/checks';
 import type { Tag } from '@/domain/records';
 import { fold, nameKey } from '@/domain/text';
+import { useDraftField } from '@/toolkit/editor/binding';
+import type { Editor } from '@/toolkit/editor/useEditor';
 import { Chip, Chips, Dot } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Input } from '@/ui/TextField';
-import { useDraftField } from '@/toolkit/editor/binding';
-import type { Editor } from '@/toolkit/editor/useEditor';
+import { useFirstFew } from '@/ui/useFirstFew';
 import { say } from '@/wording/problems';
 
 const MOST_OFFERED = 8;
 
-export function TagsField({ editor, tags }: { editor: Editor<ActivityDraft>; tags: Tag[] }): ReactNode {
-  const tagNames = useDraftField(editor, 'tagNames').value;
-  const typedTag = useDraftField(editor, 'typedTag').value;
-  const typed = typedTag.trim();
-  const problem = typed ? checkTagName(typed) : undefined;
-  const existing = (name: string): Tag | undefined => tags.find((tag) => nameKey(tag.name) === nameKey(name));
-  const offered = tags.filter(({ name }) => fold(name).includes(fold(typed))).slice(0, MOST_OFFERED);
-  const shown = new Set([...offered.map(({ name }) => name), ...tagNames]);
+interface TagChipProps {
+  name: string;
+  color: string | undefined;
+  pressed: boolean;
+  onPress: (name: string) => void;
+}
 
-  function add(name: string): void {
-    const others = tagNames.filter((other) => nameKey(other) !== nameKey(name));
-    editor.change({ tagNames: [...others, existing(name)?.name ?? name], typedTag: '' });
-  }
+const TagChip = memo(function TagChip({ name, color, pressed, onPress }: TagChipProps): ReactNode {
+  return (
+    <Chip
+      label={name}
+      leading={color && <Dot color={color} />}
+      pressed={pressed}
+      onPress={() => onPress(name)}
+    />
+  );
+});
+
+export function TagsField({ editor, tags }: { editor: Editor<ActivityDraft>; tags: Tag[] }): ReactNode {
+  const chosen = useDraftField(editor, 'tagNames').value;
+  const input = useDraftField(editor, 'typedTag');
+  const typed = input.value.trim();
+  const problem = typed ? say(checkTypedTagName(typed)) : undefined;
+
+  const byKey = useMemo(() => new Map(tags.map((tag) => [nameKey(tag.name), tag])), [tags]);
+  const folded = useMemo(() => tags.map(({ name }) => ({ name, text: fold(name) })), [tags]);
+  const wanted = fold(typed);
+  const offered = folded.filter(({ text }) => text.includes(wanted)).slice(0, MOST_OFFERED);
+  // An import can give one activity hundreds. The one that was just added must be among those shown.
+  const [latest, more] = useFirstFew([...chosen].reverse());
+  const shown = new Set([...offered.map(({ name }) => name), ...latest.reverse()]);
+
+  const add = useCallback(
+    (name: string) => {
+      const key = nameKey(name);
+      const others = editor.draft().tagNames.filter((other) => nameKey(other) !== key);
+      editor.change({ tagNames: [...others, byKey.get(key)?.name ?? name], typedTag: '' });
+    },
+    [editor, byKey],
+  );
+  const toggle = useCallback(
+    (name: string) => {
+      const { tagNames } = editor.draft();
+      if (tagNames.includes(name)) editor.change({ tagNames: tagNames.filter((other) => other !== name) });
+      else add(name);
+    },
+    [editor, add],
+  );
 
   return (
-    <Field label="Tags" problem={say(problem)}>
+    <Field label={t`Tags`} problem={problem}>
       <Input
-        label="Tags"
-        placeholder="Type a tag"
+        label={t`Tags`}
+        placeholder={t`Type a tag`}
         autoCapitalize="none"
         returnKeyType="done"
         wrong={Boolean(problem)}
-        value={typedTag}
-        onChangeText={(text) => editor.change({ typedTag: text })}
+        value={input.value}
+        onChangeText={input.onChange}
         onSubmitEditing={() => typed && !problem && add(typed)}
       />
-      <Chips>
-        {[...shown].map((name) => {
-          const chosen = tagNames.includes(name);
-          const color = existing(name)?.color;
-          return (
-            <Chip
+      {(shown.size > 0 || typed !== '') && (
+        <Chips>
+          {[...shown].map((name) => (
+            <TagChip
               key={name}
-              label={name}
-              leading={color && <Dot color={color} />}
-              pressed={chosen}
-              onPress={() =>
-                chosen ? editor.change({ tagNames: tagNames.filter((other) => other !== name) }) : add(name)
-              }
+              name={name}
+              color={byKey.get(nameKey(name))?.color}
+              pressed={chosen.includes(name)}
+              onPress={toggle}
             />
-          );
-        })}
-        {typed && !problem && !existing(typed) ? (
-          <Chip label={`New tag “${typed}”`} icon={Plus} onPress={() => add(typed)} />
-        ) : null}
-      </Chips>
+          ))}
+          {typed && !problem && !byKey.has(nameKey(typed)) ? (
+            <Chip label={t`New tag “${typed}”`} icon={Plus} onPress={() => add(typed)} />
+          ) : null}
+        </Chips>
+      )}
+      {more}
     </Field>
   );
 }

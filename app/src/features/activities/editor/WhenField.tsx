@@ -1,59 +1,59 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Sunrise from 'lucide-react-native/icons/sunrise';
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lastNight, tomorrow } from '@/domain/activityDraft';
-import type { ActivityDraft } from '@/domain/activityDraft';
+import { lastNight, movedTo, tomorrow } from '@/domain/activityChanges';
+import type { When , ActivityDraft } from '@/domain/activityDraft';
+import type { Editor } from '@/toolkit/editor/useEditor';
+import { useDraftField } from '@/toolkit/editor/binding';
 import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
-import { useDraftField } from '@/toolkit/editor/binding';
-import type { Editor } from '@/toolkit/editor/useEditor';
 
-interface Props {
+export function WhenField({
+  editor,
+  shortcuts,
+}: {
   editor: Editor<ActivityDraft>;
   shortcuts: boolean;
-}
-
-export function WhenField({ editor, shortcuts }: Props): ReactNode {
-  const { change } = editor;
+}): ReactNode {
   const day = useDraftField(editor, 'day');
   const time = useDraftField(editor, 'time');
+  const move = (when: Partial<When>): void => editor.change(movedTo(when));
   return (
-    <Field label="When" problem={day.problem ?? time.problem}>
+    <Field label={t`When`} problem={day.problem ?? time.problem} inline>
+      {shortcuts && (
+        <Chips>
+          <Chip label={t`Last night`} onPress={() => move(lastNight(Date.now()))} />
+          <Chip label={t`Tomorrow`} onPress={() => move(tomorrow(Date.now()))} />
+        </Chips>
+      )}
       <View style={styles.row}>
         <View style={styles.day}>
           <WhenInput
             mode="date"
-            label="Day"
+            label={t`Day`}
             value={day.value}
             wrong={Boolean(day.problem)}
-            onChange={day.onChange}
+            onChange={(picked) => picked !== day.value && move({ day: picked })}
           />
         </View>
         <View style={styles.time}>
           <WhenInput
             mode="time"
-            label="Time"
+            label={t({ message: 'Time', context: 'of day' })}
             value={time.value}
             wrong={Boolean(time.problem)}
-            onChange={time.onChange}
+            onChange={(picked) => picked !== time.value && move({ time: picked })}
           />
         </View>
       </View>
-      {shortcuts && (
-        <Chips>
-          <Chip label="Last night" icon={RotateCcw} onPress={() => change(lastNight(Date.now()))} />
-          <Chip label="Tomorrow" icon={Sunrise} onPress={() => change(tomorrow(Date.now()))} />
-        </Chips>
-      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  row: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   day: { flexGrow: 3, maxWidth: '100%' },
   time: { flexGrow: 2, maxWidth: '100%' },
 });

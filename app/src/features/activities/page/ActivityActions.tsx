@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash from 'lucide-react-native/icons/trash';
@@ -5,12 +6,14 @@ import type { ReactNode } from 'react';
 import type { ActivityState } from '@/domain/activity';
 import type { Activity } from '@/domain/records';
 import { setCancelled } from '@/journal/activities/write';
+import type { Undo } from '@/journal/journal';
+import { AddToCalendarRow } from '@/toolkit/AddToCalendarRow';
+import { useAttempt, useUndoable } from '@/toolkit/useAttempt';
+import { useJournal } from '@/toolkit/useJournal';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
-import { AddToCalendarRow } from '@/toolkit/AddToCalendarRow';
-import { useAttempt } from '@/toolkit/useAttempt';
-import { useJournal } from '@/toolkit/useJournal';
 import { useDeleteActivity } from '../useDeleteActivity';
+import { TellAFriend } from './TellAFriend';
 
 export function ActivityActions({
   activity,
@@ -21,25 +24,32 @@ export function ActivityActions({
 }): ReactNode {
   const journal = useJournal();
   const attempt = useAttempt();
+  const undoable = useUndoable();
   const deleteActivity = useDeleteActivity(activity.id);
-  const cancel = (cancelled: boolean): unknown =>
-    attempt(() => setCancelled(journal, activity.id, cancelled, Date.now()));
+  const cancel = (cancelled: boolean) => (): Promise<Undo> =>
+    setCancelled(journal, activity.id, cancelled, Date.now());
 
   return (
     <Group>
+      {state === 'planned' && <TellAFriend activity={activity} />}
       {state === 'planned' && <AddToCalendarRow event={activity} />}
       {state === 'planned' && (
-        <Row icon={CalendarX} title="Call it off" trailing={null} onPress={() => cancel(true)} />
+        <Row
+          icon={CalendarX}
+          title={t`Call it off`}
+          trailing={null}
+          onPress={() => undoable(t`Called off`, cancel(true))}
+        />
       )}
       {state === 'cancelled' && (
         <Row
           icon={CalendarCheck}
-          title="Not cancelled after all"
+          title={t`Not cancelled after all`}
           trailing={null}
-          onPress={() => cancel(false)}
+          onPress={() => attempt(cancel(false))}
         />
       )}
-      <Row icon={Trash} title="Delete" color="danger" trailing={null} onPress={deleteActivity} />
+      <Row icon={Trash} title={t`Delete`} color="danger" trailing={null} onPress={deleteActivity} />
     </Group>
   );
 }

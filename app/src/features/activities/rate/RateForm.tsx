@@ -1,38 +1,47 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { BLANK_RATING, checkRatingDraft, RATING_DRAFT } from '@/domain/ratingDraft';
+import { BLANK_RATING, checkRatingDraft, RATING_DRAFT, scoresFor } from '@/domain/ratingDraft';
 import type { RatingDraft } from '@/domain/ratingDraft';
 import { SEE_AGAIN } from '@/domain/records';
 import type { Activity } from '@/domain/records';
 import { rateActivity, setCancelled } from '@/journal/activities/write';
+import { DraftField, DraftText } from '@/toolkit/editor/binding';
+import { EditorPage } from '@/toolkit/editor/EditorPage';
+import { useMayDiscard } from '@/toolkit/editor/LeaveGuard';
+import { useEditor } from '@/toolkit/editor/useEditor';
+import { routes } from '@/toolkit/routes';
+import { useUndoable } from '@/toolkit/useAttempt';
+import { useJournal } from '@/toolkit/useJournal';
 import { Button, HeaderButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
 import { Segmented } from '@/ui/Segmented';
-import { DraftField, DraftText } from '@/toolkit/editor/binding';
-import { EditorPage } from '@/toolkit/editor/EditorPage';
-import { useMayDiscard } from '@/toolkit/editor/LeaveGuard';
-import { routes } from '@/toolkit/routes';
-import { useAttempt } from '@/toolkit/useAttempt';
-import { useEditor } from '@/toolkit/editor/useEditor';
-import { useJournal } from '@/toolkit/useJournal';
+import { answerName } from '@/wording/activities';
+import { ActivityDetails } from '../ActivityDetails';
 import { ActivityHeading } from '../ActivityHeading';
-import { ANSWER_NAMES } from '@/parts/activity/wording';
 import { StarsFields } from './StarsFields';
 
-const SEE_AGAIN_OPTIONS = SEE_AGAIN.map((value) => ({ value, label: ANSWER_NAMES[value] }));
+/** A way on without a rating. If its write fails, the form stays. */
+interface WayOut {
+  label: string;
+  write?: () => Promise<boolean>;
+  go: () => void;
+}
 
 interface Props {
   title: string;
   activity: Activity;
-  /** The other way on, in the header: Edit, or Skip. */
-  aside: { label: string; go: () => void };
-  onRated: () => void;
+  /** In the header: Edit, or Skip. */
+  aside: WayOut;
+  /** Under the form. */
+  later?: WayOut;
+  onRated: (rating: RatingDraft) => void;
   onCancelled: () => void;
 }
 
-export function RateForm({ title, activity, aside, onRated, onCancelled }: Props): ReactNode {
+export function RateForm({ title, activity, aside, later, onRated, onCancelled }: Props): ReactNode {
   const journal = useJournal();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
   const editor = useEditor<RatingDraft>({
     route: routes.rate(activity.id),
     initial: activity.rating ?? BLANK_RATING,
@@ -43,33 +52,49 @@ export function RateForm({ title, activity, aside, onRated, onCancelled }: Props
   });
   const mayDiscard = useMayDiscard(editor);
 
-  async function cancel(): Promise<void> {
-    if (!(await mayDiscard())) return;
-    if (await attempt(() => setCancelled(journal, activity.id, true, Date.now()))) editor.leave(onCancelled);
-  }
+  const didNotHappen: WayOut = {
+    label: t`It didn't happen`,
+    write: () => undoable(t`Marked as cancelled`, () => setCancelled(journal, activity.id, true, Date.now())),
+    go: onCancelled,
+  };
+  const buttonOf = ({ label, write, go }: WayOut): { label: string; onPress: () => Promise<void> } => ({
+    label,
+    async onPress() {
+      if ((await mayDiscard()) && (!write || (await write())) && !editor.hasLeft()) editor.leave(go);
+    },
+  });
+  const question = t`Would see again`;
+  const answers = SEE_AGAIN.map((value) => ({ value, label: answerName(value) }));
 
   return (
-    <EditorPage
-      editor={editor}
-      title={title}
-      actions={
-        <HeaderButton
-          label={aside.label}
-          onPress={async () => (await mayDiscard()) && editor.leave(aside.go)}
-        />
-      }
-    >
+    <EditorPage editor={editor} title={title} actions={<HeaderButton {...buttonOf(aside)} />}>
       <ActivityHeading activity={activity} />
       <Group padded>
-        <StarsFields kind={activity.kind} editor={editor} />
-        <Field label="Would see again">
-          <DraftField editor={editor} name="seeAgain">
-            {(field) => <Segmented label="Would see again" options={SEE_AGAIN_OPTIONS} {...field} />}
-          </DraftField>
-        </Field>
-        <DraftText editor={editor} name="note" label="Note" multiline placeholder="Optional" />
+        <StarsFields editor={editor} scores={scoresFor(activity)} />
+        {!activity.solo && (
+          <Field label={question}>
+            <DraftField editor={editor} name="seeAgain">
+              {({ value, onChange }) => (
+                <Segmented
+                  label={question}
+                  options={answers}
+                  value={value}
+                  // The question is optional, so a second tap takes the answer back.
+                  onChange={(answer) => onChange(answer === value ? null : answer)}
+                />
+              )}
+            </DraftField>
+          </Field>
+        )}
+        <DraftText editor={editor} name="note" label={t`Note`} multiline placeholder={t`Optional`} />
       </Group>
-      {!activity.rating && <Button label="It didn't happen" look="plain" onPress={cancel} />}
+      <ActivityDetails activity={activity} />
+      {!activity.rating && (
+        <Group>
+          <Button look="plain" {...buttonOf(didNotHappen)} />
+          {later && <Button look="plain" {...buttonOf(later)} />}
+        </Group>
+      )}
     </EditorPage>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { canTakeRating } from '@/domain/activity';
@@ -20,9 +21,9 @@ export function RateScreen(): ReactNode {
       {(activity) =>
         activity && canTakeRating(activity, now) ? (
           <RateForm
-            title="Rate"
+            title={t({ message: 'Rate', context: 'give stars' })}
             activity={activity}
-            aside={{ label: 'Edit', go: () => router.replace(routes.activityEditor({ id })) }}
+            aside={{ label: t`Edit`, go: () => router.replace(routes.activityEditor({ id })) }}
             onRated={() => (countScreens() > 1 ? goBack() : router.replace(routes.activity(id)))}
             onCancelled={goBack}
           />

@@ -1,27 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { includesSex } from '@/domain/activity';
-import type { StarsDraft } from '@/domain/ratingDraft';
-import type { Kind } from '@/domain/records';
-import { StarsField } from '@/ui/Stars';
+import type { Score, StarsDraft } from '@/domain/ratingDraft';
 import { DraftField } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
+import { StarsField } from '@/ui/Stars';
+import { scoreName } from '@/wording/activities';
 
-export const SCORE_NAMES = {
-  overall: 'Overall',
-  chemistry: 'Chemistry',
-  satisfaction: 'Satisfaction',
-} as const;
-
-export const scoresFor = (kind: Kind): (keyof StarsDraft)[] =>
-  includesSex(kind) ? ['overall', 'chemistry', 'satisfaction'] : ['overall', 'chemistry'];
-
-export function StarsFields({ kind, editor }: { kind: Kind; editor: Editor<StarsDraft> }): ReactNode {
+export function StarsFields({ editor, scores }: { editor: Editor<StarsDraft>; scores: Score[] }): ReactNode {
   return (
     <View>
-      {scoresFor(kind).map((score) => (
+      {scores.map((score) => (
         <DraftField key={score} editor={editor} name={score}>
-          {(field) => <StarsField label={SCORE_NAMES[score]} {...field} />}
+          {(field) => <StarsField label={scoreName(score)} {...field} />}
         </DraftField>
       ))}
     </View>
