@@ -58,6 +58,14 @@ const notInHermes = [
   ),
 ].map((use) => ({ ...use, message: "A phone's Hermes lacks this." }));
 
+const NO_PARSING = 'Engines read dates in text differently, and Hermes checks no range. Use domain/time.ts.';
+const dateParse = { object: 'Date', property: 'parse', message: NO_PARSING };
+const dateOfText = {
+  // Lint has no types, so a variable is told by its name.
+  selector: `NewExpression[callee.name='Date'][arguments.length=1] > .arguments:matches(TemplateLiteral, Literal[raw=/^['"]/], [name=/day$|text$|cell$/i], [property.name=/day$|text$/i])`,
+  message: NO_PARSING,
+};
+
 const WHOLE_PACKAGE = 'Import by subpath: Metro would bundle the whole package.';
 
 const restrictImports = (...patterns) => ({
@@ -116,7 +124,8 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-alert': 'error',
       'no-restricted-globals': ['error', ...NETWORK.map((name) => ({ name, message: NO_NETWORK }))],
-      'no-restricted-properties': ['error', ...networkProperties, ...notInHermes],
+      'no-restricted-properties': ['error', ...networkProperties, ...notInHermes, dateParse],
+      'no-restricted-syntax': ['error', dateOfText],
       ...restrictImports(nodeModules),
     },
   },
@@ -129,6 +138,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        dateOfText,
         {
           selector: 'CallExpression[callee.name=/^use(JournalQuery|LongList)$/] > :function.arguments',
           message: 'The function is part of the key, so it must be one of a module.',
@@ -141,7 +151,7 @@ module.exports = defineConfig([
         'error',
         {
           // One word that is not capitalised, or a constant, is code.
-          ignore: ['^(?![A-Z])\\S*$', '^[A-Z0-9_-]+$', '^[^A-Za-z]*$'],
+          ignore: ['^(?![A-Z])\\S*$', '^[A-Z0-9_-]+$', '^[^A-Za-z]*$', '(rgba|calc)\\(', '^Enter$'],
           ignoreNames: ['boxShadow', 'fontFamily'],
           ignoreFunctions: ['Error', 'require'],
         },
@@ -158,7 +168,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/src/**/*.web.{ts,tsx}'],
-    rules: { 'no-restricted-properties': ['error', ...networkProperties] },
+    rules: { 'no-restricted-properties': ['error', ...networkProperties, dateParse] },
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },

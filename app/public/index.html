@@ -46,6 +46,66 @@
       :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px var(--ground);
       }
+      /* The kit's plain elements. With :where, any style that a component gives wins. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background-color: transparent;
+        list-style: none;
+        text-decoration: none;
+      }
+      :where(.box) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.words) {
+        display: inline;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .few-lines) {
+        max-width: 100%;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        overflow: hidden;
+        white-space: nowrap;
+        overflow-wrap: normal;
+      }
+      :where(.few-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+      }
+      .touchable {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .touchable:active {
+        opacity: 0.55;
+      }
+      .touchable[aria-disabled='true'] {
+        opacity: 0.45;
+        cursor: default;
+      }
       [data-letters]::after {
         content: attr(data-letters);
       }

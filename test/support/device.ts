@@ -10,6 +10,10 @@ export const device = {
   keychain: new Map<string, { value: string; options: Record<string, unknown> }>(),
   openDatabases: new Set<{ closeAsync(): Promise<void> }>(),
   hasSqlCipher: true,
+  locale: 'en-US',
+  uses24Hours: true,
+  /** Where the phone has travelled to. As on Hermes, Date stays in the zone that it started in. */
+  timeZone: undefined as string | undefined,
   /** False is backing out of the folder chooser. */
   picksFolder: true,
   hasShareSheet: true,
@@ -53,4 +57,5 @@ export async function newDevice() {
   Object.assign(device, { folder, keychain: new Map(), hasSqlCipher: true, writeError: undefined });
   Object.assign(device, { biometrics: 'none', hiddenFromSwitcher: false, keychainLocked: false });
   Object.assign(device, { picksFolder: true, hasShareSheet: true });
+  Object.assign(device, { locale: 'en-US', uses24Hours: true, timeZone: undefined });
 }

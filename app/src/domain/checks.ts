@@ -3,7 +3,7 @@ import type { MaybeProblem, Problem } from './failure';
 import { firstNumberOf, plainPhone } from './phone';
 import type { Start } from './records';
 import { characterCount } from './text';
-import { isDay, isTimeOfDay } from './time';
+import { isDay, isTimeOfDay, wallOf } from './time';
 
 // A value's own limits. The editors, the importer and every write call these same checks. So does Restore, which
 // means that none may grow stricter: what an editor newly refuses is in a `checkTyped…`.
@@ -131,4 +131,4 @@ export const checkStart = (start: Start, now: number): MaybeProblem =>
 const FURTHEST_FROM_NOON_MS = 26 * 60 * 60 * 1000;
 
 export const checkSameDay = ({ day, startAt }: Start): MaybeProblem =>
-  unless(Math.abs(Date.parse(`${day}T12:00Z`) - startAt) <= FURTHEST_FROM_NOON_MS, 'startOffItsDay');
+  unless(Math.abs(wallOf(day, '12:00') - startAt) <= FURTHEST_FROM_NOON_MS, 'startOffItsDay');

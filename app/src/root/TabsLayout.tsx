@@ -1,29 +1,41 @@
-import { useIsFocused } from 'expo-router';
+import { t } from '@lingui/core/macro';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Users from 'lucide-react-native/icons/users';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { COLUMN, radius, space } from '@/ui/tokens';
+import { TopOfTabContext } from '@/ui/topOfTab';
 import { Touchable } from '@/ui/Touchable';
 
 const TABS = [
-  { name: 'index', label: 'Activities', icon: CalendarDays },
-  { name: 'people', label: 'People', icon: Users },
-  { name: 'trends', label: 'Trends', icon: ChartLine },
+  { name: 'index', title: () => t`Activities`, icon: CalendarDays },
+  { name: 'people', title: () => t`People`, icon: Users },
+  { name: 'trends', title: () => t`Trends`, icon: ChartLine },
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+
+  function press(name: string, selected: boolean): void {
+    if (selected)
+      navigation.emit({ type: 'tabPress', target: state.routes[state.index]!.key, canPreventDefault: true });
+    else navigation.navigate(name);
+  }
+
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon }) => {
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, title, icon }) => {
+          const label = title();
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? 'accent' : 'muted';
           return (
@@ -32,20 +44,20 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-label={label}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => press(name, selected)}
               style={styles.tab}
             >
-              <View style={[styles.pill, selected && styles.selected]}>
+              <Box style={[styles.pill, selected && styles.selected]}>
                 <Icon shape={icon} color={color} />
-              </View>
+              </Box>
               <Text variant="caption" color={color} strong={selected} maxFontSizeMultiplier={1.6}>
                 {label}
               </Text>
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -53,7 +65,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 const OUT_OF_REACH = Platform.select<object>({ web: { visibility: 'hidden' } });
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_REACH]}>{children}</View>;
+  const [scrollers] = useState(() => new Set<() => void>());
+  useScrollToTop(useRef({ scrollToTop: () => scrollers.forEach((scroll) => scroll()) }));
+  return (
+    <Box style={[useStyles().scene, !useIsFocused() && OUT_OF_REACH]}>
+      <TopOfTabContext value={scrollers}>{children}</TopOfTabContext>
+    </Box>
+  );
 }
 
 export function TabsLayout(): ReactNode {
@@ -71,6 +89,7 @@ export function TabsLayout(): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
+  scene: { flex: 1 },
   bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN },
   tab: {

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { region, watchRegion } from '@/platform/region/region';
 
 const MINUTE = 60_000;
 
@@ -17,5 +18,8 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-/** Now, to the minute. The component renders again as it moves. */
-export const useNow = (): number => useSyncExternalStore(subscribe, thisMinute);
+/** Now, to the minute. The component renders again as it moves, and when the device changes its zone. */
+export function useNow(): number {
+  useSyncExternalStore(watchRegion, region);
+  return useSyncExternalStore(subscribe, thisMinute);
+}

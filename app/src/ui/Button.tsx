@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTouchable } from './elements';
+import type { TouchableProps } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import type { ColorName } from './palettes';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { makeStyles, useColors } from './theme';
 import { FLOATING_SHADOW, radius, space, TARGET } from './tokens';
-import { Touchable } from './Touchable';
-import type { TouchableProps } from './Touchable';
 
 const LOOKS = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -36,24 +36,26 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { ground, ink } = LOOKS[look];
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      onPress={() => busy || onPress()}
-      {...rest}
-      style={[styles.button, ground && { backgroundColor: colors[ground] }, style]}
-    >
-      {busy ? (
-        <ActivityIndicator color={colors[ink]} aria-hidden />
-      ) : (
-        icon && <Icon shape={icon} size={20} color={ink} />
-      )}
-      <Text variant="headline" color={ink} centered style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
-  );
+  const grounds = useGrounds();
+  return useTouchable({
+    'aria-label': label,
+    'aria-busy': busy,
+    onPress: () => busy || onPress(),
+    ...rest,
+    style: [styles.button, ground && grounds[ground], style],
+    children: (
+      <>
+        {busy ? (
+          <ActivityIndicator color={colors[ink]} aria-hidden />
+        ) : (
+          icon && <Icon shape={icon} size={20} color={ink} />
+        )}
+        <Text variant="headline" color={ink} centered style={styles.label}>
+          {label}
+        </Text>
+      </>
+    ),
+  });
 }
 
 interface IconButtonProps extends TouchableProps {
@@ -63,11 +65,12 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({ label, icon, color = 'accent', style, ...rest }: IconButtonProps): ReactNode {
-  return (
-    <Touchable aria-label={label} {...rest} style={[styles.iconButton, style]}>
-      <Icon shape={icon} color={color} />
-    </Touchable>
-  );
+  return useTouchable({
+    'aria-label': label,
+    ...rest,
+    style: [styles.iconButton, style],
+    children: <Icon shape={icon} color={color} />,
+  });
 }
 
 /** A word as a button, at the end of a screen's header. */
@@ -79,16 +82,17 @@ export function HeaderButton(props: Pick<ButtonProps, 'label' | 'onPress'>): Rea
 export const FLOATING_CLEARANCE = 96;
 
 export function FloatingButton({ label, icon, ...rest }: Omit<IconButtonProps, 'color'>): ReactNode {
-  return (
-    <Touchable
-      aria-label={label}
-      {...rest}
-      style={[styles.floating, { backgroundColor: useColors().accent }]}
-    >
-      <Icon shape={icon} size={28} color="onAccent" />
-    </Touchable>
-  );
+  return useTouchable({
+    'aria-label': label,
+    ...rest,
+    style: [styles.floating, useGrounds().accent],
+    children: <Icon shape={icon} size={28} color="onAccent" />,
+  });
 }
+
+const useGrounds = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, backgroundColor]) => [name, { backgroundColor }])),
+);
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 

@@ -1,61 +1,72 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box, useTouchable } from './elements';
+import type { TouchableProps } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
-import { Touchable } from './Touchable';
-import type { TouchableProps } from './Touchable';
+import { useSteady } from './useSteady';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** Quieter text after the label. */
   detail?: string;
   icon?: IconShape;
-  /** Before the label, such as a photo. A tick takes its place while the chip is `pressed`. */
+  /** Before the label, such as a photo. A tick takes its place while the chip is `pressed`. A new element redraws the chip. */
   leading?: ReactNode;
 }
 
-/** A small choice or shortcut. Pass `pressed` for one that stays on. */
-export function Chip({ label, detail, icon, leading, ...rest }: ChipProps): ReactNode {
+const DrawnChip = memo(function DrawnChip({ label, detail, icon, leading, ...rest }: ChipProps): ReactNode {
   const styles = useStyles();
-  const ink = rest.pressed ? 'onAccent' : 'text';
-  return (
-    <Touchable aria-label={detail ? `${label}, ${detail}` : label} {...rest} style={styles.target}>
-      <View style={[styles.chip, rest.pressed && styles.on]}>
-        {(leading || icon || rest.pressed) && (
+  const { pressed } = rest;
+  const ink = pressed ? 'onAccent' : 'text';
+  const shape = pressed ? Check : icon;
+  const mark = shape && <Icon shape={shape} size={16} color={pressed ? ink : 'accent'} />;
+  return useTouchable({
+    'aria-label': detail ? `${label}, ${detail}` : label,
+    ...rest,
+    style: styles.target,
+    children: (
+      <Box style={[styles.chip, pressed && styles.on]}>
+        {leading ? (
           // What the tick replaces keeps its room, so that the chips do not shift under a thumb.
-          <View style={styles.slot}>
-            <View style={rest.pressed && styles.unseen}>
-              {leading ?? (icon && <Icon shape={icon} size={16} color="accent" />)}
-            </View>
-            {rest.pressed && (
-              <View style={styles.tick}>
-                <Icon shape={Check} size={16} color={ink} />
-              </View>
-            )}
-          </View>
+          <Box style={styles.slot}>
+            <Box style={pressed && styles.unseen}>{leading}</Box>
+            {pressed && <Box style={styles.tick}>{mark}</Box>}
+          </Box>
+        ) : (
+          mark
         )}
         <Text variant="detail" color={ink} style={styles.label}>
-          {label}
           {detail ? (
-            <Text variant="caption" color={rest.pressed ? ink : 'muted'}>{`  ${detail}`}</Text>
-          ) : null}
+            <>
+              {label}
+              <Text variant="caption" color={pressed ? ink : 'muted'}>{`  ${detail}`}</Text>
+            </>
+          ) : (
+            label
+          )}
         </Text>
-      </View>
-    </Touchable>
-  );
+      </Box>
+    ),
+  });
+});
+
+/** A small choice or shortcut. Pass `pressed` for one that stays on. It is left alone when a neighbour changes. */
+export function Chip(props: ChipProps): ReactNode {
+  return <DrawnChip {...props} onPress={useSteady(props.onPress)} />;
 }
 
 export function Chips({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().chips}>{children}</View>;
+  return <Box style={useStyles().chips}>{children}</Box>;
 }
 
 /** A small disc in any colour, such as a tag's. */
 export function Dot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
-  return <View style={{ width: size, height: size, borderRadius: radius.full, backgroundColor: color }} />;
+  return <Box style={{ width: size, height: size, borderRadius: radius.full, backgroundColor: color }} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Group } from './Group';
 import { ChoiceRow } from './Row';
 
@@ -14,7 +14,7 @@ interface Props {
 
 export function Choices({ question, titled = true, options, value, onChange }: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label={question}>
+    <Box role="radiogroup" aria-label={question}>
       <Group title={titled ? question : undefined}>
         {options.map((option) => (
           <ChoiceRow
@@ -27,6 +27,6 @@ export function Choices({ question, titled = true, options, value, onChange }: P
           />
         ))}
       </Group>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -17,22 +17,22 @@ interface GroupProps {
 export function Group({ title, footer, padded, children }: GroupProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       {title ? <GroupTitle>{title}</GroupTitle> : null}
-      <View style={[styles.group, padded && styles.padded]}>
+      <Box style={[styles.group, padded && styles.padded]}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={isValidElement(child) ? child.key : index}>
-            {index > 0 && !padded && <View style={styles.line} />}
+            {index > 0 && !padded && <Box style={styles.line} />}
             {child}
           </Fragment>
         ))}
-      </View>
+      </Box>
       {footer ? (
         <Text variant="caption" color="muted" style={styles.inset}>
           {footer}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -54,10 +54,10 @@ interface GroupItemProps {
 export function GroupItem({ first, last, children }: GroupItemProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.item, first && styles.first, last && styles.last]}>
-      {!first && <View style={styles.line} />}
+    <Box style={[styles.item, first && styles.first, last && styles.last]}>
+      {!first && <Box style={styles.line} />}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -5,11 +5,12 @@ import {
   useVirtualizer,
 } from '@tanstack/react-virtual';
 import type { Range, VirtualItem } from '@tanstack/react-virtual';
-import { memo, useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { FULL_BLEED } from './fullBleed.web';
 import type { ListProps } from './List';
+import { useScroller } from './topOfTab';
 
 /** A guess for a row that was never drawn. It is low, so that the first rows fill the screen. */
 const ROW_HEIGHT = 64;
@@ -37,7 +38,7 @@ const Cell = memo(function Cell<T>({ renderItem, ...row }: CellProps<T>): ReactN
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
  */
 export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useScroller();
   const [kept, keep] = useState([0]);
 
   // Row 0 is the header.

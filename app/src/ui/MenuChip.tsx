@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Chip } from './Chip';
 import type { IconShape } from './Icon';
 import { ChoiceRow } from './Row';
@@ -27,8 +28,8 @@ interface MenuProps<T> {
 
 interface Props<T> extends MenuProps<T> {
   icon: IconShape;
-  /** Makes it a filter, whose first option filters nothing. Until another is chosen the chip shows `label`. */
-  filter?: boolean;
+  /** Such as "Filter by tag". It makes this a filter, which shows `label` while its first option, of no filter, is chosen. */
+  title?: string;
   onOpen?: () => void;
 }
 
@@ -41,9 +42,9 @@ function Menu<T>({ label, options, value, onChange, find }: MenuProps<T>): React
   return (
     <>
       {find && (
-        <Input label="Find by name" placeholder="Find by name" value={typed} onChangeText={setTyped} />
+        <Input label={t`Find by name`} placeholder={t`Find by name`} value={typed} onChangeText={setTyped} />
       )}
-      <View role="radiogroup" aria-label={label} style={{ marginHorizontal: -space.lg }}>
+      <Box role="radiogroup" aria-label={label} style={{ marginHorizontal: -space.lg }}>
         {shown.map((option) => (
           <ChoiceRow
             key={String(option.value)}
@@ -55,10 +56,13 @@ function Menu<T>({ label, options, value, onChange, find }: MenuProps<T>): React
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </Box>
       {shown.length < found.length && (
         <Text variant="caption" color="muted">
-          {`${found.length - shown.length} more. Type a name to find one.`}
+          {plural(found.length - shown.length, {
+            one: '# more. Type a name to find one.',
+            other: '# more. Type a name to find one.',
+          })}
         </Text>
       )}
     </>
@@ -66,17 +70,20 @@ function Menu<T>({ label, options, value, onChange, find }: MenuProps<T>): React
 }
 
 /** A chip that shows one choice, and opens the others in a sheet. */
-export function MenuChip<T>({ icon, filter, onOpen, ...menu }: Props<T>): ReactNode {
+export function MenuChip<T>({ icon, title: filterTitle, onOpen, ...menu }: Props<T>): ReactNode {
   const { label, options, value } = menu;
   const [open, setOpen] = useState(false);
-  const title = filter ? `Filter by ${label.toLowerCase()}` : label;
+  const filter = filterTitle === undefined ? undefined : true;
+  const title = filterTitle ?? label;
   const idle = filter && value === options[0]?.value;
   const chosen = idle ? undefined : options.find((option) => option.value === value)?.label;
   return (
     <>
       <Chip
         label={chosen ?? label}
-        aria-label={chosen ? `${label}: ${chosen}` : title}
+        aria-label={
+          chosen ? t({ message: `${label}: ${chosen}`, comment: 'A menu, and what is chosen in it' }) : title
+        }
         icon={icon}
         pressed={filter && !idle}
         onPress={() => {

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import type { ColorName } from './palettes';
@@ -36,31 +36,40 @@ export function Row({
   ...rest
 }: RowProps): ReactNode {
   const styles = useStyles();
+  const name = (
+    <Text color={color} style={detail || value ? styles.wrapping : styles.alone}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon shape={icon} color={color ?? (onPress ? 'accent' : 'muted')} />}
       {leading}
-      <View style={styles.texts}>
-        <View style={styles.line}>
-          <Text color={color} style={styles.wrapping}>
-            {title}
-          </Text>
+      {detail || value ? (
+        <Box style={styles.texts}>
           {value ? (
-            <Text color="muted" style={styles.wrapping}>
-              {value}
+            <Box style={styles.line}>
+              {name}
+              <Text color="muted" style={styles.wrapping}>
+                {value}
+              </Text>
+            </Box>
+          ) : (
+            name
+          )}
+          {detail ? (
+            <Text variant="detail" color="muted">
+              {detail}
             </Text>
           ) : null}
-        </View>
-        {detail ? (
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+        </Box>
+      ) : (
+        name
+      )}
       {trailing === undefined ? onPress && <Icon shape={ChevronRight} size={18} color="outline" /> : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <Box style={styles.row}>{content}</Box>;
   return (
     <Touchable onPress={onPress} {...rest} style={styles.row}>
       {content}
@@ -79,13 +88,13 @@ export function ChoiceRow({ checked, ...rest }: ChoiceRowProps): ReactNode {
   const styles = useStyles();
   const mark =
     rest.role === 'switch' ? (
-      <View style={[styles.track, checked && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, checked && styles.trackOn]}>
+        <Box style={styles.thumb} />
+      </Box>
     ) : (
-      <View style={[styles.box, rest.role === 'radio' && styles.round, checked && styles.boxOn]}>
+      <Box style={[styles.box, rest.role === 'radio' && styles.round, checked && styles.boxOn]}>
         {checked && <Icon shape={Check} size={16} color="onAccent" />}
-      </View>
+      </Box>
     );
   return <Row {...rest} aria-checked={checked} trailing={mark} />;
 }
@@ -94,6 +103,7 @@ const useStyles = makeStyles((colors) => ({
   row: { ...ROW, minHeight: 52 },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  alone: { flex: 1, minWidth: 0 },
   wrapping: { maxWidth: '100%' },
   track: { width: 48, padding: 2, borderRadius: radius.full, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },

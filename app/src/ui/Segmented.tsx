@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box, useTouchable } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import type { ColorName } from './palettes';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
-import { Touchable } from './Touchable';
+import { useSteady } from './useSteady';
 
 export interface Option<T> {
   value: T;
@@ -25,29 +26,48 @@ interface Props<T> {
   role?: 'radio' | 'button';
 }
 
-export function Segmented<T>({ label, options, value, onChange, role = 'radio' }: Props<T>): ReactNode {
+interface SegmentProps extends Omit<Option<never>, 'value'> {
+  at: number;
+  role: 'radio' | 'button';
+  chosen: boolean;
+  choose: (at: number) => void;
+}
+
+const Segment = memo(function Segment({
+  label,
+  icon,
+  color,
+  at,
+  role,
+  chosen,
+  choose,
+}: SegmentProps): ReactNode {
   const styles = useStyles();
+  return useTouchable({
+    role,
+    'aria-label': label,
+    ...(role === 'radio' ? { 'aria-checked': chosen } : { pressed: chosen }),
+    onPress: () => choose(at),
+    style: [styles.segment, chosen && styles.chosen],
+    children: (
+      <>
+        {icon && <Icon shape={icon} size={17} color={chosen ? color : 'muted'} />}
+        <Text variant="detail" strong color={chosen ? 'text' : 'muted'} centered style={styles.label}>
+          {label}
+        </Text>
+      </>
+    ),
+  });
+});
+
+export function Segmented<T>({ label, options, value, onChange, role = 'radio' }: Props<T>): ReactNode {
+  const choose = useSteady((at: number) => onChange(options[at]!.value));
   return (
-    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role={role}
-            aria-label={option.label}
-            {...(role === 'radio' ? { 'aria-checked': chosen } : { pressed: chosen })}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
-          >
-            {option.icon && <Icon shape={option.icon} size={17} color={chosen ? option.color : 'muted'} />}
-            <Text variant="detail" strong color={chosen ? 'text' : 'muted'} centered style={styles.label}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <Box role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={useStyles().track}>
+      {options.map(({ value: own, ...option }, at) => (
+        <Segment key={option.label} {...option} at={at} role={role} chosen={own === value} choose={choose} />
+      ))}
+    </Box>
   );
 }
 

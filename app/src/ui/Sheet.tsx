@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -15,12 +16,14 @@ interface Props {
   onClose: () => void;
   /** Keeps one height, for content that changes as the owner types. */
   tall?: boolean;
+  /** Stays in view under the content: the main action. */
+  footer?: ReactNode;
   /** Keep a text field's state inside this content: on a phone, new props reach it a render late. */
   children: ReactNode;
 }
 
 /** A dialog that rises from the bottom, in reach of a thumb. Render it to show it. */
-export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
+export function Sheet({ title, onClose, tall, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -33,14 +36,17 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
               <Text variant="title" heading={2} style={styles.title}>
                 {title}
               </Text>
-              <IconButton label="Close" icon={X} color="muted" onPress={onClose} />
+              <IconButton label={t`Close`} icon={X} color="muted" onPress={onClose} />
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+              contentContainerStyle={[styles.content, { paddingBottom: (footer ? 0 : bottom) + space.lg }]}
             >
               <RevealContext value={announceOnly}>{children}</RevealContext>
             </ScrollView>
+            {footer ? (
+              <View style={[styles.content, { paddingBottom: bottom + space.md }]}>{footer}</View>
+            ) : null}
           </View>
         </View>
       </ClearOfKeyboard>
@@ -67,6 +73,6 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: space.lg,
     paddingTop: space.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));

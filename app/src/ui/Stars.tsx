@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { formatNumber } from '@/wording/numbers';
+import { Box, useTouchable } from './elements';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
 import { Path, Svg } from './svg';
 import { useColors } from './theme';
 import { radius, TARGET } from './tokens';
-import { Touchable } from './Touchable';
+import { useSteady } from './useSteady';
 
 const SCORES = [1, 2, 3, 4, 5];
 const BOX = 24;
@@ -24,11 +27,12 @@ function starPath(box: number): string {
 const PATHS = SCORES.map((_, box) => starPath(box));
 
 /** A score out of five, drawn as one picture because a long list shows many. */
-export function Stars({ value, size = 15 }: { value: number; size?: number }): ReactNode {
+export const Stars = memo(function Stars({ value, size = 15 }: { value: number; size?: number }): ReactNode {
   const { accent, line } = useColors();
   const filled = Math.round(value);
+  const score = formatNumber(value, Number.isInteger(value) ? 0 : 1);
   return (
-    <View accessible role="img" aria-label={`${value} of 5 stars`}>
+    <Box accessible role="img" aria-label={t`${score} of 5 stars`}>
       <Svg
         width={size * 5}
         height={size}
@@ -37,20 +41,34 @@ export function Stars({ value, size = 15 }: { value: number; size?: number }): R
         strokeLinejoin="round"
       >
         <Path d={PATHS.slice(0, filled).join('')} fill={accent} stroke={accent} />
-        <Path d={PATHS.slice(filled).join('')} fill={line} stroke={line} />
+        {filled < 5 && <Path d={PATHS.slice(filled).join('')} fill={line} stroke={line} />}
       </Svg>
-    </View>
+    </Box>
   );
+});
+
+interface StarProps {
+  label: string;
+  score: number;
+  lit: boolean;
+  checked: boolean;
+  choose: (score: number) => void;
 }
 
-// An editor renders again at each letter that is typed in it.
-const BigStar = memo(function BigStar({ lit }: { lit: boolean }): ReactNode {
+const Star = memo(function Star({ label, score, lit, checked, choose }: StarProps): ReactNode {
   const { accent, outline } = useColors();
-  return (
-    <Svg width={34} height={34} viewBox={`0 0 ${BOX} ${BOX}`} strokeWidth={1.3} strokeLinejoin="round">
-      <Path d={PATHS[0]} fill={lit ? accent : 'none'} stroke={lit ? accent : outline} />
-    </Svg>
-  );
+  return useTouchable({
+    role: 'radio',
+    'aria-label': `${label} ${score}`,
+    'aria-checked': checked,
+    onPress: () => choose(score),
+    style: styles.star,
+    children: (
+      <Svg width={34} height={34} viewBox={`0 0 ${BOX} ${BOX}`} strokeWidth={1.3} strokeLinejoin="round">
+        <Path d={PATHS[0]} fill={lit ? accent : 'none'} stroke={lit ? accent : outline} />
+      </Svg>
+    ),
+  });
 });
 
 interface StarsFieldProps extends FieldProps {
@@ -59,25 +77,21 @@ interface StarsFieldProps extends FieldProps {
 }
 
 export function StarsField({ value, onChange, ...field }: StarsFieldProps): ReactNode {
+  const choose = useSteady(onChange);
   return (
     <Field {...field} style={styles.field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.row}>
-        {SCORES.map((score) => {
-          const lit = score <= (value ?? 0);
-          return (
-            <Touchable
-              key={score}
-              role="radio"
-              aria-label={`${field.label} ${score}`}
-              aria-checked={score === value}
-              onPress={() => onChange(score)}
-              style={styles.star}
-            >
-              <BigStar lit={lit} />
-            </Touchable>
-          );
-        })}
-      </View>
+      <Box role="radiogroup" aria-label={field.label} style={styles.row}>
+        {SCORES.map((score) => (
+          <Star
+            key={score}
+            label={field.label}
+            score={score}
+            lit={score <= (value ?? 0)}
+            checked={score === value}
+            choose={choose}
+          />
+        ))}
+      </Box>
     </Field>
   );
 }

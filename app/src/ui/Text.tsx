@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
-import type { TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useWords } from './elements';
+import type { WordsProps } from './elements';
 import type { ColorName } from './palettes';
 import { makeStyles } from './theme';
 import { typeScale } from './tokens';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof typeScale;
   color?: ColorName;
   strong?: boolean;
@@ -23,13 +24,11 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  return (
-    <NativeText
-      {...(heading && { role: 'heading', 'aria-level': heading })}
-      {...rest}
-      style={[styles[variant], useInks()[color], strong && styles.strong, centered && styles.centered, style]}
-    />
-  );
+  return useWords({
+    ...(heading && { role: 'heading', 'aria-level': heading }),
+    ...rest,
+    style: [styles[variant], useInks()[color], strong && styles.strong, centered && styles.centered, style],
+  });
 }
 
 // A style from a sheet is a class in a browser. Any other is worked out again at each render.

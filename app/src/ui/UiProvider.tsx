@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
 import { Appearance, View } from 'react-native';
+import { region, watchRegion } from '@/platform/region/region';
 import { ConfirmProvider } from './confirm';
 import { palettes } from './palettes';
-import { SchemeContext } from './theme';
+import { ThemeContext } from './theme';
 import type { Scheme } from './theme';
 import { ToastProvider } from './toast';
 
@@ -25,14 +26,16 @@ function onSystemChange(listener: () => void): () => void {
 export function UiProvider({ appearance = 'system', children }: Props): ReactNode {
   const system = useSyncExternalStore(onSystemChange, systemScheme);
   const scheme = appearance === 'system' ? system : appearance;
+  const habits = useSyncExternalStore(watchRegion, region);
+  const theme = useMemo(() => ({ scheme, habits }), [scheme, habits]);
   return (
-    <SchemeContext value={scheme}>
+    <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={{ flex: 1, backgroundColor: palettes[scheme].ground }}>
         <ToastProvider>
           <ConfirmProvider>{children}</ConfirmProvider>
         </ToastProvider>
       </View>
-    </SchemeContext>
+    </ThemeContext>
   );
 }

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { dateOf, dayOf, startOn, timeOf } from '@/domain/time';
+import { dayOf, startOn, timeOf } from '@/domain/time';
 import { region } from '@/platform/region/region';
 import { Button } from './Button';
-import { formatDay, formatTime } from './dates';
+import { dateLocale, formatDay, formatTime } from './dates';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { useInputStyles } from './TextField';
@@ -21,14 +22,11 @@ export interface WhenInputProps {
   wrong?: boolean;
 }
 
+// The system's picker shows an instant in the device's zone, which the engine's Date may have wrong.
 const MODES = {
   // Any day on which no clocks change will do to carry a time.
-  time: {
-    toDate: (time: string) => new Date(startOn('2001-01-10', time).startAt),
-    fromDate: (date: Date) => timeOf(date.getTime()),
-    format: formatTime,
-  },
-  date: { toDate: (day: string) => dateOf(day), fromDate: dayOf, format: (day: string) => formatDay(day) },
+  time: { toStart: (time: string) => startOn('2001-01-10', time), at: timeOf, format: formatTime },
+  date: { toStart: (day: string) => startOn(day, null), at: dayOf, format: (day: string) => formatDay(day) },
 };
 
 /** A day or a time, chosen in the system's own picker. */
@@ -37,8 +35,8 @@ export function WhenInput({ mode, label, value, onChange, wrong }: WhenInputProp
   const scheme = useScheme();
   const { accent } = useColors();
   const [shown, setShown] = useState<Date | null>(null);
-  const { toDate, fromDate, format } = MODES[mode];
-  const text = value ? format(value) : 'Not set';
+  const { toStart, at, format } = MODES[mode];
+  const text = value ? format(value) : t({ message: 'Not set', context: 'a day or a time' });
 
   // Android's dialog is a window of its own, which would stay open over the Lock screen.
   useEffect(() => {
@@ -48,13 +46,13 @@ export function WhenInput({ mode, label, value, onChange, wrong }: WhenInputProp
 
   function open(): void {
     Keyboard.dismiss();
-    const date = value ? toDate(value) : new Date();
+    const date = new Date(value ? toStart(value).startAt : Date.now());
     if (Platform.OS === 'ios') return setShown(date);
     DateTimePickerAndroid.open({
       mode,
       value: date,
       is24Hour: region().uses24Hours,
-      onValueChange: (_, picked) => onChange(fromDate(picked)),
+      onValueChange: (_, picked) => onChange(at(picked.getTime())),
     });
   }
 
@@ -74,15 +72,17 @@ export function WhenInput({ mode, label, value, onChange, wrong }: WhenInputProp
             mode={mode}
             value={shown}
             display={mode === 'date' ? 'inline' : 'spinner'}
+            // A locale would also override the 24-hour switch.
+            locale={mode === 'date' ? dateLocale() : undefined}
             themeVariant={scheme}
             accentColor={accent}
             style={{ alignSelf: 'center' }}
             onValueChange={(_, picked) => setShown(picked)}
           />
           <Button
-            label="Done"
+            label={t`Done`}
             onPress={() => {
-              onChange(fromDate(shown));
+              onChange(at(shown.getTime()));
               setShown(null);
             }}
           />

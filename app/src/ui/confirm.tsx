@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, use, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
@@ -15,10 +16,18 @@ interface Question {
 }
 
 export const DISCARD: Question = {
-  title: 'Discard your changes?',
-  message: 'They have not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
+  get title() {
+    return t`Discard your changes?`;
+  },
+  get message() {
+    return t`They have not been saved.`;
+  },
+  get action() {
+    return t`Discard`;
+  },
+  get cancel() {
+    return t`Keep editing`;
+  },
   destructive: true,
 };
 
@@ -53,7 +62,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
               look={asked.destructive ? 'danger' : 'primary'}
               onPress={() => close(true)}
             />
-            <Button label={asked.cancel ?? 'Cancel'} look="neutral" onPress={() => close(false)} />
+            <Button label={asked.cancel ?? t`Cancel`} look="neutral" onPress={() => close(false)} />
           </Sheet>
         )}
       </OverlayHost>

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import { Text } from './Text';
@@ -20,10 +22,10 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.centre}>
-      <View style={styles.disc}>
+    <Box style={styles.centre}>
+      <Box style={styles.disc}>
         <Icon shape={icon} size={32} color="accent" />
-      </View>
+      </Box>
       <Text variant="headline" centered style={styles.measure}>
         {title}
       </Text>
@@ -33,15 +35,15 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         </Text>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function Loading(): ReactNode {
   return (
-    <View style={useStyles().centre}>
-      <ActivityIndicator aria-label="Loading" color={useColors().muted} />
-    </View>
+    <Box style={useStyles().centre}>
+      <ActivityIndicator aria-label={t`Loading`} color={useColors().muted} />
+    </Box>
   );
 }
 
@@ -51,7 +53,7 @@ export function Notice({ problem, children }: { problem?: boolean; children: str
   useAnnounced(problem ? children : null);
   const ink = problem ? 'danger' : 'accent';
   return (
-    <View
+    <Box
       accessible
       role={problem ? 'alert' : 'status'}
       aria-live={problem ? undefined : 'polite'}
@@ -61,7 +63,7 @@ export function Notice({ problem, children }: { problem?: boolean; children: str
       <Text variant="detail" color={problem ? ink : 'text'} style={styles.noticeText}>
         {children}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -69,7 +71,7 @@ export function Progress({ label, share }: { label: string; share: number }): Re
   const styles = useStyles();
   const percent = Math.round(share * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -78,8 +80,8 @@ export function Progress({ label, share }: { label: string; share: number }): Re
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.bar, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 

@@ -5,9 +5,10 @@ import type { Palette } from './palettes';
 
 export type Scheme = keyof typeof palettes;
 
-export const SchemeContext = createContext<Scheme>('light');
+/** A new value redraws all that is themed, which is how a changed clock or zone reaches every time on screen. */
+export const ThemeContext = createContext<{ scheme: Scheme }>({ scheme: 'light' });
 
-export const useScheme = (): Scheme => use(SchemeContext);
+export const useScheme = (): Scheme => use(ThemeContext).scheme;
 
 export const useColors = (): Palette => palettes[useScheme()];
 

@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Text } from './Text';
-import { makeStyles, SchemeContext, useScheme } from './theme';
+import { makeStyles, ThemeContext, useScheme } from './theme';
 import { FLOATING_SHADOW, radius, space } from './tokens';
 
 export interface ToastAction {
@@ -47,9 +47,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {children}
       {toast && (
         <View role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
-          <SchemeContext value={opposite}>
+          <ThemeContext value={{ scheme: opposite }}>
             <ToastBody {...toast} onDone={() => setToast(null)} />
-          </SchemeContext>
+          </ThemeContext>
         </View>
       )}
     </ToastContext>

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
@@ -12,7 +13,7 @@ export function useFirstFew<T>(items: readonly T[], atFirst = 20): [shown: T[], 
     items.length > count && (
       <Button
         look="plain"
-        label={`Show more (${items.length - count} left)`}
+        label={plural(items.length - count, { one: 'Show more (# left)', other: 'Show more (# left)' })}
         onPress={() => setCount(count + MORE)}
       />
     ),

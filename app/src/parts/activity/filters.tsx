@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { UseQueryResult } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useState } from 'react';
@@ -49,7 +50,7 @@ export function PersonFilter(props: FilterProps): ReactNode {
   return (
     <MenuChip
       {...props}
-      filter
+      title={t`Filter by person`}
       label="Person"
       icon={ChevronDown}
       options={personOptions(people)}
@@ -66,7 +67,7 @@ export function TagFilter(props: FilterProps): ReactNode {
   return (
     <MenuChip
       {...props}
-      filter
+      title={t`Filter by tag`}
       label="Tag"
       icon={ChevronDown}
       options={[
@@ -88,5 +89,7 @@ const KIND_OPTIONS = [
 ];
 
 export function KindFilter(props: FilterProps<Kind>): ReactNode {
-  return <MenuChip {...props} filter label="Type" icon={ChevronDown} options={KIND_OPTIONS} />;
+  return (
+    <MenuChip {...props} title={t`Filter by type`} label="Type" icon={ChevronDown} options={KIND_OPTIONS} />
+  );
 }

@@ -6,10 +6,8 @@ interface WeekInfo {
   firstDay: number;
 }
 
-let known: Region | undefined;
-
 // expo-localization's web half never knows the first day of the week.
-function ask(): Region {
+export function askRegion(): Region {
   // A Linux browser may report a tag such as en-US@posix, which Intl refuses.
   const locale = navigator.language.replace(/@.*/, '');
   const details: Intl.Locale & { getWeekInfo?: () => WeekInfo } = new Intl.Locale(locale);
@@ -17,7 +15,6 @@ function ask(): Region {
     locale,
     weekStartsOn: ((details.getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
     uses24Hours: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
+    timeZone: null,
   };
 }
-
-export const region = (): Region => (known ??= ask());
