@@ -11,7 +11,7 @@ const inDialog = (page: Page, name: string) =>
 
 test.beforeEach(({ page }) => setPin(page));
 
-test('Acceptance 8: Search by tag', async ({ page }) => {
+test('Acceptance 8: Search by tag; and a result shows why it was found', async ({ page }) => {
   await addActivity(page, { people: ['Sam'], tags: ['picnic'] });
   await addActivity(page, { people: ['Ana'] });
   await button(page, 'Search').click();
@@ -24,6 +24,19 @@ test('Acceptance 8: Search by tag', async ({ page }) => {
   await textbox(page, 'Search').pressSequentially('kle');
   await expect(page.getByText('Nothing found')).toBeVisible();
   expect(page.url()).toMatch(/\/find$/);
+
+  await textbox(page, 'Search').fill('ana');
+  await button(page, 'Ana').click();
+  await button(page, 'Edit').click();
+  await textbox(page, 'Nickname').fill('Doc');
+  await textbox(page, 'Phone').fill('+44 7700 900-123');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Plan a date')).toBeVisible();
+  await button(page, 'Back').click();
+  await textbox(page, 'Search').fill('doc');
+  await expect(activityRow(page).getByText('Doc', { exact: true })).toHaveCSS('font-weight', '700');
+  await textbox(page, 'Search').fill('07700 900123');
+  await expect(page.getByText('7700 900-123', { exact: true })).toHaveCSS('font-weight', '700');
 });
 
 test('search from People groups its results, reads further pages, and follows a rename at once', async ({
@@ -63,6 +76,9 @@ test('tags are renamed, recoloured, merged, deleted and brought back', async ({ 
   await button(page, 'Tags').click();
 
   await button(page, 'walk 1 activity').click();
+  await textbox(page, 'Name').fill('\u200b');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a name for the tag.');
   await textbox(page, 'Name').fill('hike');
   await radio(page, 'Slate').click();
   await expectAccessible(page);

@@ -23,6 +23,15 @@ export async function addContact(page: Page, fields: Record<string, string>, pho
   await expect(button(page, 'Add contact')).toBeVisible();
 }
 
+/** From a profile, and back to it. */
+export async function addNote(page: Page, text: string, flag?: 'Green flag' | 'Red flag') {
+  await button(page, 'Add a note').click();
+  await textbox(page, 'Note').fill(text);
+  if (flag) await button(page, flag).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Add a note')).toBeVisible();
+}
+
 /** A real JPEG with a location, stored on its side. Upright, it is `top` above and white below. */
 export async function cameraPhoto(page: Page, top = 'red') {
   const base64 = await page.evaluate((color) => {

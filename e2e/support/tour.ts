@@ -72,8 +72,15 @@ export async function tour(page: Page, look: (screen: string) => Promise<unknown
   await press('Back');
   await tab(page, 'People').click();
   await at('People', LONG_NAME);
+  await visit(/^Tidy up/, 'Tidy up', 'Select all', 'Close');
   await personRow(page, LONG_NAME).click();
   await at('Contact Profile', 'Average rating');
+  await press('Add a note');
+  await textbox(page, 'Note').fill('word '.repeat(40));
+  await press('Red flag');
+  await at('Note', 'Green flag');
+  await press('Save');
+  await at('Contact Profile, with a flag', 'Read on');
   await visit('Merge a duplicate', 'Merge', 'Oluwaseun', 'Close');
   await visit('Edit', 'Contact Editor', 'Nickname');
   await press('Back');

@@ -16,6 +16,8 @@ type PlainProblem =
   | 'notText'
   | 'noName'
   | 'noTagName'
+  | 'noNoteText'
+  | 'noteAhead'
   | 'notAColor'
   | 'phoneLength'
   | 'phoneCharacters'

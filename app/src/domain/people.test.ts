@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { birthdayOf, checkBirthdayParts, partsOf } from './birthdayParts';
 import { checkPhone } from './checks';
+import { cutShort } from './cutShort';
+import { driftOf } from './drift';
 import { mergeContactValues } from './merge';
-import { initialsOf } from './people';
+import { initialsOf, namesCalled } from './people';
 import { phoneUrl } from './contactLinks';
 import { BLANK_CONTACT } from './records';
 import { nameKey } from './text';
@@ -14,6 +16,31 @@ test.each([
   ['E\u0301mile (gym)', 'ÉG'],
   ['😀', '😀'],
 ])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+
+test.each([
+  ['Sam Jones', 'Sammy', 'Sam Jones Sammy'],
+  ['Jo de Vries (gym)', 'Jo', 'Jo Vries gym'],
+  ['田中 美咲', '', '田中 美咲'],
+  ['😀', '', '😀'],
+])('%s, nicknamed %j, is looked for as %s', (name, nickname, words) => {
+  expect(namesCalled({ name, nickname }).join(' ')).toBe(words);
+});
+
+test('the drift calms ratings that jump about, and follows a lasting change', () => {
+  const jumpy = driftOf(Array.from({ length: 40 }, (_, n) => (n % 2 ? 5 : 3)));
+  expect(Math.max(...jumpy) - Math.min(...jumpy)).toBeLessThan(0.4);
+  const falling = driftOf([...Array(30).fill(5), ...Array(10).fill(2)]);
+  expect([falling[0], falling.at(-1)]).toEqual([expect.closeTo(5, 1), expect.closeTo(2, 1)]);
+});
+
+test('a long text is cut at a word, and never inside an emoji', () => {
+  expect(cutShort('Short enough.', 20)).toBeNull();
+  expect(cutShort('We walked along the river, and missed the last train.', 28)).toBe(
+    'We walked along the river…',
+  );
+  expect(cutShort('😀'.repeat(30), 10)).toBe(`${'😀'.repeat(5)}…`);
+  expect(cutShort('a\nb\nc\nd', 20)).toBe('a b c d');
+});
 
 describe('a phone number', () => {
   test.each([

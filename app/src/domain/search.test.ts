@@ -1,4 +1,4 @@
-import { explainMatch, highlight, termsOf } from './search';
+import { explainMatch, highlight, highlightDigits, numberOf, termsOf } from './search';
 
 const marked = (pieces) => pieces.map(({ text, matched }) => (matched ? `[${text}]` : text)).join('');
 
@@ -7,9 +7,19 @@ test.each([
   ['Cafe\u0301 noir', 'CAFÉ', '[Cafe\u0301] noir'],
   ['Große Straße', 'strass gross', '[Groß]e [Straß]e'],
   ['😀 寿司屋', '寿司', '😀 [寿司]屋'],
+  ['أحمد علي', 'احمد', '[أحمد] علي'],
+  ['مُحَمَّد', 'محمد', '[مُحَمَّد]'],
+  ['שָׂרָה לוי', 'שרה', '[שָׂרָה] לוי'],
+  ['کیان', 'كي', '[کی]ان'],
   ['a.b axb', 'a.b', '[a.b] axb'],
 ])('%s is marked as written for %s', (text, query, expected) => {
   expect(marked(highlight(text, termsOf(query)))).toBe(expected);
+});
+
+test('a phone number is marked across its spacing', () => {
+  expect(marked(highlightDigits('+44 7700 900-123', [numberOf('07700 900123')]))).toBe('+44 [7700 900-123]');
+  expect(highlightDigits('+44 7700 900-123', ['', 'sam', '555'])).toBeNull();
+  expect(['12345', 'room 123456', '19:00 20:00'].map(numberOf)).toEqual([undefined, undefined, undefined]);
 });
 
 test('a long note is cut to the words around its match', () => {

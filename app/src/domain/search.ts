@@ -1,3 +1,4 @@
+import { digitsOf, plainPhone } from './phone';
 import { fold } from './text';
 
 /** A run of text as it was written, and whether it is what was searched for. */
@@ -16,6 +17,27 @@ const EXCERPT_LENGTH = 90;
 /** The folded words of a search. A record is found when each is a part of some text of it. */
 export const termsOf = (query: string): string[] =>
   [...new Set(fold(query).match(WORDS))].sort((a, b) => b.length - a.length).slice(0, MOST_TERMS);
+
+const FEWEST_DIGITS = 6;
+// Enough to tell numbers apart, and too few to reach back into a country code.
+const LAST_DIGITS = 8;
+
+/** For a search that is a phone number: the digits that it has however it was stored, with or without its country. */
+export function numberOf(query: string): string | undefined {
+  const phone = plainPhone(query);
+  const digits = digitsOf(phone);
+  if (digits.length < FEWEST_DIGITS || /[\p{L}:]/u.test(phone)) return undefined;
+  return /^\D*(\+|00)/.test(phone) ? digits.slice(-LAST_DIGITS) : digits.replace(/^0/, '');
+}
+
+/** Marks runs of digits in a phone number, across its spaces and dashes. Null when it has none of them. */
+export function highlightDigits(phone: string, runs: readonly string[]): Piece[] | null {
+  const run = runs.find((each) => /^\d+$/.test(each) && digitsOf(phone).includes(each));
+  const match = run && new RegExp([...run].join('\\D*')).exec(phone);
+  if (!match) return null;
+  const parts = [phone.slice(0, match.index), match[0], phone.slice(match.index + match[0].length)];
+  return parts.map((text, index) => ({ text, matched: index === 1 })).filter(({ text }) => text);
+}
 
 export function highlight(text: string, terms: readonly string[]): Piece[] {
   const characters = [...text];
@@ -72,15 +94,19 @@ function excerptOf(text: string, terms: readonly string[]): Piece[] | null {
 
 /** The parts of these texts that show why a record was found, with each word shown once. */
 export function explainMatch(texts: readonly string[], terms: readonly string[]): Piece[] {
-  const pieces: Piece[] = [];
+  const excerpts: Piece[][] = [];
   let unseen = terms;
   for (const text of texts) {
     const excerpt = excerptOf(text, unseen);
     if (!excerpt) continue;
-    if (pieces.length) pieces.push({ text: ' · ', matched: false });
-    pieces.push(...excerpt);
+    excerpts.push(excerpt);
     const shown = fold(excerpt.map((piece) => piece.text).join(''));
     unseen = unseen.filter((term) => !shown.includes(term));
   }
-  return pieces;
+  return joinPieces(excerpts);
 }
+
+export const joinPieces = (runs: readonly (Piece[] | null)[]): Piece[] =>
+  runs
+    .filter((run): run is Piece[] => Boolean(run?.length))
+    .flatMap((run, index) => (index ? [{ text: ' · ', matched: false }, ...run] : run));

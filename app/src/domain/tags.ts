@@ -1,13 +1,13 @@
 /** New tags take these in turn. Each shows on both grounds, and none is the colour of a kind. */
 export const TAG_COLORS = {
-  Teal: '#149C94',
-  Amber: '#C97F00',
-  Green: '#4C9A2A',
-  Orange: '#E0662A',
-  Rose: '#D6549B',
-  Sky: '#2495BD',
-  Brown: '#A1785A',
-  Slate: '#7C8796',
+  teal: '#149C94',
+  amber: '#C97F00',
+  green: '#4C9A2A',
+  orange: '#E0662A',
+  rose: '#D6549B',
+  sky: '#2495BD',
+  brown: '#A1785A',
+  slate: '#7C8796',
 } as const;
 
 export function nextTagColor(tagCount: number): string {

@@ -1,3 +1,6 @@
+import sql, { raw } from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
+import { among } from './sqlParts';
 import type { Writer } from './store/access';
 
 // In SQL, not through the models: one tag or person may be on thousands of activities.
@@ -6,11 +9,13 @@ const OWNERS = { activityPeople: 'contactId', activityTags: 'tagId' } as const;
 
 type LinkTable = keyof typeof OWNERS;
 
+const linksOf = (table: LinkTable, ownerId: string): Sql =>
+  sql`from ${raw(table)} where ${raw(OWNERS[table])} = ${ownerId}`;
+
 /** Takes a contact or a tag off its activities, and returns which those were. */
 export async function unlink(writer: Writer, table: LinkTable, ownerId: string): Promise<string[]> {
-  const owned = `from ${table} where ${OWNERS[table]} = ?`;
-  const links = await writer.all<{ activityId: string }>(`select activityId ${owned}`, [ownerId]);
-  await writer.run([[`delete ${owned}`, [[ownerId]]]]);
+  const links = await writer.query<{ activityId: string }>(sql`select activityId ${linksOf(table, ownerId)}`);
+  await writer.execute(sql`delete ${linksOf(table, ownerId)}`);
   return links.map(({ activityId }) => activityId);
 }
 
@@ -21,19 +26,15 @@ export async function link(
   ownerId: string,
   activityIds: readonly string[],
 ): Promise<string[]> {
-  const lacking = await writer.all<{ id: string }>(
-    `select id from activities a where id in (select value from json_each(?))
-     and not exists (select 1 from ${table} where activityId = a.id and ${OWNERS[table]} = ?)`,
-    [JSON.stringify(activityIds), ownerId],
+  const lacking = await writer.query<{ id: string }>(
+    sql`select id from activities a where id in ${among(activityIds)}
+     and not exists (select 1 ${linksOf(table, ownerId)} and activityId = a.id)`,
   );
   const ids = lacking.map(({ id }) => id);
-  await writer.run([
-    [
-      `insert into ${table} (id, _changed, _status, activityId, ${OWNERS[table]})
-       select lower(hex(randomblob(10))), '', 'created', value, ? from json_each(?)`,
-      [[ownerId, JSON.stringify(ids)]],
-    ],
-  ]);
+  await writer.execute(
+    sql`insert into ${raw(table)} (id, _changed, _status, activityId, ${raw(OWNERS[table])})
+       select lower(hex(randomblob(10))), '', 'created', value, ${ownerId} from ${among(ids)}`,
+  );
   return ids;
 }
 
@@ -47,12 +48,7 @@ export async function moveLinks(
   const had = await unlink(writer, table, fromId);
   const gained = await link(writer, table, toId, had);
   return async (undo) => {
-    await undo.run([
-      [
-        `delete from ${table} where ${OWNERS[table]} = ? and activityId in (select value from json_each(?))`,
-        [[toId, JSON.stringify(gained)]],
-      ],
-    ]);
+    await undo.execute(sql`delete ${linksOf(table, toId)} and activityId in ${among(gained)}`);
     await link(undo, table, fromId, had);
   };
 }

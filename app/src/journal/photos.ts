@@ -1,12 +1,17 @@
+import sql, { raw } from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
 import * as v from 'valibot';
 import { Refusal } from '@/domain/failure';
 import { MOST_PHOTOS } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 import { randomId } from '@/platform/crypto/random';
+import type { SqlValue } from '@/platform/database/driver';
 import type { Journal } from './journal';
+import { among } from './sqlParts';
 import type { Reader, Writer } from './store/access';
 
-const NEXT_PLACE = '(select coalesce(max(sortOrder) + 1, 0) from photos where contactId = ?)';
+const nextPlace = (contactId: string | null): Sql =>
+  sql`(select coalesce(max(sortOrder) + 1, 0) from photos where contactId = ${contactId})`;
 
 /** Adds a photo after the contact's others, and returns its id. With no contact it belongs to an editor's draft. */
 export async function storePhoto(
@@ -16,13 +21,10 @@ export async function storePhoto(
   now: number,
 ): Promise<string> {
   const id = randomId();
-  await writer.run([
-    [
-      `insert into photos (id, contactId, sortOrder, createdAt, thumbnail, image)
-       values (?, ?, ${NEXT_PLACE}, ?, ?, ?)`,
-      [[id, contactId, contactId, now, thumbnail, image]],
-    ],
-  ]);
+  await writer.execute(
+    sql`insert into photos (id, contactId, sortOrder, createdAt, thumbnail, image)
+      values (${id}, ${contactId}, ${nextPlace(contactId)}, ${now}, ${thumbnail}, ${image})`,
+  );
   return id;
 }
 
@@ -34,9 +36,8 @@ export const storeDraftPhotos = (journal: Journal, photos: Photo[], now: number)
   });
 
 export async function photoIdsOf(reader: Reader, contactId: string): Promise<string[]> {
-  const rows = await reader.all<{ id: string }>(
-    'select id from photos where contactId = ? order by sortOrder, id',
-    [contactId],
+  const rows = await reader.query<{ id: string }>(
+    sql`select id from photos where contactId = ${contactId} order by sortOrder, id`,
   );
   return rows.map(({ id }) => id);
 }
@@ -46,10 +47,9 @@ export async function readCovers(
   reader: Reader,
   contactIds: readonly string[],
 ): Promise<Map<string, Uint8Array>> {
-  const rows = await reader.all<{ contactId: string; thumbnail: Uint8Array }>(
-    `select contactId, thumbnail from json_each(?) cross join photos
+  const rows = await reader.query<{ contactId: string; thumbnail: Uint8Array }>(
+    sql`select contactId, thumbnail from json_each(${JSON.stringify(contactIds)}) cross join photos
      on photos.rowid = (select rowid from photos where contactId = value order by sortOrder, id limit 1)`,
-    [JSON.stringify(contactIds)],
   );
   return new Map(rows.map(({ contactId, thumbnail }) => [contactId, thumbnail]));
 }
@@ -59,9 +59,8 @@ export async function readPhotos(
   size: keyof Photo,
   ids: readonly string[],
 ): Promise<Map<string, Uint8Array>> {
-  const rows = await reader.all<{ id: string; jpeg: Uint8Array }>(
-    `select id, ${size} jpeg from photos where id in (select value from json_each(?))`,
-    [JSON.stringify(ids)],
+  const rows = await reader.query<{ id: string; jpeg: Uint8Array }>(
+    sql`select id, ${raw(size)} jpeg from photos where id in ${among(ids)}`,
   );
   return new Map(rows.map(({ id, jpeg }) => [id, jpeg]));
 }
@@ -72,27 +71,21 @@ export async function setPhotos(writer: Writer, contactId: string, ids: readonly
   if (ids.length > Math.max(MOST_PHOTOS, (await photoIdsOf(writer, contactId)).length)) {
     throw new Refusal({ code: 'tooManyPhotos', most: MOST_PHOTOS });
   }
-  await writer.run([
-    [
-      'delete from photos where contactId = ? and id not in (select value from json_each(?))',
-      [[contactId, JSON.stringify(ids)]],
-    ],
-    [
-      `update photos set contactId = ?, sortOrder = ?
-       where id = ? and (contactId is null or contactId = ? and sortOrder <> ?)`,
-      ids.map((id, order) => [contactId, order, id, contactId, order]),
-    ],
-  ]);
+  await writer.execute(sql`delete from photos where contactId = ${contactId} and id not in ${among(ids)}`);
+  await writer.execute(
+    sql`update photos set contactId = ${contactId}, sortOrder = place.key from json_each(${JSON.stringify(ids)}) place
+      where photos.id = place.value and (contactId is null or contactId = ${contactId} and sortOrder <> place.key)`,
+  );
 }
 
 /** Puts these photos after the contact's own. */
-export const movePhotos = (writer: Writer, ids: readonly string[], contactId: string): Promise<void> =>
-  writer.run([
-    [
-      `update photos set contactId = ?, sortOrder = ${NEXT_PLACE} where id = ?`,
-      ids.map((id) => [contactId, contactId, id]),
-    ],
-  ]);
+export async function movePhotos(writer: Writer, ids: readonly string[], contactId: string): Promise<void> {
+  for (const id of ids) {
+    await writer.execute(
+      sql`update photos set contactId = ${contactId}, sortOrder = ${nextPlace(contactId)} where id = ${id}`,
+    );
+  }
+}
 
 /** Deletes a contact's photos, and returns how to put them back. */
 export async function deletePhotos(
@@ -100,8 +93,9 @@ export async function deletePhotos(
   contactId: string,
 ): Promise<(writer: Writer) => Promise<void>> {
   const columns = ['id', 'contactId', 'sortOrder', 'createdAt', 'thumbnail', 'image'];
-  const photos = await writer.all(`select ${columns.join()} from photos where contactId = ?`, [contactId]);
-  await writer.run([['delete from photos where contactId = ?', [[contactId]]]]);
+  const theirs = sql`from photos where contactId = ${contactId}`;
+  const photos = await writer.query<Record<string, SqlValue>>(sql`select ${raw(columns.join())} ${theirs}`);
+  await writer.execute(sql`delete ${theirs}`);
   const insert = `insert into photos (${columns.join()}) values (${columns.map(() => '?').join()})`;
   return (undo) => undo.run([[insert, photos.map((photo) => columns.map((column) => photo[column]!))]]);
 }
@@ -113,9 +107,9 @@ export async function sweepDraftPhotos(journal: Journal): Promise<void> {
   const unattached = await journal.all<{ id: string }>('select id from photos where contactId is null');
   const { routes, find } = journal.drafts;
   const held = new Set(routes().flatMap((route) => v.parse(WITH_PHOTOS, find(route)).photoIds));
-  const stray = unattached.filter(({ id }) => !held.has(id)).map(({ id }) => [id]);
+  const stray = unattached.filter(({ id }) => !held.has(id)).map(({ id }) => id);
   if (stray.length === 0) return;
   await journal.write((writer) =>
-    writer.run([['delete from photos where id = ? and contactId is null', stray]]),
+    writer.execute(sql`delete from photos where id in ${among(stray)} and contactId is null`),
   );
 }

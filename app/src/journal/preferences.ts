@@ -38,7 +38,7 @@ const PREFERENCES = {
   tellLookBack: travelling(LOOK_BACK, USUAL_LOOK_BACK),
   /** For partners, after a positive result. Null is the suggested wording. */
   tellMessage: travelling(v.nullable(v.string()), null),
-  peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'lastSeen'),
+  peopleOrder: travelling(v.picklist(PEOPLE_ORDERS), 'next'),
   passphraseDeclined: staying(v.boolean(), false),
   evictionWarningSeen: staying(v.boolean(), false),
   /** Lists and the calendar leave out notes, tags, places, photos and the kind of activity. */

@@ -5,6 +5,7 @@ export interface JournalProblems {
   ratedTooEarly: object;
   mergedWithItself: object;
   editedAfterMerge: object;
+  photoGone: object;
   tagNameTaken: { name: string };
   tooManyPhotos: { most: number };
   recordGone: { table: 'activities' | 'contacts' | 'tags' | 'notes' | 'tests' };

@@ -1,11 +1,17 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import fc from 'fast-check';
-import { activitiesOf, addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { activitiesOf, addActivity, emptyJournal, KEY, NOW, scratchFolder } from '@test/support/journal';
 import { importFile } from '@test/support/sampleJournal';
 import { BLANK_CONTACT } from '@/domain/records';
-import { explainMatch, termsOf } from '@/domain/search';
+import { explainMatch, numberOf, termsOf } from '@/domain/search';
+import { nodeStorage } from '@/platform/database/nodeStorage';
+import { openJournal } from './journal';
 import { deleteActivity } from './activities/write';
 import { deleteContact, saveContact } from './contacts/write';
-import { searchActivities, searchPeople } from './search';
+import { saveTest } from './health/write';
+import { saveNote } from './notes/write';
+import { searchActivities, searchNicknames, searchPeople, searchTests } from './search';
 import { deleteTag, listUsedTags, saveTag } from './tags';
 
 const addContact = (journal, values) =>
@@ -17,7 +23,9 @@ const find = async (journal, terms, count = 1000) =>
 async function search(journal, query) {
   const terms = termsOf(query);
   return {
-    people: (await searchPeople(journal, terms)).people.map(({ name }) => name),
+    people: (await searchPeople(journal, terms, -1, { number: numberOf(query) })).people.map(
+      ({ name }) => name,
+    ),
     activities: (await find(journal, terms)).map(({ id }) => id),
   };
 }
@@ -35,6 +43,10 @@ test.each([
   ['\\', 'back\\slash'],
   ["o'n", 'O’Neil'],
   ['smith  sam', 'Sam Smith'],
+  ['احمد', 'أحمد'],
+  ['محمد', 'مُحَمَّد'],
+  ['שרה', 'שָׂרָה'],
+  ['كيان', 'کیان'],
 ])('%s finds %s alone, and their activity', async (query, name) => {
   const journal = await emptyJournal();
   const ids = {};
@@ -48,10 +60,97 @@ test.each([
     'Al "Ace"',
     'back\\slash',
     'O’Neil',
+    'أحمد',
+    'مُحَمَّد',
+    'שָׂרָה',
+    'کیان',
   ]) {
     ids[each] = await addActivity(journal, { people: [each] });
   }
   expect(await search(journal, query)).toEqual({ people: [name], activities: [ids[name]] });
+});
+
+test('a phone is found however it is spaced, and with or without its country', async () => {
+  const journal = await emptyJournal();
+  await addContact(journal, { name: 'Abroad', phone: '+44 7700 900-123' });
+  await addContact(journal, { name: 'Home', phone: '07700 900123' });
+  await addContact(journal, { name: 'Other', phone: '07700 900124' });
+  for (const query of [
+    '7700900123',
+    '07700 900123',
+    '7700-900-123',
+    '+447700900123',
+    '0044 (7700) 900.123',
+    '۷۷۰۰۹۰۰۱۲۳',
+  ]) {
+    expect([query, (await search(journal, query)).people]).toEqual([query, ['Abroad', 'Home']]);
+  }
+});
+
+test('a nickname finds the person’s activities, and a quick note finds the person', async () => {
+  const journal = await emptyJournal();
+  const id = await addActivity(journal);
+  await addActivity(journal, { people: ['Ana'] });
+  await addContact(journal, { id: 'sam', name: 'Sam', nickname: 'Doc' });
+  await saveNote(
+    journal,
+    { id: 'n', contactId: 'sam', day: '2026-11-01', flag: null, text: 'Plays cello' },
+    NOW,
+  );
+  expect(await search(journal, 'doc')).toEqual({ people: ['Sam'], activities: [id] });
+  expect(await searchNicknames(journal, ['doc'])).toEqual({ sam: 'Doc' });
+  expect(await search(journal, 'sam cello')).toEqual({ people: ['Sam'], activities: [] });
+  expect((await searchPeople(journal, ['cello'])).people).toMatchObject([{ quickNotes: ['Plays cello'] }]);
+});
+
+test('any one of a deleted person’s names finds the notes that hold it', async () => {
+  const journal = await emptyJournal();
+  for (const notes of ['Sam was late', 'Sammy paid', 'Rain'])
+    await addActivity(journal, { people: ['Ana'], notes });
+  const terms = termsOf('Sam Jones Sammy');
+  expect(await searchActivities(journal, terms, 9)).toEqual([]);
+  expect(await searchActivities(journal, terms, 9, { anyWord: true })).toHaveLength(2);
+});
+
+test('tests and methods are found, also by their names in another language', async () => {
+  const journal = await emptyJournal();
+  const results = [{ infection: 'chlamydia', result: 'negative' }];
+  await saveTest(journal, { id: 'test', day: '2026-11-01', results, note: 'Dean Street' }, NOW);
+  await addActivity(journal, { kind: 'sex', methods: ['pill'] });
+  await addActivity(journal, { notes: 'Pillow fight' });
+  const codes = new Map([
+    ['clamidia', ['chlamydia']],
+    ['pildora', ['pill']],
+  ]);
+  for (const terms of [['chlam', 'dean'], ['clamidia']]) {
+    expect(await searchTests(journal, terms, { codes })).toMatchObject([{ id: 'test', results }]);
+  }
+  expect(await searchTests(journal, ['syphilis'])).toEqual([]);
+  expect(
+    await activitiesOf(journal, await searchActivities(journal, ['pildora'], 9, { codes })),
+  ).toMatchObject([{ methods: ['pill'] }]);
+});
+
+test('a journal of the second format is found in the new ways once it is opened', async () => {
+  const root = scratchFolder();
+  cpSync('test/fixtures/journal-2.db', join(root, 'journal', 'data.db'));
+  const storage = nodeStorage(root);
+  const names = { احمد: 'أحمد', محمد: 'مُحَمَّد', שרה: 'שָׂרָה', كيان: 'کیان' };
+  const old = await storage.open('journal', KEY);
+  for (const [at, name] of Object.values(names).entries()) {
+    await old.exec(`update contacts set name = '${name}', searchText = '${name}'
+      where id = (select id from contacts where nickname = '' order by id limit 1 offset ${at})`);
+  }
+  await old.close();
+
+  const journal = await openJournal(storage, 'journal', KEY);
+  for (const [query, name] of Object.entries(names))
+    expect((await search(journal, query)).people).toEqual([name]);
+  expect((await search(journal, '07700900149')).people).toEqual(['Ben']);
+  const { activities } = await search(journal, 'ben');
+  expect(activities).not.toEqual([]);
+  expect((await search(journal, 'doc')).activities).toEqual(activities);
+  await journal.close();
 });
 
 test('no character is a wildcard, and no word is too long', async () => {

@@ -30,8 +30,17 @@ const PEOPLE_ORDERS = `
   create index contacts_by_rating on contactSums (1.0 * overallSum / rated);`;
 
 const NOTES_AND_TESTS = `
-  create index notes_by_contact on notes (contactId, day);
+  create index notes_by_contact on notes (contactId, day, createdAt);
   create index tests_by_day on tests (day);`;
+
+// Triggers keep each person's answers to "Would see again" in order, and the latest beside their sums.
+const WHO_IS_NEXT = `
+  create table answersByTime (
+    ownerId text, localStart text, activityId text, answer text, primary key (ownerId, localStart, activityId)
+  ) without rowid;
+  alter table contactSums add lastAnswer text;
+  create index contacts_by_answer on contactSums (lastAnswer, lastDay);
+  create index contacts_by_status on contacts (status, createdAt, id);`;
 
 // The one day that was kept of the last test becomes the first record, with the id that `firstTestId` gives it.
 const FIRST_TEST = `
@@ -55,5 +64,5 @@ const LAST_CHANGES = `
 export const SQL_BY_VERSION: Record<number, string> = {
   1: PLAIN_TABLES + INDEXES,
   2: PEOPLE_ORDERS,
-  3: NOTES_AND_TESTS + FIRST_TEST + MERGED_CARDS + LAST_CHANGES,
+  3: NOTES_AND_TESTS + WHO_IS_NEXT + FIRST_TEST + MERGED_CARDS + LAST_CHANGES,
 };

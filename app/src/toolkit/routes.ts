@@ -7,6 +7,7 @@ const EDITORS = [
   '/entry/edit',
   '/entry/review',
   '/card/edit',
+  '/card/line',
   '/more/record/edit',
   '/more/record/text',
   '/settings/data/backup',
@@ -40,6 +41,9 @@ export const routes = {
   selection: '/entry/list',
   contact: (id: string): string => `/card/${id}`,
   contactEditor: (id?: string): EditorRoute => withQuery('/card/edit', { id }),
+  /** `id` is a note, and `card` the contact for a new one. */
+  noteEditor: ({ id, card }: { id?: string; card?: string }): EditorRoute =>
+    withQuery('/card/line', { id, card }),
   standouts: '/more/highlights',
   rhythm: '/more/pace',
   sources: '/more/groups',

@@ -1,5 +1,6 @@
 import { TAG_COLORS } from '@/domain/tags';
 import { palettes } from './palettes';
+import { colorIndexOf, PERSON_COLORS } from './personColors';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -13,7 +14,7 @@ function contrast(...colors) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const INKS = ['text', 'muted', 'accent', 'danger', 'date', 'sex', 'both'];
+const INKS = ['text', 'muted', 'accent', 'danger', 'good', 'date', 'sex', 'both'];
 const TEXT_PAIRS = [
   ...INKS.flatMap((ink) => ['ground', 'surface', 'fill'].map((paper) => [ink, paper])),
   ...INKS.slice(2).map((ink) => [ink, `${ink}Tint`]),
@@ -21,13 +22,23 @@ const TEXT_PAIRS = [
   ['text', 'raised'],
 ];
 
-describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
+describe.each(Object.entries(palettes))('the %s palette', (scheme, palette) => {
   test('gives text a contrast of 4.5', () => {
     expect(TEXT_PAIRS.filter(([ink, paper]) => contrast(palette[ink], palette[paper]) < 4.5)).toEqual([]);
+  });
+
+  test('gives every person’s initials a contrast of 4.5', () => {
+    expect(PERSON_COLORS[scheme]).toHaveLength(PERSON_COLORS.light.length);
+    expect(PERSON_COLORS[scheme].filter((pair) => contrast(...pair) < 4.5)).toEqual([]);
   });
 
   test('gives outlines and tag colours a contrast of 3', () => {
     const marks = [palette.outline, ...Object.values(TAG_COLORS)];
     expect(marks.filter((mark) => contrast(mark, palette.surface) < 3)).toEqual([]);
   });
+});
+
+test('people are spread over all the colours', () => {
+  const ids = Array.from({ length: 200 }, (_, n) => (n * 2654435761).toString(16));
+  expect(new Set(ids.map(colorIndexOf)).size).toBe(PERSON_COLORS.light.length);
 });

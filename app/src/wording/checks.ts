@@ -27,6 +27,8 @@ export const CHECK_WORDS: Words<keyof CheckProblems> = {
     })[score],
   noName: () => t`Enter a name.`,
   noTagName: () => t`Enter a name for the tag.`,
+  noNoteText: () => t`Write a line, or go back.`,
+  noteAhead: () => t`Choose today or an earlier day.`,
   notAColor: () => t`A colour must look like #0B7A75.`,
   phoneLength: () => t`Enter a number of 6 to 20 digits.`,
   phoneCharacters: () => t`Use only digits, spaces, brackets and dashes, with + at the start.`,

@@ -9,6 +9,7 @@ export const JOURNAL_WORDS: Words<keyof JournalProblems> = {
   ratedTooEarly: () => t`A planned activity cannot be rated yet.`,
   mergedWithItself: () => t`Choose another one to merge with.`,
   editedAfterMerge: () => t`This contact was edited after the merge, and undoing would lose that.`,
+  photoGone: () => t`This photo is no longer in the journal.`,
   tagNameTaken: ({ name }) => t`There is already a tag “${name}”.`,
   tooManyPhotos: ({ most }) =>
     plural(most, {

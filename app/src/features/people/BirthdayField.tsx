@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -30,6 +31,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
   const input = useInputStyles();
   const [choosing, setChoosing] = useState(false);
   const wrong = Boolean(problem);
+  const chosenMonth = value.month && monthName(value.month);
 
   function choose(changes: Partial<BirthdayParts>): void {
     setChoosing(false);
@@ -37,11 +39,11 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
   }
 
   return (
-    <Field label="Birthday" problem={problem} hint="The year is optional.">
+    <Field label={t`Birthday`} problem={problem} hint={t`The year is optional.`}>
       <View style={styles.row}>
         <Input
-          label="Day of birth"
-          placeholder="Day"
+          label={t`Day of birth`}
+          placeholder={t`Day`}
           inputMode="numeric"
           maxLength={2}
           wrong={wrong}
@@ -50,16 +52,16 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
           style={styles.part}
         />
         <Touchable
-          aria-label={value.month ? `Month of birth: ${monthName(value.month)}` : 'Month of birth'}
+          aria-label={chosenMonth ? t`Month of birth: ${chosenMonth}` : t`Month of birth`}
           onPress={() => setChoosing(true)}
           style={[input.box, wrong && input.wrong, styles.month]}
         >
-          <Text color={value.month ? 'text' : 'muted'}>{value.month ? monthName(value.month) : 'Month'}</Text>
+          <Text color={value.month ? 'text' : 'muted'}>{chosenMonth || t`Month`}</Text>
           <Icon shape={ChevronDown} size={16} color="muted" />
         </Touchable>
         <Input
-          label="Year of birth"
-          placeholder="Year"
+          label={t`Year of birth`}
+          placeholder={t`Year`}
           inputMode="numeric"
           maxLength={4}
           wrong={wrong}
@@ -69,7 +71,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
         />
       </View>
       {choosing && (
-        <Sheet title="Month" onClose={() => setChoosing(false)}>
+        <Sheet title={t`Month`} onClose={() => setChoosing(false)}>
           <View style={styles.row}>
             {MONTHS.map((month) => (
               <Button
@@ -82,7 +84,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
               />
             ))}
           </View>
-          <Button label="No birthday" look="plain" onPress={() => choose(partsOf(null))} />
+          <Button label={t`No birthday`} look="plain" onPress={() => choose(partsOf(null))} />
         </Sheet>
       )}
     </Field>

@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { STATUS_NAMES } from '@/domain/people';
-import { BLANK_CONTACT, STATUSES } from '@/domain/records';
+import { BLANK_CONTACT } from '@/domain/records';
 import { findProfile, isNameTaken } from '@/journal/contacts/read';
 import { saveContact } from '@/journal/contacts/write';
 import type { ContactEntry } from '@/journal/contacts/write';
@@ -24,19 +24,15 @@ import { BirthdayField } from './BirthdayField';
 import { checkDraft, CONTACT_DRAFT, draftOf, entryOf } from './contactDraft';
 import type { ContactDraft } from './contactDraft';
 import { PhotosField } from './PhotosField';
+import { statusOptions } from './statusOptions';
 import { usePhotoPicking } from './usePhotoPicking';
-
-const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] }));
 
 function NameTaken({ editor }: { editor: Editor<ContactDraft> }): ReactNode {
   const name = useDraft(editor, (draft) => draft.name);
-  const { data: taken } = useJournalQuery(isNameTaken, [name, editor.draft().id]);
+  const { data: taken } = useJournalQuery(isNameTaken, [name, editor.draft().id], { keepPrevious: true });
   return (
     taken && (
-      <Notice>
-        Someone with this name is already in the journal. You can still save, and a nickname or a photo will
-        tell them apart.
-      </Notice>
+      <Notice>{t`Someone with this name is already in the journal. You can still save, and a nickname or a photo will tell them apart.`}</Notice>
     )
   );
 }
@@ -67,23 +63,28 @@ function ContactEditor({
         <DraftText
           editor={editor}
           name="name"
-          label="Name"
+          label={t`Name`}
           autoCapitalize="words"
           autoCorrect={false}
           autoFocus={!editor.draft().name}
         />
         <NameTaken editor={editor} />
-        <DraftText editor={editor} name="nickname" label="Nickname" autoCorrect={false} />
+        <DraftText editor={editor} name="nickname" label={t`Nickname`} autoCorrect={false} />
         <DraftField editor={editor} name="photoIds">
           {({ value, onChange }) => <PhotosField ids={value} onChange={onChange} picking={picking} />}
         </DraftField>
       </Group>
       <Group padded>
-        <DraftText editor={editor} name="phone" label="Phone" inputMode="tel" />
+        <DraftText
+          editor={editor}
+          name="phone"
+          label={t({ message: 'Phone', context: 'noun: a phone number' })}
+          inputMode="tel"
+        />
         <DraftText
           editor={editor}
           name="email"
-          label="E-mail"
+          label={t({ message: 'E-mail', context: 'noun: an address' })}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
@@ -93,13 +94,13 @@ function ContactEditor({
         <DraftField editor={editor} name="birthday">
           {(field) => <BirthdayField {...field} />}
         </DraftField>
-        <DraftText editor={editor} name="howMet" label="How you met" />
-        <Field label="Status">
+        <DraftText editor={editor} name="howMet" label={t`How you met`} />
+        <Field label={t`Status`}>
           <DraftField editor={editor} name="status">
-            {(field) => <Segmented label="Status" options={STATUS_OPTIONS} {...field} />}
+            {(field) => <Segmented label={t`Status`} options={statusOptions()} {...field} />}
           </DraftField>
         </Field>
-        <DraftText editor={editor} name="notes" label="Notes" multiline />
+        <DraftText editor={editor} name="notes" label={t`Notes`} multiline />
       </Group>
     </EditorPage>
   );
@@ -108,7 +109,7 @@ function ContactEditor({
 export function ContactEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const route = routes.contactEditor(id);
-  const title = id ? 'Edit contact' : 'New contact';
+  const title = id ? t`Edit contact` : t`New contact`;
   const query = useJournalSnapshot<ContactEntry | null>(async (reader, now) =>
     id ? findProfile(reader, id, now) : { ...BLANK_CONTACT, id: randomId(), photoIds: [] },
   );

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { birthdayOf, checkBirthdayParts, partsOf } from '@/domain/birthdayParts';
 import type { BirthdayParts } from '@/domain/birthdayParts';
-import { checkEmail, checkText, checkName, checkNotes, checkPhone } from '@/domain/checks';
-import { draftShapesOf } from '@/domain/fields';
+import { checkEmail, checkNotes, checkText, checkTypedName, checkTypedPhone } from '@/domain/checks';
+import { draftShapesOf, pickFields } from '@/domain/fields';
 import { CONTACT } from '@/domain/records';
 import type { Contact } from '@/domain/records';
 import { dayOf } from '@/domain/time';
@@ -24,11 +24,13 @@ export const CONTACT_DRAFT = v.object({
   ticket: v.nullable(v.string()),
 });
 
-export function draftOf(entry: ContactEntry): ContactDraft {
-  const { id, name, nickname, phone, email, birthday, howMet, status, notes, photoIds } = entry;
-  const details = { name, nickname, phone, email, howMet, status, notes };
-  return { id, ...details, birthday: partsOf(birthday), photoIds, ticket: null };
-}
+export const draftOf = (entry: ContactEntry): ContactDraft => ({
+  ...pickFields(CONTACT, entry),
+  id: entry.id,
+  birthday: partsOf(entry.birthday),
+  photoIds: entry.photoIds,
+  ticket: null,
+});
 
 export const entryOf = (draft: ContactDraft): ContactEntry => ({
   ...draft,
@@ -36,9 +38,9 @@ export const entryOf = (draft: ContactDraft): ContactEntry => ({
 });
 
 export const checkDraft = (draft: ContactDraft): Partial<Record<keyof ContactDraft, MaybeProblem>> => ({
-  name: checkName(draft.name),
+  name: checkTypedName(draft.name),
   nickname: checkText(draft.nickname, 'nickname'),
-  phone: checkPhone(draft.phone),
+  phone: checkTypedPhone(draft.phone),
   email: checkEmail(draft.email),
   birthday: checkBirthdayParts(draft.birthday, dayOf(Date.now())),
   howMet: checkText(draft.howMet, 'howMet'),

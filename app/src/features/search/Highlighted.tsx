@@ -1,21 +1,14 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
 import type { Piece } from '@/domain/search';
+import { useWords } from '@/ui/elements';
 import { makeStyles } from '@/ui/theme';
 
+const Match = ({ text }: { text: string }): ReactNode =>
+  useWords({ children: text, style: useStyles().match });
+
 /** Goes inside a Text, whose size it takes. */
-export function Highlighted({ pieces }: { pieces: readonly Piece[] }): ReactNode {
-  const styles = useStyles();
-  return pieces.map(({ text, matched }, index) =>
-    matched ? (
-      <NativeText key={index} style={styles.match}>
-        {text}
-      </NativeText>
-    ) : (
-      text
-    ),
-  );
-}
+export const Highlighted = ({ pieces }: { pieces: readonly Piece[] }): ReactNode =>
+  pieces.map(({ text, matched }, index) => (matched ? <Match key={index} text={text} /> : text));
 
 const useStyles = makeStyles((colors) => ({
   match: { fontWeight: '700', color: colors.accent, backgroundColor: colors.accentTint },

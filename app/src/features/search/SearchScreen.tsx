@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TextInput } from 'react-native';
-import { termsOf } from '@/domain/search';
+import { numberOf, termsOf } from '@/domain/search';
 import { warmUpSearch } from '@/journal/search';
 import { IconButton } from '@/ui/Button';
+import { Chip, Chips } from '@/ui/Chip';
 import { ClearOfKeyboard } from '@/ui/keyboard';
 import { EmptyState } from '@/ui/states';
 import { Input } from '@/ui/TextField';
@@ -19,9 +21,10 @@ import { useJournal } from '@/toolkit/useJournal';
 import { ResultList } from './ResultList';
 import { startingSearch } from '@/parts/search/startingSearch';
 import { useSearch } from './useSearch';
+import type { Sought } from './useSearch';
 
-function Found({ terms }: { terms: string[] }): ReactNode {
-  const { query, pages, readAllPeople } = useSearch(terms);
+function Found({ sought }: { sought: Sought }): ReactNode {
+  const { query, pages, readAllPeople } = useSearch(sought);
   return (
     <PagesContext value={pages}>
       <Loaded query={query}>
@@ -37,25 +40,29 @@ export function SearchScreen(): ReactNode {
   const styles = useStyles();
   const journal = useJournal();
   const input = useRef<TextInput>(null);
-  const [typed, setTyped] = useState(() => startingSearch.take(journal) ?? '');
-  useEffect(() => startingSearch.give(journal, ''), [journal]);
+  const [names] = useState(() => startingSearch.take(journal) ?? []);
+  useEffect(() => startingSearch.give(journal, []), [journal]);
+  const [typed, setTyped] = useState(names.join(' '));
+  // Null in an ordinary search, which does not offer the choice.
+  const [anyWord, setAnyWord] = useState(names.length > 1 ? true : null);
   // While the first letter is still to be typed. If this fails, so will the search, and that says why.
   useEffect(() => void warmUpSearch(journal).catch(() => undefined), [journal]);
   const terms = termsOf(typed);
 
   function clear(): void {
     setTyped('');
+    setAnyWord(null);
     input.current?.focus();
   }
 
   return (
-    <Page title="Search" scroll={false}>
+    <Page title={t`Search`} scroll={false}>
       <View style={styles.bar}>
         <Input
           ref={input}
-          label="Search"
-          placeholder="Names, notes, places, tags"
-          autoFocus
+          label={t`Search`}
+          placeholder={t`Names, notes, places, tags`}
+          autoFocus={names.length === 0}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -64,17 +71,24 @@ export function SearchScreen(): ReactNode {
           style={styles.input}
         />
         {typed ? (
-          <IconButton label="Clear" icon={X} color="muted" onPress={clear} style={styles.clear} />
+          <IconButton label={t`Clear`} icon={X} color="muted" onPress={clear} style={styles.clear} />
         ) : null}
       </View>
+      {anyWord !== null && (
+        <View style={styles.choice}>
+          <Chips>
+            <Chip label={t`Any of these words`} pressed={anyWord} onPress={() => setAnyWord(!anyWord)} />
+          </Chips>
+        </View>
+      )}
       <ClearOfKeyboard>
         {terms.length > 0 ? (
-          <Found terms={terms} />
+          <Found sought={{ terms, anyWord: Boolean(anyWord), number: numberOf(typed) }} />
         ) : (
           <EmptyState
             icon={Search}
-            title="Find anything you wrote"
-            message="A part of a word is enough. Capitals and accents don’t matter."
+            title={t`Find anything you wrote`}
+            message={t`A part of a word is enough. Capitals and accents don’t matter.`}
           />
         )}
       </ClearOfKeyboard>
@@ -84,6 +98,7 @@ export function SearchScreen(): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   bar: { justifyContent: 'center', marginHorizontal: space.lg, marginBottom: space.xs },
+  choice: { marginHorizontal: space.lg },
   input: { paddingRight: TARGET, backgroundColor: colors.surface },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -1,40 +1,68 @@
 import { useState } from 'react';
+import { INFECTIONS, METHODS } from '@/domain/health';
+import type { Test } from '@/domain/records';
+import { fold } from '@/domain/text';
 import type { Entry } from '@/journal/activities/read';
-import { FIRST_PEOPLE, searchActivities, searchPeople } from '@/journal/search';
+import { FIRST_PEOPLE, searchActivities, searchNicknames, searchPeople, searchTests } from '@/journal/search';
 import type { FoundPeople } from '@/journal/search';
-import { useLongList } from '@/parts/activity/paging/useLongList';
-import { loadCovers } from '@/parts/person/usePhoto';
 import type { Reader } from '@/journal/store/access';
+import { useLongList } from '@/parts/activity/paging/useLongList';
 import type { Listing } from '@/parts/activity/paging/useLongList';
+import { loadCovers } from '@/parts/person/usePhoto';
+import { infectionName, methodName } from '@/wording/health';
 
-export interface Results extends FoundPeople {
-  /** The words that these results are for. They trail the field while a search is under way. */
+export interface Sought {
   terms: readonly string[];
+  anyWord: boolean;
+  number: string | undefined;
+}
+
+/** What it was for trails the field while a search is under way. */
+export interface Results extends Sought, FoundPeople {
+  tests: Test[];
   entries: Entry[];
+  nicknames: Record<string, string>;
+}
+
+/** Methods and infections are stored in English. This finds them by their names on screen too. */
+function codesOf(terms: readonly string[]): Map<string, string[]> {
+  const named = [
+    ...METHODS.map((code) => ({ code, name: methodName(code) })),
+    ...INFECTIONS.map((code) => ({ code, name: infectionName(code) })),
+  ];
+  const codesFor = (term: string): string[] =>
+    named
+      .filter(({ code, name }) => fold(name).includes(term) && !fold(code).includes(term))
+      .map(({ code }) => code);
+  return new Map(terms.map((term) => [term, codesFor(term)]));
 }
 
 async function readResults(
   reader: Reader,
-  terms: readonly string[],
+  sought: Sought,
   limit: number | undefined,
   { count, signal, cache }: Listing,
 ): Promise<Results> {
-  const found = await searchPeople(reader, terms, limit);
+  const { terms } = sought;
+  const widening = { ...sought, codes: codesOf(terms) };
+  const found = await searchPeople(reader, terms, limit, widening);
   // Quick typing must not queue a pass over all activities for each letter.
   if (signal.aborted) throw new Error('A later search took over');
-  const [entries] = await Promise.all([
-    searchActivities(reader, terms, count),
+  const [entries, tests, nicknames] = await Promise.all([
+    searchActivities(reader, terms, count, widening),
+    searchTests(reader, terms, widening),
+    searchNicknames(reader, terms),
     loadCovers(reader, cache, found.people),
   ]);
-  return { terms, ...found, entries };
+  return { ...sought, ...found, tests, entries, nicknames };
 }
 
-/** The first people who match, and the activities a page at a time. It follows each write. */
+/** The first people who match, the tests, and the activities a page at a time. It follows each write. */
 export function useSearch(
-  terms: readonly string[],
+  sought: Sought,
 ): ReturnType<typeof useLongList<[], Results>> & { readAllPeople: () => void } {
   const [unfolded, setUnfolded] = useState<string>();
-  const limit = unfolded === terms.join(' ') ? undefined : FIRST_PEOPLE;
-  const list = useLongList(readResults, [terms, limit]);
-  return { ...list, readAllPeople: () => setUnfolded(terms.join(' ')) };
+  const words = sought.terms.join(' ');
+  const list = useLongList(readResults, [sought, unfolded === words ? undefined : FIRST_PEOPLE]);
+  return { ...list, readAllPeople: () => setUnfolded(words) };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TAG_COLORS } from '@/domain/tags';
@@ -6,6 +7,19 @@ import { Field } from '@/ui/Field';
 import { makeStyles } from '@/ui/theme';
 import { radius, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+
+type ColorKey = keyof typeof TAG_COLORS;
+
+const NAMES: Record<ColorKey, () => string> = {
+  teal: () => t({ message: 'Teal', context: 'a colour' }),
+  amber: () => t({ message: 'Amber', context: 'a colour' }),
+  green: () => t({ message: 'Green', context: 'a colour' }),
+  orange: () => t({ message: 'Orange', context: 'a colour' }),
+  rose: () => t({ message: 'Rose', context: 'a colour' }),
+  sky: () => t({ message: 'Sky', context: 'a colour' }),
+  brown: () => t({ message: 'Brown', context: 'a colour' }),
+  slate: () => t({ message: 'Slate', context: 'a colour' }),
+};
 
 export function ColorField({
   value,
@@ -16,13 +30,13 @@ export function ColorField({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <Field label="Colour">
-      <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
+    <Field label={t`Colour`}>
+      <View role="radiogroup" aria-label={t`Colour`} style={styles.swatches}>
         {Object.entries(TAG_COLORS).map(([name, color]) => (
           <Touchable
             key={name}
             role="radio"
-            aria-label={name}
+            aria-label={NAMES[name as ColorKey]()}
             aria-checked={color === value}
             onPress={() => onChange(color)}
             style={[styles.swatch, color === value && styles.chosen]}

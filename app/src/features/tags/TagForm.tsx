@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checkTagName } from '@/domain/checks';
+import { checkTypedTagName } from '@/domain/checks';
 import { explain, say } from '@/wording/problems';
-import { countOf, nameKey } from '@/domain/text';
+import { nameKey } from '@/domain/text';
 import { deleteTag, mergeTags, saveTag } from '@/journal/tags';
 import type { UsedTag } from '@/journal/tags';
 import { Button } from '@/ui/Button';
@@ -33,42 +34,50 @@ export function TagForm({ tag, others, onEdited, onDone }: Props): ReactNode {
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [merging, setMerging] = useState(false);
-  const uses = countOf(tag.activityCount, 'activity', 'activities');
+  const { name: tagName, activityCount } = tag;
   const unsaved = name !== tag.name || color !== tag.color;
   useEffect(() => onEdited(unsaved), [onEdited, unsaved]);
 
   async function mergeInto(kept: UsedTag): Promise<void> {
+    const keptName = kept.name;
     const yes = await confirm({
-      title: `Merge “${tag.name}” into “${kept.name}”?`,
-      message: `“${kept.name}” is a tag already. It will take the place of “${tag.name}” on ${uses}.`,
-      action: 'Merge',
+      title: t`Merge “${tagName}” into “${keptName}”?`,
+      message: plural(activityCount, {
+        one: `“${keptName}” is a tag already. It will take the place of “${tagName}” on # activity.`,
+        other: `“${keptName}” is a tag already. It will take the place of “${tagName}” on # activities.`,
+      }),
+      action: t`Merge`,
     });
     if (!yes) return;
     onDone();
-    await undoable('Tags merged', () => mergeTags(journal, kept.id, tag.id));
+    await undoable(t`Tags merged`, () => mergeTags(journal, kept.id, tag.id));
   }
 
   async function save(): Promise<void> {
     setTried(true);
-    if (checkTagName(name)) return;
+    if (checkTypedTagName(name)) return;
     const namesake = others.find((other) => nameKey(other.name) === nameKey(name));
     if (namesake) return mergeInto(namesake);
-    await saveTag(journal, { id: tag.id, name, color }, Date.now()).then(onDone, (error: unknown) =>
-      setFailure(`Not saved. ${explain(error)}`),
-    );
+    await saveTag(journal, { id: tag.id, name, color }, Date.now()).then(onDone, (error: unknown) => {
+      const cause = explain(error);
+      setFailure(t`Not saved. ${cause}`);
+    });
   }
 
   async function remove(): Promise<void> {
-    const message = `It is taken off ${uses}. No activity is deleted.`;
-    if (!(await confirm({ title: `Delete “${tag.name}”?`, message, action: 'Delete', destructive: true })))
+    const message = plural(activityCount, {
+      one: 'It is taken off # activity. No activity is deleted.',
+      other: 'It is taken off # activities. No activity is deleted.',
+    });
+    if (!(await confirm({ title: t`Delete “${tagName}”?`, message, action: t`Delete`, destructive: true })))
       return;
     onDone();
-    await undoable('Tag deleted', () => deleteTag(journal, tag.id));
+    await undoable(t`Tag deleted`, () => deleteTag(journal, tag.id));
   }
 
   if (merging) {
     return (
-      <Field label={`Merge “${tag.name}” into`}>
+      <Field label={t`Merge “${tagName}” into`}>
         <Chips>
           {others.map((other) => (
             <Chip
@@ -79,7 +88,7 @@ export function TagForm({ tag, others, onEdited, onDone }: Props): ReactNode {
             />
           ))}
         </Chips>
-        <Button label="Keep it apart" look="neutral" onPress={() => setMerging(false)} />
+        <Button label={t`Keep it apart`} look="neutral" onPress={() => setMerging(false)} />
       </Field>
     );
   }
@@ -87,9 +96,9 @@ export function TagForm({ tag, others, onEdited, onDone }: Props): ReactNode {
   return (
     <>
       <TextField
-        label="Name"
-        hint={`On ${uses}.`}
-        problem={tried ? say(checkTagName(name)) : undefined}
+        label={t`Name`}
+        hint={plural(activityCount, { one: 'On # activity.', other: 'On # activities.' })}
+        problem={tried ? say(checkTypedTagName(name)) : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
@@ -99,12 +108,17 @@ export function TagForm({ tag, others, onEdited, onDone }: Props): ReactNode {
       />
       <ColorField value={color} onChange={setColor} />
       {failure ? <Notice problem>{failure}</Notice> : null}
-      <Button label="Save" onPress={save} />
+      <Button label={t`Save`} onPress={save} />
       <View style={styles.row}>
         {others.length > 0 && (
-          <Button label="Merge into…" look="neutral" onPress={() => setMerging(true)} style={styles.half} />
+          <Button
+            label={t`Merge into…`}
+            look="neutral"
+            onPress={() => setMerging(true)}
+            style={styles.half}
+          />
         )}
-        <Button label="Delete" look="danger" onPress={remove} style={styles.half} />
+        <Button label={t`Delete`} look="danger" onPress={remove} style={styles.half} />
       </View>
     </>
   );

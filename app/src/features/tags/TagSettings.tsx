@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { routes } from '@/toolkit/routes';
 export function TagSettings(): ReactNode {
   return (
     <Group>
-      <Row title="Tags" icon={Tags} onPress={() => router.navigate(routes.tags)} />
+      <Row title={t`Tags`} icon={Tags} onPress={() => router.navigate(routes.tags)} />
     </Group>
   );
 }

@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { countOf } from '@/domain/text';
 import { listUsedTags } from '@/journal/tags';
 import type { UsedTag } from '@/journal/tags';
 import { Dot } from '@/ui/Chip';
@@ -31,8 +31,8 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
     return (
       <EmptyState
         icon={Tags}
-        title="No tags yet"
-        message="Type one when you add an activity, and it will be here."
+        title={t`No tags yet`}
+        message={t`Type one when you add an activity, and it will be here.`}
       />
     );
   }
@@ -43,12 +43,12 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => {
-          const count = countOf(item.activityCount, 'activity', 'activities');
+          const { activityCount } = item;
           return (
             <GroupItem first={index === 0} last={index === tags.length - 1}>
               <Row
                 title={item.name}
-                value={count}
+                value={plural(activityCount, { one: '# activity', other: '# activities' })}
                 leading={<Dot color={item.color} size={14} />}
                 onPress={() => choose(item)}
               />
@@ -57,7 +57,7 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
         }}
       />
       {chosen && (
-        <Sheet title="Edit tag" onClose={close}>
+        <Sheet title={t`Edit tag`} onClose={close}>
           <TagForm
             tag={chosen}
             others={tags.filter(({ id }) => id !== chosen.id)}
@@ -73,7 +73,7 @@ function TagList({ tags }: { tags: UsedTag[] }): ReactNode {
 export function TagsScreen(): ReactNode {
   const query = useJournalQuery(listUsedTags, []);
   return (
-    <Page title="Tags" scroll={false}>
+    <Page title={t`Tags`} scroll={false}>
       <Loaded query={query}>{(tags) => <TagList tags={tags} />}</Loaded>
     </Page>
   );

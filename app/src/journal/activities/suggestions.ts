@@ -1,16 +1,15 @@
 import sql from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
+import type { Identified } from '@/domain/people';
 import type { Activity, Contact, Person, Tag } from '@/domain/records';
 import { fold, nameKey } from '@/domain/text';
+import { DISTINCTION, withDistinction } from '../contacts/distinction';
 import { among } from '../sqlParts';
 import type { Reader } from '../store/access';
 import { happenedBy } from './filter';
 import { selectActivities } from './read';
 
-export interface PersonChoice extends Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'status'> {
-  /** 1 when another contact has the same name. */
-  sharesName: number;
-  createdAt: number;
-}
+export type PersonChoice = Identified & Pick<Contact, 'status'>;
 
 export interface Suggestions {
   people: PersonChoice[];
@@ -25,15 +24,18 @@ export interface Suggestions {
 
 const LATEST = sql`latest as (select id, localStart, place from activities order by localStart desc limit 100)`;
 
-const CHOICE = sql`c.id, c.name, c.nickname, c.howMet, c.status, c.createdAt,
-  exists (select 1 from contacts other where other.nameKey = c.nameKey and other.rowid <> c.rowid) sharesName`;
+const CHOICE = sql`c.id, c.name, c.nickname, c.howMet, c.status, ${DISTINCTION}`;
+
+const choicesOf = async (reader: Reader, query: Sql): Promise<PersonChoice[]> =>
+  (await reader.query<PersonChoice>(query)).map(withDistinction);
 
 const NEW_CONTACT_MS = 14 * 24 * 60 * 60 * 1000;
 const MOST_MATCHES = 8;
 
 /** Those last seen, after any who were just added and are yet to be met. */
 const recentPeople = (reader: Reader, now: number): Promise<PersonChoice[]> =>
-  reader.query(
+  choicesOf(
+    reader,
     sql`with ${LATEST},
        seen as (select contactId, max(localStart) at
                 from latest cross join activityPeople on activityId = latest.id group by contactId)
@@ -86,10 +88,10 @@ export const listTags = (reader: Reader): Promise<Tag[]> =>
   );
 
 export const listPersonChoices = (reader: Reader): Promise<PersonChoice[]> =>
-  reader.query(sql`select ${CHOICE} from contacts c order by c.status = 'ended', c.searchText`);
+  choicesOf(reader, sql`select ${CHOICE} from contacts c order by c.status = 'ended', c.searchText`);
 
 export const findPersonChoices = (reader: Reader, ids: readonly string[]): Promise<PersonChoice[]> =>
-  reader.query(sql`select ${CHOICE} from contacts c where c.id in ${among(ids)}`);
+  choicesOf(reader, sql`select ${CHOICE} from contacts c where c.id in ${among(ids)}`);
 
 /** Everyone of exactly this name, then a few whose name or nickname holds it: first those that start with it. */
 export function matchPeople(reader: Reader, typed: string): Promise<PersonChoice[]> {
@@ -97,7 +99,8 @@ export function matchPeople(reader: Reader, typed: string): Promise<PersonChoice
   // The first line of a contact's search text is their name and nickname.
   const at = sql`instr(searchText, ${fold(typed.trim())})`;
   const order = sql`order by nameKey <> ${key}, status = 'ended', ${at} > 1, searchText`;
-  return reader.query(
+  return choicesOf(
+    reader,
     sql`select ${CHOICE} from contacts c where c.nameKey = ${key} or c.rowid in
        (select rowid from contacts where ${at} between 1 and instr(searchText || char(10), char(10))
         ${order} limit ${MOST_MATCHES})

@@ -3,16 +3,16 @@ import type { Sql } from 'sql-template-tag';
 import type { ListedPerson, PeopleOrder } from '@/domain/people';
 import type { Status } from '@/domain/records';
 import type { Reader } from '../store/access';
-import { selectTogether } from './read';
+import { selectListed } from './listed';
 
-export interface Arrangement {
-  order: PeopleOrder;
+export interface Sorting {
+  order: Exclude<PeopleOrder, 'next'>;
   /** Null for everyone. */
   status: Status | null;
 }
 
 // The searchable text starts with the name, without case or accents.
-const BY_NAME = sql`substr(searchText, 1, 80), id`;
+export const BY_NAME = sql`substr(searchText, 1, 80), id`;
 
 /** What an order goes by: as it is shown, and as it is stored with planned activities counted in. */
 const FIGURES = {
@@ -23,14 +23,13 @@ const FIGURES = {
 /** The first `count` people, or with -1 all. Those with no such figure come last, and names settle a tie. */
 export async function listPeople(
   reader: Reader,
-  { order, status }: Arrangement,
+  { order, status }: Sorting,
   count: number,
   now: number,
 ): Promise<ListedPerson[]> {
   const hasStatus = sql`status = coalesce(${status}, status)`;
-  const together = selectTogether(sql`id, name, nickname, howMet, status`, now);
   const select = (where: Sql, orderBy: Sql, limit: number): Promise<ListedPerson[]> =>
-    reader.query(sql`${together} where ${hasStatus} and ${where} order by ${orderBy} limit ${limit}`);
+    selectListed(reader, sql`where ${hasStatus} and ${where} order by ${orderBy} limit ${limit}`, now);
   if (order === 'name') return select(sql`true`, BY_NAME, count);
 
   // An index has the right order for all but the few with a plan, whose figures depend on the clock.

@@ -1,38 +1,37 @@
 import sql from 'sql-template-tag';
-import type { Sql } from 'sql-template-tag';
-import type { Together } from '@/domain/people';
+import type { Identified, ListedPerson, Together } from '@/domain/people';
 import { CONTACT } from '@/domain/records';
-import type { Contact } from '@/domain/records';
+import type { Activity, Contact } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { happenedBy } from '../activities/filter';
-import { columnList } from '../sqlParts';
-import { fromStored } from '../tables';
 import { photoIdsOf } from '../photos';
+import { columnList } from '../sqlParts';
 import type { Reader } from '../store/access';
-import { CONTACT_SUMS, joinPlanned, soFar } from '../summaries/sums';
-import { latestDayOf } from '../summaries/triggers';
+import { fromStored } from '../tables';
+import { DISTINCTION, withDistinction } from './distinction';
+import { nextPlanOf, selectTogether } from './listed';
 
-export interface Profile extends Contact, Together {
+export interface Profile extends Contact, Identified, Together, Pick<ListedPerson, 'lastAnswer'> {
   photoIds: string[];
   /** All their activities, planned and cancelled ones too. */
   linkCount: number;
+  noteCount: number;
+  nextPlan: Pick<Activity, 'id' | 'day' | 'time' | 'place'> | null;
 }
 
-/** Selects these columns of `contacts c`, and what their activities add up to. */
-export const selectTogether = (columns: Sql, now: number): Sql =>
-  sql`select ${columns}, coalesce(${soFar('activityCount')}, 0) activityCount,
-    ${soFar('overallSum')} / ${soFar('rated')} averageRating,
-    iif(planned.contactId is null, s.lastDay, ${latestDayOf(sql`c.id`, happenedBy(now))}) lastSeen
-  from contacts c left join contactSums s on s.contactId = c.id ${joinPlanned(CONTACT_SUMS, now)}`;
-
 export async function findProfile(reader: Reader, id: string, now: number): Promise<Profile | null> {
-  const columns = sql`c.id, ${columnList(CONTACT, 'c')},
-    (select count(*) from activityPeople where contactId = c.id) linkCount`;
-  const [[profile], photoIds] = await Promise.all([
-    reader.query<Omit<Profile, 'photoIds'>>(sql`${selectTogether(columns, now)} where id = ${id}`),
+  const plan = sql`json_object('id', a.id, 'day', a.day, 'time', a.time, 'place', a.place)`;
+  const columns = sql`c.id, ${columnList(CONTACT, 'c')}, ${DISTINCTION}, ${nextPlanOf(plan, now)} nextPlan,
+    (select count(*) from activityPeople where contactId = c.id) linkCount,
+    (select count(*) from notes where contactId = c.id) noteCount`;
+  const [[row], photoIds] = await Promise.all([
+    reader.query<Omit<Profile, 'photoIds' | 'nextPlan'> & { nextPlan: string | null }>(
+      sql`${selectTogether(columns, now)} where id = ${id}`,
+    ),
     photoIdsOf(reader, id),
   ]);
-  return profile ? { ...profile, ...fromStored(CONTACT, profile), photoIds } : null;
+  if (!row) return null;
+  const nextPlan = row.nextPlan ? JSON.parse(row.nextPlan) : null;
+  return { ...withDistinction(row), ...fromStored(CONTACT, row), photoIds, nextPlan };
 }
 
 /** Whether anyone but this contact has the name. */

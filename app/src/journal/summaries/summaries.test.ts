@@ -61,6 +61,17 @@ async function expectRecount(journal, now) {
       'contactId ownerId, localStart, activityId from activityPeople join activities a on a.id = activityId',
     ],
     [
+      'contactId, lastAnswer from contactSums where lastAnswer is not null',
+      `contactId, lastAnswer from (select contactId, seeAgain lastAnswer, max(localStart || a.id)
+         from activityPeople p join activities a on a.id = p.activityId join ratings r on r.activityId = a.id
+         where seeAgain is not null and not cancelled group by contactId)`,
+    ],
+    [
+      'ownerId, activityId from answersByTime',
+      `contactId ownerId, a.id activityId from activityPeople p join activities a on a.id = p.activityId
+         join ratings r on r.activityId = a.id where seeAgain is not null and not cancelled`,
+    ],
+    [
       '* from tagsByTime',
       'tagId ownerId, localStart, activityId from activityTags join activities a on a.id = activityId',
     ],
@@ -87,7 +98,12 @@ const spreadsheet = (rows, salt) =>
   ].join('\n');
 
 const stars = fc.integer({ min: 1, max: 5 });
-const rating = fc.record({ overall: stars, chemistry: fc.option(stars), satisfaction: fc.option(stars) });
+const rating = fc.record({
+  overall: stars,
+  chemistry: fc.option(stars),
+  satisfaction: fc.option(stars),
+  seeAgain: fc.constantFrom('yes', 'no', null),
+});
 const step = fc.record({
   action: fc.constantFrom(
     ...['save', 'save', 'save', 'save', 'edit', 'edit', 'rate', 'cancel', 'delete', 'undo', 'undo'],
@@ -121,8 +137,7 @@ test('after any mix of writes, and at any time, the summaries equal a recount', 
         const actions = {
           save: () => addActivity(journal, { ...entry, now }),
           edit: async () => addActivity(journal, { ...entry, now, id: await pick('activities') }),
-          rate: async () =>
-            rateActivity(journal, await pick('activities'), { ...rating, seeAgain: 'yes', note: '' }, now),
+          rate: async () => rateActivity(journal, await pick('activities'), { ...rating, note: '' }, now),
           cancel: async () => setCancelled(journal, await pick('activities'), picks[1] % 3 > 0, now),
           delete: async () => undos.push(await deleteActivity(journal, await pick('activities'))),
           deleteContact: async () => undos.push(await deleteContact(journal, await pick('contacts'))),

@@ -44,6 +44,20 @@ const findLastDay = (rows: string): string =>
   `update contactSums set lastDay = ${latestDayOf(sql`contactSums.contactId`, sql`not a.cancelled`).sql}
    where contactId in (select p.contactId ${rows})`;
 
+const ANSWERED = 'r.seeAgain is not null and not a.cancelled';
+
+const ANSWERS: Upkeep = {
+  joins: ['activityPeople', 'ratings'],
+  add: (rows) =>
+    `insert into answersByTime select p.contactId, a.localStart, a.id, r.seeAgain ${rows} and ${ANSWERED}`,
+  remove: (rows) => ordering('answersByTime', 'activityPeople', 'p.contactId').remove(rows),
+};
+
+const findLastAnswer = (rows: string): string =>
+  `update contactSums set lastAnswer = (select answer from answersByTime
+     where ownerId = contactSums.contactId order by localStart desc, activityId desc limit 1)
+   where contactId in (select p.contactId ${rows} and ${ANSWERED})`;
+
 const UPKEEP: Upkeep[] = [
   summing(DAY_SUMS, DAY_SUMS.ofActivity, []),
   summing(DAY_SUMS, DAY_SUMS.ofRating, ['ratings']),
@@ -51,8 +65,10 @@ const UPKEEP: Upkeep[] = [
   summing(CONTACT_SUMS, CONTACT_SUMS.ofRating, ['activityPeople', 'ratings']),
   ordering('tagsByTime', 'activityTags', 't.tagId'),
   ordering('peopleByTime', 'activityPeople', 'p.contactId'),
-  // Last, since it reads the order.
+  ANSWERS,
+  // Last, since they read the orders.
   { joins: ['activityPeople'], add: findLastDay, remove: findLastDay },
+  { joins: ANSWERS.joins, add: findLastAnswer, remove: findLastAnswer },
 ];
 
 function rowsOf({ joins }: Upkeep, where: string): string {
@@ -136,7 +152,9 @@ export async function recounting<T>(writer: Pick<Sql, 'run'>, work: () => Promis
   await run(TRIGGERS.map(({ name }) => `drop trigger ${name}`));
   const result = await work();
   await run([
-    ...[DAY_SUMS.table, CONTACT_SUMS.table, ...ORDER_TABLES].map((table) => `delete from ${table}`),
+    ...[DAY_SUMS.table, CONTACT_SUMS.table, ...ORDER_TABLES, 'answersByTime'].map(
+      (table) => `delete from ${table}`,
+    ),
     ...UPKEEP.map((upkeep) => upkeep.add(rowsOf(upkeep, 'true'))),
     ...TRIGGERS.map(({ create }) => create),
   ]);

@@ -14,7 +14,8 @@ import type { MenuOption } from '@/ui/MenuChip';
 import { Avatar } from '../person/Avatar';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { KindDot } from './kinds';
-import { distinction, peopleMatching, usePersonChoices } from '../person/personChoices';
+import { distinction } from '../person/distinction';
+import { peopleMatching, usePersonChoices } from '../person/personChoices';
 
 interface FilterProps<Id extends string = string> {
   value: Id | undefined;

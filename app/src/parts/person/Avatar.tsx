@@ -1,49 +1,47 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { initialsOf } from '@/domain/people';
-import type { Person } from '@/domain/records';
 import { decorative } from '@/ui/decorative';
+import { Box } from '@/ui/elements';
+import { colorIndexOf, PERSON_COLORS } from '@/ui/personColors';
 import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
-import { makeStyles } from '@/ui/theme';
+import { useScheme } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { useCover } from './usePhoto';
+import type { Pictured } from './usePhoto';
 
-/** A person's first photo, or their initials. Decoration only: the name stands beside it. */
-export const Avatar = memo(function Avatar({
-  person,
-  size = 44,
-}: {
-  person: Person;
+interface Props {
+  person: Pictured;
   size?: number;
-}): ReactNode {
-  const styles = useStyles();
+  /** False shows the initials, though there is a photo. */
+  photo?: boolean;
+}
+
+const Cover = ({ person, children }: { person: Pictured; children: ReactNode }): ReactNode => {
   const uri = useCover(person);
-  const letters = { fontSize: size * 0.4, lineHeight: size * 0.6 };
+  return uri ? <Picture key={person.id} uri={uri} /> : children;
+};
+
+/** A person's first photo, or their initials in a colour of their own. Decoration only: the name stands beside it. */
+export const Avatar = memo(function Avatar({ person, size = 44, photo = true }: Props): ReactNode {
+  const [backgroundColor, color] = PERSON_COLORS[useScheme()][colorIndexOf(person.id)]!;
+  const initials = (
+    <Text
+      strong
+      allowFontScaling={false}
+      style={{ color, fontSize: size * 0.4, lineHeight: size * 0.6 }}
+      {...decorative(initialsOf(person.name))}
+    />
+  );
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      {uri ? (
-        <Picture key={person.id} uri={uri} />
-      ) : (
-        <Text
-          strong
-          color="accent"
-          allowFontScaling={false}
-          style={letters}
-          {...decorative(initialsOf(person.name))}
-        />
-      )}
-    </View>
+    <Box aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      {photo && person.hasPhoto !== false ? <Cover person={person}>{initials}</Cover> : initials}
+    </Box>
   );
 });
 
-const useStyles = makeStyles((colors) => ({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.full,
-    backgroundColor: colors.accentTint,
-  },
-}));
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.full },
+});

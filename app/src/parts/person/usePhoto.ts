@@ -50,7 +50,7 @@ export function usePhoto(id: string | undefined, size: keyof Photo): UseQueryRes
   const journal = useJournal();
   async function read(photoId: string): Promise<string> {
     const uri = await READ[size](journal, photoId);
-    if (!uri) throw new Refusal('This photo is no longer in the journal.');
+    if (!uri) throw new Refusal({ code: 'photoGone' });
     return uri;
   }
   return useQuery({
@@ -70,9 +70,21 @@ const coverQuery = (reader: Reader, contactId: string): UseQueryOptions<string |
 export const useCover = ({ id }: Person): string | null =>
   useQuery(coverQuery(useJournal(), id)).data ?? null;
 
+/** `hasPhoto` spares the read, where a list knows that there is none. */
+export type Pictured = Person & { hasPhoto?: boolean };
+
 /** So many rows fill a phone's screen. */
 const IN_SIGHT = 10;
 
 /** For a list's read to wait for, so that its first rows are drawn once, with their photos. */
-export const loadCovers = (reader: Reader, cache: QueryClient, people: readonly Person[]): Promise<unknown> =>
-  Promise.all(people.slice(0, IN_SIGHT).map(({ id }) => cache.prefetchQuery(coverQuery(reader, id))));
+export const loadCovers = (
+  reader: Reader,
+  cache: QueryClient,
+  people: readonly Pictured[],
+): Promise<unknown> =>
+  Promise.all(
+    people
+      .slice(0, IN_SIGHT)
+      .filter(({ hasPhoto }) => hasPhoto !== false)
+      .map(({ id }) => cache.prefetchQuery(coverQuery(reader, id))),
+  );

@@ -1,4 +1,4 @@
 import { handOver } from '@/toolkit/handOver';
 
-/** What the next Search screen opens with. */
-export const startingSearch = handOver<string>();
+/** The words that the next Search screen opens with. Any one of them finds a record. */
+export const startingSearch = handOver<readonly string[]>();

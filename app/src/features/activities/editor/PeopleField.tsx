@@ -9,7 +9,7 @@ import type { Activity, Person } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { findPersonChoices, matchPeople } from '@/journal/activities/suggestions';
 import type { Suggestions } from '@/journal/activities/suggestions';
-import { distinction } from '@/parts/person/personChoices';
+import { distinction } from '@/parts/person/distinction';
 import { randomId } from '@/platform/crypto/random';
 import { useDraftField } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';

@@ -1,62 +1,88 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { birthdayNear } from '@/domain/birthday';
 import type { Day } from '@/domain/records';
 import { readReminder } from '@/journal/activities/reminder';
-import { formatDay } from '@/ui/dates';
-import { Group } from '@/ui/Group';
-import { Row } from '@/ui/Row';
-import { Stars } from '@/ui/Stars';
-import { space } from '@/ui/tokens';
+import type { Reminder } from '@/journal/activities/reminder';
+import { joined, whenOf } from '@/parts/activity/wording';
 import { Avatar } from '@/parts/person/Avatar';
 import { ContactButtons } from '@/parts/person/ContactButtons';
+import { Facts } from '@/parts/person/Fact';
+import { Flags } from '@/parts/person/flags';
 import { Loaded } from '@/toolkit/Loaded';
 import { routes } from '@/toolkit/routes';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { useNow } from '@/toolkit/useNow';
-import { joined, whenOf } from '@/parts/activity/wording';
+import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
+import { Group } from '@/ui/Group';
+import { ReadOn } from '@/ui/ReadOn';
+import { Row } from '@/ui/Row';
+import { Stars } from '@/ui/Stars';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+
+function Quote({ source, text }: { source: string; text: string }): ReactNode {
+  return (
+    <Box>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {source}
+      </Text>
+      <ReadOn text={text} />
+    </Box>
+  );
+}
+
+function Briefing({ contact, flags, last, written, day }: Reminder & { day: Day }): ReactNode {
+  const now = useNow();
+  if (!contact) return null;
+  const near = contact.birthday && birthdayNear(day, contact.birthday);
+  const birthday = near && formatDay(near, 'dayAndMonth');
+  const notes = contact.notes.trim();
+  return (
+    <Box style={styles.reminder}>
+      <Group title={t`Before you go`}>
+        <Row
+          title={contact.name}
+          detail={joined(contact.nickname, contact.howMet)}
+          leading={<Avatar person={contact} size={40} photo={contact.photoIds.length > 0} />}
+          onPress={() => router.navigate(routes.contact(contact.id))}
+        />
+        {birthday ? <Row icon={Cake} title={t`Birthday on ${birthday}`} /> : null}
+        {flags.length > 0 && (
+          <Facts>
+            <Flags notes={flags} />
+          </Facts>
+        )}
+        {last && (
+          <Row
+            title={t({ message: 'Last time', comment: 'The last time together' })}
+            detail={joined(whenOf(last, now), last.place)}
+            trailing={last.rating ? <Stars value={last.rating.overall} /> : undefined}
+            onPress={() => router.navigate(routes.activity(last.id))}
+          />
+        )}
+        {written.length > 0 || notes ? (
+          <Facts>
+            {written.map(({ id, day, place, text }) => (
+              <Quote key={id} source={joined(whenOf({ day, time: null }, now), place)} text={text} />
+            ))}
+            {notes ? <Quote source={t`From their profile`} text={notes} /> : null}
+          </Facts>
+        ) : null}
+      </Group>
+      <ContactButtons contact={contact} />
+    </Box>
+  );
+}
 
 /** What is worth remembering about a person on the way to meet them. */
 export function BeforeYouGo({ contactId, day }: { contactId: string; day: Day }): ReactNode {
-  const now = useNow();
   const query = useJournalQuery(readReminder, [contactId]);
-  return (
-    <Loaded query={query}>
-      {({ contact, last }) => {
-        if (!contact) return null;
-        const birthday = contact.birthday && birthdayNear(day, contact.birthday);
-        return (
-          <View style={styles.reminder}>
-            <Group>
-              <Row
-                title={contact.name}
-                detail={joined(contact.nickname, contact.howMet)}
-                leading={<Avatar person={contact} size={40} />}
-                onPress={() => router.navigate(routes.contact(contactId))}
-              />
-              {birthday ? (
-                <Row icon={Cake} title={`Birthday on ${formatDay(birthday, 'dayAndMonth')}`} />
-              ) : null}
-              {contact.notes ? <Row title="Your notes" detail={contact.notes} /> : null}
-              {last && (
-                <Row
-                  title="Last time"
-                  detail={[joined(whenOf(last, now), last.place), last.notes, last.rating?.note]
-                    .filter(Boolean)
-                    .join('\n')}
-                  trailing={last.rating ? <Stars value={last.rating.overall} /> : undefined}
-                  onPress={() => router.navigate(routes.activity(last.id))}
-                />
-              )}
-            </Group>
-            <ContactButtons contact={contact} />
-          </View>
-        );
-      }}
-    </Loaded>
-  );
+  return <Loaded query={query}>{(reminder) => <Briefing {...reminder} day={day} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({ reminder: { gap: space.sm } });

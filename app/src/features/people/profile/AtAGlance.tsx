@@ -1,0 +1,95 @@
+import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Handshake from 'lucide-react-native/icons/handshake';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Day, SeeAgain } from '@/domain/records';
+import { dayOf } from '@/domain/time';
+import type { Overview } from '@/journal/contacts/story';
+import { joined, whenOf } from '@/parts/activity/wording';
+import { Fact, Facts } from '@/parts/person/Fact';
+import { Flags } from '@/parts/person/flags';
+import { routes } from '@/toolkit/routes';
+import { useNow } from '@/toolkit/useNow';
+import { Group } from '@/ui/Group';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { daysAgo } from '@/wording/ago';
+import { formatNumber } from '@/wording/numbers';
+
+const ANSWERS: Record<SeeAgain, () => string> = {
+  yes: () => t`You would see them again`,
+  no: () => t`You would not see them again`,
+  unsure: () => t`You are unsure about seeing them again`,
+};
+
+function Aside({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="detail" color="muted">
+      {children}
+    </Text>
+  );
+}
+
+function SoFar({ profile, today }: { profile: Overview; today: Day }): ReactNode {
+  const { lastSeen, activityCount, averageRating, lastAnswer } = profile;
+  if (!lastSeen) return <Text>{t`Not seen yet`}</Text>;
+  const ago = daysAgo(lastSeen, today);
+  const rating = averageRating && formatNumber(averageRating, 1);
+  return (
+    <>
+      <Text>{t`Last seen ${ago}`}</Text>
+      <Aside>
+        {joined(
+          plural(activityCount, { one: '# activity', other: '# activities' }),
+          rating ? t`Average rating ${rating}` : null,
+        )}
+      </Aside>
+      {lastAnswer && <Aside>{ANSWERS[lastAnswer]()}</Aside>}
+    </>
+  );
+}
+
+function NextPlan({ plan, now }: { plan: NonNullable<Overview['nextPlan']>; now: number }): ReactNode {
+  const when = daysAgo(plan.day, dayOf(now));
+  return (
+    <Touchable onPress={() => router.navigate(routes.activity(plan.id))} style={styles.plan}>
+      <Fact mark={<Icon shape={CalendarDays} size={20} color="accent" />}>
+        <Text color="accent" strong>
+          {t({ message: `Next: ${when}`, comment: 'The next plan with a person, such as “in 3 days”' })}
+        </Text>
+        <Text variant="detail" color="muted" numberOfLines={2}>
+          {joined(whenOf(plan, now), plan.place)}
+        </Text>
+      </Fact>
+    </Touchable>
+  );
+}
+
+/** What stands straight under the name: last seen, the next plan, how you met, and the flags. */
+export function AtAGlance({ profile }: { profile: Overview }): ReactNode {
+  const now = useNow();
+  const { nextPlan, howMet, flags } = profile;
+  return (
+    <Group>
+      <Facts>
+        <Fact mark={<Icon shape={Clock} size={20} color="muted" />}>
+          <SoFar profile={profile} today={dayOf(now)} />
+        </Fact>
+        {nextPlan && <NextPlan plan={nextPlan} now={now} />}
+        {howMet ? (
+          <Fact mark={<Icon shape={Handshake} size={20} color="muted" />}>
+            <Text>{t`How you met: ${howMet}`}</Text>
+          </Fact>
+        ) : null}
+        <Flags notes={flags} />
+      </Facts>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ plan: { minHeight: TARGET } });
