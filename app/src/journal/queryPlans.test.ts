@@ -46,6 +46,11 @@ test('no list, calendar or chart scans a table, but the ranking', async () => {
     expect([name, await scansOf(journal, read)]).toEqual([name, WHOLE_TABLES[name] ?? []]);
 });
 
+test('Health scans the tests, which it lists, and nothing else', async () => {
+  const journal = await journalOf(100, 10);
+  expect(await scansOf(journal, (await readsOf(journal, NOW))['Health: 3 months'])).toEqual(['t']);
+});
+
 test('a page comes from an index in order, and is never sorted out of all that match', async () => {
   const journal = await journalOf(100, 10);
   for (const [name, read] of await readsNamed(journal, /^(List: (first|of|the order)|Search:)/)) {

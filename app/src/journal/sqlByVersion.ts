@@ -31,7 +31,8 @@ const PEOPLE_ORDERS = `
 
 const NOTES_AND_TESTS = `
   create index notes_by_contact on notes (contactId, day, createdAt);
-  create index tests_by_day on tests (day);`;
+  create index tests_by_day on tests (day);
+  create index activities_with_deleted_people on activities (localStart) where deletedPeople <> '[]';`;
 
 // Triggers keep each person's answers to "Would see again" in order, and the latest beside their sums.
 const WHO_IS_NEXT = `

@@ -39,7 +39,7 @@ async function readEarlierIds(reader: Reader, ids: string[], before: Day, now: n
           select 1 from peopleByTime o cross join activities a on a.id = o.activityId
           where o.ownerId = json_each.value and o.localStart < ${before} and ${wasSex})
         union
-        select json_each.value from activities a, json_each(a.deletedPeople)
+        select json_each.value from activities a indexed by activities_with_deleted_people, json_each(a.deletedPeople)
         where a.deletedPeople <> '[]' and a.localStart < ${before} and ${wasSex}`,
   );
   return new Set(rows.map(({ id }) => id));
