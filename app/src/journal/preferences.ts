@@ -27,6 +27,8 @@ const staying = <T>(shape: v.GenericSchema<T>, blank: NoInfer<T>): Preference<T>
 const PREFERENCES = {
   /** Null follows the device's region. */
   weekStartsOn: travelling(v.nullable(v.picklist([0, 1, 2, 3, 4, 5, 6])), null),
+  /** Of every amount. Null follows the device's region, until the first is entered. */
+  currency: travelling(v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))), null),
   appearance: travelling(v.picklist(['system', 'light', 'dark']), 'system'),
   foldedCharts: travelling(v.array(v.picklist(CHARTS)), []),
   /** In the compatibility ranking. */

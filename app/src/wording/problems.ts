@@ -15,6 +15,7 @@ const WORDS: Words<ProblemCode> = {
   outOfSpace: () => t`The device is out of space. Free some, then try again.`,
   damagedFile: ({ detail }) => t`A file is damaged (${detail}). If this goes on, a backup is the way back.`,
   deviceFailed: ({ detail }) => t`The device reported a problem (${detail}). Try again.`,
+  notAnAmount: () => t`Enter an amount, like 12.50 or 12,50.`,
   ...BACKUP_WORDS,
   ...CHECK_WORDS,
   ...DEVICE_WORDS,

@@ -8,6 +8,7 @@ import { Segmented } from '@/ui/Segmented';
 import type { Option } from '@/ui/Segmented';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal, usePreferences, useWeekStart } from '@/toolkit/useJournal';
+import { CurrencySetting } from './CurrencySetting';
 
 const APPEARANCES: Option<Preferences['appearance']>[] = [
   { value: 'system', label: 'System' },
@@ -43,6 +44,7 @@ export function DisplaySettings(): ReactNode {
           onChange={(value) => attempt(() => setPreference(journal, 'weekStartsOn', value, Date.now()))}
         />
       </Field>
+      <CurrencySetting />
     </Group>
   );
 }

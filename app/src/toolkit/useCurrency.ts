@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from 'react';
+import { regionCurrency } from '@/platform/region/currency';
+import { useJournal } from './useJournal';
+
+/** The code of the journal's one currency. */
+export function useCurrency(): string {
+  const { subscribe, preferences } = useJournal();
+  return useSyncExternalStore(subscribe, () => preferences().currency) ?? regionCurrency();
+}
