@@ -11,6 +11,7 @@ import { ACTIVITY, BLANK_ACTIVITY } from './records';
 import type { Activity, ActivityEntry, ActivityValues, Start } from './records';
 import { plainDigits } from './text';
 import { startOn } from './time';
+import { amountIn } from './money';
 
 declare module './failure' {
   interface ProblemValues {
@@ -30,7 +31,7 @@ type NumberName = Exclude<
 const wholeNumber = (typed: string): number => (/^\d+$/.test(typed) ? Number(typed) : NaN);
 
 /** A draft holds each number as it was typed, and this reads it. Any other field is held as it is stored. */
-const NUMBERS: Record<NumberName, (typed: string) => number> = { durationMin: wholeNumber };
+const NUMBERS: Record<NumberName, (typed: string) => number> = { durationMin: wholeNumber, cost: amountIn };
 
 const forNumbers = <T>(make: (name: NumberName) => T): Record<NumberName, T> =>
   Object.fromEntries(Object.keys(NUMBERS).map((name) => [name, make(name as NumberName)])) as never;

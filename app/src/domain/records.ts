@@ -16,6 +16,7 @@ import type { MaybeProblem } from './failure';
 import { blankOf, checkFields, choice, code, line, listOf, number, optional, text, yesOrNo } from './fields';
 import type { ValuesOf } from './fields';
 import { digitsOf, plainPhone } from './phone';
+import { checkAmount } from './money';
 
 // Each record is declared here, once. Text that was left out is '', and any other value that was left out is null.
 
@@ -49,6 +50,8 @@ export const ACTIVITY = {
   time: optional(code()),
   cancelled: yesOrNo(),
   durationMin: optional(number({ check: checkDuration })),
+  /** In the journal's one currency. */
+  cost: optional(number({ since: 3, check: checkAmount })),
   protection: optional(choice(PROTECTIONS)),
   /** "Just me". It has no people, and counts in no figure about partners. */
   solo: yesOrNo({ since: 3 }),

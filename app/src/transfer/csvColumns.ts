@@ -1,3 +1,4 @@
+import { amountIn, checkAmount } from '@/domain/money';
 import type { Activity, ActivityValues, RatingValues, Start } from '@/domain/records';
 import { clockAsUtc } from './clock';
 import { joinIds, joinNames, splitIds, splitNames } from './csvCells';
@@ -136,6 +137,12 @@ export const CSV_COLUMNS = {
   someoneElse: tick('Someone else'),
   deletedPeople: { heading: 'Deleted people', alsoHeaded: '', write: joinIds, read: splitIds },
   ratingSkipped: tick('Rating skipped'),
+  cost: {
+    heading: 'Cost',
+    alsoHeaded: 'price, spent, amount, bill, kosten, preis, cout, prix, coste, precio, custo, 費用',
+    write: String,
+    read: (cell) => [amountIn(cell)].find((amount) => !checkAmount(amount)),
+  },
 } satisfies FieldColumns & Record<string, JointColumn | FieldColumn<unknown>>;
 
 export type CsvField = keyof typeof CSV_COLUMNS;

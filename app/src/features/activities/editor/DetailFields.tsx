@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import type { DetailName } from '@/domain/activity';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import type { Suggestions } from '@/journal/activities/suggestions';
-import { DraftText } from '@/toolkit/editor/binding';
+import { AmountField } from '@/parts/money/AmountField';
+import { DraftField, DraftText } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { Group } from '@/ui/Group';
 import { PlaceField } from './PlaceField';
@@ -23,6 +24,11 @@ export function DetailFields({ editor, suggestions }: Props): ReactNode {
     notes: <DraftText editor={editor} name="notes" label={t`Notes`} multiline />,
     durationMin: (
       <DraftText editor={editor} name="durationMin" label={t`Duration in minutes`} inputMode="numeric" />
+    ),
+    cost: (
+      <DraftField editor={editor} name="cost">
+        {(cost) => <AmountField label={t`Cost`} {...cost} />}
+      </DraftField>
     ),
   };
   return (
