@@ -15,6 +15,8 @@ export interface Setting {
   dice: Dice;
   words: LifeWords;
   today: Day;
+  /** Roughly what one euro buys, in the journal's currency. */
+  unit: number;
 }
 
 interface Occasion {
@@ -25,14 +27,14 @@ interface Occasion {
 }
 
 /** `lift` is what it does to the stars, so that Trends has something to find. */
-const USUAL: Record<Outing, { time: string; minutes: number; lift: number }> = {
-  coffee: { time: '11:00', minutes: 60, lift: -0.3 },
-  drinks: { time: '19:30', minutes: 120, lift: 0 },
-  dinner: { time: '19:00', minutes: 150, lift: 0.2 },
-  cinema: { time: '20:00', minutes: 165, lift: -0.7 },
-  walk: { time: '14:00', minutes: 120, lift: 0.6 },
-  gig: { time: '20:30', minutes: 180, lift: 0.2 },
-  cooking: { time: '18:30', minutes: 210, lift: 0.7 },
+const USUAL: Record<Outing, { time: string; minutes: number; cost: number; lift: number }> = {
+  coffee: { time: '11:00', minutes: 60, cost: 8, lift: -0.3 },
+  drinks: { time: '19:30', minutes: 120, cost: 28, lift: 0 },
+  dinner: { time: '19:00', minutes: 150, cost: 55, lift: 0.2 },
+  cinema: { time: '20:00', minutes: 165, cost: 24, lift: -0.7 },
+  walk: { time: '14:00', minutes: 120, cost: 0, lift: 0.6 },
+  gig: { time: '20:30', minutes: 180, cost: 40, lift: 0.2 },
+  cooking: { time: '18:30', minutes: 210, cost: 18, lift: 0.7 },
 };
 
 const MOOD_LIFTS: Record<Mood, number> = { massage: 0.9, morning: 0.3, tired: -1.4 };
@@ -57,7 +59,7 @@ function occasionsIn(spell: Spell, { dice, today }: Setting): Occasion[] {
   return occasions;
 }
 
-function entryOn(occasion: Occasion, isFirst: boolean, { dice, words, today }: Setting): MadeUpEntry {
+function entryOn(occasion: Occasion, isFirst: boolean, { dice, words, today, unit }: Setting): MadeUpEntry {
   const { daysAgo, kind, stars, methods = [] } = occasion;
   const outing =
     kind === 'sex' ? null : dice.pick(isFirst ? (['coffee', 'drinks', 'drinks', 'walk'] as const) : OUTINGS);
@@ -77,6 +79,8 @@ function entryOn(occasion: Occasion, isFirst: boolean, { dice, words, today }: S
     ...startOn(shiftDay(today, -daysAgo), time),
     kind,
     durationMin: outing ? USUAL[outing].minutes + 15 * dice.between(-2, 2) : null,
+    cost:
+      outing && USUAL[outing].cost ? Math.round(USUAL[outing].cost * (0.7 + 0.6 * dice.next())) * unit : null,
     place: outing ? words.outings[outing].place : dice.pick([words.home, words.theirPlace]),
     notes: outing && (isFirst || dice.chance(0.6)) ? notes[daysAgo % notes.length]! : '',
     protection: methods.length ? 'yes' : 'no',
@@ -105,7 +109,7 @@ export function entriesWith(
   if (last && seeAgain) last.seeAgain = seeAgain;
   if (!plan) return entries;
   const planned = entryOn({ daysAgo: -plan, kind: 'date', stars: 3 }, entries.length === 0, setting);
-  return [...entries, { ...planned, notes: '', rating: null }];
+  return [...entries, { ...planned, notes: '', cost: null, rating: null }];
 }
 
 export const soloEntries = (aWeek: number, days: number, setting: Setting): MadeUpEntry[] =>

@@ -10,10 +10,28 @@ import type { Life, LifeWords } from './life';
 
 const TWO_YEARS = 730;
 
+/** So that a dinner does not cost 55 yen. */
+const UNITS: Record<string, number> = {
+  JPY: 100,
+  BRL: 3,
+  MXN: 10,
+  INR: 30,
+  KRW: 1000,
+  SEK: 10,
+  NOK: 10,
+  DKK: 7,
+};
+
 /** Writes a made-up life that ends today into an empty journal. */
-export function fillWithLife(journal: Journal, life: Life, words: LifeWords, now: number): Promise<void> {
+export function fillWithLife(
+  journal: Journal,
+  life: Life,
+  words: LifeWords,
+  now: number,
+  currency = 'EUR',
+): Promise<void> {
   const dice = seeded(7);
-  const setting = { dice, words, today: dayOf(now) };
+  const setting = { dice, words, today: dayOf(now), unit: UNITS[currency] ?? 1 };
   const dayAgo = (days: number): string => shiftDay(setting.today, -days);
   const enteredAt = (daysAgo: number): number => now - daysAgo * DAY_MS;
 

@@ -4,5 +4,5 @@ import { exampleLife } from './life';
 import { lifeWords } from './words';
 
 /** Fills an empty journal with the two made-up years that Look around shows, in the app's language. */
-export const fillExample = (journal: Journal, now: number): Promise<void> =>
-  fillWithLife(journal, exampleLife(), lifeWords(), now);
+export const fillExample = (journal: Journal, now: number, currency?: string): Promise<void> =>
+  fillWithLife(journal, exampleLife(), lifeWords(), now, currency);
