@@ -11,6 +11,8 @@ function findClipped() {
     )
       continue;
     if (text.parentElement.closest('textarea')) continue;
+    // Text that is cut short on purpose ends in an ellipsis, and opens a page that has it whole.
+    if (getComputedStyle(text.parentElement).textOverflow === 'ellipsis') continue;
     // Words, since a space at the end of a line hangs outside it.
     const boxes = [...text.textContent.matchAll(/\S+/g)].flatMap((word) => {
       const range = new Range();

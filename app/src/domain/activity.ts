@@ -1,4 +1,4 @@
-import type { Activity, ActivityValues, Day, Kind, Person, Start, TimeOfDay } from './records';
+import type { Activity, ActivityValues, Day, Kind, Start, TimeOfDay } from './records';
 import { dayAtWall, timeAtWall, wallOf } from './time';
 
 export type ActivityState = 'planned' | 'unrated' | 'rated' | 'cancelled';
@@ -35,9 +35,6 @@ export function stateOf(
   return activity.rating ? 'rated' : 'unrated';
 }
 
-export const namesOf = (people: readonly Pick<Person, 'name'>[]): string =>
-  people.map(({ name }) => name).join(', ') || 'unknown person';
-
 export const canTakeRating = (activity: Pick<Activity, 'startAt' | 'cancelled'>, now: number): boolean =>
   !activity.cancelled && !isPlanned(activity, now);
 
@@ -51,3 +48,9 @@ export function checkInAfter({ day, time, durationMin }: Pick<Activity, 'day' | 
   const end = wallOf(day, time ?? '19:00') + (durationMin ?? USUAL_MINUTES) * 60_000;
   return { day: dayAtWall(end), time: timeAtWall(end) };
 }
+
+const LONGEST_LINE = 200;
+
+/** The first words that the owner wrote about it: in its notes, or else with its rating. */
+export const firstLineOf = ({ notes, rating }: Pick<Activity, 'notes' | 'rating'>): string =>
+  (/\S.*/.exec(notes) ?? /\S.*/.exec(rating?.note ?? ''))?.[0].slice(0, LONGEST_LINE) ?? '';

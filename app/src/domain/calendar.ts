@@ -24,3 +24,7 @@ export function weeksOf(month: Month, weekStartsOn: Weekday): Day[][] {
     Array.from({ length: 7 }, (_, index) => shiftDay(dayOf(first), index)),
   );
 }
+
+/** The day on which a new activity starts while a month is shown with no day chosen. */
+export const firstDayToOffer = (month: Month, today: Day): Day =>
+  monthOf(today) === month ? today : `${month}-01`;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { startsBetween } from '@/journal/activities/read';
 import type { Journal } from '@/journal/journal';
+import { CatchingUp } from '@/toolkit/catchingUp';
 import { JournalContext } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
 import { ALL_LIVE } from '@/toolkit/queryKeys';
@@ -45,7 +46,9 @@ export function JournalProvider({ journal, children }: { journal: Journal; child
 
   return (
     <JournalContext value={journal}>
-      <QueryClientProvider client={cache}>{children}</QueryClientProvider>
+      <QueryClientProvider client={cache}>
+        <CatchingUp>{children}</CatchingUp>
+      </QueryClientProvider>
     </JournalContext>
   );
 }

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 import type { Reader } from '@/journal/store/access';
+import { useIsFollowing } from './catchingUp';
 import { fixedKey, liveKey } from './queryKeys';
 import type { ReadWith } from './queryKeys';
 import { useJournal } from './useJournal';
@@ -30,7 +30,7 @@ export function useJournalQuery<Args extends unknown[], T>(
   return useQuery({
     queryKey: liveKey(read, args),
     queryFn: () => read(journal, ...([...args, Date.now(), cache] as never)),
-    subscribed: useIsFocused(),
+    subscribed: useIsFollowing(),
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });

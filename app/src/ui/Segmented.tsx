@@ -1,9 +1,6 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Box, useTouchable } from './elements';
-import { Icon } from './Icon';
-import type { IconShape } from './Icon';
-import type { ColorName } from './palettes';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
@@ -12,9 +9,8 @@ import { useSteady } from './useSteady';
 export interface Option<T> {
   value: T;
   label: string;
-  icon?: IconShape;
-  /** The icon's colour while it is chosen. */
-  color?: ColorName;
+  /** Before the label. */
+  leading?: ReactNode;
 }
 
 interface Props<T> {
@@ -33,15 +29,7 @@ interface SegmentProps extends Omit<Option<never>, 'value'> {
   choose: (at: number) => void;
 }
 
-const Segment = memo(function Segment({
-  label,
-  icon,
-  color,
-  at,
-  role,
-  chosen,
-  choose,
-}: SegmentProps): ReactNode {
+const Segment = memo(function Segment({ label, leading, at, role, chosen, choose }: SegmentProps): ReactNode {
   const styles = useStyles();
   return useTouchable({
     role,
@@ -51,7 +39,7 @@ const Segment = memo(function Segment({
     style: [styles.segment, chosen && styles.chosen],
     children: (
       <>
-        {icon && <Icon shape={icon} size={17} color={chosen ? color : 'muted'} />}
+        {leading}
         <Text variant="detail" strong color={chosen ? 'text' : 'muted'} centered style={styles.label}>
           {label}
         </Text>

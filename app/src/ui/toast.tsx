@@ -1,8 +1,9 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { makeStyles, ThemeContext, useScheme } from './theme';
 import { FLOATING_SHADOW, radius, space } from './tokens';
@@ -24,42 +25,85 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 // Above a tab bar and its floating button, or a footer.
 const LIFT = 144;
 
-const ToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+interface Offering {
+  toast: Toast | null;
+  done: () => void;
+  dock: (docked: boolean) => void;
+}
 
-/** Null takes the toast away. */
-export const useToast = (): ((toast: Toast | null) => void) => use(ToastContext);
+const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const OfferingContext = createContext<Offering | null>(null);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+export const useToast = (): ((toast: Toast) => void) => use(ToastContext);
+
+/** A toast, which is read out and goes after a time. */
+function useShown(ms: number): [Toast | null, (toast: Toast | null) => void] {
   const [toast, setToast] = useState<Toast | null>(null);
-  const { bottom } = useSafeAreaInsets();
-  const styles = useStyles();
-  const opposite = useScheme() === 'dark' ? 'light' : 'dark';
-
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(() => setToast(null), ms);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, ms]);
+  return [toast, setToast];
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  // Two, so that a mere message does not end an Undo early.
+  const [news, setNews] = useShown(SHOWN_MS);
+  const [offer, setOffer] = useShown(SHOWN_WITH_ACTION_MS);
+  const [docked, dock] = useState(false);
+  const show = useCallback((toast: Toast) => (toast.action ? setOffer : setNews)(toast), [setOffer, setNews]);
+  const offering = useMemo(() => ({ toast: offer, done: () => setOffer(null), dock }), [offer, setOffer]);
+  const floating = docked ? null : offer;
+  const { bottom } = useSafeAreaInsets();
+  const styles = useStyles();
 
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
-          <ThemeContext value={{ scheme: opposite }}>
-            <ToastBody {...toast} onDone={() => setToast(null)} />
-          </ThemeContext>
-        </View>
+    <ToastContext value={show}>
+      <OfferingContext value={offering}>{children}</OfferingContext>
+      {(news || floating) && (
+        <Box role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
+          {news && <Inverted {...news} />}
+          {floating && <Inverted {...floating} onDone={offering.done} />}
+        </Box>
       )}
     </ToastContext>
   );
 }
 
-function ToastBody({ message, action, offer, onDone }: Toast & { onDone: () => void }): ReactNode {
+/** Gives a toast with an action room of its own, where floating it would lie over a form and under a thumb. */
+export function ToastDock(): ReactNode {
+  const { toast, done, dock } = use(OfferingContext)!;
+  const showing = toast !== null;
+  useLayoutEffect(() => {
+    if (!showing) return;
+    dock(true);
+    return () => dock(false);
+  }, [showing, dock]);
+  return (
+    toast && (
+      <Box role="status">
+        <Inverted {...toast} onDone={done} />
+      </Box>
+    )
+  );
+}
+
+type BodyProps = Toast & { onDone?: () => void };
+
+function Inverted(props: BodyProps): ReactNode {
+  return (
+    <ThemeContext value={{ scheme: useScheme() === 'dark' ? 'light' : 'dark' }}>
+      <ToastBody {...props} />
+    </ThemeContext>
+  );
+}
+
+function ToastBody({ message, action, offer, onDone }: BodyProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.toast, !action && styles.passThrough]}>
+    <Box style={[styles.toast, !action && styles.passThrough]}>
       <Text variant="detail" style={styles.message}>
         {message}
       </Text>
@@ -71,13 +115,13 @@ function ToastBody({ message, action, offer, onDone }: Toast & { onDone: () => v
               look="plain"
               label={each.label}
               onPress={() => {
-                onDone();
+                onDone?.();
                 each.onPress();
               }}
             />
           ),
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -87,6 +131,7 @@ const useStyles = makeStyles((colors) => ({
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
   toast: {

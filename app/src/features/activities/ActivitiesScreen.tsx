@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { monthOf } from '@/domain/calendar';
+import { StyleSheet } from 'react-native';
+import { firstDayToOffer, monthOf } from '@/domain/calendar';
 import { dayOf } from '@/domain/time';
+import { isFiltered, JUST_ME, personFilter } from '@/journal/activities/filter';
 import type { ActivityFilter } from '@/journal/activities/filter';
 import { Button, FloatingButton, IconButton } from '@/ui/Button';
 import { Chips } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
 import { Segmented } from '@/ui/Segmented';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
@@ -21,12 +24,10 @@ import type { CalendarPlace } from './calendar/Calendar';
 import { addActivity } from '@/parts/activity/openEditor';
 import { KindFilter, PersonFilter, TagFilter } from '@/parts/activity/filters';
 import { AwaitingRating } from './list/AwaitingRating';
+import { DiscreetButton } from './list/DiscreetButton';
 import { Timeline } from '@/parts/activity/Timeline';
 
-const VIEWS = [
-  { value: 'list', label: 'List' },
-  { value: 'calendar', label: 'Calendar' },
-];
+const NO_FILTER: ActivityFilter = {};
 
 export function ActivitiesScreen(): ReactNode {
   const journal = useJournal();
@@ -37,72 +38,88 @@ export function ActivitiesScreen(): ReactNode {
   // Null follows today, past midnight too.
   const [moved, setPlace] = useState<CalendarPlace | null>(null);
   const place = moved ?? { month: monthOf(today), day: today };
-  const filtered = Object.values(filter ?? {}).some(Boolean);
+  const filtered = isFiltered(filter ?? NO_FILTER);
+
+  const views = [
+    { value: 'list', label: t({ message: 'List', comment: 'A way to show activities' }) },
+    { value: 'calendar', label: t`Calendar` },
+  ];
 
   return (
-    <TabPage title="Activities" scroll={false}>
-      <View style={styles.controls}>
-        <View style={styles.views}>
-          <View style={styles.grow}>
-            <Segmented label="View" role="button" options={VIEWS} value={view} onChange={setView} />
-          </View>
+    <TabPage title={t`Activities`} scroll={false}>
+      <Box style={styles.controls}>
+        <Box style={styles.views}>
+          <Box style={styles.grow}>
+            <Segmented
+              label={t({ message: 'View', context: 'list or calendar' })}
+              role="button"
+              options={views}
+              value={view}
+              onChange={setView}
+            />
+          </Box>
+          <DiscreetButton />
           <IconButton
-            label="Filter"
+            label={t({ message: 'Filter', comment: 'A button that shows the filters' })}
             icon={ListFilter}
             pressed={filter !== null}
             onPress={() => setFilter(filter ? null : {})}
           />
-        </View>
+        </Box>
         {filter && (
           <Chips>
             <PersonFilter
-              value={filter.contactId}
-              onChange={(contactId) => setFilter({ ...filter, contactId })}
+              value={filter.solo ? JUST_ME : filter.contactId}
+              onChange={(who) =>
+                setFilter({ tagId: filter.tagId, kinds: filter.kinds, ...personFilter(who) })
+              }
             />
             <TagFilter value={filter.tagId} onChange={(tagId) => setFilter({ ...filter, tagId })} />
-            <KindFilter
-              value={filter.kinds?.[0]}
-              onChange={(kind) => setFilter({ ...filter, kinds: kind && [kind] })}
-            />
+            <KindFilter value={filter.kinds} onChange={(kinds) => setFilter({ ...filter, kinds })} />
           </Chips>
         )}
-      </View>
+      </Box>
       {view === 'calendar' ? (
-        <Calendar filter={filter ?? {}} place={place} onMove={setPlace} />
+        <Calendar filter={filter ?? NO_FILTER} place={place} onMove={setPlace} />
       ) : (
         <Timeline
           // Another filter is another list, which starts at its top.
           key={JSON.stringify(filter ?? {})}
-          filter={filter ?? {}}
+          filter={filter ?? NO_FILTER}
           header={
             !filtered && (
-              <View style={styles.lines}>
+              <Box style={styles.lines}>
                 <AwaitingRating />
                 <BackupReminder />
-              </View>
+              </Box>
             )
           }
           empty={
-            <View style={styles.empty}>
+            <Box style={styles.empty}>
               {filtered ? (
-                <EmptyState icon={ListFilter} title="No activities match">
-                  <Button label="Clear filters" look="plain" onPress={() => setFilter(null)} />
+                <EmptyState icon={ListFilter} title={t`No activities match`}>
+                  <Button label={t`Clear filters`} look="plain" onPress={() => setFilter(null)} />
                 </EmptyState>
               ) : (
                 <EmptyState
                   icon={CalendarPlus}
-                  title="No activities yet – add your first"
-                  message="Tap + to plan a date or record one. If you have kept track elsewhere, import it in Settings."
+                  title={t`No activities yet – add your first`}
+                  message={t`Tap + to plan a date or record one. If you have kept track elsewhere, import it in Settings.`}
                 />
               )}
-            </View>
+            </Box>
           }
         />
       )}
       <FloatingButton
-        label="Add activity"
+        label={t`Add activity`}
         icon={Plus}
-        onPress={() => addActivity(journal, view === 'calendar' ? place.day : null)}
+        onPress={() =>
+          addActivity(
+            journal,
+            view === 'calendar' ? (place.day ?? firstDayToOffer(place.month, today)) : null,
+          )
+        }
       />
     </TabPage>
   );
@@ -110,8 +127,8 @@ export function ActivitiesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
-  views: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  grow: { flex: 1 },
+  views: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1, marginRight: space.xs },
   lines: { gap: space.sm, paddingTop: space.xs },
   empty: { paddingTop: space.xxl * 5 },
 });

@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { namesOf, stateOf } from '@/domain/activity';
+import { StyleSheet } from 'react-native';
+import { stateOf } from '@/domain/activity';
 import type { Activity } from '@/domain/records';
 import { formatDay, formatTime } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useNow } from '@/toolkit/useNow';
 import { KindBadge } from '@/parts/activity/kinds';
 import { TagList } from '@/parts/activity/TagList';
 import { joined } from '@/parts/activity/wording';
+import { whoOf } from '@/wording/activities';
 
 /** Who, when and where, at the top of an activity's screens. */
 export function ActivityHeading({ activity }: { activity: Activity }): ReactNode {
-  const { kind, people, day, time, place, tags } = activity;
+  const { kind, day, time, place, tags } = activity;
   return (
-    <View style={styles.heading}>
-      <View style={styles.badge}>
-        <KindBadge kind={kind} state={stateOf(activity, useNow())} size={56} />
-      </View>
+    <Box style={styles.heading}>
+      <Box style={styles.badge}>
+        <KindBadge kind={kind} state={stateOf(activity, useNow())} size={48} />
+      </Box>
       <Text variant="title" centered heading={2}>
-        {namesOf(people)}
+        {whoOf(activity)}
       </Text>
       <Text variant="detail" color="muted" centered>
         {joined(formatDay(day, 'full'), time && formatTime(time))}
@@ -30,7 +32,7 @@ export function ActivityHeading({ activity }: { activity: Activity }): ReactNode
         </Text>
       ) : null}
       <TagList tags={tags} centered />
-    </View>
+    </Box>
   );
 }
 

@@ -74,6 +74,8 @@ export function conditionsOf(filter: ActivityFilter): Sql[] {
   ].filter((condition): condition is Sql => Boolean(condition));
 }
 
+export const isFiltered = (filter: ActivityFilter): boolean => conditionsOf(filter).length > 0;
+
 // All but localStart, which must be the order's own for SQLite to read in that order.
 const COLUMNS = columnList(ACTIVITY, 'a');
 

@@ -30,17 +30,28 @@ const byStart = (order: Order): Sql => raw(`order by a.localStart ${order}, a.ro
 export const picking = (conditions: readonly Sql[], order: Order, limit: number, source: Sql): Sql =>
   sql`from ${source} where ${allOf(conditions)} ${byStart(order)} limit ${limit}`;
 
-const WHOLE = sql`a.rowid position, a.id, ${columnList(ACTIVITY, 'a')},
-  (select json_group_array(json_object('id', c.id, 'name', c.name) order by c.nameKey)
+const PERSON = sql`json_object('id', c.id, 'name', c.name)`;
+
+// A row shows a photo, and need not ask for one where there is none.
+const PICTURED_PERSON = sql`json_object('id', c.id, 'name', c.name,
+  'hasPhoto', json(iif(exists (select 1 from photos where contactId = c.id), 'true', 'false')))`;
+
+const whole = (person: Sql): Sql => sql`a.rowid position, a.id, ${columnList(ACTIVITY, 'a')},
+  (select json_group_array(${person} order by c.nameKey)
    from activityPeople p join contacts c on c.id = p.contactId where p.activityId = a.id) people,
   (select json_group_array(${asJson(TAG, 't', 'id')} order by t.nameKey)
    from activityTags l join tags t on t.id = l.tagId where l.activityId = a.id) tags,
   (select ${asJson(RATING, 'r')} from ratings r where r.activityId = a.id) rating`;
 
 /** The inner query gives the positions, so that people and tags are gathered for those rows alone. */
-async function selectWhole(reader: Reader, positions: Sql, order: Order): Promise<ListedActivity[]> {
+async function selectWhole(
+  reader: Reader,
+  positions: Sql,
+  order: Order,
+  person = PERSON,
+): Promise<ListedActivity[]> {
   const rows = await reader.query<ActivityRow>(
-    sql`select ${WHOLE} from activities a where a.rowid in ${positions} ${byStart(order)}`,
+    sql`select ${whole(person)} from activities a where a.rowid in ${positions} ${byStart(order)}`,
   );
   return rows.map((row) => ({
     ...fromStored(ACTIVITY, row),
@@ -67,7 +78,12 @@ export async function readActivitiesAt(
   reader: Reader,
   entries: readonly Entry[],
 ): Promise<Record<number, Activity>> {
-  const activities = await selectWhole(reader, among(entries.map(({ position }) => position)), 'desc');
+  const activities = await selectWhole(
+    reader,
+    among(entries.map(({ position }) => position)),
+    'desc',
+    PICTURED_PERSON,
+  );
   return Object.fromEntries(activities.map((activity) => [activity.position, activity]));
 }
 

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { activitiesOf, addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { countAwaitingRating } from './awaitingRating';
+import { saveTest } from '../health/write';
 import { readMonth } from './month';
 import { readSuggestions } from './suggestions';
 import { readTimeline } from './timeline';
+import { skipRating } from './write';
 
 afterEach(() => setTimeZone('UTC'));
 
@@ -55,7 +57,7 @@ test('an activity stays on the day that it was entered, wherever it is read', as
   setTimeZone('Europe/Berlin');
   await addActivity(journal, { day: '2026-06-01', time: '01:30' });
   setTimeZone('Europe/London');
-  const daysIn = async (month) => (await readMonth(journal, month, {}, NOW)).marks.map(({ day }) => day);
+  const daysIn = async (month) => Object.keys(await readMonth(journal, month, {}, NOW));
   expect(await Promise.all(['2026-02', '2026-03', '2026-05', '2026-06'].map(daysIn))).toEqual([
     [],
     ['2026-03-01'],
@@ -68,7 +70,7 @@ test('a cancelled activity is listed, and counts nowhere', async () => {
   const journal = await emptyJournal();
   await addActivity(journal, { cancelled: true });
   expect(await everyPage(journal)).toHaveLength(1);
-  expect((await readMonth(journal, '2026-11', {}, NOW)).marks).toEqual([]);
+  expect(await readMonth(journal, '2026-11', {}, NOW)).toEqual({});
   expect(await countAwaitingRating(journal, NOW)).toBe(0);
   expect((await readSuggestions(journal, NOW)).last).toBeNull();
 });
@@ -81,7 +83,10 @@ test('a month has the birthdays of those born by then, and not ended', async () 
     await writer.update('contacts', 'ben', { birthday: '--07-20' });
     await writer.update('contacts', 'jo', { birthday: '--07-21', status: 'ended' });
   });
-  const daysIn = async (month) => (await readMonth(journal, month, {}, NOW)).birthdays.map(({ day }) => day);
+  const daysIn = async (month) =>
+    Object.entries(await readMonth(journal, month, {}, NOW))
+      .flatMap(([day, { birthdays }]) => birthdays.map(() => day))
+      .sort();
   expect(await daysIn('2026-07')).toEqual(['2026-07-01', '2026-07-20']);
   expect(await daysIn('1990-07')).toEqual(['1990-07-20']);
 });
@@ -98,4 +103,27 @@ test('the editor is offered recent people, places and tags, and nobody who is en
     tags: [{ name: 'walk' }, { name: 'gig' }],
     last: null,
   });
+});
+
+test('a day says who, each once, and has its tests unless a filter is on', async () => {
+  const journal = await emptyJournal();
+  await addActivity(journal, { time: '20:00', people: ['Ana', 'Sam'], kind: 'sex' });
+  await addActivity(journal, { time: '09:00', people: ['Sam'] });
+  await addActivity(journal, { time: '08:00', people: ['Jo'], cancelled: true });
+  await saveTest(journal, { id: 'swab', day: '2026-11-10', results: [], note: '' }, NOW);
+  expect((await readMonth(journal, '2026-11', {}, NOW))['2026-11-10']).toMatchObject({
+    marks: [{ kind: 'date' }, { kind: 'sex' }],
+    people: [{ name: 'Sam' }, { name: 'Ana' }],
+    testIds: ['swab'],
+  });
+  expect((await readMonth(journal, '2026-11', { contactId: 'ana' }, NOW))['2026-11-10'].testIds).toEqual([]);
+});
+
+test('a skipped activity awaits no rating, until that is undone', async () => {
+  const journal = await emptyJournal();
+  const undo = await skipRating(journal, await addActivity(journal), NOW + 1);
+  expect(await countAwaitingRating(journal, NOW)).toBe(0);
+  await undo();
+  expect(await countAwaitingRating(journal, NOW)).toBe(1);
+  expect(await journal.select('activities')).toMatchObject([{ updatedAt: NOW }]);
 });

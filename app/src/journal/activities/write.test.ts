@@ -1,4 +1,5 @@
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { deleteContact } from '../contacts/write';
 import { findActivity } from './read';
 import { deleteActivity, rateActivity, setCancelled } from './write';
 
@@ -84,4 +85,17 @@ test('a deletion takes every row of the activity, and its undo puts them back', 
   }
   await undo();
   expect(await findActivity(journal, id)).toEqual({ ...before, cancelled: true });
+});
+
+test('a person whose deletion was undone while the editor was open stays on the activity', async () => {
+  const journal = await emptyJournal();
+  const id = await addActivity(journal, { people: ['Ana', 'Ben'] });
+  const undo = await deleteContact(journal, 'ben');
+  const { deletedPeople } = await findActivity(journal, id);
+  await undo();
+  await addActivity(journal, { id, people: ['Ana'], deletedPeople });
+  expect(await findActivity(journal, id)).toMatchObject({
+    people: [{ name: 'Ana' }, { name: 'Ben' }],
+    deletedPeople: [],
+  });
 });

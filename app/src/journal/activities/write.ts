@@ -62,11 +62,15 @@ async function setRating(
 
 export function saveActivity(journal: Journal, entry: ActivityEntry, now: number): Promise<void> {
   return journal.write(async (writer) => {
-    const columns = activityColumns(entry, now);
+    // An Undo may have brought a deleted person back while the editor was open.
+    const back =
+      entry.deletedPeople.length > 0 ? await writer.select('contacts', { id: entry.deletedPeople }) : [];
+    const deletedPeople = entry.deletedPeople.filter((id) => !back.some((contact) => contact.id === id));
+    const columns = activityColumns({ ...entry, deletedPeople }, now);
     if (!(await writer.update('activities', entry.id, columns))) {
       await writer.create('activities', [{ ...newRow(now, entry.id), ...columns }]);
     }
-    await setPeople(writer, entry.id, entry.people, now);
+    await setPeople(writer, entry.id, [...entry.people, ...back], now);
     await setTags(writer, entry.id, entry.tagNames, now);
     await setRating(writer, entry, entry.rating, now);
   });

@@ -1,67 +1,107 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { namesOf, stateOf } from '@/domain/activity';
+import { firstLineOf, stateOf } from '@/domain/activity';
+import type { ActivityState } from '@/domain/activity';
 import type { Activity } from '@/domain/records';
+import { routes } from '@/toolkit/routes';
+import { useDiscreet } from '@/toolkit/useJournal';
+import { useNow } from '@/toolkit/useNow';
+import { Box } from '@/ui/elements';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, ROW, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-import { routes } from '@/toolkit/routes';
-import { useNow } from '@/toolkit/useNow';
-import { KindBadge } from './kinds';
+import { whoOf } from '@/wording/activities';
+import { Portrait } from './Portrait';
 import { TagList } from './TagList';
 import { whenOf } from './wording';
 
+const MOST_TAGS = 6;
+
+export const openActivity = ({ id }: Pick<Activity, 'id'>, state: ActivityState): void =>
+  router.navigate(state === 'unrated' ? routes.rate(id) : routes.activity(id));
+
+/** Its stars, or why it has none. */
+export function StateMark({
+  activity: { rating },
+  state,
+}: {
+  activity: Activity;
+  state: ActivityState;
+}): ReactNode {
+  const styles = useStyles();
+  if (state === 'rated' && rating) return <Stars value={rating.overall} />;
+  return state === 'unrated' ? (
+    <Text variant="caption" color="accent" strong style={styles.badge}>
+      {t({ message: 'Rate', context: 'give stars' })}
+    </Text>
+  ) : (
+    <Text variant="caption" color="muted" strong>
+      {state === 'planned' ? t`Planned` : t`Cancelled`}
+    </Text>
+  );
+}
+
 interface Props {
   activity: Activity;
-  /** Shown last, such as the text that a search matched. */
+  /** In place of the note's first line, such as the text that a search matched. */
   excerpt?: ReactNode;
-  /** Draws the names, the place and each tag, for a search to highlight them. */
+  /** Draws the names, the place and each tag, for a search to highlight them. None is then cut short. */
   mark?: (text: string) => ReactNode;
 }
 
-export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark = String }: Props): ReactNode {
+export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark }: Props): ReactNode {
   const styles = useStyles();
   const now = useNow();
+  const discreet = useDiscreet();
   const state = stateOf(activity, now);
-  const { id, kind, people, place, tags, rating } = activity;
+  const { people, place, tags, solo, someoneElse } = activity;
+  const who = whoOf(activity);
+  const isUnknown = people.length === 0 && !solo && !someoneElse;
+  const line = discreet ? '' : firstLineOf(activity);
   return (
-    <Touchable
-      onPress={() => router.navigate(state === 'unrated' ? routes.rate(id) : routes.activity(id))}
-      style={styles.row}
-    >
-      <KindBadge kind={kind} state={state} />
-      <View style={styles.texts}>
-        <View style={styles.top}>
+    <Touchable onPress={() => openActivity(activity, state)} style={styles.row}>
+      <Portrait activity={activity} state={state} discreet={discreet} />
+      <Box style={styles.texts}>
+        <Box style={styles.top}>
           <Text
             variant="headline"
-            color={state === 'cancelled' || people.length === 0 ? 'muted' : 'text'}
+            color={state === 'cancelled' || isUnknown ? 'muted' : 'text'}
             style={styles.names}
           >
-            {people.length > 0 ? mark(namesOf(people)) : namesOf(people)}
+            {mark && people.length > 0 ? mark(who) : who}
           </Text>
-          {state === 'rated' && rating ? (
-            <Stars value={rating.overall} />
-          ) : state === 'unrated' ? (
-            <Text variant="caption" color="accent" strong style={styles.badge}>
-              Rate
+          <StateMark activity={activity} state={state} />
+        </Box>
+        <Box style={styles.line}>
+          <Text variant="detail" color="muted" style={styles.names}>
+            {whenOf(activity, now)}
+          </Text>
+          {place && !discreet ? (
+            <Text
+              variant="detail"
+              color="muted"
+              numberOfLines={mark ? undefined : 1}
+              style={mark ? styles.names : styles.place}
+            >
+              {'\u00a0· '}
+              {mark ? mark(place) : place}
             </Text>
-          ) : (
-            <Text variant="caption" color="muted" strong>
-              {state === 'planned' ? 'Planned' : 'Cancelled'}
+          ) : null}
+        </Box>
+        {(!discreet && excerpt) ||
+          (line ? (
+            <Text variant="detail" numberOfLines={1}>
+              {line}
             </Text>
-          )}
-        </View>
-        <Text variant="detail" color="muted">
-          {whenOf(activity, now)}
-          {place ? <> · {mark(place)}</> : null}
-        </Text>
-        <TagList tags={tags} mark={mark} />
-        {excerpt}
-      </View>
+          ) : null)}
+        {!discreet && tags.length > 0 && (
+          <TagList tags={tags} mark={mark} most={mark ? undefined : MOST_TAGS} />
+        )}
+      </Box>
     </Touchable>
   );
 });
@@ -76,7 +116,10 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
   names: { maxWidth: '100%' },
+  // It takes what the day leaves, or a line of its own when that is too little.
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: 72, minWidth: 0 },
   badge: {
     paddingHorizontal: space.md,
     paddingVertical: 2,

@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Month } from '@/domain/calendar';
 import type { ActivityFilter } from '@/journal/activities/filter';
 import { readTimeline } from '@/journal/activities/timeline';
 import type { TimelineEntry } from '@/journal/activities/timeline';
 import { FLOATING_CLEARANCE } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { GroupItem, GroupTitle } from '@/ui/Group';
 import { List } from '@/ui/List';
 import { space } from '@/ui/tokens';
@@ -20,8 +22,6 @@ import type { Listing } from './paging/useLongList';
 
 type Item = { month: Month | null } | (ListPlace & { first: boolean; last: boolean });
 
-const UPCOMING = 'Upcoming';
-
 function itemsOf(entries: TimelineEntry[], headings: boolean): Item[] {
   return entries.flatMap(({ position, month }, index): Item[] => {
     const isApart = (other?: TimelineEntry): boolean => !other || (headings && other.month !== month);
@@ -32,9 +32,9 @@ function itemsOf(entries: TimelineEntry[], headings: boolean): Item[] {
 
 function renderItem({ item }: { item: Item }): ReactElement {
   return 'month' in item ? (
-    <View style={styles.heading}>
-      <GroupTitle>{item.month ? formatDay(`${item.month}-01`, 'monthAndYear') : UPCOMING}</GroupTitle>
-    </View>
+    <Box style={styles.heading}>
+      <GroupTitle>{item.month ? formatDay(`${item.month}-01`, 'monthAndYear') : t`Upcoming`}</GroupTitle>
+    </Box>
   ) : (
     <GroupItem first={item.first} last={item.last}>
       <Listed place={item}>{(activity) => <ActivityRow activity={activity} />}</Listed>
@@ -42,7 +42,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
   );
 }
 
-const keyOf = (item: Item): string => ('month' in item ? (item.month ?? UPCOMING) : `${item.position}`);
+const keyOf = (item: Item): string => ('month' in item ? (item.month ?? 'upcoming') : `${item.position}`);
 const typeOf = (item: Item): string => ('month' in item ? 'heading' : 'row');
 
 interface Props {

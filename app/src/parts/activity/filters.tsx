@@ -1,61 +1,56 @@
 import { t } from '@lingui/core/macro';
-import type { UseQueryResult } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useState } from 'react';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { KIND_NAMES } from '@/domain/activity';
-import { KINDS } from '@/domain/records';
 import type { Kind } from '@/domain/records';
+import { JUST_ME } from '@/journal/activities/filter';
 import { listTags } from '@/journal/activities/suggestions';
 import type { PersonChoice } from '@/journal/activities/suggestions';
 import { Dot } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
+import { Icon } from '@/ui/Icon';
 import { MenuChip } from '@/ui/MenuChip';
 import type { MenuOption } from '@/ui/MenuChip';
 import { Avatar } from '../person/Avatar';
+import { useDiscreet } from '@/toolkit/useJournal';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
+import { justMe, kindName } from '@/wording/activities';
 import { KindDot } from './kinds';
+import { useFollowedId } from './useFollowedId';
 import { distinction } from '../person/distinction';
 import { peopleMatching, usePersonChoices } from '../person/personChoices';
 
-interface FilterProps<Id extends string = string> {
+interface FilterProps<Id = string> {
   value: Id | undefined;
   onChange: (value: Id | undefined) => void;
 }
 
-/** Lets go of a person or a tag that has been deleted or merged away since it was chosen. */
-function useClearWhenGone(
-  { value, onChange }: FilterProps,
-  { data, isStale }: UseQueryResult<{ id: string }[]>,
-): void {
-  const gone = value && data && !isStale && !data.some(({ id }) => id === value);
-  useEffect(() => {
-    if (gone) onChange(undefined);
-  }, [gone, onChange]);
-}
-
-const personOptions = (people: PersonChoice[]): MenuOption<string | undefined>[] => [
-  { value: undefined, label: 'Anyone' },
+const personOptions = (people: PersonChoice[], discreet: boolean): MenuOption<string | undefined>[] => [
+  { value: undefined, label: t`Anyone` },
+  { value: JUST_ME, label: justMe(), leading: <Icon shape={User} size={28} color="muted" /> },
   ...people.map((person) => ({
     value: person.id,
     label: person.name,
     detail: distinction(person),
-    leading: <Avatar person={person} size={28} />,
+    leading: <Avatar person={person} size={28} photo={!discreet} />,
   })),
 ];
 
 export function PersonFilter(props: FilterProps): ReactNode {
   const [opened, setOpened] = useState(false);
-  const query = usePersonChoices(opened || Boolean(props.value));
-  const people = query.data ?? [];
-  useClearWhenGone(props, query);
+  const discreet = useDiscreet();
+  const contactId = props.value === JUST_ME ? undefined : props.value;
+  const people = usePersonChoices(opened || Boolean(contactId)).data ?? [];
+  useFollowedId('contacts', contactId, props.onChange);
   return (
     <MenuChip
       {...props}
       title={t`Filter by person`}
-      label="Person"
+      label={t`Person`}
       icon={ChevronDown}
-      options={personOptions(people)}
-      find={(typed) => personOptions(peopleMatching(people, typed))}
+      options={personOptions(people, discreet)}
+      find={(typed) => personOptions(peopleMatching(people, typed), discreet)}
       onOpen={() => setOpened(true)}
     />
   );
@@ -64,15 +59,15 @@ export function PersonFilter(props: FilterProps): ReactNode {
 export function TagFilter(props: FilterProps): ReactNode {
   const [opened, setOpened] = useState(false);
   const query = useJournalQuery(listTags, [], { enabled: opened || Boolean(props.value) });
-  useClearWhenGone(props, query);
+  useFollowedId('tags', props.value, props.onChange);
   return (
     <MenuChip
       {...props}
       title={t`Filter by tag`}
-      label="Tag"
+      label={t`Tag`}
       icon={ChevronDown}
       options={[
-        { value: undefined, label: 'Any tag' },
+        { value: undefined, label: t`Any tag` },
         ...(query.data ?? []).map(({ id, name, color }) => ({
           value: id,
           label: name,
@@ -84,13 +79,36 @@ export function TagFilter(props: FilterProps): ReactNode {
   );
 }
 
-const KIND_OPTIONS = [
-  { value: undefined, label: 'Any type' },
-  ...KINDS.map((kind) => ({ value: kind, label: KIND_NAMES[kind], leading: <KindDot kind={kind} /> })),
+/** Date and Sex each include a date with sex. */
+const KIND_CHOICES: { kinds: Kind[]; label: () => string }[] = [
+  { kinds: ['date', 'both'], label: () => kindName('date') },
+  { kinds: ['sex', 'both'], label: () => kindName('sex') },
+  { kinds: ['both'], label: () => kindName('both') },
+  { kinds: ['date'], label: () => t`Date without sex` },
+  { kinds: ['sex'], label: () => t`Sex without a date` },
 ];
 
-export function KindFilter(props: FilterProps<Kind>): ReactNode {
+export function KindFilter(props: FilterProps<readonly Kind[]>): ReactNode {
+  const options = KIND_CHOICES.map(({ kinds, label }) => ({
+    value: kinds,
+    label: label(),
+    leading: (
+      <Box style={SHAPES}>
+        {kinds.map((kind) => (
+          <KindDot key={kind} kind={kind} />
+        ))}
+      </Box>
+    ),
+  }));
   return (
-    <MenuChip {...props} title={t`Filter by type`} label="Type" icon={ChevronDown} options={KIND_OPTIONS} />
+    <MenuChip
+      {...props}
+      title={t`Filter by type`}
+      label={t({ message: 'Type', context: 'kind of activity' })}
+      icon={ChevronDown}
+      options={[{ value: undefined, label: t`Any type` }, ...options]}
+    />
   );
 }
+
+const SHAPES = { width: 26, flexDirection: 'row', alignItems: 'center', gap: 4 } as const;

@@ -1,81 +1,69 @@
-import Coffee from 'lucide-react-native/icons/coffee';
-import Moon from 'lucide-react-native/icons/moon';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { ViewStyle } from 'react-native';
-import { KIND_NAMES } from '@/domain/activity';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { ActivityState } from '@/domain/activity';
 import type { Kind } from '@/domain/records';
-import { Icon } from '@/ui/Icon';
-import type { IconShape } from '@/ui/Icon';
+import { Box } from '@/ui/elements';
 import { makeStyles, useColors } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
+import { kindName } from '@/wording/activities';
 
-export const KIND_ICONS: Record<Kind, IconShape> = { date: Coffee, sex: Moon, both: Sparkles };
+interface KindDotProps {
+  kind: Kind;
+  /** Outlined, where one that has happened is filled. */
+  planned?: boolean;
+  muted?: boolean;
+  size?: number;
+}
+
+/** A circle for a date, a diamond for sex and a bar for both, since some cannot tell the colours apart. */
+export const KindDot = memo(function KindDot({ kind, planned, muted, size = 8 }: KindDotProps): ReactNode {
+  const color = useColors()[muted ? 'outline' : kind];
+  const shape: ViewStyle = {
+    width: kind === 'both' ? Math.round(size * 1.6) : size,
+    height: size,
+    borderWidth: size < 12 ? 1.5 : 2,
+    borderRadius: kind === 'sex' ? size / 5 : size,
+    borderColor: color,
+    backgroundColor: planned ? 'transparent' : color,
+  };
+  return <Box testID={`dot-${kind}`} style={[shape, kind === 'sex' && TURNED]} />;
+});
+
+const TURNED = { transform: [{ rotate: '45deg' }, { scale: 0.9 }] };
 
 interface KindBadgeProps {
   kind: Kind;
   state: ActivityState;
   size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** Filled once it has happened, and outlined while it is a plan. */
-export function KindBadge({ kind, state, size = 40 }: KindBadgeProps): ReactNode {
-  const colors = useColors();
+/** The kind's shape on a disc, with its name for a screen reader. */
+export function KindBadge({ kind, state, size = 40, style }: KindBadgeProps): ReactNode {
   const styles = useStyles();
   const cancelled = state === 'cancelled';
-  const look =
-    state === 'planned'
-      ? { borderWidth: 1.5, borderColor: colors[kind] }
-      : { backgroundColor: colors[cancelled ? 'fill' : (`${kind}Tint` as const)] };
   return (
-    <View
+    <Box
       accessible
       role="img"
-      aria-label={KIND_NAMES[kind]}
-      style={[styles.badge, { width: size, height: size }, look]}
+      aria-label={kindName(kind)}
+      style={[styles.badge, styles[cancelled ? 'cancelled' : kind], { width: size, height: size }, style]}
     >
-      <Icon shape={KIND_ICONS[kind]} size={size / 2} color={cancelled ? 'muted' : kind} />
-    </View>
+      <KindDot
+        kind={kind}
+        planned={state === 'planned'}
+        muted={cancelled}
+        size={Math.max(11, Math.round(size / 3))}
+      />
+    </Box>
   );
 }
 
-/** A calendar's dot. Each kind has its own shape, for those who cannot tell the colours apart. */
-export const KindDot = memo(function KindDot({
-  kind,
-  planned,
-  large,
-}: {
-  kind: Kind;
-  planned?: boolean;
-  large?: boolean;
-}): ReactNode {
-  const styles = useStyles();
-  return (
-    <View
-      testID={`dot-${kind}`}
-      style={[
-        styles.dot,
-        styles[kind],
-        large && (kind === 'both' ? styles.largeBoth : styles.large),
-        planned && styles.planned,
-      ]}
-    />
-  );
-});
-
-const useStyles = makeStyles((colors) => {
-  const filled = (kind: Kind): ViewStyle => ({ borderColor: colors[kind], backgroundColor: colors[kind] });
-  return {
-    badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-    dot: { width: 8, height: 8, borderWidth: 1.5, borderRadius: radius.full },
-    date: filled('date'),
-    sex: { ...filled('sex'), borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
-    both: { ...filled('both'), width: 13 },
-    large: { width: 12, height: 12, borderWidth: 2 },
-    largeBoth: { width: 19, height: 12, borderWidth: 2 },
-    planned: { backgroundColor: 'transparent' },
-  };
-});
+const useStyles = makeStyles((colors) => ({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  date: { backgroundColor: colors.dateTint },
+  sex: { backgroundColor: colors.sexTint },
+  both: { backgroundColor: colors.bothTint },
+  cancelled: { backgroundColor: colors.fill },
+}));

@@ -1,13 +1,6 @@
-import type { Activity, Protection, SeeAgain } from '@/domain/records';
+import type { Activity } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import { formatDay, formatTime } from '@/ui/dates';
-
-export const ANSWER_NAMES: Record<Protection | SeeAgain, string> = {
-  yes: 'Yes',
-  no: 'No',
-  unknown: 'Unknown',
-  unsure: 'Unsure',
-};
 
 /** "Wed 18 Nov · 19:00". A day in another year has its year in place of its weekday. */
 export function whenOf({ day, time }: Pick<Activity, 'day' | 'time'>, now: number): string {
@@ -17,8 +10,3 @@ export function whenOf({ day, time }: Pick<Activity, 'day' | 'time'>, now: numbe
 
 export const joined = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
-
-export function durationOf(minutes: number): string {
-  const hours = Math.floor(minutes / 60);
-  return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
-}

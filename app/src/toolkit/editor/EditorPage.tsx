@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useStore } from '@tanstack/react-form';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { RefusalsContext } from '@/ui/Field';
 import { Notice } from '@/ui/states';
+import { ToastDock } from '@/ui/toast';
 import { explain } from '@/wording/problems';
 import { Page } from '../Page';
 import { LeaveGuard } from './LeaveGuard';
@@ -22,6 +24,7 @@ interface Props<Draft> {
 
 function SaveFooter<Draft>({ editor, busy }: Pick<Props<Draft>, 'editor' | 'busy'>): ReactNode {
   const saving = useStore(editor.form.store, (state) => state.isSubmitting || editor.hasLeft());
+  const focused = useIsFocused();
   const [failure, setFailure] = useState<string | null>(null);
 
   function save(): void {
@@ -34,6 +37,7 @@ function SaveFooter<Draft>({ editor, busy }: Pick<Props<Draft>, 'editor' | 'busy
 
   return (
     <>
+      {focused && <ToastDock />}
       {failure ? <Notice problem>{failure}</Notice> : null}
       <Button label={t`Save`} busy={saving || busy} onPress={save} />
     </>

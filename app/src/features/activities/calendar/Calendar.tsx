@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { memo } from 'react';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { daysOfMonth } from '@/domain/calendar';
 import type { Month } from '@/domain/calendar';
 import type { Day } from '@/domain/records';
@@ -9,14 +10,15 @@ import { readMonth } from '@/journal/activities/month';
 import type { MonthMarks } from '@/journal/activities/month';
 import type { ActivityFilter } from '@/journal/activities/filter';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { GroupTitle } from '@/ui/Group';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Loaded } from '@/toolkit/Loaded';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { Timeline } from '@/parts/activity/Timeline';
-import { Birthdays } from './Birthdays';
 import { MonthCard } from './MonthCard';
+import { Occasions } from './Occasions';
 
 /** The month that is shown, and the day chosen in it. With no day, the whole month is listed. */
 export interface CalendarPlace {
@@ -39,19 +41,16 @@ interface HeaderProps extends Omit<Props, 'filter'> {
 
 const Header = memo(
   function Header({ query, place: { month, day }, onMove }: HeaderProps): ReactNode {
-    const birthdays = query.data?.birthdays.filter((birthday) => !day || birthday.day === day) ?? [];
+    if (query.error) return <Loaded query={query}>{() => null}</Loaded>;
+    if (!query.data) return null;
     return (
-      <View style={styles.header}>
-        {query.error ? (
-          <Loaded query={query}>{() => null}</Loaded>
-        ) : (
-          <MonthCard month={month} marks={query.data} chosen={day} onMove={onMove} />
-        )}
-        <View style={styles.title}>
-          <GroupTitle>{day ? formatDay(day, 'full') : 'The whole month'}</GroupTitle>
-        </View>
-        <Birthdays key={day ?? month} birthdays={birthdays} dated={!day} />
-      </View>
+      <Box style={styles.header}>
+        <MonthCard month={month} days={query.data} chosen={day} onMove={onMove} />
+        <Box style={styles.title}>
+          <GroupTitle>{day ? formatDay(day, 'full') : t`The whole month`}</GroupTitle>
+        </Box>
+        <Occasions key={day ?? month} days={query.data} chosen={day} />
+      </Box>
     );
   },
   // It turns once the new month's dots are read, and so is drawn once.
@@ -68,7 +67,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
       header={<Header query={query} place={place} onMove={onMove} />}
       empty={
         <Text variant="detail" color="muted" style={styles.empty}>
-          {day ? 'Nothing on this day. Tap + to add something.' : 'Nothing in this month.'}
+          {day ? t`Nothing on this day. Tap + to add something.` : t`Nothing in this month.`}
         </Text>
       }
     />

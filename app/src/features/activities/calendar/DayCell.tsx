@@ -1,74 +1,86 @@
 import Cake from 'lucide-react-native/icons/cake';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { KIND_NAMES } from '@/domain/activity';
-import type { Day, Person } from '@/domain/records';
-import type { DayMark } from '@/journal/activities/month';
+import type { Day } from '@/domain/records';
+import type { DayMarks } from '@/journal/activities/month';
+import { KindDot } from '@/parts/activity/kinds';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-import { KindDot } from '@/parts/activity/kinds';
+import { dayInWords, whoInBrief } from './dayInWords';
 
 interface Props {
   day: Day;
   isToday: boolean;
   chosen: boolean;
-  marks: DayMark[];
-  birthdays: Person[];
-  onPress: () => void;
+  discreet: boolean;
+  marks: DayMarks | undefined;
+  onChoose: (day: Day) => void;
 }
 
-const describe = ({ kind, planned, count }: DayMark): string =>
-  `${planned ? 'planned ' : ''}${KIND_NAMES[kind].toLowerCase()}${count > 1 ? ` ${count} times` : ''}`;
-
-export function DayCell({ day, isToday, chosen, marks, birthdays, onPress }: Props): ReactNode {
+function Marks({ day, discreet }: { day: DayMarks; discreet: boolean }): ReactNode {
   const styles = useStyles();
-  const label = [
-    formatDay(day, 'full'),
-    ...marks.map(describe),
-    ...birthdays.map(({ name }) => `${name}’s birthday`),
-  ];
+  const { marks, people, birthdays, testIds } = day;
   return (
-    <Touchable aria-label={label.join(', ')} pressed={chosen} onPress={onPress} style={styles.cell}>
-      <View style={[styles.disc, isToday && styles.today, chosen && styles.chosen]}>
-        <Text
-          variant="detail"
-          color={chosen ? 'onAccent' : isToday ? 'accent' : 'text'}
-          strong={chosen || isToday}
-          maxFontSizeMultiplier={1.5}
-        >
-          {Number(day.slice(8))}
+    <>
+      <Box style={styles.dots}>
+        {discreet
+          ? marks.length > 0 && <KindDot kind="date" muted planned={marks.every(({ planned }) => planned)} />
+          : marks.map(({ kind, planned }) => (
+              <KindDot key={`${kind} ${planned}`} kind={kind} planned={planned} />
+            ))}
+        {birthdays.length > 0 && <Icon shape={Cake} size={11} color="muted" />}
+        {!discreet && testIds.length > 0 && <Icon shape={TestTube} size={11} color="muted" />}
+      </Box>
+      {people.length > 0 && (
+        <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.who}>
+          {whoInBrief(day)}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {marks.map(({ kind, planned }) => (
-          <KindDot key={`${kind} ${planned}`} kind={kind} planned={planned === 1} />
-        ))}
-      </View>
-      {birthdays.length > 0 && (
-        <View style={styles.cake}>
-          <Icon shape={Cake} size={12} color="muted" />
-        </View>
       )}
-    </Touchable>
+    </>
   );
 }
 
+export const DayCell = memo(function DayCell({
+  day,
+  isToday,
+  chosen,
+  discreet,
+  marks,
+  onChoose,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={marks ? dayInWords(day, marks, discreet) : formatDay(day, 'full')}
+      pressed={chosen}
+      onPress={() => onChoose(day)}
+      style={styles.cell}
+    >
+      <Text
+        variant="detail"
+        color={chosen ? 'onAccent' : isToday ? 'accent' : 'text'}
+        strong={chosen || isToday}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.number, isToday && styles.today, chosen && styles.chosen]}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {marks && <Marks day={marks} discreet={discreet} />}
+    </Touchable>
+  );
+});
+
 const useStyles = makeStyles((colors) => ({
-  cell: { flex: 1, alignItems: 'center', gap: 1, paddingVertical: 2, borderRadius: radius.sm },
-  disc: {
-    minWidth: 31,
-    minHeight: 31,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-  },
+  cell: { flex: 1, minWidth: 0, minHeight: 54, alignItems: 'center', borderRadius: radius.sm },
+  number: { minWidth: 28, paddingVertical: 4, textAlign: 'center', overflow: 'hidden', borderRadius: 14 },
   today: { backgroundColor: colors.accentTint },
   chosen: { backgroundColor: colors.accent },
-  cake: { position: 'absolute', top: 0, right: 3 },
   dots: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,4 +90,5 @@ const useStyles = makeStyles((colors) => ({
     gap: 3,
     minHeight: 12,
   },
+  who: { maxWidth: '100%', fontSize: 11, lineHeight: 14 },
 }));

@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shiftMonth } from '@/domain/calendar';
 import type { Month } from '@/domain/calendar';
 import { Button, IconButton } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
@@ -21,10 +23,10 @@ export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
   return (
-    <Sheet title="Go to a month" onClose={onClose}>
-      <View style={styles.year}>
+    <Sheet title={t`Go to a month`} onClose={onClose}>
+      <Box style={styles.year}>
         <IconButton
-          label="Previous year"
+          label={t`Previous year`}
           icon={ChevronLeft}
           disabled={year <= 1970}
           onPress={() => setYear(year - 1)}
@@ -32,9 +34,9 @@ export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
         <Text variant="headline" aria-live="polite">
           {year}
         </Text>
-        <IconButton label="Next year" icon={ChevronRight} onPress={() => setYear(year + 1)} />
-      </View>
-      <View style={styles.months}>
+        <IconButton label={t`Next year`} icon={ChevronRight} onPress={() => setYear(year + 1)} />
+      </Box>
+      <Box style={styles.months}>
         {months.map((each) => (
           <Button
             key={each}
@@ -44,7 +46,7 @@ export function MonthPicker({ month, onPick, onClose }: Props): ReactNode {
             style={styles.month}
           />
         ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

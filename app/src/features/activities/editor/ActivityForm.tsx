@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ACTIVITY_DRAFT, checkActivityDraft, entryOf } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { lossesFromSaving } from '@/domain/activityLosses';
@@ -16,6 +16,7 @@ import type { EditorRoute } from '@/toolkit/routes';
 import { useJournal } from '@/toolkit/useJournal';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
+import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
 import { useToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
@@ -78,7 +79,7 @@ export function ActivityForm({ route, initial, stored, suggestions }: Props): Re
 
   return (
     <EditorPage editor={editor} title={stored ? t`Edit activity` : t`New activity`}>
-      <View style={styles.essentials}>
+      <Box style={styles.essentials}>
         <KindField editor={editor} />
         {stored?.cancelled && <CancelledField editor={editor} />}
         <Group padded>
@@ -88,7 +89,7 @@ export function ActivityForm({ route, initial, stored, suggestions }: Props): Re
           <WhenField editor={editor} shortcuts={!stored} />
           <RatingFields editor={editor} stored={stored} />
         </Group>
-      </View>
+      </Box>
       <DetailFields editor={editor} suggestions={suggestions} />
       {stored && (
         <Button

@@ -8,12 +8,14 @@ import { useDraftField } from '@/toolkit/editor/binding';
 import { Segmented } from '@/ui/Segmented';
 import { kindName } from '@/wording/activities';
 
+const SHAPES = Object.fromEntries(KINDS.map((kind) => [kind, <KindDot key={kind} kind={kind} size={12} />]));
+
 export function KindField({ editor }: { editor: Editor<ActivityDraft> }): ReactNode {
   const { value, onChange } = useDraftField(editor, 'kind');
   const options = KINDS.map((kind) => ({
     value: kind,
     label: kind === 'both' ? t({ message: 'Both', comment: 'A date and sex' }) : kindName(kind),
-    leading: <KindDot kind={kind} large />,
+    leading: SHAPES[kind],
   }));
   return (
     <Segmented

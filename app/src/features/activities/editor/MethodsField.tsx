@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { checkTypedName } from '@/domain/checks';
 import { METHODS } from '@/domain/health';
@@ -13,6 +12,7 @@ import { useDraft, useDraftField } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { useJournalLookup } from '@/toolkit/useJournalQuery';
 import { Chip, Chips } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
 import { TextField } from '@/ui/TextField';
 import { methodName } from '@/wording/health';
 import { say } from '@/wording/problems';
@@ -52,7 +52,7 @@ export function MethodsField({ editor }: { editor: Editor<ActivityDraft> }): Rea
   const offered = unfolded ? all : all.slice(0, Math.max(AT_FIRST, withThem.length));
 
   return (
-    <View role="group" aria-label={t({ message: 'Methods', context: 'of protection' })}>
+    <Box role="group" aria-label={t({ message: 'Methods', context: 'of protection' })}>
       <Chips>
         {[...new Set([...offered, ...chosen])].map((method) => (
           <Chip
@@ -71,6 +71,6 @@ export function MethodsField({ editor }: { editor: Editor<ActivityDraft> }): Rea
         )}
       </Chips>
       {unfolded && <OwnMethod editor={editor} offered={all} />}
-    </View>
+    </Box>
   );
 }

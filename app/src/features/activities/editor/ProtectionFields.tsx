@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { asksProtection } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { PROTECTIONS } from '@/domain/records';
 import { DraftField, useDraft } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { Segmented } from '@/ui/Segmented';
 import { space } from '@/ui/tokens';
@@ -17,18 +18,18 @@ export function ProtectionFields({ editor }: { editor: Editor<ActivityDraft> }):
   const label = t`Protection used`;
   const options = PROTECTIONS.map((value) => ({ value, label: answerName(value) }));
   return (
-    <View style={styles.fields}>
+    <Box style={styles.fields}>
       <Field label={label} inline>
-        <View style={styles.answers}>
+        <Box style={styles.answers}>
           <DraftField editor={editor} name="protection">
             {({ value, onChange }) => (
               <Segmented label={label} options={options} value={value ?? 'unknown'} onChange={onChange} />
             )}
           </DraftField>
-        </View>
+        </Box>
       </Field>
       <MethodsField editor={editor} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/ui/elements';
 import { canBeRated, hasStars } from '@/domain/activityDraft';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import type { Editor } from '@/toolkit/editor/useEditor';
@@ -29,9 +29,9 @@ export function RatingFields({
   const count = useDraft(editor, (draft) => (canBeRated(draft, stored, now) ? scoresFor(draft).length : 0));
   if (count === 0) return null;
   return (
-    <View>
+    <Box>
       <StarsFields editor={editor} scores={scoresFor(editor.draft())} />
       <ClearStars editor={editor} />
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { lastNight, movedTo, tomorrow } from '@/domain/activityChanges';
-import type { When , ActivityDraft } from '@/domain/activityDraft';
+import type { When, ActivityDraft } from '@/domain/activityDraft';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { useDraftField } from '@/toolkit/editor/binding';
 import { Chip, Chips } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { space } from '@/ui/tokens';
 import { WhenInput } from '@/ui/WhenInput';
@@ -28,8 +29,8 @@ export function WhenField({
           <Chip label={t`Tomorrow`} onPress={() => move(tomorrow(Date.now()))} />
         </Chips>
       )}
-      <View style={styles.row}>
-        <View style={styles.day}>
+      <Box style={styles.row}>
+        <Box style={styles.day}>
           <WhenInput
             mode="date"
             label={t`Day`}
@@ -37,8 +38,8 @@ export function WhenField({
             wrong={Boolean(day.problem)}
             onChange={(picked) => picked !== day.value && move({ day: picked })}
           />
-        </View>
-        <View style={styles.time}>
+        </Box>
+        <Box style={styles.time}>
           <WhenInput
             mode="time"
             label={t({ message: 'Time', context: 'of day' })}
@@ -46,8 +47,8 @@ export function WhenField({
             wrong={Boolean(time.problem)}
             onChange={(picked) => picked !== time.value && move({ time: picked })}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Field>
   );
 }

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { ALONE } from '@/domain/activityChanges';
 import type { ActivityDraft } from '@/domain/activityDraft';
@@ -21,14 +21,8 @@ interface PersonChipProps {
 }
 
 export const PersonChip = memo(function PersonChip({ person, onPress, ...chip }: PersonChipProps): ReactNode {
-  return (
-    <Chip
-      {...chip}
-      label={person.name}
-      leading={<Avatar person={person} size={24} />}
-      onPress={() => onPress(person)}
-    />
-  );
+  const avatar = useMemo(() => <Avatar person={person} size={24} />, [person]);
+  return <Chip {...chip} label={person.name} leading={avatar} onPress={() => onPress(person)} />;
 });
 
 interface UnnamedProps {

@@ -1,7 +1,7 @@
+import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { countOf } from '@/domain/text';
 import { countAwaitingRating } from '@/journal/activities/awaitingRating';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
@@ -15,7 +15,7 @@ export function AwaitingRating(): ReactNode {
     <Group>
       <Row
         icon={Star}
-        title={`${countOf(count, 'activity awaits', 'activities await')} a rating`}
+        title={plural(count, { one: '# activity awaits a rating', other: '# activities await a rating' })}
         onPress={() => router.navigate(routes.rateInTurn)}
       />
     </Group>

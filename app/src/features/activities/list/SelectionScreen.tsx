@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ export function SelectionScreen(): ReactNode {
     <Page title={chosen.title} scroll={false}>
       <Timeline
         filter={chosen.filter}
-        empty={<EmptyState icon={CalendarDays} title="No activities here" />}
+        empty={<EmptyState icon={CalendarDays} title={t`No activities here`} />}
       />
     </Page>
   );

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import type { Activity } from '@/domain/records';
 import { readActivitiesAt } from '@/journal/activities/read';
 import type { Entry } from '@/journal/activities/read';
+import { useIsFollowing } from '@/toolkit/catchingUp';
 import type { ReadWith } from '@/toolkit/queryKeys';
 import { useJournal } from '@/toolkit/useJournal';
 import type { Pages } from './Listed';
@@ -65,7 +65,7 @@ export function useLongList<Args extends unknown[], T extends Outline>(
     select: asItIs,
     placeholderData: keepPreviousData,
     ...(range !== FIRST_RANGE && { gcTime: 0 }),
-    subscribed: useIsFocused(),
+    subscribed: useIsFollowing(),
   });
   const activities = query.data?.activities;
   return { query, pages: useMemo(() => ({ activities, noteDrawn }), [activities, noteDrawn]) };

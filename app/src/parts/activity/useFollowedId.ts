@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { findCurrentId } from '@/journal/activities/currentId';
+import { useJournalQuery } from '@/toolkit/useJournalQuery';
+
+/** Moves a chosen person or tag on to the one that it was merged into, and lets go of one that was deleted. */
+export function useFollowedId(
+  table: 'contacts' | 'tags',
+  id: string | undefined,
+  onChange: (id: string | undefined) => void,
+): void {
+  const { data: current, isStale } = useJournalQuery(findCurrentId, [table, id ?? ''], {
+    enabled: id !== undefined,
+  });
+  const moved = id !== undefined && current !== undefined && current !== id && !isStale;
+  useEffect(() => {
+    if (moved) onChange(current ?? undefined);
+  }, [moved, current, onChange]);
+}
