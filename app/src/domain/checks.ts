@@ -127,7 +127,7 @@ export const checkDayAndTime = ({ day, time }: Pick<Start, 'day' | 'time'>): May
 export const checkStart = (start: Start, now: number): MaybeProblem =>
   checkDayAndTime(start) ??
   unless(start.day >= '1970' && start.startAt > 0, 'before1970') ??
-  unless(start.startAt <= addYears(now, 2).getTime(), 'tooFarAhead');
+  unless(start.startAt <= now || start.startAt <= addYears(now, 2).getTime(), 'tooFarAhead');
 
 // Noon in UTC is at most this far from any moment of the same day anywhere. The list's queries rely on it.
 const FURTHEST_FROM_NOON_MS = 26 * 60 * 60 * 1000;

@@ -13,7 +13,8 @@ const DIGIT = /\p{Nd}/u;
 
 /** With the digits of any script as 0 to 9. Unicode lays out each script's in a run of ten, from zero. */
 export const plainDigits = (text: string): string =>
-  text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+  text.replace(/[\u0660-\u{1ffff}]/gu, (digit) => {
+    if (!DIGIT.test(digit)) return digit;
     let before = 0;
     while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0)! - before - 1))) before++;
     return String(before % 10);

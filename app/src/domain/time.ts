@@ -64,8 +64,11 @@ export function shiftMonths(day: Day, months: number): Day {
 
 export const daysBetween = (from: Day, to: Day): number => (wallOf(to) - wallOf(from)) / DAY_MS;
 
+/** Every month has these days, so they need no arithmetic. */
+const UP_TO_THE_28TH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
 export const isDay = (text: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && dayAtWall(wallOf(text)) === text;
+  UP_TO_THE_28TH.test(text) || (/^\d{4}-\d\d-\d\d$/.test(text) && dayAtWall(wallOf(text)) === text);
 
 export const isTimeOfDay = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 

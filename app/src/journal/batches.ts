@@ -57,16 +57,20 @@ export async function rowsOf<T>(reader: Reading, table: string, columns: string[
   return rows;
 }
 
-/** Selects the rows of its one argument: a JSON list with a list of this many values for each row. */
+/**
+ * Selects the rows of its one argument: a JSON list with a list of this many values for each row. The offset keeps
+ * SQLite from folding the subquery away, which would parse each row again for each of its values.
+ */
 export const selectFromJson = (width: number): string =>
-  `select ${Array.from({ length: width }, (_, index) => `value ->> ${index}`)} from json_each(?)`;
+  `select ${Array.from({ length: width }, (_, index) => `parsed ->> ${index}`)}
+   from (select jsonb(value) parsed from json_each(?) limit -1 offset 0)`;
 
 /** The argument for `selectFromJson`. */
 export function toJsonRows(rows: readonly object[], columns: readonly string[]): string {
-  const lists = rows.map((row) => {
-    const values = [];
-    for (let index = 0; index < columns.length; index++)
-      values[index] = (row as Record<string, unknown>)[columns[index]!];
+  const width = columns.length;
+  const lists = (rows as Record<string, unknown>[]).map((row) => {
+    const values = new Array<unknown>(width);
+    for (let index = 0; index < width; index++) values[index] = row[columns[index]!];
     return values;
   });
   const json = JSON.stringify(lists);

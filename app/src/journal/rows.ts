@@ -39,10 +39,8 @@ export function searchTextOf<T extends Table>(table: T, values: Values<T>): stri
 }
 
 function stored<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
-  return {
-    ...toStored<(typeof TABLES)[T]['values']>(TABLES[table].values, values),
-    searchText: searchTextOf(table, values),
-  };
+  const row = toStored<(typeof TABLES)[T]['values']>(TABLES[table].values, values);
+  return Object.assign(row, { searchText: searchTextOf(table, values) });
 }
 
 function checked<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
@@ -65,8 +63,10 @@ export const contactColumns = (contact: ContactValues, now: number): Columns<'co
 
 export function activityColumns(activity: ActivityValues, now: number): Columns<'activities'> {
   refuseIf(checkActivity(activity, now));
-  const kept = includesSex(activity.kind) ? activity : { ...activity, protection: null, methods: [] };
-  return { ...stored('activities', kept), localStart: localStartOf(activity), updatedAt: now };
+  const isStray =
+    !includesSex(activity.kind) && (activity.protection !== null || activity.methods.length > 0);
+  const kept = isStray ? { ...activity, protection: null, methods: [] } : activity;
+  return Object.assign(stored('activities', kept), { localStart: localStartOf(activity), updatedAt: now });
 }
 
 export function ratingColumns(
@@ -77,7 +77,7 @@ export function ratingColumns(
   const columns = checked('ratings', rating);
   if (isPlanned(activity, now)) throw new Refusal({ code: 'ratedTooEarly' });
   const satisfaction = includesSex(activity.kind) ? rating.satisfaction : null;
-  return { ...columns, satisfaction, activityId: activity.id, ratedAt: now };
+  return Object.assign(columns, { satisfaction, activityId: activity.id, ratedAt: now });
 }
 
 export const tagColumns = (tag: Omit<Tag, 'id'>, now: number): Columns<'tags'> => ({

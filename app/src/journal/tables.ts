@@ -1,4 +1,4 @@
-import { code, mapFields, number, optional } from '@/domain/fields';
+import { code, number, optional } from '@/domain/fields';
 import type { Field, Fields, ValuesOf } from '@/domain/fields';
 import { ACTIVITY, CONTACT, NOTE, RATING, TAG, TEST } from '@/domain/records';
 
@@ -72,16 +72,26 @@ export function columnsOf(table: Table): Fields {
   return { ...marks, ...Object.fromEntries(derived.map((name) => [name, code()])), ...values };
 }
 
-export const toStored = <F extends Fields>(fields: F, values: ValuesOf<F>): Stored<ValuesOf<F>> =>
-  mapFields(fields, ({ column, tidy }, name) => {
+// An import or a restore runs these two for every row, so they are plain loops.
+
+export function toStored<F extends Fields>(fields: F, values: ValuesOf<F>): Stored<ValuesOf<F>> {
+  const row: Record<string, unknown> = {};
+  for (const name in fields) {
+    const { column, tidy } = fields[name]!;
     const value = tidy ? tidy(values[name]) : values[name];
-    return column === 'json' ? JSON.stringify(value) : value;
-  }) as Stored<ValuesOf<F>>;
+    row[name] = column !== 'json' ? value : (value as unknown[]).length > 0 ? JSON.stringify(value) : '[]';
+  }
+  return row as Stored<ValuesOf<F>>;
+}
 
 /** Also takes a row straight from SQL, where yes and no are 1 and 0. */
-export const fromStored = <F extends Fields>(fields: F, row: Record<keyof F, unknown>): ValuesOf<F> =>
-  mapFields(fields, ({ column }, name) => {
+export function fromStored<F extends Fields>(fields: F, row: Record<keyof F, unknown>): ValuesOf<F> {
+  const values: Record<string, unknown> = {};
+  for (const name in fields) {
+    const { column } = fields[name]!;
     const value = row[name];
-    if (column === 'boolean') return Boolean(value);
-    return column === 'json' ? (value === '[]' ? [] : JSON.parse(value as string)) : value;
-  });
+    if (column === 'json') values[name] = value === '[]' ? [] : JSON.parse(value as string);
+    else values[name] = column === 'boolean' ? Boolean(value) : value;
+  }
+  return values as ValuesOf<F>;
+}

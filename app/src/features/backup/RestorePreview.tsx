@@ -24,11 +24,13 @@ import { Differences } from './Differences';
 import { JobFooter } from './JobFooter';
 import { MergeCounts } from './MergeCounts';
 
-export interface OpenedBackup extends Preview {
+export interface OpenedBackup {
+  preview: Preview;
   backup: Backup;
 }
 
-export function RestorePreview({ backup, summary, differences }: OpenedBackup): ReactNode {
+export function RestorePreview({ backup, preview }: OpenedBackup): ReactNode {
+  const { summary, differences } = preview;
   const journal = useJournal();
   const toast = useToast();
   const job = useJob(t`Restore was stopped. Nothing was changed.`);
@@ -38,7 +40,7 @@ export function RestorePreview({ backup, summary, differences }: OpenedBackup): 
 
   async function add(report: Report): Promise<void> {
     report(0);
-    const options = { now: Date.now(), lineFor: mergedLine, preferred };
+    const options = { now: Date.now(), lineFor: mergedLine, preferred, preview };
     const done = await restore(journal, backup, options, report).catch((error: unknown) => {
       throw new Refusal({ code: 'nothingRestored', cause: problemOf(error) });
     });

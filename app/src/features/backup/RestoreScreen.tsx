@@ -63,7 +63,7 @@ export function RestoreScreen(): ReactNode {
       try {
         const preview = await previewRestore(journal, backup, { now: Date.now(), lineFor: mergedLine });
         report(1);
-        setOpened({ backup, ...preview });
+        setOpened({ backup, preview });
       } catch (error) {
         letGo(backup);
         throw error;

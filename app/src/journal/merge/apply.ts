@@ -7,7 +7,7 @@ import { inBulk } from '../summaries/triggers';
 import { columnsOf } from '../tables';
 import type { Rows } from '../tables';
 import { LINK_TARGETS, meter, PHOTO_WORK, RECORD_TABLES } from './contents';
-import type { Link, LinkTable, ReadPhoto, RecordTable, Report } from './contents';
+import type { LinkTable, ReadPhoto, RecordTable, Report } from './contents';
 import type { Plan } from './plan';
 
 interface Step {
@@ -58,10 +58,15 @@ const recordSteps = (table: RecordTable, { [table]: { added, updated, removedIds
 
 function linkSteps(table: LinkTable, { [table]: { added, removed } }: Plan): Step[] {
   const columns = ['activityId', LINK_TARGETS[table]];
-  const withId = (link: object): Rows[LinkTable] => ({ id: randomId(), ...link }) as Rows[LinkTable];
+  // Ids that count up from a random start fill their index in order. The backup may give a link twice.
+  const insert = `insert into ${table} (id, _changed, _status, ${columns})
+    select ? || printf('%03d', key), '', 'created', value ->> 0, value ->> 1 from json_each(?)
+    where true on conflict do nothing`;
   return [
     ...withRows(removed, columns, `delete from ${table} where (${columns}) in given`),
-    ...inBatches<Link<never>>(added, (writer, batch) => writer.create(table, batch.map(withId))),
+    ...inBatches<object>(added, (writer, batch) =>
+      writer.run([[insert, [[randomId(), toJsonRows(batch, columns)]]]]),
+    ),
   ];
 }
 

@@ -66,7 +66,6 @@ function namesIn<T extends LinkTable>(
 }
 
 export function findDifferences(ours: Contents, theirs: Contents, plan: Plan, now: number): Difference[] {
-  if (SHOWN_TABLES.every((table) => ours[table].length === 0)) return [];
   const peopleOf = namesIn('activityPeople', [ours, theirs], plan);
   const tagsOf = namesIn('activityTags', [ours, theirs], plan);
   const ratingsHere = indexBy([...after(ours.ratings, plan.ratings).values()], 'activityId');

@@ -22,21 +22,27 @@ export function mergeLinks<T extends LinkTable>(
   const target = LINK_TARGETS[table];
   const linksOn = (side: Contents): Link<T>[] => side[table] as Link<T>[];
   const wanted = new Map<string, Link<T>>();
+  const added: Link<T>[] = [];
+  const linkedHere = new Set(linksOn(ours).map(({ activityId }) => activityId));
 
   function want(link: Link<T>, activityId: string, targetId: string): void {
     const isSame = link.activityId === activityId && link[target] === targetId;
-    wanted.set(`${activityId} ${targetId}`, isSame ? link : ({ activityId, [target]: targetId } as Link<T>));
+    const moved = isSame ? link : ({ activityId, [target]: targetId } as Link<T>);
+    if (linkedHere.has(activityId)) wanted.set(`${activityId} ${targetId}`, moved);
+    else added.push(moved);
   }
 
   function takeFrom(side: Contents, other: Contents, otherWins: 'ours' | 'theirs'): void {
     const knownToOther = new Set(other[TARGET_TABLES[table]].map(({ id }) => idOf(id)));
+    const targetIds = new Map(side[TARGET_TABLES[table]].map(({ id }) => [id, idOf(id)]));
     for (const link of linksOn(side)) {
       if (copies.has(link.activityId)) continue;
       const activity = rows.get(link.activityId) ?? rows.get(pairs.get(link.activityId)!);
-      if (!activity) continue;
-      const targetId = idOf(link[target]);
-      const mayStay = !knownToOther.has(targetId) && !(table === 'activityPeople' && activity.solo);
-      if (winners.get(activity.id) !== otherWins || mayStay) want(link, activity.id, targetId);
+      const targetId = targetIds.get(link[target]);
+      if (!activity || !targetId) continue;
+      const hasLost = winners.get(activity.id) === otherWins;
+      if (hasLost && (knownToOther.has(targetId) || (table === 'activityPeople' && activity.solo))) continue;
+      want(link, activity.id, targetId);
     }
   }
 
@@ -44,5 +50,5 @@ export function mergeLinks<T extends LinkTable>(
   takeFrom(theirs, ours, 'ours');
   for (const link of regained) want(link, link.activityId, link[target]);
   const removed = linksOn(ours).filter((link) => !wanted.delete(`${link.activityId} ${link[target]}`));
-  return { added: [...wanted.values()], removed };
+  return { added: added.concat([...wanted.values()]), removed };
 }

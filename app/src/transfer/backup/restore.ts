@@ -2,13 +2,15 @@ import type { Journal } from '@/journal/journal';
 import { applyMerge } from '@/journal/merge/apply';
 import type { LineFor } from '@/journal/merge/contacts';
 import { readContents, RECORD_TABLES } from '@/journal/merge/contents';
-import type { Report } from '@/journal/merge/contents';
+import type { Contents, Report } from '@/journal/merge/contents';
 import { findDifferences, preferring } from '@/journal/merge/differences';
 import type { Difference } from '@/journal/merge/differences';
 import { planMerge } from '@/journal/merge/plan';
+import type { Plan } from '@/journal/merge/plan';
 import { summarise } from '@/journal/merge/summary';
 import type { MergeSummary } from '@/journal/merge/summary';
 import { writePreference } from '@/journal/preferences';
+import type { Reader } from '@/journal/store/access';
 import type { Backup } from './read';
 
 export interface RestoreOptions {
@@ -16,38 +18,68 @@ export interface RestoreOptions {
   lineFor: LineFor;
   /** The ids of the records that the owner wants as the backup has them, whichever edit is later. */
   preferred?: ReadonlySet<string>;
+  /** Of this backup, to spare working the merge out again. */
+  preview?: Preview;
 }
 
-export interface Preview {
+interface Planned {
+  plan: Plan;
   summary: MergeSummary;
+  isJournalEmpty: boolean;
+  /** How many rows had been written to the journal. The plan holds for as long as no more are. */
+  writes: number;
+}
+
+export interface Preview extends Planned {
   differences: Difference[];
+}
+
+const writesTo = async (reader: Reader): Promise<number> =>
+  (await reader.all<{ count: number }>('select total_changes() count'))[0]!.count;
+
+async function planRestore(
+  reader: Reader,
+  { contents }: Backup,
+  { now, lineFor, preferred = new Set() }: RestoreOptions,
+): Promise<[Planned, ours: Contents]> {
+  const writes = await writesTo(reader);
+  const ours = await readContents(reader);
+  const plan = planMerge(ours, preferring(preferred, contents, ours, now), lineFor);
+  const isJournalEmpty = RECORD_TABLES.every((table) => ours[table].length === 0);
+  return [{ plan, summary: summarise(ours, plan), isJournalEmpty, writes }, ours];
 }
 
 export async function previewRestore(
   journal: Journal,
-  { contents: theirs }: Backup,
-  { now, lineFor }: RestoreOptions,
+  backup: Backup,
+  options: RestoreOptions,
 ): Promise<Preview> {
-  const ours = await readContents(journal);
-  const plan = planMerge(ours, theirs, lineFor);
-  return { summary: summarise(ours, plan), differences: findDifferences(ours, theirs, plan, now) };
+  // A transaction holds the journal still, so that its tables are read as of one moment.
+  const [planned, ours] = await journal.write((reader) => planRestore(reader, backup, options));
+  const { plan, isJournalEmpty } = planned;
+  return {
+    ...planned,
+    differences: isJournalEmpty ? [] : findDifferences(ours, backup.contents, plan, options.now),
+  };
 }
 
 /** Merges the backup into the journal in one transaction. */
 export function restore(
   journal: Journal,
   backup: Backup,
-  { now, lineFor, preferred = new Set() }: RestoreOptions,
+  options: RestoreOptions,
   report: Report,
 ): Promise<MergeSummary> {
   return journal.write(async (writer) => {
-    const ours = await readContents(writer);
-    const plan = planMerge(ours, preferring(preferred, backup.contents, ours, now), lineFor);
+    const { preview, preferred } = options;
+    const stillHolds = preview && !preferred?.size && preview.writes === (await writesTo(writer));
+    const [{ plan, summary, isJournalEmpty }] = stillHolds
+      ? [preview]
+      : await planRestore(writer, backup, options);
     await applyMerge(writer, plan, backup.readPhoto, report);
     // All that a new journal now holds is safe in this backup, so it counts as its last.
-    const wasEmpty = RECORD_TABLES.every((table) => ours[table].length === 0);
-    if (wasEmpty && journal.preferences().lastBackupAt === null)
+    if (isJournalEmpty && journal.preferences().lastBackupAt === null)
       await writePreference(writer, 'lastBackupAt', backup.madeAt, backup.madeAt);
-    return summarise(ours, plan);
+    return summary;
   });
 }
