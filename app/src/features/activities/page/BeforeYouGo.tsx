@@ -67,9 +67,14 @@ function Briefing({ contact, flags, last, written, day }: Reminder & { day: Day 
         )}
         {written.length > 0 || notes ? (
           <Facts>
-            {written.map(({ id, day, place, text }) => (
-              <Quote key={id} source={joined(whenOf({ day, time: null }, now), place)} text={text} />
-            ))}
+            {written.map(({ id, day, place, text }, index) =>
+              // Straight under "Last time", its words need no heading.
+              index === 0 && id === last?.id ? (
+                <ReadOn key={id} text={text} />
+              ) : (
+                <Quote key={id} source={joined(whenOf({ day, time: null }, now), place)} text={text} />
+              ),
+            )}
             {notes ? <Quote source={t`From their profile`} text={notes} /> : null}
           </Facts>
         ) : null}

@@ -26,6 +26,8 @@ const STROKE = {
   strokeLinejoin: 'round',
   vectorEffect: 'non-scaling-stroke',
 } as const;
+/** More would run together. */
+const MOST_DOTS = 40;
 /** As in the trend note. */
 const STEADY_WITHIN = 0.3;
 
@@ -87,13 +89,9 @@ export const RatingsOverTime = memo(function RatingsOverTime({
           <Box style={styles.area}>
             <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
               <Path d={GRID} {...STROKE} stroke={line} />
-              <Path
-                d={dotsOf(stars)}
-                {...STROKE}
-                stroke={outline}
-                strokeOpacity={0.5}
-                strokeWidth={count > 40 ? 3 : 6}
-              />
+              {count <= MOST_DOTS && (
+                <Path d={dotsOf(stars)} {...STROKE} stroke={outline} strokeOpacity={0.5} strokeWidth={6} />
+              )}
               <Path d={pathOf([pointsOf(drift)])} {...STROKE} stroke={accent} strokeWidth={3} />
             </Svg>
           </Box>
