@@ -23,7 +23,7 @@ async function scansOf(journal, read) {
     for (const step of steps) {
       if (endsEarly && step === 'SCAN c USING INDEX contacts_by_folded_name') continue;
       const [, name] = /^SCAN (\S+)/.exec(step) ?? /^SEARCH (\S+) USING AUTOMATIC/.exec(step) ?? [];
-      if (name && !/^(\(subquery|json_each$|planned$|stretch$)/.test(name)) scans.add(name);
+      if (name && !/^(\(subquery|CONSTANT$|json_each$|planned$|stretch$)/.test(name)) scans.add(name);
     }
   }
   return [...scans];
@@ -67,6 +67,7 @@ test('a page comes from an index in order, and is never sorted out of all that m
 test.each([
   ['People: by last seen', 'contacts_by_last_day'],
   ['People: by rating', 'contacts_by_rating'],
+  ['People: who is next', 'contacts_by_answer'],
 ])('%s takes its first few from %s', async (name, index) => {
   const journal = await journalOf(100, 10);
   const [first] = await statementsOf(journal, (await readsOf(journal, NOW))[name]);

@@ -79,7 +79,7 @@ export const PersonRow = memo(function PersonRow({ person, today, discreet, onPr
       <Avatar person={person} size={48} photo={!discreet} />
       <Box style={styles.texts}>
         <Text variant="headline" numberOfLines={2}>
-          {name}
+          {aside ? <Text variant="headline">{name}</Text> : name}
           {aside ? <Text variant="detail" color="muted">{` · ${aside}`}</Text> : null}
         </Text>
         {nextDay ? (

@@ -1,8 +1,6 @@
 import sql from 'sql-template-tag';
-import type { Activity, Day, Note } from '@/domain/records';
+import type { Activity, Contact, Day, Note } from '@/domain/records';
 import { daysBetween } from '@/domain/time';
-import { findProfile } from '../contacts/read';
-import type { Profile } from '../contacts/read';
 import { listFlags, listUnflagged } from '../notes/read';
 import type { Reader } from '../store/access';
 import { happenedBy, sourceOf } from './filter';
@@ -19,7 +17,7 @@ interface Written {
 }
 
 export interface Reminder {
-  contact: Profile | null;
+  contact: Contact | undefined;
   flags: Note[];
   /** The last time together that happened. */
   last: Activity | undefined;
@@ -29,8 +27,8 @@ export interface Reminder {
 
 export async function readReminder(reader: Reader, contactId: string, now: number): Promise<Reminder> {
   const source = sourceOf({ contactId });
-  const [contact, flags, notes, [last], dates] = await Promise.all([
-    findProfile(reader, contactId, now),
+  const [[contact], flags, notes, [last], dates] = await Promise.all([
+    reader.select('contacts', { id: contactId }),
     listFlags(reader, contactId),
     listUnflagged(reader, contactId, MOST_WRITTEN),
     selectActivities(reader, [happenedBy(now)], 'desc', 1, source),

@@ -48,7 +48,7 @@ function Briefing({ contact, flags, last, written, day }: Reminder & { day: Day 
         <Row
           title={contact.name}
           detail={joined(contact.nickname, contact.howMet)}
-          leading={<Avatar person={contact} size={40} photo={contact.photoIds.length > 0} />}
+          leading={<Avatar person={contact} size={40} />}
           onPress={() => router.navigate(routes.contact(contact.id))}
         />
         {birthday ? <Row icon={Cake} title={t`Birthday on ${birthday}`} /> : null}

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { stateOf } from '@/domain/activity';
 import { cutShort } from '@/domain/cutShort';
 import type { Activity, Note } from '@/domain/records';
+import { openActivity, StateMark } from '@/parts/activity/ActivityRow';
 import { KindBadge } from '@/parts/activity/kinds';
 import { Box } from '@/ui/elements';
-import { Stars } from '@/ui/Stars';
 import { TagList } from '@/parts/activity/TagList';
 import { joined, whenOf } from '@/parts/activity/wording';
 import { FlagMark } from '@/parts/person/flags';
@@ -44,23 +44,14 @@ export const TogetherRow = memo(function TogetherRow({
   const others = people.length > 0 || someoneElse ? whoOf({ people, someoneElse }) : '';
   const setting = joined(others && t`Also there: ${others}`, place);
   return (
-    <Touchable
-      onPress={() => router.navigate((state === 'unrated' ? routes.rate : routes.activity)(activity.id))}
-      style={styles.row}
-    >
+    <Touchable onPress={() => openActivity(activity, state)} style={styles.row}>
       <KindBadge kind={kind} state={state} size={BADGE} />
       <Box style={styles.texts}>
         <Box style={styles.top}>
           <Text variant="detail" strong color={state === 'cancelled' ? 'muted' : 'text'} style={styles.when}>
             {whenOf(activity, now)}
           </Text>
-          {state === 'rated' ? (
-            <Stars value={rating!.overall} />
-          ) : (
-            <Text variant="caption" strong color={state === 'unrated' ? 'accent' : 'muted'}>
-              {{ unrated: t`Rate`, planned: t`Planned`, cancelled: t`Cancelled` }[state]}
-            </Text>
-          )}
+          <StateMark activity={activity} state={state} />
         </Box>
         {setting ? (
           <Text variant="detail" color="muted" numberOfLines={2}>
