@@ -40,8 +40,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    // In a browser each route is its own file, so the Lock screen loads no chart, import or backup code.
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

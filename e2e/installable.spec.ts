@@ -97,7 +97,7 @@ test('the Lock screen loads no chart, import or backup code', async ({ installed
   const names = scripts
     .filter((script) => loaded.includes(script))
     .map((script) => script.replace(/.*\/|-\w+\.js$/g, ''));
-  expect(names).toEqual(['__expo-metro-runtime', 'entry', 'worker']);
+  expect(names).toEqual(['__common', '__expo-metro-runtime', 'entry', 'worker']);
   expect(loaded).not.toContain('/canvaskit.wasm');
   for (const mark of ['CanvasKit', 'UndetectableDelimiter', 'VTIMEZONE', 'Confirm passphrase']) {
     const holders = scripts.filter((script) => readFileSync(dist + script, 'utf8').includes(mark));

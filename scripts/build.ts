@@ -20,12 +20,6 @@ const WASM = [
   'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
 ];
 
-/** src/entry.web.ts loads the code that routes share, later than the page would. */
-function holdBackSharedCode(page: string): void {
-  const script = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
-  writeFileSync(page, readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1" />'));
-}
-
 async function build(): Promise<void> {
   for (const file of WASM) copyFileSync(file, `app/public/${basename(file)}`);
   const sources = fingerprint(INPUTS.flatMap(filesAt).filter((file) => !/\.test\.tsx?$/.test(file)));
@@ -41,7 +35,6 @@ async function build(): Promise<void> {
   // Expo exports only into its own project.
   rmSync('dist', { recursive: true, force: true });
   renameSync('app/dist', 'dist');
-  holdBackSharedCode('dist/index.html');
   makeInstallable('dist');
   writeFileSync(STAMP, sources);
 }

@@ -1,1 +1,5 @@
-import 'expo-router/entry';
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Root } from './root/Root';
+
+registerRootComponent(Root);

@@ -25,8 +25,9 @@ export async function openDatabaseAsync(
   directory: string,
 ) {
   if (!options.useNewConnection) throw new Error('The library would share this connection by its path');
-  mkdirSync(fileURLToPath(directory), { recursive: true });
-  const sqlite = new Database(join(fileURLToPath(directory), name));
+  const inMemory = name === ':memory:';
+  if (!inMemory) mkdirSync(fileURLToPath(directory), { recursive: true });
+  const sqlite = new Database(inMemory ? name : join(fileURLToPath(directory), name));
   sqlite.exec(SQLCIPHER_PRAGMAS);
 
   function execute(statement, args) {

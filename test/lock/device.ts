@@ -21,8 +21,10 @@ export function deviceWith<Journal extends Closable>(
     ...parts,
     time,
     sweeps: 0,
+    passphraseCost: { memoryKiB: 8, passes: 1 } as LockParts<Journal>['passphraseCost'],
+    createExample: (): Promise<Journal> => Promise.reject(new Error('This device has no example')),
     clock: { wallMs: () => time.wall, monotonicMs: () => time.monotonic },
-    keystore: { device: memorySecret(), biometric: memorySecret(), hasBiometrics: () => true },
+    keystore: { device: memorySecret(), biometric: memorySecret() },
     sweepCache: async () => void device.sweeps++,
     pass(seconds: number) {
       time.wall += seconds * 1000;

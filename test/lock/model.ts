@@ -1,17 +1,29 @@
 // The lock's rules once more, with no keys or files: what each request should do to what is stored.
 
 export interface Model {
-  journals: { pin: string; failSafe: boolean; biometrics: boolean }[];
+  journals: { pin: string; passphrase: string | null; failSafe: boolean; biometrics: boolean }[];
   misses: number;
   guesses: number;
   waitSec: number;
   firstRun: boolean;
 }
 
+/** What the app holds in memory alone, and so loses at a restart. */
+export interface Launch {
+  /** Of the open journal, or -1. */
+  depth: number;
+  /** The depths whose passphrase has been given. */
+  remembered: number[];
+  /** The journal whose PIN was right, and the decoy PIN that First run was given with it. */
+  awaiting?: { depth: number; decoyPin: string };
+}
+
 export type Request =
   | { kind: 'setUp'; pin: string; decoyPin: string }
   | { kind: 'unlock'; pin: string }
   | { kind: 'unlockByBiometrics' }
+  | { kind: 'givePassphrase'; passphrase: string }
+  | { kind: 'setPassphrase'; passphrase: string | null }
   | { kind: 'confirm'; pin: string }
   | { kind: 'changePin'; pin: string }
   | { kind: 'setDecoy'; pin: string }
@@ -23,6 +35,7 @@ export interface Outcome {
   states: Model[];
   refused?: true;
   opens?: number;
+  awaiting?: Launch['awaiting'];
 }
 
 export const NOTHING: Model = { journals: [], misses: 0, guesses: 0, waitSec: 0, firstRun: true };
@@ -47,12 +60,11 @@ const added = (model: Model, pins: string[]): Model => ({
   ...model,
   journals: [
     ...model.journals.map((journal) => ({ ...journal, biometrics: false })),
-    ...pins.map((pin) => ({ pin, failSafe: false, biometrics: false })),
+    ...pins.map((pin) => ({ pin, passphrase: null, failSafe: false, biometrics: false })),
   ],
 });
 
-/** `depth` is that of the open journal. */
-export function outcomeOf(model: Model, depth: number, request: Request): Outcome {
+export function outcomeOf(model: Model, { depth, remembered, awaiting }: Launch, request: Request): Outcome {
   const { journals } = model;
   const bottom = journals.length - 1;
   const depthOf = (pin: string) => journals.findIndex((journal) => journal.pin === pin);
@@ -63,6 +75,7 @@ export function outcomeOf(model: Model, depth: number, request: Request): Outcom
     journals: journals.map((journal, index) => (index === depth ? { ...journal, ...change } : journal)),
   });
   const waiting = model.waitSec > 0;
+  const asksPassphrase = (at: number) => Boolean(journals[at]?.passphrase) && !remembered.includes(at);
 
   switch (request.kind) {
     case 'setUp': {
@@ -72,6 +85,8 @@ export function outcomeOf(model: Model, depth: number, request: Request): Outcom
       const match = depthOf(pin);
       const takesDecoy = decoyPin && (match < 0 || match === bottom);
       if (takesDecoy && depthOf(decoyPin) >= 0) return refusal(counted);
+      if (asksPassphrase(match))
+        return { ...done(counted), awaiting: { depth: match, decoyPin: takesDecoy ? decoyPin : '' } };
       const opens = match < 0 ? bottom + 1 : match;
       const pins = [...(match < 0 ? [pin] : []), ...(takesDecoy ? [decoyPin] : [])];
       return { ...done(counted, opened(added(counted, pins), opens)), opens };
@@ -80,17 +95,28 @@ export function outcomeOf(model: Model, depth: number, request: Request): Outcom
       if (waiting) return refusal();
       const counted = { ...guessed(model), misses: model.misses + 1 };
       const opens = depthOf(request.pin);
+      if (asksPassphrase(opens)) return { ...done(counted, model), awaiting: { depth: opens, decoyPin: '' } };
       if (opens >= 0) return { ...done(counted, opened(model, opens)), opens };
       const armed = journals.findIndex((journal) => journal.failSafe);
       return counted.misses >= 10 && armed >= 0 ? done(counted, erased(counted, armed)) : refusal(counted);
     }
+    case 'givePassphrase': {
+      const { depth: opens, decoyPin } = awaiting!;
+      if (waiting) return { ...refusal(), awaiting };
+      if (request.passphrase !== journals[opens]!.passphrase) return { ...refusal(guessed(model)), awaiting };
+      return { ...done(guessed(model), opened(decoyPin ? added(model, [decoyPin]) : model, opens)), opens };
+    }
+    case 'setPassphrase':
+      return done(changed(model, { passphrase: request.passphrase, biometrics: false }));
     case 'unlockByBiometrics':
       return waiting || !journals[bottom]?.biometrics
         ? refusal()
         : { ...done(opened(model, bottom)), opens: bottom };
     case 'confirm':
       if (waiting) return refusal();
-      return depthOf(request.pin) === depth ? done(guessed(model), model) : refusal(guessed(model));
+      return depthOf(request.pin) === depth
+        ? done(guessed(model), opened(model, depth))
+        : refusal(guessed(model));
     case 'changePin':
     case 'setDecoy': {
       if ((request.kind === 'setDecoy' && depth < bottom) || (depth > 0 && waiting)) return refusal();
@@ -104,7 +130,9 @@ export function outcomeOf(model: Model, depth: number, request: Request): Outcom
     case 'setFailSafe':
       return done(changed(model, { failSafe: request.on }));
     case 'enableBiometrics':
-      return depth < bottom ? refusal() : done(changed(model, { biometrics: true }));
+      return depth < bottom || journals[depth]!.passphrase
+        ? refusal()
+        : done(changed(model, { biometrics: true }));
     case 'erase':
       return done(erased(model, depth));
   }

@@ -1,21 +1,26 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+import { Root } from '@/root/Root';
 import { NOW, PIN } from './defaults';
 import { closeDatabases } from './device';
 
+jest.mock('expo-router/_ctx', () => ({
+  ctx: jest.requireActual('expo-router/testing-library').getMockContext('app/src/app'),
+}));
+
 /** Starts the real app on this test's device. The clock runs on from `now`, and Jest's timer calls move it. */
-export async function renderApp({ now = NOW as string | number, url = '/' } = {}) {
+export async function renderApp({ now = NOW as string | number } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
-  const app = renderRouter('app/src/app', { initialUrl: url });
+  const app = render(<Root />);
   await act(async () => undefined);
   return app;
 }
 
 /** Ends the app and starts it again on the same device. */
-export async function restartApp({ now = Date.now() as string | number, url = '/' } = {}) {
+export async function restartApp({ now = Date.now() as string | number } = {}) {
   screen.unmount();
   await closeDatabases();
-  return renderApp({ now, url });
+  return renderApp({ now });
 }
 
 /** Presses a control, once it is there and enabled. */

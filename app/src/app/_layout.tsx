@@ -1,3 +1,3 @@
-export { Root as default } from '@/root/Root';
+export { StackLayout as default } from '@/root/StackLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };

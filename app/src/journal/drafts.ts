@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Connection } from '@/platform/database/connection';
+import type { Sealed } from './sealed';
 
 /** What open editors hold, by each editor's route, so that a lock or a crash loses nothing typed. */
 export interface Drafts {
@@ -12,38 +13,60 @@ export interface Drafts {
   routes(): string[];
   /** Stores now whatever is waiting. */
   flush(): Promise<void>;
+  /** What cannot be stored, as on a full disk, is sealed in memory until this journal opens again. */
+  close(): Promise<void>;
+}
+
+interface StoredDraft {
+  route: string;
+  /** JSON. */
+  data: string;
 }
 
 const STORED_WITHIN_MS = 500;
 
 const STORED = v.pipe(v.string(), v.parseJson());
 
-export async function loadDrafts(connection: Connection): Promise<Drafts> {
-  const stored = await connection.all<{ route: string; data: string }>('select * from drafts order by rowid');
+export async function loadDrafts(connection: Connection, sealed: Sealed): Promise<Drafts> {
+  const unstored = await sealed.read();
+  const stored: StoredDraft[] = unstored
+    ? JSON.parse(unstored)
+    : await connection.all('select * from drafts order by rowid');
   const drafts = new Map<string, unknown>();
   for (const { route, data } of stored) {
     const read = v.safeParse(STORED, data);
     if (read.success) drafts.set(route, read.output);
   }
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let unsaved = false;
+  let unsaved = unstored !== null;
+  let storing = Promise.resolve();
 
-  async function flush(): Promise<void> {
-    clearTimeout(timer);
-    timer = undefined;
-    if (!unsaved) return;
+  const toStore = (): StoredDraft[] =>
+    [...drafts].map(([route, data]) => ({ route, data: JSON.stringify(data) }));
+
+  async function store(): Promise<void> {
     unsaved = false;
-    const rows = [...drafts].map(([route, data]) => [route, JSON.stringify(data)]);
+    const rows = toStore().map(({ route, data }) => [route, data]);
     try {
       await connection.run([
         ['delete from drafts', [[]]],
         ['insert into drafts (route, data) values (?, ?)', rows],
       ]);
+      sealed.clear();
     } catch {
       // The editor still holds the text, and its Save will report the cause. The next flush tries again.
       unsaved = true;
     }
   }
+
+  function flush(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    if (unsaved) storing = store();
+    return storing;
+  }
+
+  void flush();
 
   return {
     keep(route, data) {
@@ -59,5 +82,9 @@ export async function loadDrafts(connection: Connection): Promise<Drafts> {
     find: (route) => drafts.get(route),
     routes: () => [...drafts.keys()],
     flush,
+    async close() {
+      await flush();
+      if (unsaved) await sealed.put(JSON.stringify(toStore()));
+    },
   };
 }

@@ -6,6 +6,7 @@ import { loadDrafts } from './drafts';
 import type { Drafts } from './drafts';
 import { readPreferences } from './preferences';
 import type { Preferences } from './preferences';
+import { sealedFor } from './sealed';
 import { readerOn, writerOn } from './store/access';
 import type { Reader, Writer } from './store/access';
 import { createTables, migrate, pendingMigration } from './store/migrate';
@@ -27,12 +28,20 @@ export interface Journal extends Reader {
 /** Puts back what a deletion took. */
 export type Undo = () => Promise<void>;
 
-async function journalOn(id: string, connection: Connection, prepare: () => Promise<void>): Promise<Journal> {
+async function journalOn(
+  id: string,
+  key: DatabaseKey,
+  connection: Connection,
+  prepare: () => Promise<void>,
+): Promise<Journal> {
   let preferences: Preferences;
   let drafts: Drafts;
   try {
     await prepare();
-    [preferences, drafts] = await Promise.all([readPreferences(connection), loadDrafts(connection)]);
+    [preferences, drafts] = await Promise.all([
+      readPreferences(connection),
+      loadDrafts(connection, sealedFor(id, key)),
+    ]);
   } catch (error) {
     await connection.close();
     throw error;
@@ -61,15 +70,18 @@ async function journalOn(id: string, connection: Connection, prepare: () => Prom
 
     async close() {
       listeners.clear();
-      await drafts.flush();
-      await connection.close();
+      await drafts.close().finally(connection.close);
     },
   };
 }
 
-export async function createJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal> {
+export async function createJournal(
+  storage: Pick<Storage, 'open'>,
+  folder: string,
+  key: DatabaseKey,
+): Promise<Journal> {
   const connection = await connect(storage, folder, key);
-  return journalOn(folder, connection, () => createTables(connection));
+  return journalOn(folder, key, connection, () => createTables(connection));
 }
 
 /** Never creates: a journal that is missing, damaged or too new is refused and left as it is. */
@@ -79,7 +91,7 @@ export async function openJournal(storage: Storage, folder: string, key: Databas
   const connection = await connect(storage, folder, key, async (sql) => {
     isOlder = (await pendingMigration(sql)) !== null;
   });
-  return journalOn(folder, connection, async () => {
+  return journalOn(folder, key, connection, async () => {
     if (isOlder) await migrate(connection);
   });
 }

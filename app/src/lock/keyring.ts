@@ -1,3 +1,5 @@
+import type { Argon2Settings } from '@/platform/crypto/argon2';
+
 // The keyring as a value, and every change to it as a pure function.
 
 export type AutoLockSec = 0 | 60 | 300;
@@ -5,9 +7,11 @@ export type AutoLockSec = 0 | 60 | 300;
 /** One journal's place in the keyring. */
 export interface Slot {
   folder: string;
-  /** The journal's key, wrapped under its PIN. */
+  /** The journal's key, wrapped under its passphrase if it has one, and then under its PIN. */
   pinWrapped: string;
-  /** The same key, wrapped under the biometric secret. */
+  /** How its passphrase is stretched. */
+  passphrase: Argon2Settings | null;
+  /** The journal's key, wrapped under the biometric secret. */
   biometricWrapped: string | null;
   failSafe: boolean;
   autoLockSec: AutoLockSec;
@@ -57,6 +61,13 @@ export function withGuess(keyring: Keyring): Keyring {
 export const withMiss = (keyring: Keyring): Keyring => ({
   ...withGuess(keyring),
   missesInRow: keyring.missesInRow + 1,
+});
+
+/** Takes back the guess that was counted since `before`, and leaves the rest as it is now. */
+export const withGuessTakenBack = (keyring: Keyring, before: Keyring): Keyring => ({
+  ...keyring,
+  guessesSinceTop: before.guessesSinceTop,
+  waitMs: before.waitMs,
 });
 
 /** If a decoy reset the wait, four guesses and the decoy PIN could repeat for ever. */

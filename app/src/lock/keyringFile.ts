@@ -7,7 +7,7 @@ import type { Keystore } from '@/platform/keystore/secrets';
 import type { Keyring } from './keyring';
 
 const FOLDER = 'keyring';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const CREATE = `
   create table if not exists keyring (id integer primary key, document text not null);
@@ -41,7 +41,7 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
     await keystore.device.write(secret);
     // Android does not report a failed write.
     if ((await keystore.device.read()) === secret) return secret;
-    throw new Refusal('This device could not store the journal’s key. Restart it, then try again.');
+    throw new Refusal({ code: 'secretNotStored' });
   }
 
   async function open(): Promise<Connection> {
@@ -50,6 +50,15 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
     return connect(storage, FOLDER, { hex }).catch((error: unknown) => {
       throw /not a database/i.test(String(error)) ? new Stranded() : error;
     });
+  }
+
+  /** Until a checkpoint, the file or its log still holds a removed slot, or one that an old PIN alone unwraps. */
+  async function dropOldSlots(sql: Connection, slots: Keyring['slots']): Promise<void> {
+    checkpointed = await sql.exec('pragma wal_checkpoint(truncate)').then(
+      () => slots,
+      // The next save tries again.
+      () => undefined,
+    );
   }
 
   async function removeSecrets(): Promise<void> {
@@ -70,12 +79,15 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
       connection = await open();
       const [header] = await connection.all<{ user_version: number }>('pragma user_version');
       if (header?.user_version === 0) return null;
-      if (header?.user_version !== FORMAT_VERSION) {
-        throw new Refusal('A newer version of Diary last opened this journal. Update the app to open it.');
-      }
+      if (!header || header.user_version > FORMAT_VERSION) throw new Refusal({ code: 'keyringTooNew' });
       const [row] = await connection.all<{ document: string }>('select document from keyring');
       if (!row) throw new Error('the keyring is empty');
-      return JSON.parse(row.document) as Keyring;
+      const stored = JSON.parse(row.document) as Keyring;
+      // Version 1 had no passphrases.
+      const slots = stored.slots.map((slot) => ({ ...slot, passphrase: slot.passphrase ?? null }));
+      // The last launch may have ended between a save and this.
+      await dropOldSlots(connection, slots);
+      return { ...stored, slots };
     },
 
     async save(keyring) {
@@ -86,10 +98,7 @@ export function keyringFile(storage: Storage, keystore: Keystore): KeyringFile {
         await sql.exec(CREATE);
         await sql.run([['replace into keyring values (1, ?)', [[JSON.stringify(keyring)]]]]);
       });
-      if (keyring.slots === checkpointed) return;
-      // Until then the log still holds a removed slot, or the one that an old PIN unwraps.
-      await connection.exec('pragma wal_checkpoint(truncate)').catch(() => undefined);
-      checkpointed = keyring.slots;
+      if (keyring.slots !== checkpointed) await dropOldSlots(connection, keyring.slots);
     },
 
     async destroy() {

@@ -3,12 +3,14 @@ import { emptyKeyring } from './keyring';
 import type { Keyring } from './keyring';
 import { keyringFile } from './keyringFile';
 import type { Closable, LockParts } from './parts';
-import { Waiting, waitMessage } from './wait';
+import { Waiting } from './wait';
 
 const ITERATIONS = 100_000;
 
 /** Holds the keyring as it was last saved, and runs its wait down. */
 export interface KeyringStore {
+  /** The keys of the passphrases given since the launch, by journal folder. Without its PIN, one opens nothing. */
+  passphraseKeys: Map<string, CryptoKey>;
   load(): Promise<void>;
   /** With what is left of the wait now. */
   current(): Keyring;
@@ -60,11 +62,12 @@ export function createKeyringStore(parts: LockParts<Closable>): KeyringStore {
   }
 
   return {
+    passphraseKeys: new Map(),
     load: async () => adopt((await file.load()) ?? fresh()),
     current,
     afterWait() {
       const keyring = current();
-      if (keyring.waitMs > 0) throw new Waiting(waitMessage(keyring.waitMs / 1000));
+      if (keyring.waitMs > 0) throw new Waiting(keyring.waitMs);
       return keyring;
     },
     save,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Request } from '@test/lock/model';
-import { PINS, startRuleChecker } from '@test/lock/ruleChecker';
+import { PASSPHRASES, PINS, startRuleChecker } from '@test/lock/ruleChecker';
 
 type RuleChecker = Awaited<ReturnType<typeof startRuleChecker>>;
 
@@ -10,16 +10,23 @@ jest.mock('@/platform/crypto/wrapping', () => {
   const real = jest.requireActual('@/platform/crypto/wrapping');
   return {
     ...real,
-    keyFromPin: (...args: unknown[]) => (mockChecker.onPinCheck(), real.keyFromPin(...args)),
+    keyFromPin: (...args: unknown[]) => (mockChecker.onCheck(), real.keyFromPin(...args)),
   };
 });
+
+jest.mock('@/platform/crypto/argon2', () => ({
+  async argon2id(passphrase: string, { salt }: { salt: string }) {
+    mockChecker.onCheck();
+    return jest.requireActual('@test/lock/ruleChecker').quickStretch(passphrase, salt).toString('hex');
+  },
+}));
 
 const SEQUENCES = Number(process.env.LOCK_SEQUENCES ?? 2000);
 const SEED = Number(process.env.LOCK_SEED ?? 4826);
 const NOBODYS_PIN = '9999';
 
 const dice = fc.record({
-  move: fc.noBias(fc.nat(19)),
+  move: fc.noBias(fc.nat(23)),
   pick: fc.noBias(fc.nat(59)),
   pin: fc.constantFrom(...PINS),
   decoyPin: fc.constantFrom('', '', ...PINS),
@@ -61,11 +68,17 @@ async function inSettings(checker: RuleChecker, { move, pick, pin, fault }: Dice
     { kind: 'clearDecoy' },
     { kind: 'enableBiometrics' },
     { kind: 'erase' },
+    ...[...PASSPHRASES, PASSPHRASES[0]!, null].map((passphrase) => ({
+      kind: 'setPassphrase' as const,
+      passphrase,
+    })),
   ];
   const request = requests[move - 9]!;
   if (!(await checker.play({ kind: 'confirm', pin: checker.model.journals[depth]!.pin }))) return;
   await checker.play(request, fault);
   reached.add(`${request.kind} at ${depth}`);
+  if (request.kind === 'setPassphrase' && pick % 2) await checker.restart();
+  if (request.kind === 'erase' && pick % 2) await checker.restart();
   if (request.kind === 'setFailSafe' && pick % 3 < depth) {
     await checker.lockNow();
     await guessWrongly(checker, 10, fault);
@@ -76,11 +89,31 @@ async function atLockScreen(checker: RuleChecker, { move, pick, pin, fault }: Di
   const { journals } = checker.model;
   if (move < 5) return checker.play({ kind: 'unlockByBiometrics' }, fault);
   if (move < 8) return checker.play({ kind: 'unlock', pin }, fault);
-  if (move < 17) {
+  if (move < 21) {
     const depth = pick % 2 ? journals.length - 1 : (pick / 2) % journals.length;
     return checker.play({ kind: 'unlock', pin: journals[depth]!.pin }, fault);
   }
   return guessWrongly(checker, 3 + (pick % 9), fault);
+}
+
+async function atPassphraseScreen(checker: RuleChecker, { move, pick, fault }: Dice) {
+  if (move < 5) return checker.lockNow();
+  const { depth } = checker.awaiting();
+  const from = checker.model.firstRun ? 'First run' : 'the Lock screen';
+  const opened = await checker.play(
+    { kind: 'givePassphrase', passphrase: PASSPHRASES[pick % 3 ? 0 : 1]! },
+    fault,
+  );
+  reached.add(opened ? `givePassphrase at ${depth}` : 'wrong passphrase').add(`passphrase after ${from}`);
+}
+
+/** Two spells that lock together, unless a touch comes between them. */
+async function idle(checker: RuleChecker, { pick, fault }: Dice) {
+  const stage = checker.stage();
+  await checker.pass(pick * 5, fault);
+  if (pick % 2) checker.use();
+  await checker.pass(pick, fault);
+  if (checker.stage() !== stage) reached.add(`idle at ${stage}`);
 }
 
 async function playOne(checker: RuleChecker, thrown: Dice) {
@@ -90,21 +123,30 @@ async function playOne(checker: RuleChecker, thrown: Dice) {
     checker.device.time.wall += (pick - 30) * 86_400_000;
     return checker.pass(0);
   }
-  if (move === 2) return checker.pass(pick, fault);
+  if (move === 2) return idle(checker, thrown);
   if (checker.model.waitSec > 0 && pick % 3 > 0) await checker.pass(checker.model.waitSec);
   if (checker.stage() === 'firstRun') return checker.play({ kind: 'setUp', pin, decoyPin }, fault);
+  if (checker.stage() === 'passphrase') return atPassphraseScreen(checker, thrown);
   return checker.stage() === 'open' ? inSettings(checker, thrown) : atLockScreen(checker, thrown);
 }
 
-/** However the sequence went, every journal that is left opens to its own PIN. */
+/** However the sequence went, every journal that is left opens to its own PIN and passphrase. */
 async function openEach(checker: RuleChecker) {
   await checker.restart();
-  for (const { pin } of [...checker.model.journals].reverse()) {
+  for (const { pin, passphrase } of [...checker.model.journals].reverse()) {
     await checker.pass(checker.model.waitSec);
     const request: Request = checker.model.firstRun
       ? { kind: 'setUp', pin, decoyPin: '' }
       : { kind: 'unlock', pin };
-    if (!(await checker.play(request))) throw new Error(`${pin} no longer opens its journal`);
+    await checker.play(request);
+    if (passphrase) {
+      // First run counts even a right PIN, which may start a wait. The owner keeps the screen awake through it.
+      while (checker.model.waitSec > 0)
+        await checker.pass(Math.min(checker.model.waitSec, 299)).then(checker.use);
+      await checker.play({ kind: 'givePassphrase', passphrase });
+      reached.add(`givePassphrase at ${checker.depth()}`);
+    }
+    if (checker.stage() !== 'open') throw new Error(`${pin} no longer opens its journal`);
     await checker.lockNow();
   }
 }
@@ -127,8 +169,17 @@ test(`the lock keeps its rules through ${SEQUENCES} random sequences with crashe
     'setFailSafe',
     'enableBiometrics',
     'erase',
+    'setPassphrase',
+    'givePassphrase',
     'fail-safe',
   ];
-  const wanted = kinds.flatMap((kind) => [0, 1, 2].map((depth) => `${kind} at ${depth}`));
+  const wanted = [
+    ...kinds.flatMap((kind) => [0, 1, 2].map((depth) => `${kind} at ${depth}`)),
+    'wrong passphrase',
+    'passphrase after First run',
+    'passphrase after the Lock screen',
+    'idle at open',
+    'idle at passphrase',
+  ];
   expect(wanted.filter((path) => !reached.has(path))).toEqual([]);
 }, 300_000);

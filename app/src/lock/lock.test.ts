@@ -9,7 +9,7 @@ async function opened(decoyPin = '') {
   async function miss(times: number) {
     for (let left = times; left > 0; left--) {
       device.pass(lock.state().waitSec);
-      await expect(lock.unlock(WRONG)).rejects.toThrow('Wrong PIN');
+      await expect(lock.unlock(WRONG)).rejects.toRefuse('Wrong PIN');
     }
   }
   return { device, lock, miss };
@@ -31,7 +31,7 @@ describe('wrong PINs', () => {
     device.pass(12);
     await lock.tick();
     device.time.wall += 86_400_000;
-    await expect((await device.launch()).unlock(PIN)).rejects.toThrow('Wait 18 s');
+    await expect((await device.launch()).unlock(PIN)).rejects.toRefuse('Wait 18 s');
   });
 
   test('the time that saving the wait takes counts toward it', async () => {
@@ -49,14 +49,27 @@ describe('wrong PINs', () => {
     const { lock } = await opened();
     await lock.lockNow();
     const results = await Promise.allSettled([...Array(5).fill(WRONG), PIN].map((pin) => lock.unlock(pin)));
-    expect(results.at(-1)).toMatchObject({ reason: { message: expect.stringContaining('30 s') } });
+    expect(results.at(-1)).toMatchObject({ reason: { problem: { code: 'mustWait', seconds: 30 } } });
+  });
+
+  test.each([
+    ['the real PIN', PIN, 0],
+    ['a decoy’s', DECOY, 30],
+  ])('proving a PIN in Settings resets the waits only as its unlock would: %s', async (_, pin, wait) => {
+    const { lock } = await opened(DECOY);
+    await lock.lockNow();
+    await lock.unlock(pin);
+    for (let miss = 0; miss < 4; miss++) await expect(lock.confirm(WRONG)).rejects.toRefuse('Wrong PIN');
+    await lock.confirm(pin);
+    await expect(lock.confirm(WRONG)).rejects.toRefuse('Wrong PIN');
+    expect(lock.state().waitSec).toBe(wait);
   });
 
   test('what cannot be a PIN is not counted', async () => {
     const { lock } = await opened();
     await lock.lockNow();
     for (const slip of ['', '482', '123456789', '48 26', 'abcd']) {
-      await expect(lock.unlock(slip)).rejects.toThrow('4 to 8 digits');
+      await expect(lock.unlock(slip)).rejects.toRefuse('4 to 8 digits');
     }
     expect(lock.state().waitSec).toBe(0);
   });
@@ -94,7 +107,7 @@ describe('locking', () => {
     await lock.lockNow();
     await expect(journal.all('select * from notes')).rejects.toThrow('closed');
     await lock.unlock(DECOY);
-    await expect(owner.erase()).rejects.toThrow('locked');
+    await expect(owner.erase()).rejects.toRefuse('locked');
   });
 
   test('a decoy’s Settings are the same as a lone journal’s', async () => {
@@ -116,8 +129,8 @@ describe('auto-lock', () => {
     ['a wall clock set back', 300, 0, -1, 1, 'locked'],
     ['4 of 5 min', 300, 0, 240, 240, 'open'],
     ['no time at all, when immediate', 0, 0, 0, 0, 'locked'],
-    ['a trip of 119 s, when immediate', 0, 120, 119, 119, 'open'],
-    ['a trip of 2 min, when immediate', 0, 120, 120, 120, 'locked'],
+    ['a picker open for 119 s, when immediate', 0, 120, 119, 119, 'open'],
+    ['a picker open for 2 min, when immediate', 0, 120, 120, 120, 'locked'],
   ] as const)('after %s', async (_, timeout, allowance, wall, monotonic, name) => {
     const { device, lock } = await opened();
     await lock.setAutoLock(timeout);
@@ -151,12 +164,59 @@ describe('auto-lock', () => {
   });
 });
 
+describe('left idle', () => {
+  test.each([
+    ['4 min 59 s', 299, 299, 'open'],
+    ['5 min', 300, 300, 'locked'],
+    ['a sleep that stopped the monotonic clock', 3600, 2, 'locked'],
+    ['5 min with the wall clock set back', -3600, 300, 'locked'],
+  ])('for %s, a touch finds it', async (_, wall, monotonic, name) => {
+    const { device, lock } = await opened();
+    device.pass(200);
+    lock.noteUse();
+    device.time.wall += wall * 1000;
+    device.time.monotonic += monotonic * 1000;
+    lock.noteUse();
+    expect(lock.state().name).toBe(name);
+  });
+});
+
+describe('a passphrase', () => {
+  const PASSPHRASE = 'crème brûlée at noon';
+
+  test('is the same however a keyboard composes it, and its misses lead to waits but never the fail-safe', async () => {
+    const { device, lock: first } = await opened();
+    await (await first.confirm(PIN)).setFailSafe(true);
+    await (await first.confirm(PIN)).setPassphrase(PASSPHRASE);
+    await first.stop();
+    const lock = await device.launch();
+    for (let miss = 0; miss < 11; miss++) {
+      device.pass(lock.state().waitSec);
+      // Giving the right PIN again must not start the waits afresh.
+      await lock.lockNow();
+      await lock.unlock(PIN);
+      await expect(lock.givePassphrase('something else')).rejects.toRefuse('Wrong passphrase');
+    }
+    expect(lock.state()).toEqual({ name: 'passphrase', waitSec: 1920 });
+    device.time.monotonic += 1920_000;
+    await lock.givePassphrase(`${PASSPHRASE.normalize('NFD')} `);
+    expect(lock.state()).toMatchObject({ name: 'open', waitSec: 0 });
+  });
+
+  test('cannot be set with a PIN that has since been changed, which would bring that PIN back', async () => {
+    const { lock } = await opened();
+    const owner = await lock.confirm(PIN);
+    await owner.changePin('2468');
+    await expect(owner.setPassphrase(PASSPHRASE)).rejects.toRefuse('no longer possible');
+  });
+});
+
 test('a newly enrolled face turns biometric unlock off, and the PIN still opens', async () => {
   const { device, lock } = await opened();
   await (await lock.confirm(PIN)).enableBiometrics();
   await lock.lockNow();
   device.keystore.biometric.value = null;
-  await expect(lock.unlockByBiometrics()).rejects.toThrow('have changed');
+  await expect(lock.unlockByBiometrics()).rejects.toRefuse('have changed');
   expect(lock.state()).toMatchObject({ name: 'locked', biometrics: false });
   await lock.unlock(PIN);
   expect(lock.state().name).toBe('open');

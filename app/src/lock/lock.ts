@@ -11,7 +11,8 @@ import type { Closable, LockParts } from './parts';
 import type { Unwrapped } from './slots';
 import { stageOf } from './state';
 import type { LockState, Stage } from './state';
-import { enterByBiometrics, enterByFirstRun, enterByPin } from './unlocking';
+import { enterByBiometrics, enterByFirstRun, enterByPassphrase, enterByPin } from './unlocking';
+import type { PinAccepted } from './unlocking';
 
 /** Whatever rejects with a `Refusal` has a message for the owner. */
 export interface Lock<Journal> {
@@ -25,7 +26,10 @@ export interface Lock<Journal> {
   /** Deletes stranded files, to reach First run. */
   startOver(): Promise<void>;
   setUp(pin: string, decoyPin: string): Promise<void>;
+  /** From First run, opens a made-up journal that is kept nowhere. Locking leaves it. */
+  lookAround(): Promise<void>;
   unlock(pin: string): Promise<void>;
+  givePassphrase(passphrase: string): Promise<void>;
   unlockByBiometrics(): Promise<void>;
   /** The state changes at once. The promise is for the closing of the journal. */
   lockNow(): Promise<void>;
@@ -56,13 +60,20 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
   let unready: Stage<Journal> | undefined = { name: 'starting' };
   let state: LockState<Journal> = { name: 'starting', waitSec: 0 };
   let session: Session<Journal> | undefined;
+  let example: Journal | undefined;
+  let halfway: (PinAccepted & { lastUse: Moment }) | undefined;
   let absence: Absence | undefined;
   let nextTick: Promise<void> | undefined;
   let last: Promise<unknown> = Promise.resolve();
 
+  function stage(): Stage<Journal> {
+    if (unready) return unready;
+    if (example) return { name: 'open', journal: example, protection: null };
+    return halfway ? { name: 'passphrase' } : stageOf(store.current(), session);
+  }
+
   function publish(): void {
-    const keyring = store.current();
-    state = { ...(unready ?? stageOf(keyring, session)), waitSec: Math.ceil(keyring.waitMs / 1000) };
+    state = { ...stage(), waitSec: Math.ceil(store.current().waitMs / 1000) };
     listeners.forEach((listener) => listener());
   }
 
@@ -75,14 +86,14 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
 
   const stepAt = (name: Stage<Journal>['name'], work: () => Promise<void>): Promise<void> =>
     step(async () => {
-      if (state.name !== name) throw new Refusal('That is no longer possible.');
+      if (state.name !== name) throw new Refusal({ code: 'noLongerPossible' });
       await work();
     });
 
   /** For work that was asked for in one session, and must not run in the next. */
   const stepIn = <T>(asked: typeof session, work: (open: Session<Journal>) => Promise<T>): Promise<T> =>
     step(async () => {
-      if (!asked || asked !== session) throw new Refusal('The journal is locked.');
+      if (!asked || asked !== session) throw new Refusal({ code: 'journalLocked' });
       return work(asked);
     });
 
@@ -90,14 +101,16 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
 
   /** Whatever goes wrong in closing, the journal locks. */
   async function closeSession(): Promise<void> {
-    const closing = session?.journal.close();
-    session = undefined;
+    const closing = (session?.journal ?? example)?.close();
+    session = example = halfway = undefined;
     await closing?.catch(() => undefined);
     await sweep();
   }
 
-  async function open(entered: Unwrapped | null): Promise<void> {
+  async function open(entered: Unwrapped | PinAccepted | null): Promise<void> {
+    halfway = undefined;
     if (!entered) return void (await Promise.all([store.tidy(), sweep()]));
+    if ('match' in entered) return void (halfway = { ...entered, lastUse: momentOn(parts.clock) });
     const journal = await parts
       .openJournal(parts.storage, entered.folder, { hex: entered.key })
       .catch((error) => {
@@ -108,13 +121,15 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
   }
 
   function lockNow(): Promise<void> {
-    if (!session) return Promise.resolve();
+    if (!session && !example && !halfway) return Promise.resolve();
     const closing = closeSession();
     publish();
     return step(() => closing);
   }
 
   function isDueToLock(): boolean {
+    // Leaving does not end this stage, since the passphrase may be in a password manager.
+    if (halfway) return isIdleTooLong(halfway.lastUse, parts.clock);
     const slot = session && store.current().slots[session.depth];
     if (!session || !slot) return false;
     if (isIdleTooLong(session.lastUse, parts.clock)) return true;
@@ -132,6 +147,7 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     const inSession = (work: () => Promise<void>): Promise<void> => stepIn(asked, work);
     return {
       changePin: (pin) => inSession(() => owner.changePin(pin)),
+      setPassphrase: (passphrase) => inSession(() => owner.setPassphrase(passphrase)),
       setDecoy: (pin) => inSession(() => owner.setDecoy(pin)),
       clearDecoy: () => inSession(() => owner.clearDecoy().then(store.tidy)),
       setFailSafe: (on) => inSession(() => owner.setFailSafe(on)),
@@ -171,7 +187,10 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     startOver: () => stepAt('stranded', () => store.destroy().then(load)),
     setUp: (pin, decoyPin) =>
       stepAt('firstRun', () => enterByFirstRun(parts, store, pin, decoyPin).then(open)),
+    lookAround: () => stepAt('firstRun', async () => void (example = await parts.createExample())),
     unlock: (pin) => stepAt('locked', () => enterByPin(store, pin).then(open)),
+    givePassphrase: (passphrase) =>
+      stepAt('passphrase', () => enterByPassphrase(parts, store, halfway!, passphrase).then(open)),
     unlockByBiometrics: () => stepAt('locked', () => enterByBiometrics(parts, store).then(open)),
     lockNow,
 
@@ -193,7 +212,8 @@ export function createLock<Journal extends Closable>(parts: LockParts<Journal>):
     },
     noteUse() {
       lockIfDue();
-      if (session) session.lastUse = momentOn(parts.clock);
+      const inUse = session ?? halfway;
+      if (inUse) inUse.lastUse = momentOn(parts.clock);
     },
     tick() {
       lockIfDue();

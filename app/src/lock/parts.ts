@@ -1,3 +1,4 @@
+import type { Argon2Settings } from '@/platform/crypto/argon2';
 import type { DatabaseKey, Storage } from '@/platform/database/driver';
 import type { Keystore } from '@/platform/keystore/secrets';
 
@@ -19,7 +20,11 @@ export interface LockParts<Journal extends Closable> {
   keystore: Keystore;
   createJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal>;
   openJournal(storage: Storage, folder: string, key: DatabaseKey): Promise<Journal>;
+  /** A made-up journal in memory. */
+  createExample(): Promise<Journal>;
   sweepCache(): Promise<void>;
   /** PBKDF2's count for a new keyring. An existing one carries its own. */
   iterations?: number;
+  /** Argon2id's cost for a new passphrase. */
+  passphraseCost?: Omit<Argon2Settings, 'salt'>;
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/failure';
+import { refuseIf } from '@/domain/failure';
 import { randomId } from '@/platform/crypto/random';
 import { keyFromPin, randomSecret, unwrap, wrap } from '@/platform/crypto/wrapping';
 import type { KeyringStore } from './keyringStore';
@@ -7,33 +7,36 @@ import type { Keyring, Slot } from './keyring';
 import type { Closable, LockParts } from './parts';
 import { checkPin } from './pin';
 
-export const WRONG_PIN = 'Wrong PIN. Try again.';
+/** The slot that a PIN unwraps. */
+export interface Match {
+  depth: number;
+  folder: string;
+  /** The journal's key, which is still wrapped if the slot has a passphrase. */
+  contents: string;
+}
 
-/** A journal that a PIN or a face has unwrapped. */
+/** A journal whose key is known. */
 export interface Unwrapped {
   depth: number;
   folder: string;
   key: string;
 }
 
-export interface Tried {
+interface Tried {
   pinKey: CryptoKey;
-  match: Unwrapped | undefined;
+  match: Match | undefined;
 }
 
 /** What could never be a PIN is a slip and not a guess, so it is refused before anything is counted. */
-export function requireWellFormed(pin: string): void {
-  const problem = checkPin(pin);
-  if (problem) throw new Refusal(problem);
-}
+export const requireWellFormed = (pin: string): void => refuseIf(checkPin(pin));
 
 /** Stretches the PIN once and tries every slot, so that right, decoy and wrong take the same work. */
 export async function tryPin({ kdf, slots }: Keyring, pin: string): Promise<Tried> {
   const pinKey = await keyFromPin(pin, kdf.salt, kdf.iterations);
   const matches = await Promise.all(
     slots.map(async ({ folder, pinWrapped }, depth) => {
-      const key = await unwrap(pinKey, pinWrapped, folder);
-      return key === null ? undefined : { depth, folder, key };
+      const contents = await unwrap(pinKey, pinWrapped, folder);
+      return contents === null ? undefined : { depth, folder, contents };
     }),
   );
   return { pinKey, match: matches.find(Boolean) };
@@ -50,5 +53,8 @@ export async function newJournal(
   await store.save(withDiscarded(store.current(), [folder]));
   await (await parts.createJournal(parts.storage, folder, { hex: key })).close();
   const pinWrapped = await wrap(pinKey, key, folder);
-  return { key, slot: { folder, pinWrapped, biometricWrapped: null, failSafe: false, autoLockSec: 60 } };
+  return {
+    key,
+    slot: { folder, pinWrapped, passphrase: null, biometricWrapped: null, failSafe: false, autoLockSec: 60 },
+  };
 }

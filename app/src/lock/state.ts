@@ -6,6 +6,7 @@ export interface Protection {
   hasDecoy: boolean;
   failSafe: boolean;
   biometrics: boolean;
+  passphrase: boolean;
   autoLockSec: AutoLockSec;
 }
 
@@ -16,7 +17,10 @@ export type Stage<Journal> =
   | { name: 'stranded' }
   | { name: 'firstRun' }
   | { name: 'locked'; triesBeforeErase: number | null; biometrics: boolean }
-  | { name: 'open'; journal: Journal; protection: Protection };
+  /** The PIN was right, and its journal has a passphrase. */
+  | { name: 'passphrase' }
+  /** The example journal has no protection. */
+  | { name: 'open'; journal: Journal; protection: Protection | null };
 
 export type LockState<Journal> = Stage<Journal> & { waitSec: number };
 
@@ -31,6 +35,7 @@ export function stageOf<Journal>(
       hasDecoy: open.depth < slots.length - 1,
       failSafe: slot.failSafe,
       biometrics: slot.biometricWrapped !== null,
+      passphrase: slot.passphrase !== null,
       autoLockSec: slot.autoLockSec,
     };
     return { name: 'open', journal: open.journal, protection };

@@ -1,22 +1,42 @@
-import { Refusal } from '@/domain/failure';
+import { Refusal, refuseIf } from '@/domain/failure';
 import { keyFromSecret, unwrap } from '@/platform/crypto/wrapping';
 import type { KeyringStore } from './keyringStore';
 import {
   failSafeDepth,
   withErased,
   withGuess,
+  withGuessTakenBack,
   withMiss,
   withOpened,
   withSlotChanged,
   withSlotsAdded,
 } from './keyring';
-import type { Slot } from './keyring';
+import type { Keyring } from './keyring';
 import type { Closable, LockParts } from './parts';
+import { keyBehind, keyFromPassphrase } from './passphrase';
 import { checkDecoyPin } from './pin';
-import { newJournal, requireWellFormed, tryPin, WRONG_PIN } from './slots';
-import type { Unwrapped } from './slots';
+import { newJournal, requireWellFormed, tryPin } from './slots';
+import type { Match, Unwrapped } from './slots';
 
-// The three ways to a journal's key: First run, the PIN, and a face or finger.
+// The ways to a journal's key: First run or the PIN, each perhaps followed by a passphrase, and a face or finger.
+
+/** A right PIN whose journal also takes a passphrase. Until that is given, no counter is reset and no decoy added. */
+export interface PinAccepted {
+  match: Match;
+  /** Of the decoy PIN that First run was given. */
+  decoyKey?: CryptoKey;
+}
+
+/** Makes the decoy, if one was asked for. Gives the keyring to save, with `own` and that decoy in it. */
+async function addJournals(
+  parts: LockParts<Closable>,
+  store: KeyringStore,
+  own: Keyring['slots'],
+  decoyKey: CryptoKey | undefined,
+): Promise<Keyring> {
+  const decoy = decoyKey ? [(await newJournal(parts, store, decoyKey)).slot] : [];
+  return withSlotsAdded(store.current(), [...own, ...decoy]);
+}
 
 /**
  * First run. After a decoy was erased the journals above it are still there, so each PIN given here is a guess
@@ -27,10 +47,9 @@ export async function enterByFirstRun(
   store: KeyringStore,
   pin: string,
   decoyPin: string,
-): Promise<Unwrapped> {
+): Promise<Unwrapped | PinAccepted> {
   requireWellFormed(pin);
-  const problem = checkDecoyPin(decoyPin, pin);
-  if (problem) throw new Refusal(problem);
+  refuseIf(checkDecoyPin(decoyPin, pin));
 
   const before = store.afterWait();
   const survivors = before.slots.length;
@@ -39,35 +58,54 @@ export async function enterByFirstRun(
   const own = await tryPin(before, pin);
   const keepsItsDecoy = own.match && own.match.depth < survivors - 1;
   const decoy = decoyPin && !keepsItsDecoy ? await tryPin(before, decoyPin) : undefined;
-  if (decoy?.match) throw new Refusal('That decoy PIN can’t be used. Choose another.');
+  if (decoy?.match) throw new Refusal({ code: 'decoyPinTaken' });
 
-  const added: Slot[] = [];
-  let entered = own.match;
-  if (!entered) {
+  if (!own.match) {
     const { slot, key } = await newJournal(parts, store, own.pinKey);
-    added.push(slot);
-    entered = { depth: survivors, folder: slot.folder, key };
+    await store.save(withOpened(await addJournals(parts, store, [slot], decoy?.pinKey), survivors));
+    return { depth: survivors, folder: slot.folder, key };
   }
-  if (decoy) added.push((await newJournal(parts, store, decoy.pinKey)).slot);
-  await store.save(withOpened(withSlotsAdded(store.current(), added), entered.depth));
-  return entered;
+  const survivor = await keyBehind(store, own.match);
+  if (!survivor) return { match: own.match, decoyKey: decoy?.pinKey };
+  await store.save(withOpened(await addJournals(parts, store, [], decoy?.pinKey), survivor.depth));
+  return survivor;
 }
 
 /** Null when this PIN set off the fail-safe. */
-export async function enterByPin(store: KeyringStore, pin: string): Promise<Unwrapped | null> {
+export async function enterByPin(store: KeyringStore, pin: string): Promise<Unwrapped | PinAccepted | null> {
   requireWellFormed(pin);
   const before = store.afterWait();
   // Written down as wrong before it is checked, so that killing the app mid-check buys nothing.
   await store.save(withMiss(before));
   const { match } = await tryPin(before, pin);
   if (match) {
-    await store.save(withOpened(before, match.depth));
-    return match;
+    const unwrapped = await keyBehind(store, match);
+    await store.save(unwrapped ? withOpened(before, match.depth) : before);
+    return unwrapped ?? { match };
   }
   const depth = failSafeDepth(store.current());
-  if (depth === null) throw new Refusal(WRONG_PIN);
+  if (depth === null) throw new Refusal({ code: 'wrongPin' });
   await store.save(withErased(store.current(), depth));
   return null;
+}
+
+/** A wrong passphrase counts toward the wait but never the fail-safe, since the PIN was right. */
+export async function enterByPassphrase(
+  parts: LockParts<Closable>,
+  store: KeyringStore,
+  { match: { depth, folder, contents }, decoyKey }: PinAccepted,
+  passphrase: string,
+): Promise<Unwrapped> {
+  if (!passphrase.trim()) throw new Refusal({ code: 'wrongJournalPassphrase' });
+  const before = store.afterWait();
+  await store.save(withGuess(before));
+  const passphraseKey = await keyFromPassphrase(passphrase, before.slots[depth]!.passphrase!);
+  const key = await unwrap(passphraseKey, contents, folder);
+  if (!key) throw new Refusal({ code: 'wrongJournalPassphrase' });
+  const keyring = decoyKey ? await addJournals(parts, store, [], decoyKey) : store.current();
+  await store.save(withOpened(withGuessTakenBack(keyring, before), depth));
+  store.passphraseKeys.set(folder, passphraseKey);
+  return { depth, folder, key };
 }
 
 export async function enterByBiometrics(
@@ -77,15 +115,15 @@ export async function enterByBiometrics(
   const before = store.afterWait();
   const depth = before.slots.length - 1;
   const slot = before.slots[depth];
-  if (!slot?.biometricWrapped) throw new Refusal('Enter your PIN.');
+  if (!slot?.biometricWrapped) throw new Refusal({ code: 'pinNeeded' });
 
   const secret = await keystore.biometric.read().catch(() => {
-    throw new Refusal('Not recognised. Try again, or enter your PIN.');
+    throw new Refusal({ code: 'notRecognised' });
   });
   const key = secret && (await unwrap(await keyFromSecret(secret), slot.biometricWrapped, slot.folder));
   if (!key) {
     await store.save(withSlotChanged(before, depth, { biometricWrapped: null }));
-    throw new Refusal('This phone’s faces or fingerprints have changed. Enter your PIN.');
+    throw new Refusal({ code: 'biometricsChanged' });
   }
   await store.save(withOpened(before, depth));
   return { depth, folder: slot.folder, key };

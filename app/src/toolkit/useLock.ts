@@ -1,7 +1,7 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
 import type { Journal } from '@/journal/journal';
 import type { Lock } from '@/lock/lock';
-import type { LockState } from '@/lock/state';
+import type { LockState, Protection } from '@/lock/state';
 
 export const LockContext = createContext<Lock<Journal> | null>(null);
 
@@ -20,3 +20,14 @@ export function useLockState<T>(select: (state: LockState<Journal>) => T): T {
 
 export const openJournalOf = (state: LockState<Journal>): Journal | null =>
   state.name === 'open' ? state.journal : null;
+
+/** True in the made-up journal of Look around, which has no PIN and is kept nowhere. */
+export const useIsExample = (): boolean =>
+  useLockState((state) => state.name === 'open' && state.protection === null);
+
+/** Of the open journal. Null in the example. */
+export function useProtection(): Protection | null {
+  // The lock makes a new state at each step, which must not redraw whatever shows this.
+  const text = useLockState((state) => JSON.stringify(state.name === 'open' ? state.protection : null));
+  return useMemo(() => JSON.parse(text), [text]);
+}

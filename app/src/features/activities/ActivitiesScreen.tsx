@@ -15,7 +15,7 @@ import { Box } from '@/ui/elements';
 import { Segmented } from '@/ui/Segmented';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
-import { BackupReminder } from '../backup/BackupReminder';
+import { SafetyCards } from '../unlock/SafetyCards';
 import { TabPage } from '@/toolkit/TabPage';
 import { useJournal } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
@@ -90,7 +90,7 @@ export function ActivitiesScreen(): ReactNode {
             !filtered && (
               <Box style={styles.lines}>
                 <AwaitingRating />
-                <BackupReminder />
+                <SafetyCards />
               </Box>
             )
           }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import type { Weekday } from '@/domain/time';
 import { setPreference } from '@/journal/preferences';
@@ -10,16 +11,16 @@ import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal, usePreferences, useWeekStart } from '@/toolkit/useJournal';
 import { CurrencySetting } from './CurrencySetting';
 
-const APPEARANCES: Option<Preferences['appearance']>[] = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
+const appearances = (): Option<Preferences['appearance']>[] => [
+  { value: 'system', label: t({ message: t`System`, context: 'appearance' }) },
+  { value: 'light', label: t({ message: t`Light`, context: 'appearance' }) },
+  { value: 'dark', label: t({ message: t`Dark`, context: 'appearance' }) },
 ];
 
-const WEEK_STARTS: Option<Weekday>[] = [
-  { value: 6, label: 'Saturday' },
-  { value: 0, label: 'Sunday' },
-  { value: 1, label: 'Monday' },
+const weekStarts = (): Option<Weekday>[] => [
+  { value: 6, label: t`Saturday` },
+  { value: 0, label: t`Sunday` },
+  { value: 1, label: t`Monday` },
 ];
 
 export function DisplaySettings(): ReactNode {
@@ -27,19 +28,19 @@ export function DisplaySettings(): ReactNode {
   const attempt = useAttempt();
   const { appearance } = usePreferences();
   return (
-    <Group title="Display" padded>
-      <Field label="Appearance">
+    <Group title={t`Display`} padded>
+      <Field label={t`Appearance`}>
         <Segmented
-          label="Appearance"
-          options={APPEARANCES}
+          label={t`Appearance`}
+          options={appearances()}
           value={appearance}
           onChange={(value) => attempt(() => setPreference(journal, 'appearance', value, Date.now()))}
         />
       </Field>
-      <Field label="First day of the week">
+      <Field label={t`First day of the week`}>
         <Segmented
-          label="First day of the week"
-          options={WEEK_STARTS}
+          label={t`First day of the week`}
+          options={weekStarts()}
           value={useWeekStart()}
           onChange={(value) => attempt(() => setPreference(journal, 'weekStartsOn', value, Date.now()))}
         />

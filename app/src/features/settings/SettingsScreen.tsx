@@ -1,22 +1,34 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
+import { Page } from '@/toolkit/Page';
+import { useIsExample } from '@/toolkit/useLock';
 import { DataSettings } from '../backup/DataSettings';
 import { ImportRow } from '../import/ImportRow';
-import { Page } from '@/toolkit/Page';
 import { TagSettings } from '../tags/TagSettings';
 import { EraseSetting } from '../unlock/EraseSetting';
+import { EvictionSetting } from '../unlock/EvictionSetting';
 import { LockSettings } from '../unlock/LockSettings';
 import { DisplaySettings } from './DisplaySettings';
+import { ExampleSetting } from './ExampleSetting';
 
 export function SettingsScreen(): ReactNode {
+  const isExample = useIsExample();
   return (
-    <Page title="Settings">
-      <DataSettings>
-        <ImportRow />
-      </DataSettings>
+    <Page title={t`Settings`}>
+      {isExample ? (
+        <ExampleSetting />
+      ) : (
+        <>
+          <EvictionSetting />
+          <DataSettings>
+            <ImportRow />
+          </DataSettings>
+        </>
+      )}
       <TagSettings />
       <DisplaySettings />
       <LockSettings />
-      <EraseSetting />
+      {!isExample && <EraseSetting />}
     </Page>
   );
 }

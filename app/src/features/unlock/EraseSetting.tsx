@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useConfirm } from '@/ui/confirm';
@@ -13,19 +14,18 @@ export function EraseSetting(): ReactNode {
 
   async function erase(): Promise<void> {
     const sure = await confirm({
-      title: 'Erase all data?',
-      message:
-        'Every activity, contact and photo will be erased from this device, along with your PIN and any decoy. Only a backup would bring them back.',
-      action: 'Erase',
+      title: t`Erase all data?`,
+      message: t`Every activity, contact and photo will be erased from this device, along with your PIN and any decoy. Only a backup would bring them back.`,
+      action: t`Erase`,
       destructive: true,
     });
-    const owner = sure && (await askOwner('Enter your PIN to erase everything. This cannot be undone.'));
+    const owner = sure && (await askOwner(t`Enter your PIN to erase everything. This cannot be undone.`));
     if (owner) await attempt(owner.erase);
   }
 
   return (
     <Group>
-      <Row title="Erase all data" icon={Trash} color="danger" trailing={null} onPress={erase} />
+      <Row title={t`Erase all data`} icon={Trash} color="danger" trailing={null} onPress={erase} />
     </Group>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { explain } from '@/wording/problems';
 import { Button } from '@/ui/Button';
@@ -8,11 +9,11 @@ import { Welcome } from './Welcome';
 
 export function FailedScreen(): ReactNode {
   const lock = useLock();
-  const cause = useLockState((state) => state.name === 'failed' && explain(state.error));
+  const cause = useLockState((state) => (state.name === 'failed' ? explain(state.error) : ''));
   const { run: submit, busy } = useJob();
   return (
-    <Screen footer={<Button label="Try again" busy={busy} onPress={() => submit(lock.start)} />}>
-      <Welcome title="Diary could not start" message={`${cause} Nothing has been changed.`} />
+    <Screen footer={<Button label={t`Try again`} busy={busy} onPress={() => submit(lock.start)} />}>
+      <Welcome title={t`Diary could not start`} message={t`${cause} Nothing has been changed.`} />
     </Screen>
   );
 }

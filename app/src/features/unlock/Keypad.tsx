@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Backspace from 'lucide-react-native/icons/delete';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
@@ -28,7 +29,7 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
     </Touchable>
   );
   return (
-    <View role="group" aria-label="Keypad" style={styles.pad}>
+    <View role="group" aria-label={t`Keypad`} style={styles.pad}>
       {ROWS.map((row) => (
         <View key={row} style={styles.row}>
           {[...row].map(key)}
@@ -37,7 +38,7 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
       <View style={styles.row}>
         {onBiometrics ? (
           <IconButton
-            label="Use face or fingerprint"
+            label={t`Use face or fingerprint`}
             icon={Fingerprint}
             onPress={onBiometrics}
             style={size}
@@ -46,7 +47,7 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
           <View style={size} />
         )}
         {key('0')}
-        <IconButton label="Backspace" icon={Backspace} color="muted" onPress={onBackspace} style={size} />
+        <IconButton label={t`Backspace`} icon={Backspace} color="muted" onPress={onBackspace} style={size} />
       </View>
     </View>
   );

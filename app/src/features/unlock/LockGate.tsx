@@ -1,28 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { ComponentType, ReactNode } from 'react';
-import { createJournal, openJournal } from '@/journal/journal';
+import { ErrorBoundary } from 'react-error-boundary';
 import type { Journal } from '@/journal/journal';
-import { createLock } from '@/lock/lock';
-import type { Lock } from '@/lock/lock';
 import type { Stage } from '@/lock/state';
-import { sweepCache } from '@/platform/cache/cache';
-import { storage } from '@/platform/database/storage';
-import { keystore } from '@/platform/keystore/keystore';
-import { loadFirstScreen } from '@/platform/screens/screens';
+import { keepAddressAtHome } from '@/platform/privacy/address';
+import { UseDetector } from '@/platform/privacy/UseDetector';
+import { openJournalOf, useLock, useLockState } from '@/toolkit/useLock';
 import { UiProvider } from '@/ui/UiProvider';
 import { Cover } from './Cover';
+import { CrashScreen } from './CrashScreen';
 import { FailedScreen } from './FailedScreen';
 import { FirstRunScreen } from './FirstRunScreen';
-import { ForgetHistory } from './ForgetHistory';
 import { LockScreen } from './LockScreen';
+import { PassphraseScreen } from './PassphraseScreen';
 import { StrandedScreen } from './StrandedScreen';
-import { UseDetector } from '@/platform/privacy/UseDetector';
-import { LockContext, useLockState } from '@/toolkit/useLock';
-import { PinRequestContext } from '@/parts/pin/usePinCheck';
-import type { PinRequest } from '@/parts/pin/usePinCheck';
 import { usePresence } from './usePresence';
 
 interface Props {
+  /** At each touch or key. */
+  onUse: () => void;
   /** Mounted only while a journal is open, and afresh each time. */
   children: (journal: Journal) => ReactNode;
 }
@@ -33,49 +29,32 @@ const SCREENS: Record<Exclude<Stage<Journal>['name'], 'open'>, ComponentType> = 
   stranded: StrandedScreen,
   firstRun: FirstRunScreen,
   locked: LockScreen,
+  passphrase: PassphraseScreen,
 };
 
-const clock = { wallMs: () => Date.now(), monotonicMs: () => performance.now() };
-
-const openBesideScreen: typeof openJournal = async (...where) =>
-  (await Promise.all([openJournal(...where), loadFirstScreen()]))[0];
-
-const newLock = (): Lock<Journal> =>
-  createLock({ clock, storage, keystore, createJournal, openJournal: openBesideScreen, sweepCache });
-
-function Unlocked({ children }: { children: ReactNode }): ReactNode {
-  return <PinRequestContext value={useState<PinRequest | null>(null)}>{children}</PinRequestContext>;
-}
-
-function Stages({ children }: Props): ReactNode {
+/** Shows the open journal, or the screen that stands in front of it. */
+export function LockGate({ onUse, children }: Props): ReactNode {
+  const lock = useLock();
   const name = useLockState((state) => state.name);
-  const journal = useLockState((state) => (state.name === 'open' ? state.journal : null));
+  const journal = useLockState(openJournalOf);
   const active = usePresence();
   const Screen = name !== 'open' && SCREENS[name];
+  const noteUse = useCallback(() => {
+    lock.noteUse();
+    onUse();
+  }, [lock, onUse]);
+  useEffect(() => (journal ? undefined : keepAddressAtHome()), [journal]);
 
   // These screens follow the system's theme: a journal's own choice would tell which was last open.
   return (
-    <UiProvider>
-      {journal && <Unlocked>{children(journal)}</Unlocked>}
-      {Screen && <Screen />}
-      {name !== 'open' && name !== 'starting' && <ForgetHistory />}
-      {!active && <Cover />}
-    </UiProvider>
-  );
-}
-
-/** Stands in front of every route. */
-export function LockGate({ children }: Props): ReactNode {
-  const [lock] = useState(newLock);
-  useEffect(() => {
-    void lock.start();
-    return () => void lock.stop().catch(() => undefined);
-  }, [lock]);
-  return (
-    <LockContext value={lock}>
-      <UseDetector onUse={lock.noteUse}>
-        <Stages>{children}</Stages>
-      </UseDetector>
-    </LockContext>
+    <UseDetector onUse={noteUse}>
+      <UiProvider>
+        <ErrorBoundary key={name} FallbackComponent={CrashScreen}>
+          {journal && children(journal)}
+          {Screen && <Screen />}
+        </ErrorBoundary>
+        {!active && <Cover />}
+      </UiProvider>
+    </UseDetector>
   );
 }

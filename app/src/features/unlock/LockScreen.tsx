@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import type { TextInput } from 'react-native';
-import { LONGEST_PIN, plainDigits } from '@/lock/pin';
+import { plainDigits } from '@/lock/pin';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
@@ -11,7 +12,7 @@ import { Input } from '@/ui/TextField';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, typeScale } from '@/ui/tokens';
 import { useAnnounced } from '@/ui/useAnnounced';
-import { ForgotPin } from './ForgotPin';
+import { ForgottenKey } from './ForgottenKey';
 import { Keypad } from './Keypad';
 import { SECRET_INPUT } from '@/parts/pin/PinField';
 import { useLock, useLockState } from '@/toolkit/useLock';
@@ -20,7 +21,10 @@ import { WaitNotice } from '@/parts/pin/WaitNotice';
 import { Welcome } from './Welcome';
 
 const warning = (tries: number): string =>
-  `Warning: all data will be erased after ${tries} more wrong ${tries === 1 ? 'PIN' : 'PINs'}.`;
+  plural(tries, {
+    one: 'Warning: all data will be erased after # more wrong PIN.',
+    other: 'Warning: all data will be erased after # more wrong PINs.',
+  });
 
 /** It never submits by itself, which would tell the PIN's length. */
 export function LockScreen(): ReactNode {
@@ -49,20 +53,23 @@ export function LockScreen(): ReactNode {
     input.current?.focus();
   }
 
-  const unlock = (): Promise<void> =>
-    submit(() => {
+  function unlock(): void {
+    // The second half of a double tap finds the field emptied, and must not replace the answer to the first.
+    if (pin === '' && (failure || waiting)) return;
+    void submit(() => {
       edit(() => '');
       return lock.unlock(pin);
     });
+  }
 
   return (
     <Screen>
       <View style={styles.column}>
         <View style={styles.top}>
-          <Welcome title="Enter your PIN" />
+          <Welcome title={t`Enter your PIN`} />
           <Input
             ref={input}
-            label="PIN"
+            label={t`PIN`}
             {...SECRET_INPUT}
             // The keypad below stands in for the system's.
             inputMode="none"
@@ -86,13 +93,16 @@ export function LockScreen(): ReactNode {
           </View>
         </View>
         <Keypad
-          onDigit={(digit) => edit((before) => (before + digit).slice(0, LONGEST_PIN))}
+          onDigit={(digit) => edit((before) => before + digit)}
           onBackspace={() => edit((before) => before.slice(0, -1))}
           onBiometrics={biometrics ? () => submit(lock.unlockByBiometrics) : undefined}
         />
         <View style={styles.actions}>
-          <Button label="Unlock" look={waiting ? 'neutral' : 'primary'} busy={busy} onPress={unlock} />
-          <ForgotPin />
+          <Button label={t`Unlock`} look={waiting ? 'neutral' : 'primary'} busy={busy} onPress={unlock} />
+          <ForgottenKey
+            label={t`Forgot PIN?`}
+            why={t`Your PIN is the key to your journal, so nobody can reset it.`}
+          />
         </View>
       </View>
     </Screen>

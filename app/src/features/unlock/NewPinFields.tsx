@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import type { MaybeProblem } from '@/domain/failure';
 import { checkPin, checkPinRepeat } from '@/lock/pin';
 import type { FieldProps } from '@/ui/Field';
 import { PinField } from '@/parts/pin/PinField';
@@ -18,10 +17,15 @@ interface TypedTwice {
   check: () => boolean;
 }
 
-export function useNewPin(): TypedTwice {
-  const [pin, setPin] = useState('');
+/** `onChange` is told when the PIN changes, so that a refusal of the last one can go. */
+export function useNewPin(onChange: () => void): TypedTwice {
+  const [pin, keepPin] = useState('');
   const [repeat, setRepeat] = useState('');
   const [tried, setTried] = useState(false);
+  function setPin(typed: string): void {
+    keepPin(typed);
+    onChange();
+  }
   function check(): boolean {
     setTried(true);
     return !checkPin(pin) && !checkPinRepeat(repeat, pin);
@@ -30,21 +34,22 @@ export function useNewPin(): TypedTwice {
 }
 
 interface Props extends Omit<FieldProps, 'problem'> {
+  repeatLabel: string;
   typed: TypedTwice;
   /** Why a PIN that looked fine was not taken. */
-  refusal?: MaybeProblem;
+  refusal?: string;
   autoFocus?: boolean;
   onSubmit: () => void;
 }
 
-export function NewPinFields({ typed, refusal, onSubmit, ...first }: Props): ReactNode {
+export function NewPinFields({ repeatLabel, typed, refusal, onSubmit, ...first }: Props): ReactNode {
   const { pin, repeat, tried } = typed;
   const repeatInput = useRef<TextInput>(null);
   return (
     <>
       <PinField
         {...first}
-        problem={tried ? say(checkPin(pin) ?? refusal) : undefined}
+        problem={tried ? (say(checkPin(pin)) ?? refusal) : undefined}
         value={pin}
         onChangeText={typed.setPin}
         onSubmitEditing={() => repeatInput.current?.focus()}
@@ -53,7 +58,7 @@ export function NewPinFields({ typed, refusal, onSubmit, ...first }: Props): Rea
       />
       <PinField
         ref={repeatInput}
-        label="Confirm PIN"
+        label={repeatLabel}
         problem={tried ? say(checkPinRepeat(repeat, pin)) : undefined}
         value={repeat}
         onChangeText={typed.setRepeat}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
@@ -8,14 +9,14 @@ import { WaitNotice } from '@/parts/pin/WaitNotice';
 
 export interface NewPin {
   title: string;
-  message: string;
+  paragraphs: string[];
   label: string;
   save: (pin: string) => Promise<void>;
 }
 
 function NewPinForm({ label, save }: Pick<NewPin, 'label' | 'save'>): ReactNode {
-  const { run: submit, busy, failure } = useJob();
-  const typed = useNewPin();
+  const { run: submit, busy, failure, clearFailure } = useJob();
+  const typed = useNewPin(clearFailure);
 
   function send(): void {
     if (typed.check()) void submit(() => save(typed.pin));
@@ -25,27 +26,32 @@ function NewPinForm({ label, save }: Pick<NewPin, 'label' | 'save'>): ReactNode 
     <>
       <NewPinFields
         label={label}
+        repeatLabel={t`Confirm PIN`}
         autoFocus
-        hint="4 to 8 digits."
+        hint={t`4 to 8 digits.`}
         typed={typed}
         refusal={failure}
         onSubmit={send}
       />
       <WaitNotice />
-      <Button label="Save" busy={busy} onPress={send} />
+      <Button label={t`Save`} busy={busy} onPress={send} />
     </>
   );
 }
 
 export function NewPinSheet({
   title,
-  message,
+  paragraphs,
   onClose,
   ...form
 }: NewPin & { onClose: () => void }): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text color="muted">{message}</Text>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="detail" color="muted">
+          {paragraph}
+        </Text>
+      ))}
       <NewPinForm {...form} />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
@@ -17,9 +18,9 @@ export function StrandedScreen(): ReactNode {
 
   async function startOver(): Promise<boolean> {
     const sure = await confirm({
-      title: 'Delete the unreadable copy?',
-      message: 'Only the copy on this device goes. Your old device and your backup files are not touched.',
-      action: 'Delete and continue',
+      title: t`Delete the unreadable copy?`,
+      message: t`Only the copy on this device goes. Your old device and your backup files are not touched.`,
+      action: t`Delete and continue`,
       destructive: true,
     });
     if (sure) await submit(lock.startOver);
@@ -31,15 +32,15 @@ export function StrandedScreen(): ReactNode {
       footer={
         <>
           {failure ? <Notice problem>{failure}</Notice> : null}
-          <Button label="Restore" onPress={() => chooseBackup(startOver)} />
-          <Button label="Start over" look="secondary" onPress={startOver} />
-          <Button label="Try again" look="plain" busy={busy} onPress={() => submit(lock.start)} />
+          <Button label={t`Restore`} onPress={() => chooseBackup(startOver)} />
+          <Button label={t`Start over`} look="secondary" onPress={startOver} />
+          <Button label={t`Try again`} look="plain" busy={busy} onPress={() => submit(lock.start)} />
         </>
       }
     >
       <Welcome
-        title="This journal’s key is not here"
-        message="A journal opens only on the device where it was made, and this one was copied from another or has lost its key. To bring your entries here, make a backup in Settings on the old device, then restore it on this one."
+        title={t`This journal’s key is not here`}
+        message={t`A journal opens only on the device where it was made, and this one was copied from another or has lost its key. To bring your entries here, make a backup in Settings on the old device, then restore it on this one.`}
       />
     </Screen>
   );

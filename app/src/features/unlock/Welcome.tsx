@@ -4,11 +4,18 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Mark } from './Mark';
 
+interface Props {
+  /** In place of the app's icon. */
+  picture?: ReactNode;
+  title: string;
+  message?: string;
+}
+
 /** The head of a screen that stands in front of the journal. */
-export function Welcome({ title, message }: { title: string; message?: string }): ReactNode {
+export function Welcome({ picture = <Mark />, title, message }: Props): ReactNode {
   return (
     <View style={styles.head}>
-      <Mark />
+      {picture}
       <Text variant="title" heading={1} centered style={styles.title}>
         {title}
       </Text>

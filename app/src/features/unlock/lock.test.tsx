@@ -105,7 +105,8 @@ test('Acceptance 11: Decoy vault', async () => {
   await screen.findByText('Sam');
   expect(everythingShown()).not.toMatch('Robin');
 
-  await restartApp({ url: '/people' });
+  await press('People', 'tab');
+  await restartApp();
   await lockScreen();
   expect(everythingShown()).not.toMatch(/Sam|People/);
   await unlock();

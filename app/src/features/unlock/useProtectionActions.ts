@@ -1,11 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { FAIL_SAFE_AT } from '@/lock/keyring';
 import type { Owner } from '@/lock/owner';
+import { useOwner } from '@/parts/pin/usePinCheck';
+import { useAttempt } from '@/toolkit/useAttempt';
+import { useLock, useProtection } from '@/toolkit/useLock';
 import { useConfirm } from '@/ui/confirm';
 import { useToast } from '@/ui/toast';
-import { useAttempt } from '@/toolkit/useAttempt';
+import { wayBackFromDecoy, whatADecoyIs } from './decoyWords';
 import type { NewPin } from './NewPinSheet';
-import { useLock, useLockState } from '@/toolkit/useLock';
-import { useOwner } from '@/parts/pin/usePinCheck';
 
 interface ProtectionActions {
   changePin(): Promise<void>;
@@ -18,67 +20,75 @@ interface ProtectionActions {
 /** The questions that stand before each change to the lock. */
 export function useProtectionActions(showSheet: (sheet: NewPin | null) => void): ProtectionActions {
   const lock = useLock();
-  const biometrics = useLockState((state) => state.name === 'open' && state.protection.biometrics);
+  const biometrics = useProtection()?.biometrics;
   const askOwner = useOwner();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const toast = useToast();
 
   async function asOwner(reason: string, work: (owner: Owner) => unknown): Promise<void> {
-    const owner = await askOwner(`Enter your PIN to ${reason}.`);
+    const owner = await askOwner(reason);
     if (owner) await attempt(async () => work(owner));
   }
 
-  function askNewPin(sheet: NewPin, message: string): void {
+  function askNewPin(sheet: NewPin, done: string): void {
     async function save(pin: string): Promise<void> {
       await sheet.save(pin);
       showSheet(null);
-      toast({ message });
+      toast({ message: done });
     }
     showSheet({ ...sheet, save });
   }
 
   return {
     changePin: () =>
-      asOwner('change it', ({ changePin: save }) => {
-        const message = 'If you forget it, nobody can reset it.';
-        askNewPin({ title: 'Change PIN', message, label: 'New PIN', save }, 'PIN changed');
+      asOwner(t`Enter your PIN to change it.`, ({ changePin: save }) => {
+        const paragraphs = [t`If you forget it, nobody can reset it.`];
+        askNewPin({ title: t`Change PIN`, paragraphs, label: t`New PIN`, save }, t`PIN changed`);
       }),
 
     setDecoy: () =>
-      asOwner('set a decoy', ({ setDecoy: save }) => {
-        const loses = biometrics ? ' Face or fingerprint unlock is turned off while you have one.' : '';
-        const message = `It opens a separate, empty journal that looks like the only one.${loses}`;
-        askNewPin({ title: 'Set decoy PIN', message, label: 'Decoy PIN', save }, 'Decoy PIN set');
+      asOwner(t`Enter your PIN to set a decoy.`, ({ setDecoy: save }) => {
+        const paragraphs = [whatADecoyIs(), wayBackFromDecoy()];
+        if (biometrics) paragraphs.push(t`Face or fingerprint unlock is turned off while you have a decoy.`);
+        askNewPin({ title: t`Set decoy PIN`, paragraphs, label: t`Decoy PIN`, save }, t`Decoy PIN set`);
       }),
 
     async clearDecoy() {
       const sure = await confirm({
-        title: 'Clear the decoy PIN?',
-        message: 'The decoy journal and everything in it will be erased. This journal stays as it is.',
-        action: 'Clear decoy',
+        title: t`Clear the decoy PIN?`,
+        message: t`The decoy journal and everything in it will be erased. This journal stays as it is.`,
+        action: t`Clear decoy`,
         destructive: true,
       });
       if (!sure) return;
-      await asOwner('clear the decoy', async (owner) => {
+      await asOwner(t`Enter your PIN to clear the decoy.`, async (owner) => {
         await owner.clearDecoy();
-        toast({ message: 'Decoy PIN cleared' });
+        toast({ message: t`Decoy PIN cleared` });
       });
     },
 
     async setFailSafe(on) {
       const question = {
-        title: 'Turn on fail-safe erase?',
-        message: `Anyone holding this device could then destroy your journal, by entering ${FAIL_SAFE_AT} wrong PINs in a row. Only a backup would bring it back.`,
-        action: 'Turn on',
+        title: t`Turn on fail-safe erase?`,
+        message: plural(FAIL_SAFE_AT, {
+          one: 'Anyone holding this device could then destroy your journal, by entering # wrong PIN. Only a backup would bring it back.',
+          other:
+            'Anyone holding this device could then destroy your journal, by entering # wrong PINs in a row. Only a backup would bring it back.',
+        }),
+        action: t`Turn on`,
         destructive: true,
       };
       if (on && !(await confirm(question))) return;
-      await asOwner(`turn the fail-safe ${on ? 'on' : 'off'}`, (owner) => owner.setFailSafe(on));
+      const reason = on
+        ? t`Enter your PIN to turn the fail-safe on.`
+        : t`Enter your PIN to turn the fail-safe off.`;
+      await asOwner(reason, (owner) => owner.setFailSafe(on));
     },
 
     async setBiometrics(on) {
-      if (on) await asOwner('allow a face or fingerprint', (owner) => owner.enableBiometrics());
+      if (on)
+        await asOwner(t`Enter your PIN to allow a face or fingerprint.`, (owner) => owner.enableBiometrics());
       else await attempt(lock.disableBiometrics);
     },
   };

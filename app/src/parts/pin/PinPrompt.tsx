@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { use, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Owner } from '@/lock/owner';
@@ -12,27 +13,33 @@ import { WaitNotice } from './WaitNotice';
 
 function PinForm({ onProved }: { onProved: (owner: Owner) => void }): ReactNode {
   const lock = useLock();
-  const { run: submit, busy, failure } = useJob();
+  const { run: submit, busy, failure, clearFailure } = useJob();
   const [pin, setPin] = useState('');
-  const check = (): Promise<void> =>
-    submit(async () => {
+  function check(): void {
+    // The second half of a double tap finds the field emptied, and must not replace the answer to the first.
+    if (pin === '' && failure) return;
+    void submit(async () => {
       setPin('');
       onProved(await lock.confirm(pin));
     });
+  }
   return (
     <>
       <PinField
-        label="PIN"
+        label={t`PIN`}
         autoFocus
         submitBehavior="submit"
         blurOnSubmit={false}
         problem={failure}
         value={pin}
-        onChangeText={setPin}
+        onChangeText={(typed) => {
+          setPin(typed);
+          clearFailure();
+        }}
         onSubmitEditing={check}
       />
       <WaitNotice />
-      <Button label="Continue" busy={busy} onPress={check} />
+      <Button label={t`Continue`} busy={busy} onPress={check} />
     </>
   );
 }
@@ -46,7 +53,7 @@ export function PinPrompt(): ReactNode {
     request.answer(owner);
   };
   return (
-    <Sheet title="Is it you?" onClose={() => close(null)}>
+    <Sheet title={t`Is it you?`} onClose={() => close(null)}>
       <Text color="muted">{request.reason}</Text>
       <PinForm onProved={close} />
     </Sheet>

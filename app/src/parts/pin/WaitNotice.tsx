@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { waitMessage } from '@/lock/wait';
+import { waitMessage } from '@/wording/lock';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -21,7 +22,7 @@ export function WaitNotice(): ReactNode {
           {waitMessage(seconds)}
         </Text>
         <Text variant="caption" color="muted">
-          It counts down only while Diary is open.
+          {t`It counts down only while Diary is open.`}
         </Text>
       </View>
     </View>

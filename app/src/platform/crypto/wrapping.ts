@@ -43,3 +43,15 @@ export function unwrap(key: CryptoKey, wrapped: string, label: string): Promise<
     () => null,
   );
 }
+
+/** A key for one purpose, from a random secret that also serves another. */
+export const keyFor = (purpose: string, secret: string): Promise<CryptoKey> =>
+  keyFromPin(secret, toHex(utf8(purpose)), 1);
+
+export const wrapText = (key: CryptoKey, text: string, label: string): Promise<string> =>
+  wrap(key, toHex(utf8(text)), label);
+
+export async function unwrapText(key: CryptoKey, wrapped: string, label: string): Promise<string | null> {
+  const hex = await unwrap(key, wrapped, label);
+  return hex === null ? null : new TextDecoder().decode(fromHex(hex));
+}

@@ -20,7 +20,7 @@ const LONG_WRITE_MS = 1000;
 
 /** Opens a database, and runs the calls made to it one at a time. `vet` may refuse it before anything is written. */
 export async function connect(
-  storage: Storage,
+  storage: Pick<Storage, 'open'>,
   folder: string,
   key: DatabaseKey,
   vet?: (sql: Sql) => Promise<unknown>,

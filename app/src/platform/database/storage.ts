@@ -45,6 +45,10 @@ export async function openPhoneDriver(directory: Directory, name: string, key: D
   }
 }
 
+/** Gone when it is closed. It touches no file, and so needs no key. */
+export const openInMemory = async (): Promise<Driver> =>
+  driverFor(await openDatabaseAsync(':memory:', { useNewConnection: true }));
+
 export const storage: Storage = {
   open: (folder, key) => openPhoneDriver(directoryOf(folder), DATABASE_FILE, key),
   exists: async (folder) => new File(directoryOf(folder), DATABASE_FILE).exists,

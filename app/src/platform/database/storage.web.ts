@@ -1,7 +1,8 @@
 import { Refusal } from '@/domain/failure';
 import { DATABASE_FILE } from './driver';
-import type { Storage } from './driver';
-import { openInWorker } from './workerDriver';
+import type { Driver, Storage } from './driver';
+import { askToKeepStorage } from './eviction.web';
+import { openInWorker, prepareWorker } from './workerDriver';
 
 /** Long enough for the page before a reload to let go. */
 const TAB_WAIT_MS = 2000;
@@ -16,24 +17,36 @@ function claimStorage(): Promise<void> {
   claim ??= new Promise<void>((resolve, reject) => {
     const hold = (): Promise<never> => {
       resolve();
-      // Asks the browser not to evict the journal when space runs low. Some ask the user, so don't wait.
-      void navigator.storage.persist();
+      askToKeepStorage();
       return new Promise(() => undefined);
     };
     navigator.locks.request('storage', { signal: AbortSignal.timeout(TAB_WAIT_MS) }, hold).catch(() => {
       claim = undefined;
-      reject(new Refusal('Diary is open in another tab or window. Close that one, then try again.'));
+      reject(new Refusal({ code: 'openInAnotherTab' }));
     });
   });
   return claim;
 }
 
+const hasAllThatItTakes = (): boolean =>
+  [
+    navigator.storage?.getDirectory,
+    navigator.locks,
+    window.AbortSignal?.timeout,
+    window.indexedDB,
+    window.Worker,
+    window.WebAssembly,
+  ].every(Boolean);
+
 export async function root(): Promise<FileSystemDirectoryHandle> {
-  if (!window.isSecureContext) {
-    throw new Refusal('A browser stores a journal only for a page on https or on this computer.');
-  }
+  if (!window.isSecureContext) throw new Refusal({ code: 'insecurePage' });
+  if (!hasAllThatItTakes()) throw new Refusal({ code: 'noBrowserStorage' });
+  prepareWorker();
   await claimStorage();
-  return navigator.storage.getDirectory();
+  // A private window has the function, and refuses.
+  return navigator.storage.getDirectory().catch(() => {
+    throw new Refusal({ code: 'noBrowserStorage' });
+  });
 }
 
 /** False when what `work` looked for is not there. */
@@ -46,6 +59,9 @@ export async function found(work: () => Promise<unknown>): Promise<boolean> {
     throw error;
   }
 }
+
+/** Gone when it is closed. It touches no file, and so needs no key. */
+export const openInMemory = (): Promise<Driver> => openInWorker();
 
 export const storage: Storage = {
   async open(folder, key) {

@@ -2,6 +2,7 @@ import { Factory, SQLITE_IOERR, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import loadModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import { OPFSCoopSyncVFS } from '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js';
 import { keyPragma, SQLCIPHER_PRAGMAS } from './driver';
+import { untilFree } from './heldFiles';
 import type { DatabaseKey, Row, SqlValue, Statement } from './driver';
 
 export type Methods = typeof methods;
@@ -41,9 +42,13 @@ async function load(): Promise<void> {
 
 const methods = {
   async open(path: string, key: DatabaseKey): Promise<void> {
+    await untilFree(path);
     database = await sqlite.open_v2(path);
     // With no shared memory in a browser, a write-ahead log needs the exclusive mode.
     await methods.exec(`${SQLCIPHER_PRAGMAS}; ${keyPragma(key)}; pragma locking_mode = exclusive`);
+  },
+  async openInMemory(): Promise<void> {
+    database = await sqlite.open_v2(':memory:');
   },
   async all(sql: string, args: readonly SqlValue[]): Promise<Row[]> {
     const rows: Row[] = [];

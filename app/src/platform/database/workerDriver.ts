@@ -41,22 +41,26 @@ function startWorker(): Remote {
 /** Started ahead of need, so that unlocking does not wait for SQLite to load. */
 let spare: Remote | undefined;
 
-/** Each database has a worker of its own, so closing it frees the memory that held its key and pages. */
-export async function openInWorker(path: string, key: DatabaseKey): Promise<Driver> {
+export function prepareWorker(): void {
+  spare ??= startWorker();
+}
+
+/** With no path, the database is in memory. Each has a worker of its own, so closing it frees the memory that held its key and pages. */
+export async function openInWorker(...where: [path: string, key: DatabaseKey] | []): Promise<Driver> {
   const remote = spare && !spare.stopped() ? spare : startWorker();
   spare = undefined;
   const close = (): Promise<unknown> =>
     remote.call('close').finally(() => {
       remote.stop('the database is closed');
-      spare ??= startWorker();
+      prepareWorker();
     });
   try {
-    await remote.call('open', path, key);
+    await (where.length === 0 ? remote.call('openInMemory') : remote.call('open', ...where));
   } catch (error) {
     await close().catch(() => undefined);
     throw error;
   }
-  spare ??= startWorker();
+  prepareWorker();
   return {
     keepsOrder: true,
     all: <T>(sql: string, args: readonly SqlValue[] = []) => remote.call('all', sql, args) as Promise<T[]>,

@@ -17,26 +17,29 @@ function secretNamed(name: string, extra: SecureStore.SecureStoreOptions = {}): 
   };
 }
 
-const biometric = secretNamed('biometric', {
-  requireAuthentication: true,
-  authenticationPrompt: 'Unlock Diary',
-});
+export const SECRET_LIES_BESIDE_JOURNAL: boolean = false;
 
-/** The Keychain on an iPhone, the Keystore on Android. */
-export const keystore: Keystore = {
-  device: secretNamed('device'),
-  // Some Android phones report their own fingerprint prompt as leaving the app.
-  biometric: {
-    read: () => duringSystemScreen(biometric.read),
-    write: (value) =>
-      duringSystemScreen(async () => {
-        // Updating would keep the old item's binding to the faces enrolled back then.
-        await biometric.remove();
-        await biometric.write(value);
-        // Android asks for a finger to write. An iPhone asks only to read.
-        if (Platform.OS === 'ios') await biometric.read();
-      }),
-    remove: biometric.remove,
-  },
-  hasBiometrics: () => SecureStore.canUseBiometricAuthentication(),
-};
+export const hasBiometrics = (): boolean => SecureStore.canUseBiometricAuthentication();
+
+/** The Keychain on an iPhone, the Keystore on Android. `prompt` gives the title of the system's dialog. */
+export function createKeystore(prompt: () => string): Keystore {
+  const biometric = (): Secret =>
+    secretNamed('biometric', { requireAuthentication: true, authenticationPrompt: prompt() });
+  return {
+    device: secretNamed('device'),
+    // Some Android phones report their own fingerprint prompt as leaving the app.
+    biometric: {
+      read: () => duringSystemScreen(biometric().read),
+      write: (value) =>
+        duringSystemScreen(async () => {
+          const secret = biometric();
+          // Updating would keep the old item's binding to the faces enrolled back then.
+          await secret.remove();
+          await secret.write(value);
+          // Android asks for a finger to write. An iPhone asks only to read.
+          if (Platform.OS === 'ios') await secret.read();
+        }),
+      remove: () => biometric().remove(),
+    },
+  };
+}

@@ -19,8 +19,12 @@ function inStore<T>(mode: IDBTransactionMode, act: (store: IDBObjectStore) => ID
   });
 }
 
-/** A browser has no keychain, so the secret lies in the origin's storage, and nothing is bound to a face. */
-export const keystore: Keystore = {
+/** A browser has no keychain, so the secret is in the origin's storage. A passphrase makes up for that. */
+export const SECRET_LIES_BESIDE_JOURNAL = true;
+
+export const hasBiometrics = (): boolean => false;
+
+export const createKeystore = (): Keystore => ({
   device: {
     read: async () => (await inStore<string | undefined>('readonly', (store) => store.get(NAME))) ?? null,
     write: async (value) => void (await inStore('readwrite', (store) => store.put(value, NAME))),
@@ -31,5 +35,4 @@ export const keystore: Keystore = {
     write: () => Promise.reject(new Error('A browser has no face or fingerprint unlock')),
     remove: async () => {},
   },
-  hasBiometrics: () => false,
-};
+});

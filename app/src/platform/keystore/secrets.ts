@@ -11,5 +11,4 @@ export interface Keystore {
   device: Secret;
   /** Given up only to a face or finger that was enrolled when it was written. Lost when that set changes. */
   biometric: Secret;
-  hasBiometrics(): boolean;
 }

@@ -1,0 +1,49 @@
+import { t } from '@lingui/core/macro';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLock } from '@/toolkit/useLock';
+import { HeaderButton } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { COLUMN, space } from '@/ui/tokens';
+
+/** Marks every screen of the example journal, and holds the way out. */
+export function ExampleFrame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { lockNow } = useLock();
+  const insets = useSafeAreaInsets();
+  const beneathBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  return (
+    <>
+      <View
+        role="banner"
+        style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
+        <View style={styles.column}>
+          <Text variant="detail" style={styles.message}>
+            {t`Made-up example. Nothing is kept.`}
+          </Text>
+          <HeaderButton
+            label={t({ message: 'Leave', comment: 'Leaves the example journal' })}
+            onPress={lockNow}
+          />
+        </View>
+      </View>
+      <SafeAreaInsetsContext value={beneathBar}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { alignItems: 'center', backgroundColor: colors.accentTint },
+  column: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: COLUMN,
+    paddingRight: space.xs,
+  },
+  message: { flex: 1, paddingLeft: space.lg, paddingVertical: space.xs },
+}));

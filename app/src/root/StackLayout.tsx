@@ -1,0 +1,79 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useWaitingBackup } from '@/features/backup/chosenBackup';
+import { ExampleFrame } from '@/features/unlock/ExampleFrame';
+import { StoppedByLock } from '@/features/unlock/StoppedByLock';
+import type { Journal } from '@/journal/journal';
+import { PinPrompt } from '@/parts/pin/PinPrompt';
+import { PinRequestContext } from '@/parts/pin/usePinCheck';
+import type { PinRequest } from '@/parts/pin/usePinCheck';
+import { isEditorRoute, routes } from '@/toolkit/routes';
+import { useJournal, usePreferences } from '@/toolkit/useJournal';
+import { useIsExample } from '@/toolkit/useLock';
+import { useColors } from '@/ui/theme';
+import { UiProvider } from '@/ui/UiProvider';
+
+// A browser's Back to a page from before the unlock mounts this layout again, and so does recovering from an error.
+const resumed = new WeakSet<Journal>();
+let anyResumed = false;
+
+/** Opens again the editors that held something at the last lock or crash. */
+function useResumedWork(): void {
+  const journal = useJournal();
+  useEffect(() => {
+    if (resumed.has(journal)) return;
+    // Work that ended after the last lock may have left a step in the router's queue, meant for another journal.
+    if (anyResumed) router.dismissTo(routes.home);
+    resumed.add(journal);
+    anyResumed = true;
+    for (const route of journal.drafts.routes().filter(isEditorRoute)) router.push(route);
+  }, [journal]);
+}
+
+function WaitingBackup(): ReactNode {
+  useWaitingBackup();
+  return null;
+}
+
+function Screens(): ReactNode {
+  useResumedWork();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a drag across a chart would else go back, as one from the edge does.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: useColors().ground },
+      }}
+    />
+  );
+}
+
+function PinRequests({ children }: { children: ReactNode }): ReactNode {
+  return <PinRequestContext value={useState<PinRequest | null>(null)}>{children}</PinRequestContext>;
+}
+
+/** The open journal's theme and dialogs, around the stack of its screens. */
+export function StackLayout(): ReactNode {
+  const { appearance } = usePreferences();
+  const isExample = useIsExample();
+  return (
+    <PinRequests>
+      <UiProvider appearance={appearance}>
+        {isExample ? (
+          <ExampleFrame>
+            <Screens />
+          </ExampleFrame>
+        ) : (
+          <>
+            <Screens />
+            <WaitingBackup />
+          </>
+        )}
+        <PinPrompt />
+        <StoppedByLock />
+      </UiProvider>
+    </PinRequests>
+  );
+}
