@@ -32,7 +32,7 @@ export function Differences({ differences, preferred, disabled, onChange }: Prop
   return (
     <Group title={t`Different in the backup`}>
       <Text variant="detail" color="muted" style={styles.help}>
-        {t`These stay as they are here. Tick any that you want as the backup has it.`}
+        {t`These stay as they are here. Tick any to take the backup’s version, shown after the arrow.`}
       </Text>
       {shown.map((difference) => (
         <ChoiceRow

@@ -60,7 +60,7 @@ export function NewPassphrase({ draft, onChange, tried, busy, onSubmit }: Props)
         />
         <ChoiceRow
           role="switch"
-          title={t`Keep it in this journal`}
+          title={t`Keep the passphrase in this journal`}
           detail={t`The next backup then takes only your PIN.`}
           checked={keepsPassphrase}
           disabled={busy}

@@ -100,7 +100,7 @@ test('[platform] a backup counts only once it was kept, and its passphrase may s
   await fill('PIN', PIN);
   await fill('Passphrase', PASSPHRASE);
   await fill('Confirm passphrase', PASSPHRASE);
-  await press(/Keep it in this journal/, 'switch');
+  await press(/Keep the passphrase/, 'switch');
   device.picksFolder = false;
   await press('Save');
   await screen.findByText('The backup is not saved yet');

@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
-import type { RatingValues, Status } from '@/domain/records';
+import type { RatingValues } from '@/domain/records';
 import type { Difference, Shown } from '@/journal/merge/differences';
 import { formatBirthday, formatDay, formatTime } from '@/ui/dates';
 import { answerName, durationOf, kindName, scoreName, whoOf } from '@/wording/activities';
 import { infectionName, methodName, resultName } from '@/wording/health';
 import { formatNumber } from '@/wording/numbers';
+import { flagName } from '@/parts/person/flags';
+import { statusName } from '@/parts/person/statusOptions';
 
 type Table = Difference['table'];
 
@@ -32,9 +34,6 @@ const ratingOf = (rating: RatingValues): string =>
     rating.note,
   ]);
 
-const statusName = (status: Status): string =>
-  ({ active: t`Active`, paused: t`Paused`, ended: t`Ended` })[status];
-
 /** A field that has no line here is told of as "other details". */
 const LINES: { [T in Table]: () => Line<T>[] } = {
   contacts: () => [
@@ -48,7 +47,7 @@ const LINES: { [T in Table]: () => Line<T>[] } = {
     [t`Notes`, ['notes'], ({ notes }) => notes],
   ],
   activities: () => [
-    [t`Type`, ['kind'], ({ kind }) => kindName(kind)],
+    [t({ message: 'Type', context: 'kind of activity' }), ['kind'], ({ kind }) => kindName(kind)],
     [t`When`, ['startAt', 'day', 'time'], whenOf],
     [t`People`, ['people', 'solo', 'someoneElse'], companyOf],
     [t`Cancelled`, ['cancelled'], ({ cancelled }) => answerName(cancelled ? 'yes' : 'no')],
@@ -63,6 +62,7 @@ const LINES: { [T in Table]: () => Line<T>[] } = {
       ({ protection, methods }) => listed([protection && answerName(protection), ...methods.map(methodName)]),
     ],
     [t`Place`, ['place'], ({ place }) => place],
+    [t`Cost`, ['cost'], ({ cost }) => (cost === null ? null : formatNumber(cost, 2))],
     [t`Tags`, ['tags'], ({ tags }) => listed(tags)],
     [t`Notes`, ['notes'], ({ notes }) => notes],
     [t`Rating`, ['rating'], ({ rating }) => rating && ratingOf(rating)],
@@ -70,7 +70,7 @@ const LINES: { [T in Table]: () => Line<T>[] } = {
   tags: () => [[t`Name`, ['name'], ({ name }) => name]],
   notes: () => [
     [t`Day`, ['day'], ({ day }) => formatDay(day)],
-    [t`Flag`, ['flag'], ({ flag }) => flag && { green: t`Green flag`, red: t`Red flag` }[flag]],
+    [t({ message: 'Flag', context: 'a green or red flag' }), ['flag'], ({ flag }) => flag && flagName(flag)],
     [t`Note`, ['text'], ({ text }) => text],
   ],
   tests: () => [
@@ -116,11 +116,14 @@ function excerptOf(text: string, other: string): string {
 export function describeDifference(difference: Difference): { title: string; detail: string } {
   const lines = LINES[difference.table]() as [string, string[], (record: object) => string | null][];
   const differing = lines.filter(([, fields]) => fields.some((name) => difference.fields.includes(name)));
-  const said = differing.flatMap(([label, , say]) => {
+  const said = differing.map(([label, , say]) => {
     const [ours, theirs] = [say(difference.ours) ?? '', say(difference.theirs) ?? ''];
     const nothing = t({ message: '(empty)', comment: 'A field that holds no value' });
     const [here, backedUp] = [excerptOf(ours, theirs) || nothing, excerptOf(theirs, ours) || nothing];
-    return [t`${label} here: ${here}`, t`In the backup: ${backedUp}`];
+    return t({
+      message: `${label}: ${here} → ${backedUp}`,
+      comment: 'A field, its value now, and its value in a backup',
+    });
   });
   const told = differing.flatMap(([, fields]) => fields);
   if (difference.fields.some((name) => !told.includes(name))) said.push(t`Other details differ.`);

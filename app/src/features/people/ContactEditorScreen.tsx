@@ -24,7 +24,7 @@ import { BirthdayField } from './BirthdayField';
 import { checkDraft, CONTACT_DRAFT, draftOf, entryOf } from './contactDraft';
 import type { ContactDraft } from './contactDraft';
 import { PhotosField } from './PhotosField';
-import { statusOptions } from './statusOptions';
+import { statusOptions } from '@/parts/person/statusOptions';
 import { usePhotoPicking } from './usePhotoPicking';
 
 function NameTaken({ editor }: { editor: Editor<ContactDraft> }): ReactNode {

@@ -15,7 +15,7 @@ import { ROW, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { daysAgo } from '@/wording/ago';
 import { formatNumber } from '@/wording/numbers';
-import { statusName } from './statusOptions';
+import { statusName } from '@/parts/person/statusOptions';
 
 export function historyOf({ activityCount, lastSeen }: Together, today: Day): string {
   if (!lastSeen) return t`Not seen yet`;

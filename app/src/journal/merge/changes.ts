@@ -41,6 +41,10 @@ export const isAsImported = (row: Versioned): boolean =>
 export const keptItsId = (row: Versioned & ImportMarks): boolean =>
   row.createdAt === 0 || Boolean(row.fingerprint?.startsWith('id:'));
 
+/** Whether a photo of this time came with an imported contact's card, which made them or filled them in later. */
+export const isFromCard = (photoTime: number, contact: Versioned & ImportMarks): boolean =>
+  photoTime === contact.createdAt || (contact.fingerprint !== null && photoTime === contact.updatedAt);
+
 /** Whether one version of a record is only the other, exported and imported again. */
 export const isExportedCopy = (row: Versioned, other: Versioned): boolean =>
   isAsImported(row) && row.importId !== other.importId;

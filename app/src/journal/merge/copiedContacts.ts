@@ -4,7 +4,7 @@ import { toStored } from '../tables';
 import type { Rows } from '../tables';
 import { absorbedInto } from './absorbed';
 import type { Absorbed } from './absorbed';
-import { fieldsThatDiffer, isAsImported, keptItsId } from './changes';
+import { fieldsThatDiffer, isAsImported, isFromCard, keptItsId } from './changes';
 import type { Contents } from './contents';
 import { byId, groupBy } from './grouping';
 
@@ -41,8 +41,7 @@ function copiesOn(
   const otherLinks = new Set(otherSide.activityPeople.map((link) => `${link.activityId} ${link.contactId}`));
 
   return imported.flatMap((copy): Absorbed[] => {
-    const importedAt = [copy.createdAt, copy.updatedAt];
-    if (albums.get(copy.id)?.some(({ createdAt }) => !importedAt.includes(createdAt))) return [];
+    if (albums.get(copy.id)?.some(({ createdAt }) => !isFromCard(createdAt, copy))) return [];
     const sameCard = (isAsImported(copy) && copy.fingerprint !== null && byCard.get(copy.fingerprint)) || [];
     if (sameCard.length === 1) return [absorbedInto(sameCard[0]!.id, copy)];
 

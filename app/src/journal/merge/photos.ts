@@ -1,4 +1,4 @@
-import { changesTo } from './changes';
+import { changesTo, isFromCard } from './changes';
 import type { Changes } from './changes';
 import type { ContactUnion } from './contacts';
 import type { Contents, PhotoEntry } from './contents';
@@ -18,7 +18,7 @@ function importedPhotosOf(side: Contents, other: Contents): Set<PhotoEntry> {
     side.photos.filter(({ contactId, createdAt }) => {
       const contact = contacts.get(contactId);
       if (!contact?.importId || contact.importId === others.get(contactId)?.importId) return false;
-      return createdAt === contact.createdAt;
+      return isFromCard(createdAt, contact);
     }),
   );
 }

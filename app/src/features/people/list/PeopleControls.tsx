@@ -15,7 +15,7 @@ import { MenuChip } from '@/ui/MenuChip';
 import type { MenuOption } from '@/ui/MenuChip';
 import { space } from '@/ui/tokens';
 import { formatNumber } from '@/wording/numbers';
-import { statusOptions } from '../statusOptions';
+import { statusOptions } from '@/parts/person/statusOptions';
 import { TidySheet } from './TidySheet';
 
 const orders = (): MenuOption<PeopleOrder>[] => [

@@ -19,7 +19,7 @@ import { Row } from '@/ui/Row';
 import { space } from '@/ui/tokens';
 import { formatNumber } from '@/wording/numbers';
 import { PersonRow } from '../PersonRow';
-import { statusName } from '../statusOptions';
+import { statusName } from '@/parts/person/statusOptions';
 import type { Arranged } from './usePeople';
 
 type Item =

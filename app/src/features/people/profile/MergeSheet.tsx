@@ -24,7 +24,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
 import { PersonRow } from '../PersonRow';
-import { statusOptions } from '../statusOptions';
+import { statusOptions } from '@/parts/person/statusOptions';
 
 const MOST_SHOWN = 20;
 

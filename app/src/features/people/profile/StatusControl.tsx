@@ -6,7 +6,7 @@ import { setStatus } from '@/journal/contacts/write';
 import { useUndoable } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { Segmented } from '@/ui/Segmented';
-import { statusOptions } from '../statusOptions';
+import { statusOptions } from '@/parts/person/statusOptions';
 
 const DONE: Record<Status, (name: string) => string> = {
   active: (name) => t`${name} is marked active`,
