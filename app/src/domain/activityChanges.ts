@@ -1,6 +1,6 @@
 import { includesSex } from './activity';
 import type { ActivityDraft, When } from './activityDraft';
-import type { Activity, Day } from './records';
+import type { Activity, Day, Kind } from './records';
 import { dayOf, shiftDay, timeOf } from './time';
 
 // What one tap changes in an activity's draft.
@@ -36,6 +36,10 @@ export const ALONE: Changes = {
   someoneElse: false,
   deletedPeople: [],
 };
+
+/** Of some, latest first. An editor starts as a date, so only another kind is one that the owner chose. */
+export const toRepeat = (activities: Activity[], kind: Kind): Activity =>
+  activities.find((activity) => kind !== 'date' && activity.kind === kind) ?? activities[0]!;
 
 /** What "Again with" fills in beside the people. Tags, notes and methods were about that one time. */
 export function repeatedOf(

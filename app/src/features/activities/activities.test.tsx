@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Platform, ScrollView } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, Share } from 'react-native';
 import { shiftDay } from '@/domain/time';
 import { pick } from '@test/fakes/@react-native-community/datetimepicker';
 import { device } from '@test/support/device';
-import { fill, press, renderApp, setPin } from '@test/support/renderApp';
+import { fill, press, renderApp, restartApp, setPin, unlock } from '@test/support/renderApp';
 
 beforeEach(async () => {
   await renderApp();
@@ -102,4 +102,46 @@ test('a long list is read as it is scrolled, down to its end and back', async ()
     expect(await screen.findByText(new RegExp(`Place ${row}\\.`))).toBeOnTheScreen();
   }
   expect(screen.queryByText(/Place 0\./)).toBeNull();
+});
+
+test('each refused Save reads out its first problem, and only that', async () => {
+  await press('Add activity');
+  await fill('Duration in minutes', '0');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await press('Save');
+  await press('Save');
+  expect(announce.mock.calls).toEqual([['Choose at least one person.'], ['Choose at least one person.']]);
+});
+
+test('Tell a friend shares who, where, when and a time to check in, and nothing that was written', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await startWithSam('2026-11-19');
+  await press('Both', 'radio');
+  await fill('Place', 'The Bell');
+  await fill('Notes', 'Private');
+  await save();
+  await press(/Sam/);
+  await press(/^Tell a friend/);
+  expect(share.mock.calls[0][0].message.split('\n')).toEqual([
+    'Just so you know where I’ll be.',
+    'Who: Sam',
+    'Where: The Bell',
+    'When: Thu, Nov 19 · 12:00',
+    'I’ll check in by 15:00. If you don’t hear from me, please call.',
+  ]);
+});
+
+test('drafts that are damaged, thin or of an unknown screen break nothing', async () => {
+  for (const database of device.openDatabases) {
+    if (!(await database.getAllAsync("select 1 from sqlite_master where name = 'drafts'", [])).length)
+      continue;
+    await database.execAsync(`insert into drafts values ('/card/edit', '{"name":'), ('/gone/edit', '{}'),
+      ('/entry/review?id=gone', 'null'), ('/entry/edit', '{"notes":"Half a thought","people":3}')`);
+  }
+  await restartApp();
+  await unlock();
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+  await press('Just me');
+  await press('Save');
+  expect(await screen.findByText('Half a thought')).toBeOnTheScreen();
 });

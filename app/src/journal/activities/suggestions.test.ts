@@ -33,13 +33,15 @@ test('a typed name finds its namesakes, then a few who start with it or hold it,
   expect(await found('sam')).toHaveLength(12);
 });
 
-test('"Again with" looks past a solo entry, and is not offered after a No', async () => {
+test('"Again with" has the last of each kind, looks past a solo entry, and is not offered after a No', async () => {
   const journal = await emptyJournal();
   const id = await addActivity(journal, { day: '2026-11-10' });
+  const sex = await addActivity(journal, { day: '2026-11-10', kind: 'sex' });
+  await addActivity(journal, { day: '2026-11-09', kind: 'sex' });
   await addActivity(journal, { day: '2026-11-11', people: [], solo: true });
-  expect((await readSuggestions(journal, NOW)).last.id).toBe(id);
+  expect((await readSuggestions(journal, NOW)).repeatable).toMatchObject([{ id: sex }, { id }]);
   await addActivity(journal, { day: '2026-11-12', rating: { overall: 2, seeAgain: 'no' } });
-  expect((await readSuggestions(journal, NOW)).last).toBeNull();
+  expect((await readSuggestions(journal, NOW)).repeatable).toEqual([]);
 });
 
 test('how people were met is offered with the commonest answer first', async () => {

@@ -4,12 +4,13 @@ import type { Identified } from '@/domain/people';
 import type { Activity, Contact, Person, Tag } from '@/domain/records';
 import { fold, nameKey } from '@/domain/text';
 import { DISTINCTION, withDistinction } from '../contacts/distinction';
+import { HAS_PHOTO } from '../contacts/listed';
 import { among } from '../sqlParts';
 import type { Reader } from '../store/access';
 import { happenedBy } from './filter';
 import { selectActivities } from './read';
 
-export type PersonChoice = Identified & Pick<Contact, 'status'>;
+export type PersonChoice = Identified & Pick<Contact, 'status'> & { hasPhoto: boolean };
 
 export interface Suggestions {
   people: PersonChoice[];
@@ -18,16 +19,19 @@ export interface Suggestions {
   tags: Tag[];
   /** Of how the latest contacts were met, the commonest first. */
   howMet: string[];
-  /** The last activity that happened with a contact, unless the owner has since ended it or said no to them. */
-  last: Activity | null;
+  /** The last of each kind that happened with a contact, latest first, unless the owner has ended it or said no. */
+  repeatable: Activity[];
 }
 
 const LATEST = sql`latest as (select id, localStart, place from activities order by localStart desc limit 100)`;
 
-const CHOICE = sql`c.id, c.name, c.nickname, c.howMet, c.status, ${DISTINCTION}`;
+const CHOICE = sql`c.id, c.name, c.nickname, c.howMet, c.status, ${HAS_PHOTO}, ${DISTINCTION}`;
 
 const choicesOf = async (reader: Reader, query: Sql): Promise<PersonChoice[]> =>
-  (await reader.query<PersonChoice>(query)).map(withDistinction);
+  (await reader.query<PersonChoice>(query)).map((row) => ({
+    ...withDistinction(row),
+    hasPhoto: Boolean(row.hasPhoto),
+  }));
 
 const NEW_CONTACT_MS = 14 * 24 * 60 * 60 * 1000;
 const MOST_MATCHES = 8;
@@ -47,18 +51,18 @@ const recentPeople = (reader: Reader, now: number): Promise<PersonChoice[]> =>
      limit 6`,
   );
 
-async function lastToRepeat(reader: Reader, now: number): Promise<Activity | null> {
-  const last = sql`(with ${LATEST} select a.id from latest cross join activities a on a.id = latest.id
-    where ${happenedBy(now)} and exists (select 1 from activityPeople where activityId = a.id)
-    order by a.localStart desc, a.rowid desc limit 1)`;
-  const noneEnded = sql`not exists (select 1 from activityPeople p cross join contacts c on c.id = p.contactId
-    where p.activityId = a.id and c.status = 'ended')`;
-  const [activity] = await selectActivities(reader, [sql`a.id = ${last}`, noneEnded], 'desc', 1);
-  return activity && activity.rating?.seeAgain !== 'no' ? activity : null;
+function listRepeatable(reader: Reader, now: number): Promise<Activity[]> {
+  const lastOfEachKind = sql`(with ${LATEST} select id from
+    (select a.id, max(a.localStart || printf('%12d', a.rowid)) from latest cross join activities a on a.id = latest.id
+     where ${happenedBy(now)} and exists (select 1 from activityPeople where activityId = a.id) group by a.kind))`;
+  const stillOn = sql`not exists (select 1 from activityPeople p cross join contacts c on c.id = p.contactId
+    left join contactSums s on s.contactId = c.id
+    where p.activityId = a.id and (c.status = 'ended' or s.lastAnswer = 'no'))`;
+  return selectActivities(reader, [sql`a.id in ${lastOfEachKind}`, stillOn], 'desc');
 }
 
 export async function readSuggestions(reader: Reader, now: number): Promise<Suggestions> {
-  const [people, places, tags, answers, last] = await Promise.all([
+  const [people, places, tags, answers, repeatable] = await Promise.all([
     recentPeople(reader, now),
     reader.query<{ place: string }>(
       sql`with ${LATEST} select place from latest where place <> '' group by place order by max(localStart) desc`,
@@ -68,14 +72,14 @@ export async function readSuggestions(reader: Reader, now: number): Promise<Sugg
       sql`select howMet from (select rowid, howMet from contacts order by rowid desc limit 100)
        where howMet <> '' group by howMet order by count(*) desc, max(rowid) desc limit 6`,
     ),
-    lastToRepeat(reader, now),
+    listRepeatable(reader, now),
   ]);
   return {
     people,
     places: places.map(({ place }) => place),
     tags,
     howMet: answers.map(({ howMet }) => howMet),
-    last,
+    repeatable,
   };
 }
 

@@ -59,7 +59,9 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark }
   const discreet = useDiscreet();
   const state = stateOf(activity, now);
   const { people, place, tags, solo, someoneElse } = activity;
-  const who = whoOf(activity);
+  // "Just me" would give the kind away.
+  const who =
+    discreet && solo ? t({ message: 'Personal', comment: 'A neutral title for an entry' }) : whoOf(activity);
   const isUnknown = people.length === 0 && !solo && !someoneElse;
   const line = discreet ? '' : firstLineOf(activity);
   return (

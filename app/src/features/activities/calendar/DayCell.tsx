@@ -7,6 +7,7 @@ import type { DayMarks } from '@/journal/activities/month';
 import { KindDot } from '@/parts/activity/kinds';
 import { formatDay } from '@/ui/dates';
 import { Box } from '@/ui/elements';
+import { decorative } from '@/ui/decorative';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -38,9 +39,13 @@ function Marks({ day, discreet }: { day: DayMarks; discreet: boolean }): ReactNo
         {!discreet && testIds.length > 0 && <Icon shape={TestTube} size={11} color="muted" />}
       </Box>
       {people.length > 0 && (
-        <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.who}>
-          {whoInBrief(day)}
-        </Text>
+        <Text
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.who}
+          {...decorative(whoInBrief(day))}
+        />
       )}
     </>
   );
@@ -77,7 +82,7 @@ export const DayCell = memo(function DayCell({
 });
 
 const useStyles = makeStyles((colors) => ({
-  cell: { flex: 1, minWidth: 0, minHeight: 54, alignItems: 'center', borderRadius: radius.sm },
+  cell: { flex: 1, minWidth: 0, minHeight: 57, alignItems: 'center', borderRadius: radius.sm },
   number: { minWidth: 28, paddingVertical: 4, textAlign: 'center', overflow: 'hidden', borderRadius: 14 },
   today: { backgroundColor: colors.accentTint },
   chosen: { backgroundColor: colors.accent },

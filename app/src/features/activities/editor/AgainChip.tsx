@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { againLike, repeatedOf } from '@/domain/activityChanges';
+import { againLike, repeatedOf, toRepeat } from '@/domain/activityChanges';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import type { Activity } from '@/domain/records';
 import { joined } from '@/parts/activity/wording';
@@ -18,8 +18,15 @@ function inWords({ kind, place, protection }: ReturnType<typeof repeatedOf>): st
   );
 }
 
-/** Repeats the last activity, and says first what it will fill in. */
-export function AgainChip({ editor, last }: { editor: Editor<ActivityDraft>; last: Activity }): ReactNode {
+/** Repeats the last activity, or the last of the type that the owner chose, and says first what it will fill in. */
+export function AgainChip({
+  editor,
+  repeatable,
+}: {
+  editor: Editor<ActivityDraft>;
+  repeatable: Activity[];
+}): ReactNode {
+  const last = useDraft(editor, ({ kind }) => toRepeat(repeatable, kind));
   const detail = useDraft(editor, (draft) => inWords(repeatedOf(last, draft.place)));
   const names = whoOf({ people: last.people });
   return (

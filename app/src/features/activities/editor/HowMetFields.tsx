@@ -13,7 +13,7 @@ const commonAnswers = (): string[] => [
   t({ message: 'Hinge', comment: 'A dating app. Name one that is common where the language is spoken' }),
   t({ message: 'Tinder', comment: 'A dating app' }),
   t({ message: 'Bumble', comment: 'A dating app' }),
-  t({ message: 'Friends', context: 'how two people met' }),
+  t({ message: 'Through friends', context: 'how two people met' }),
   t({ message: 'Work', context: 'how two people met' }),
   t({ message: 'Night out', context: 'how two people met' }),
 ];

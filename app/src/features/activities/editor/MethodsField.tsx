@@ -14,11 +14,14 @@ import { useJournalLookup } from '@/toolkit/useJournalQuery';
 import { Chip, Chips } from '@/ui/Chip';
 import { Box } from '@/ui/elements';
 import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/tokens';
 import { methodName } from '@/wording/health';
 import { say } from '@/wording/problems';
 
 // With the chip for the others, they fill one line.
 const AT_FIRST = 2;
+
+const SPACED = { gap: space.sm };
 
 function OwnMethod({ editor, offered }: { editor: Editor<ActivityDraft>; offered: string[] }): ReactNode {
   const { value, onChange } = useDraftField(editor, 'typedMethod');
@@ -52,7 +55,7 @@ export function MethodsField({ editor }: { editor: Editor<ActivityDraft> }): Rea
   const offered = unfolded ? all : all.slice(0, Math.max(AT_FIRST, withThem.length));
 
   return (
-    <Box role="group" aria-label={t({ message: 'Methods', context: 'of protection' })}>
+    <Box style={SPACED} role="group" aria-label={t({ message: 'Methods', context: 'of protection' })}>
       <Chips>
         {[...new Set([...offered, ...chosen])].map((method) => (
           <Chip

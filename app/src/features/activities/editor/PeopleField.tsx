@@ -17,6 +17,7 @@ import { useJournal } from '@/toolkit/useJournal';
 import { useJournalLookup } from '@/toolkit/useJournalQuery';
 import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
 import { Input } from '@/ui/TextField';
 import { say } from '@/wording/problems';
 import { AgainChip } from './AgainChip';
@@ -34,7 +35,11 @@ interface Props {
   stored: Activity | null;
 }
 
-export function PeopleField({ editor, suggestions: { people: recent, last }, stored }: Props): ReactNode {
+export function PeopleField({
+  editor,
+  suggestions: { people: recent, repeatable },
+  stored,
+}: Props): ReactNode {
   const journal = useJournal();
   const { value: people, problem } = useDraftField(editor, 'people');
   const typed = useDraftField(editor, 'typedName');
@@ -85,7 +90,7 @@ export function PeopleField({ editor, suggestions: { people: recent, last }, sto
     else if (same.length === 1) toggle(same[0]!);
   }
 
-  function hint(): string | undefined {
+  function warn(): string | undefined {
     const namesake = name && shown.find(isNamesake);
     if (!namesake) return undefined;
     const taken = namesake.name;
@@ -94,21 +99,22 @@ export function PeopleField({ editor, suggestions: { people: recent, last }, sto
       : t`You already have a contact named ${taken}.`;
   }
 
+  const warning = warn();
+
   const standing = useMemo(
     () => (
       <>
         <UnnamedChips editor={editor} deletedPeople={stored?.deletedPeople ?? []} />
-        {last && !stored && <AgainChip editor={editor} last={last} />}
+        {!stored && repeatable.length > 0 && <AgainChip editor={editor} repeatable={repeatable} />}
       </>
     ),
-    [editor, last, stored],
+    [editor, repeatable, stored],
   );
 
   return (
     <Field
       label={t({ message: 'With', comment: 'Above the people of an activity' })}
       problem={nameProblem ?? problem}
-      hint={hint()}
     >
       <Input
         label={t`Find or add a person`}
@@ -138,6 +144,11 @@ export function PeopleField({ editor, suggestions: { people: recent, last }, sto
           <Chip label={t`New contact “${name}”`} icon={UserPlus} onPress={addNew} />
         ) : null}
       </Chips>
+      {warning ? (
+        <Text variant="caption" color="muted" aria-live="polite">
+          {warning}
+        </Text>
+      ) : null}
     </Field>
   );
 }

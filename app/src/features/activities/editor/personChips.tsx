@@ -1,7 +1,5 @@
 import { t } from '@lingui/core/macro';
-import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
-import Users from 'lucide-react-native/icons/users';
 import { memo, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { ALONE } from '@/domain/activityChanges';
@@ -52,15 +50,9 @@ export function UnnamedChips({ editor, deletedPeople }: UnnamedProps): ReactNode
           onPress={() => toggleDeleted(id)}
         />
       ))}
-      <Chip
-        label={justMe()}
-        icon={User}
-        pressed={solo}
-        onPress={() => editor.change(solo ? { solo: false } : ALONE)}
-      />
+      <Chip label={justMe()} pressed={solo} onPress={() => editor.change(solo ? { solo: false } : ALONE)} />
       <Chip
         label={someoneElse()}
-        icon={Users}
         pressed={unnamed}
         onPress={() => editor.change({ someoneElse: !unnamed, solo: false })}
       />

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { shiftDay } from '@/domain/time';
+import { device } from '@test/support/device';
+import { drawnBy } from '@test/support/drawing';
+import { fill, press, renderApp, setPin } from '@test/support/renderApp';
+
+const TAGS = Array.from({ length: 500 }, (_, at) => `tag${at}`).join(' | ');
+
+async function openWith(rows) {
+  await renderApp();
+  await setPin();
+  device.chosenFile = { name: 'rows.csv', content: ['Date,People,Place,Tags', ...rows].join('\n') };
+  await press('Settings');
+  await press('Import');
+  await press('Add to journal');
+  await drawnBy(() => screen.findByText(/Person 0\./));
+}
+
+const ROWS = Array.from(
+  { length: 60 },
+  (_, row) => `${shiftDay('2026-11-17', -row)},Person ${row}.,Place ${row},${row === 1 ? TAGS : 'walk'}`,
+);
+
+const FIELDS = [
+  'KindField',
+  'PeopleField',
+  'WhenField',
+  'StarsField',
+  'TagsField',
+  'PlaceField',
+  'DraftText',
+];
+
+/** The limits are a little above what is drawn today, with React Native's own components counted. */
+function expectWithin({ renders, commits }, most) {
+  expect(renders).toBeLessThanOrEqual(most.renders);
+  expect(commits).toBeLessThanOrEqual(most.commits);
+}
+
+function expectOnly(field, drawn, most) {
+  expect(['ActivityForm', ...FIELDS].filter(drawn.times)).toEqual([field]);
+  expectWithin(drawn, most);
+}
+
+const arriving = (tap, sign) => drawnBy(() => press(tap).then(() => screen.findByLabelText(sign)));
+
+test('a tap draws only what it changes, and a screen is drawn once', async () => {
+  await openWith(ROWS);
+
+  const opening = await arriving('Add activity', 'Notes');
+  expect(['ActivityForm', 'PeopleField', 'TagsField', 'ActivityRow'].map(opening.times)).toEqual([
+    1, 1, 1, 0,
+  ]);
+  expectWithin(opening, { renders: 950, commits: 7 });
+
+  // The first change also tells the navigator to ask before leaving.
+  expectOnly('PeopleField', await drawnBy(() => press('Person 1.')), { renders: 100, commits: 3 });
+  expectOnly('PeopleField', await drawnBy(() => press('Person 2.')), { renders: 40, commits: 1 });
+  expectOnly('StarsField', await drawnBy(() => press('Overall 4', 'radio')), { renders: 70, commits: 1 });
+  await press('Chemistry 4', 'radio');
+  expectOnly('DraftText', await drawnBy(() => fill('Notes', 'a')), { renders: 12, commits: 1 });
+
+  const firstLetter = await drawnBy(() => fill('Find or add a person', 'p'));
+  expect(firstLetter.times('PersonChip')).toBeLessThanOrEqual(10);
+  expectOnly('PeopleField', firstLetter, { renders: 220, commits: 3 });
+  await fill('Find or add a person', '');
+
+  const saving = await arriving('Save', '4 of 5 stars');
+  expect([...FIELDS.filter(saving.times), saving.times('ActivityRow')]).toEqual([1]);
+  expectWithin(saving, { renders: 450, commits: 9 });
+
+  const calendar = await arriving('Calendar', 'Next month');
+  expect(['MonthCard', 'DayCell'].map(calendar.times)).toEqual([1, 30]);
+  expectWithin(calendar, { renders: 700, commits: 11 });
+  expect((await drawnBy(() => press(/November 16/))).times('DayCell')).toBe(2);
+
+  await press(/tag0/);
+  await arriving('Edit', 'Notes');
+  await fill('Notes', 'a');
+  expectOnly('DraftText', await drawnBy(() => fill('Notes', 'ab')), { renders: 12, commits: 1 });
+  expectOnly('TagsField', await drawnBy(() => fill('Tags', 't')), { renders: 80, commits: 1 });
+});
