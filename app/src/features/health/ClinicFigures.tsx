@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { dayOf } from '@/domain/time';
 import type { Health } from '@/journal/health/history';
+import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -22,8 +22,8 @@ function Tiles({ figures }: { figures: [Figure, ...Figure[]] }): ReactNode {
   const styles = useStyles();
   const showEntries = useShowEntries();
   return (
-    <View style={styles.block}>
-      <View style={styles.tiles}>
+    <Box style={styles.block}>
+      <Box style={styles.tiles}>
         {figures.map(({ label, value, ids }) => (
           <Touchable key={label} onPress={() => showEntries(label, ids)} style={styles.tile}>
             <Text variant="detail">{label}</Text>
@@ -32,13 +32,13 @@ function Tiles({ figures }: { figures: [Figure, ...Figure[]] }): ReactNode {
             </Text>
           </Touchable>
         ))}
-      </View>
+      </Box>
       {figures[0].detail && (
         <Text variant="caption" color="muted">
           {figures[0].detail}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -61,9 +61,9 @@ export function ClinicFigures({ period, history }: Omit<Health, 'tests'>): React
   return (
     <>
       <Group title={t`For a clinic visit`}>
-        <View style={styles.block}>
+        <Box style={styles.block}>
           <LookBackPicker period={period} preference="clinicLookBack" />
-        </View>
+        </Box>
         {hasSex ? (
           <Tiles figures={headlineFigures(history)} />
         ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/ui/elements';
 import { GroupItem, GroupTitle } from '@/ui/Group';
 import { space } from '@/ui/tokens';
 import { useFirstFew } from '@/ui/useFirstFew';
@@ -17,19 +18,19 @@ export function ListGroup<T extends { id: string }>({ title, items, children }: 
   const [shown, more] = useFirstFew(items, AT_FIRST);
   if (items.length === 0) return null;
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       <GroupTitle>{title}</GroupTitle>
-      <View role="list" aria-label={title}>
+      <Box role="list" aria-label={title}>
         {shown.map((item, at) => (
-          <View key={item.id} role="listitem">
+          <Box key={item.id} role="listitem">
             <GroupItem first={at === 0} last={at === shown.length - 1}>
               {children(item)}
             </GroupItem>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {more}
-    </View>
+    </Box>
   );
 }
 

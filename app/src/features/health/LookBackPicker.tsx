@@ -1,13 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LOOK_BACK_MONTHS } from '@/domain/clinic/lookBack';
 import type { LookBack, Period } from '@/domain/clinic/lookBack';
 import { checkPastDay } from '@/domain/clinic/tests';
 import type { Day } from '@/domain/records';
 import { setPreference } from '@/journal/preferences';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
@@ -59,7 +60,7 @@ export function LookBackPicker({ period, preference }: Props): ReactNode {
   const day = formatDay(from);
 
   return (
-    <View style={styles.picker}>
+    <Box style={styles.picker}>
       <Segmented<LookBack>
         role="button"
         label={t`Look-back`}
@@ -78,7 +79,7 @@ export function LookBackPicker({ period, preference }: Props): ReactNode {
       <Text variant="caption" color="muted">
         {t`From ${day} to today. Your clinic decides how far to look back.`}
       </Text>
-    </View>
+    </Box>
   );
 }
 

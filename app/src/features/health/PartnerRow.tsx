@@ -1,14 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { PartnerContact, Times } from '@/domain/clinic/history';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { makeStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { Avatar } from '@/parts/person/Avatar';
+import { useDiscreet } from '@/toolkit/useJournal';
 
 const AVATAR = 36;
 
@@ -38,12 +39,13 @@ export function PartnerRow({
   ...rest
 }: { contact: PartnerContact | null } & ComponentProps<typeof Row>): ReactNode {
   const styles = useStyles();
+  const discreet = useDiscreet();
   const picture = contact ? (
-    <Avatar person={contact} size={AVATAR} />
+    <Avatar person={contact} size={AVATAR} photo={!discreet} />
   ) : (
-    <View style={styles.blank}>
+    <Box style={styles.blank}>
       <Icon shape={UserRound} size={20} color="muted" />
-    </View>
+    </Box>
   );
   return <Row leading={picture} {...rest} />;
 }

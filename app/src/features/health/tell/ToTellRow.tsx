@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PartnerContact } from '@/domain/clinic/history';
 import { setTold } from '@/journal/health/write';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { radius, space, TARGET } from '@/ui/tokens';
@@ -43,8 +44,8 @@ export function ToTellRow({ person, testId, isTold, message }: Props): ReactNode
 
   return (
     <>
-      <View style={styles.line}>
-        <View style={styles.person}>
+      <Box style={styles.line}>
+        <Box style={styles.person}>
           <PartnerRow
             contact={contact}
             title={name}
@@ -52,7 +53,7 @@ export function ToTellRow({ person, testId, isTold, message }: Props): ReactNode
             trailing={null}
             onPress={() => (contact ? router.navigate(routes.contact(id)) : showEntries(name, activityIds))}
           />
-        </View>
+        </Box>
         <Touchable
           role="checkbox"
           aria-label={t`Told: ${who}`}
@@ -65,11 +66,11 @@ export function ToTellRow({ person, testId, isTold, message }: Props): ReactNode
             {t({ message: 'Told', comment: 'A tick: this partner has been told of a test result' })}
           </Text>
         </Touchable>
-      </View>
+      </Box>
       {canReach && (
-        <View style={styles.reach}>
+        <Box style={styles.reach}>
           <ContactButtons contact={contact} message={message} />
-        </View>
+        </Box>
       )}
     </>
   );

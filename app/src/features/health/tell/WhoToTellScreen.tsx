@@ -2,10 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { readWhoToTell } from '@/journal/health/history';
 import type { WhoToTell } from '@/journal/health/history';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { Progress } from '@/ui/states';
@@ -57,7 +58,7 @@ function WhoToTellPage({ test, period, history }: WhoToTell): ReactNode {
   return (
     <Page title={t`Who to tell`}>
       <Group padded>
-        <View style={styles.progress}>
+        <Box style={styles.progress}>
           <Text variant="title" role="status">
             {progress}
           </Text>
@@ -65,7 +66,7 @@ function WhoToTellPage({ test, period, history }: WhoToTell): ReactNode {
           <Text variant="detail" color="muted">
             {t`Your partners in the time before your test on ${day}, and since.`}
           </Text>
-        </View>
+        </Box>
         <LookBackPicker period={period} preference="tellLookBack" />
       </Group>
       {everyone.some(({ contact }) => contact) && (
