@@ -210,7 +210,7 @@ test('People says who is next, and a profile remembers', async ({ page }) => {
     await button(page, 'Back').click();
   });
 
-  await test.step('Search finds a note, and Discreet hides it there and in People', async () => {
+  await test.step('Search finds a note, and Discreet hides it there, in People and on the profile', async () => {
     await button(page, 'Search').click();
     await textbox(page, 'Search').fill('waiter');
     await expect(button(page, 'Ana Rude to the waiter')).toBeVisible();
@@ -221,7 +221,12 @@ test('People says who is next, and a profile remembers', async ({ page }) => {
     await expect(personRow(page, 'Ana')).not.toContainText('cello');
     await button(page, 'Search').click();
     await textbox(page, 'Search').fill('waiter');
-    await expect(button(page, 'Ana')).toBeVisible();
+    await button(page, 'Ana').click();
+    await expect(button(page, 'Plan a date')).toBeVisible();
+    const written = page.getByText(/waiter|cello|We talked/).filter({ visible: true });
+    await expect(written).toHaveCount(0);
+    await button(page, 'Show what Discreet hides').click();
+    await expect(written).toHaveCount(4);
   });
 });
 

@@ -1,5 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import * as ago from '@/wording/ago';
+import { device } from '@test/support/device';
 import { mailApp } from '@test/support/mailApp';
 import { fill, press, renderApp, setPin } from '@test/support/renderApp';
 
@@ -53,7 +55,11 @@ test('Acceptance 12: Delete a contact', async () => {
   for (const count of [1, 2]) {
     await press('Plan a date');
     await press('Save');
-    await waitFor(() => expect(screen.getAllByRole('button', { name: /Sam/ })).toHaveLength(count));
+    await waitFor(() =>
+      expect(
+        screen.getAllByRole('button', { name: /Nov/ }).filter((row) => within(row).queryByLabelText('Date')),
+      ).toHaveLength(count),
+    );
     await screen.findByRole('button', { name: 'Plan a date' });
   }
   await press('Delete');
@@ -77,4 +83,40 @@ test('Acceptance 8: Search by tag', async () => {
   expect(within(row).getByText('pic')).toHaveStyle({ fontWeight: '700' });
   expect(screen.getByRole('heading', { name: 'Activities' })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'People' })).toBeNull();
+});
+
+test('People draws each row once, and after a note only that person’s; five ratings bring the chart', async () => {
+  const rows = ['01', '02', '03', '04', '05'].map((day, at) => `2026-10-${day},Ana,${at + 1}`);
+  const content = ['Date,People,Overall', ...rows, '2026-11-01,Ben,3', '2026-11-02,Cy,3'].join('\n');
+  device.chosenFile = { name: 'dates.csv', content };
+  await press('Settings');
+  await press('Import');
+  await press('Add to journal');
+  await screen.findByRole('button', { name: 'Add activity' });
+
+  // A row words its last day once each time that it is drawn.
+  const worded = jest.spyOn(ago, 'daysAgo');
+  const drawn = () =>
+    worded.mock.calls
+      .splice(0)
+      .map(([day]) => day)
+      .sort();
+  await press('People', 'tab');
+  await screen.findByRole('button', { name: /Ana.*last seen/ });
+  expect(drawn()).toEqual(['2026-10-05', '2026-11-01', '2026-11-02']);
+
+  await press(/Ana.*last seen/);
+  expect(await screen.findByLabelText(/^Overall ratings from .*: 1, 2, 3, 4, 5$/)).toBeOnTheScreen();
+  await press('Add a note');
+  await fill('Note', 'Really listens');
+  await press('Green flag');
+  await press('Save');
+  await waitFor(() => expect(screen.getAllByLabelText('Green flag')).toHaveLength(2));
+  await press('Back');
+  await screen.findByRole('button', { name: /Really listens.*last seen/ });
+  expect(new Set(drawn())).toEqual(new Set(['2026-10-05']));
+
+  await press(/Ben.*last seen/);
+  await screen.findByRole('button', { name: 'Plan a date' });
+  expect(screen.queryByText('Ratings over time')).toBeNull();
 });

@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
+import Eye from 'lucide-react-native/icons/eye';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Overview } from '@/journal/contacts/story';
 import { Avatar } from '@/parts/person/Avatar';
 import { ContactButtons } from '@/parts/person/ContactButtons';
+import { Button } from '@/ui/Button';
 import { formatBirthday } from '@/ui/dates';
 import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
@@ -34,8 +36,28 @@ function Details({ profile: { phone, email, birthday, notes } }: { profile: Over
   );
 }
 
+/** Without what should not be read from across a table. */
+const veiled = ({ nextPlan, ...profile }: Overview): Overview => ({
+  ...profile,
+  photoIds: [],
+  flags: [],
+  ratings: [],
+  notes: '',
+  howMet: '',
+  lastAnswer: null,
+  nextPlan: nextPlan && { ...nextPlan, place: '' },
+});
+
+interface Props {
+  profile: Overview;
+  discreet: boolean;
+  /** Lifts Discreet for this visit. */
+  onReveal: () => void;
+}
+
 /** All of a profile that stands above its timeline. */
-export const ProfileHeader = memo(function ProfileHeader({ profile }: { profile: Overview }): ReactNode {
+export const ProfileHeader = memo(function ProfileHeader({ discreet, onReveal, ...props }: Props): ReactNode {
+  const profile = discreet ? veiled(props.profile) : props.profile;
   const { name, nickname, photoIds, ratings } = profile;
   return (
     <Box style={styles.header}>
@@ -58,6 +80,7 @@ export const ProfileHeader = memo(function ProfileHeader({ profile }: { profile:
       <AtAGlance profile={profile} />
       <StatusControl profile={profile} />
       <ContactButtons contact={profile} />
+      {discreet && <Button look="plain" icon={Eye} label={t`Show what Discreet hides`} onPress={onReveal} />}
       <Details profile={profile} />
       <RatingsOverTime ratings={ratings} />
     </Box>

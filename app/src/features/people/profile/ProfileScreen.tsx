@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { readOverview } from '@/journal/contacts/story';
@@ -10,6 +10,7 @@ import type { Overview } from '@/journal/contacts/story';
 import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage, Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
+import { useDiscreet } from '@/toolkit/useJournal';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { Button, HeaderButton, IconButton } from '@/ui/Button';
 import { Box } from '@/ui/elements';
@@ -54,6 +55,9 @@ export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const overview = useJournalQuery(readOverview, [id]);
   const story = useStory(id);
+  const [revealed, setRevealed] = useState(false);
+  const discreet = useDiscreet() && !revealed;
+  const reveal = useCallback(() => setRevealed(true), []);
   // Both are waited for, so that the page is drawn once.
   const query = story.query.isPending ? { ...overview, data: undefined } : overview;
   return (
@@ -61,7 +65,12 @@ export function ProfileScreen(): ReactNode {
       {(profile) =>
         profile ? (
           <Page title="" scroll={false} actions={<Actions profile={profile} />} footer={<Footer card={id} />}>
-            <StoryList contactId={id} story={story} header={<ProfileHeader profile={profile} />} />
+            <StoryList
+              contactId={id}
+              story={story}
+              discreet={discreet}
+              header={<ProfileHeader profile={profile} discreet={discreet} onReveal={reveal} />}
+            />
           </Page>
         ) : (
           <Gone />

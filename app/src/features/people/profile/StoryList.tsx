@@ -33,10 +33,11 @@ interface Props {
   contactId: string;
   story: FollowedStory;
   header: ReactElement;
+  discreet: boolean;
 }
 
 /** One timeline of a person's activities and notes, read a page at a time as the owner scrolls. */
-export function StoryList({ contactId, story: { query, pages }, header }: Props): ReactNode {
+export function StoryList({ contactId, story: { query, pages }, header, discreet }: Props): ReactNode {
   const outline = query.error ? undefined : query.data?.outline;
   const items = useMemo(() => (outline ? storyItems(outline) : []), [outline]);
 
@@ -49,15 +50,15 @@ export function StoryList({ contactId, story: { query, pages }, header }: Props)
       ) : (
         <GroupItem first={item.first} last={item.last}>
           {item.type === 'note' ? (
-            <NoteRow note={item.note} />
+            <NoteRow note={item.note} discreet={discreet} />
           ) : (
             <Listed place={item}>
-              {(activity) => <TogetherRow activity={activity} contactId={contactId} />}
+              {(activity) => <TogetherRow activity={activity} contactId={contactId} discreet={discreet} />}
             </Listed>
           )}
         </GroupItem>
       ),
-    [contactId],
+    [contactId, discreet],
   );
 
   return (

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { FlagMark } from '@/parts/person/flags';
 import { routes } from '@/toolkit/routes';
 import { useNow } from '@/toolkit/useNow';
 import { Icon } from '@/ui/Icon';
+import type { IconShape } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, ROW, space } from '@/ui/tokens';
@@ -28,13 +30,23 @@ const SHOWN_LENGTH = 180;
 const Words = ({ text }: { text: string | undefined }): ReactNode =>
   text?.trim() ? <Text variant="detail">{cutShort(text, SHOWN_LENGTH) ?? text.trim()}</Text> : null;
 
+function PlainBadge({ shape }: { shape: IconShape }): ReactNode {
+  return (
+    <Box style={useStyles().badge}>
+      <Icon shape={shape} size={BADGE / 2} color="muted" />
+    </Box>
+  );
+}
+
 /** An activity on its person's profile, where the day leads and the name goes without saying. */
 export const TogetherRow = memo(function TogetherRow({
   activity,
   contactId,
+  discreet,
 }: {
   activity: Activity;
   contactId: string;
+  discreet: boolean;
 }): ReactNode {
   const styles = useStyles();
   const now = useNow();
@@ -42,10 +54,10 @@ export const TogetherRow = memo(function TogetherRow({
   const { kind, place, notes, rating, tags, someoneElse } = activity;
   const people = activity.people.filter(({ id }) => id !== contactId);
   const others = people.length > 0 || someoneElse ? whoOf({ people, someoneElse }) : '';
-  const setting = joined(others && t`Also there: ${others}`, place);
+  const setting = !discreet && joined(others && t`Also there: ${others}`, place);
   return (
     <Touchable onPress={() => openActivity(activity, state)} style={styles.row}>
-      <KindBadge kind={kind} state={state} size={BADGE} />
+      {discreet ? <PlainBadge shape={CalendarDays} /> : <KindBadge kind={kind} state={state} size={BADGE} />}
       <Box style={styles.texts}>
         <Box style={styles.top}>
           <Text variant="detail" strong color={state === 'cancelled' ? 'muted' : 'text'} style={styles.when}>
@@ -58,31 +70,41 @@ export const TogetherRow = memo(function TogetherRow({
             {setting}
           </Text>
         ) : null}
-        <Words text={notes} />
-        <Words text={rating?.note} />
-        <TagList tags={tags} />
+        {!discreet && (
+          <>
+            <Words text={notes} />
+            <Words text={rating?.note} />
+            <TagList tags={tags} />
+          </>
+        )}
       </Box>
     </Touchable>
   );
 });
 
-export const NoteRow = memo(function NoteRow({ note: { id, day, flag, text } }: { note: Note }): ReactNode {
+export const NoteRow = memo(function NoteRow({
+  note: { id, day, flag, text },
+  discreet,
+}: {
+  note: Note;
+  discreet: boolean;
+}): ReactNode {
   const styles = useStyles();
   const when = whenOf({ day, time: null }, useNow());
   return (
     <Touchable onPress={() => router.navigate(routes.noteEditor({ id }))} style={styles.row}>
-      <Box style={[styles.badge, flag && styles[flag]]}>
-        {flag ? (
+      {flag && !discreet ? (
+        <Box style={[styles.badge, styles[flag]]}>
           <FlagMark flag={flag} size={BADGE / 2} />
-        ) : (
-          <Icon shape={NotebookPen} size={BADGE / 2} color="muted" />
-        )}
-      </Box>
+        </Box>
+      ) : (
+        <PlainBadge shape={NotebookPen} />
+      )}
       <Box style={styles.texts}>
         <Text variant="detail" strong>
           {when}
         </Text>
-        <Words text={text} />
+        <Words text={discreet ? t({ message: 'Note', context: 'noun: a line about a person' }) : text} />
       </Box>
     </Touchable>
   );
