@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import * as ago from '@/wording/ago';
 import { device } from '@test/support/device';
@@ -34,6 +34,8 @@ test('Acceptance 9: Call and text buttons', async () => {
   await press('Text');
   expect(openURL.mock.calls).toEqual([['tel:+442079460000'], ['sms:+442079460000']]);
 
+  // Sooner, it would be the second half of a double tap.
+  await act(() => jest.advanceTimersByTimeAsync(2000));
   openURL.mockRejectedValue(new Error('Unable to open URL'));
   await press('Text');
   expect(await screen.findByText('The messages app did not open.')).toBeOnTheScreen();
@@ -102,10 +104,10 @@ test('People draws each row once, and after a note only that person’s; five ra
       .map(([day]) => day)
       .sort();
   await press('People', 'tab');
-  await screen.findByRole('button', { name: /Ana.*last seen/ });
+  await screen.findByRole('button', { name: /^5 activities · last seen/ });
   expect(drawn()).toEqual(['2026-10-05', '2026-11-01', '2026-11-02']);
 
-  await press(/Ana.*last seen/);
+  await press(/^5 activities · last seen/);
   expect(await screen.findByLabelText(/^Overall ratings from .*: 1, 2, 3, 4, 5$/)).toBeOnTheScreen();
   await press('Add a note');
   await fill('Note', 'Really listens');
@@ -113,10 +115,10 @@ test('People draws each row once, and after a note only that person’s; five ra
   await press('Save');
   await waitFor(() => expect(screen.getAllByLabelText('Green flag')).toHaveLength(2));
   await press('Back');
-  await screen.findByRole('button', { name: /Really listens.*last seen/ });
+  await screen.findByRole('button', { name: 'Really listens' });
   expect(new Set(drawn())).toEqual(new Set(['2026-10-05']));
 
-  await press(/Ben.*last seen/);
+  await press('Ben');
   await screen.findByRole('button', { name: 'Plan a date' });
   expect(screen.queryByText('Ratings over time')).toBeNull();
 });
