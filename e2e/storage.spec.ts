@@ -47,17 +47,28 @@ async function storageIn(page: Page): Promise<Storage> {
   };
 }
 
-for (const [name, check] of Object.entries(storageContract)) {
-  test(`the browser's storage ${name}`, async ({ page }) => check(await storageIn(page)));
-}
+test("the browser's storage", async ({ page }) => {
+  const storage = await storageIn(page);
+  for (const [name, check] of Object.entries(storageContract)) {
+    await test.step(name, () => check(storage));
+    for (const folder of await storage.list()) await storage.erase(folder);
+  }
+});
 
-test('a second tab is refused until the first has closed, and a reload is not', async ({ page, context }) => {
+test("a second tab is refused until the first has closed, and a reload waits for the last page's work to end", async ({
+  page,
+  context,
+}) => {
   const database = await connect(await storageIn(page), 'one', KEY);
   await database.exec("create table notes (body); insert into notes values ('kept')");
+  // The reload comes in the middle of a statement, whose worker holds the file for a while yet.
+  const endless = 'with recursive up(n) as (select 1 union all select n + 1 from up) select count(*) from up';
+  database.exec(endless).catch(() => undefined);
+  await page.waitForTimeout(200);
   await connect(await storageIn(page), 'one', KEY);
 
   const second = await storageIn(await context.newPage());
-  await expect(second.exists('one')).rejects.toThrow(/Refusal.*open in another tab/);
+  await expect(second.exists('one')).rejects.toThrow(/Refusal.*openInAnotherTab/);
   await page.close();
   expect(await (await connect(second, 'one', KEY)).all('select body from notes')).toEqual([{ body: 'kept' }]);
 });

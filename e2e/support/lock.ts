@@ -37,6 +37,7 @@ export const leftInStorage = (page: Page) =>
     for await (const name of (await navigator.storage.getDirectory()).keys()) folders.push(name);
     const secrets = await new Promise((resolve) => {
       const opening = indexedDB.open('keystore');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('secrets');
       opening.onsuccess = () => {
         const counting = opening.result.transaction('secrets').objectStore('secrets').count();
         counting.onsuccess = () => resolve(counting.result);

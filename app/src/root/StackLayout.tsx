@@ -16,19 +16,14 @@ import { UiProvider } from '@/ui/UiProvider';
 
 // A browser's Back to a page from before the unlock mounts this layout again, and so does recovering from an error.
 const resumed = new WeakSet<Journal>();
-let anyResumed = false;
 
 /** Opens again the editors that held something at the last lock or crash. */
-function useResumedWork(): void {
-  const journal = useJournal();
+function ReopenedDrafts(): ReactNode {
+  const { drafts } = useJournal();
   useEffect(() => {
-    if (resumed.has(journal)) return;
-    // Work that ended after the last lock may have left a step in the router's queue, meant for another journal.
-    if (anyResumed) router.dismissTo(routes.home);
-    resumed.add(journal);
-    anyResumed = true;
-    for (const route of journal.drafts.routes().filter(isEditorRoute)) router.push(route);
-  }, [journal]);
+    for (const route of drafts.routes().filter(isEditorRoute)) router.push(route);
+  }, [drafts]);
+  return null;
 }
 
 function WaitingBackup(): ReactNode {
@@ -36,8 +31,32 @@ function WaitingBackup(): ReactNode {
   return null;
 }
 
+/** Starts at home, and then goes on with what was waiting for this journal. Once for each unlock. */
+function Resume(): ReactNode {
+  const journal = useJournal();
+  const isExample = useIsExample();
+  const [isHome, setIsHome] = useState(false);
+  useEffect(() => {
+    if (resumed.has(journal)) return;
+    // Work that ended after the last lock may have left a step in the router's queue, meant for another journal.
+    // This step of its own also gives the browser's first history entry a whole state, which Back can return to.
+    router.dismissTo(routes.home);
+    const timer = setTimeout(() => {
+      resumed.add(journal);
+      setIsHome(true);
+    });
+    return () => clearTimeout(timer);
+  }, [journal]);
+  if (!isHome || isExample) return null;
+  return (
+    <>
+      <ReopenedDrafts />
+      <WaitingBackup />
+    </>
+  );
+}
+
 function Screens(): ReactNode {
-  useResumedWork();
   return (
     <Stack
       screenOptions={{
@@ -66,11 +85,9 @@ export function StackLayout(): ReactNode {
             <Screens />
           </ExampleFrame>
         ) : (
-          <>
-            <Screens />
-            <WaitingBackup />
-          </>
+          <Screens />
         )}
+        <Resume />
         <PinPrompt />
         <StoppedByLock />
       </UiProvider>

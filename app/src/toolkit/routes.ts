@@ -60,6 +60,8 @@ export const routes = {
   search: '/find',
   settings: '/settings',
   tags: '/settings/tags',
+  about: '/settings/about',
+  licences: '/settings/licences',
   data: (task: 'backup' | 'restore' | 'export'): string => `/settings/data/${task}`,
   importPreview: '/settings/add',
 };

@@ -8,6 +8,7 @@ import { TagSettings } from '../tags/TagSettings';
 import { EraseSetting } from '../unlock/EraseSetting';
 import { EvictionSetting } from '../unlock/EvictionSetting';
 import { LockSettings } from '../unlock/LockSettings';
+import { AboutSetting } from './about/AboutSetting';
 import { DisplaySettings } from './DisplaySettings';
 import { ExampleSetting } from './ExampleSetting';
 
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
       <TagSettings />
       <DisplaySettings />
       <LockSettings />
+      <AboutSetting />
       {!isExample && <EraseSetting />}
     </Page>
   );

@@ -15,6 +15,7 @@ import { LockScreen } from './LockScreen';
 import { PassphraseScreen } from './PassphraseScreen';
 import { StrandedScreen } from './StrandedScreen';
 import { usePresence } from './usePresence';
+import { useStageToShow } from './useStageToShow';
 
 interface Props {
   /** At each touch or key. */
@@ -35,7 +36,7 @@ const SCREENS: Record<Exclude<Stage<Journal>['name'], 'open'>, ComponentType> = 
 /** Shows the open journal, or the screen that stands in front of it. */
 export function LockGate({ onUse, children }: Props): ReactNode {
   const lock = useLock();
-  const name = useLockState((state) => state.name);
+  const name = useStageToShow();
   const journal = useLockState(openJournalOf);
   const active = usePresence();
   const Screen = name !== 'open' && SCREENS[name];

@@ -1,12 +1,37 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { becomes, stayAway } from '@test/support/appState';
 import { PIN } from '@test/support/defaults';
 import { device } from '@test/support/device';
 import { photoApps } from '@test/support/photoApps';
 import { jpegFrame } from '@test/support/pictures';
 import { fill, press, renderApp, restartApp, setPin, unlock } from '@test/support/renderApp';
+
+/** Stands in Settings for a screen that runs a long job, or that cannot be drawn. */
+const mockProbe = { broken: false, report: (_: number) => {} };
+jest.mock('@/features/settings/DisplaySettings', () => {
+  const real = jest.requireActual('@/features/settings/DisplaySettings');
+  const { useJob } = jest.requireActual('@/toolkit/useJob');
+  const { Button } = jest.requireActual('@/ui/Button');
+  const work = (report) =>
+    new Promise((_, fail) => {
+      mockProbe.report = (share) => Promise.resolve(share).then(report).catch(fail);
+    });
+  return {
+    DisplaySettings() {
+      const job = useJob('Nothing was counted.');
+      if (mockProbe.broken) throw new Error('a fault in drawing');
+      return (
+        <>
+          <real.DisplaySettings />
+          <Button label="Count" onPress={() => job.run(work)} />
+        </>
+      );
+    },
+  };
+});
 
 const DECOY = '1357';
 const EMPTY = 'No activities yet – add your first';
@@ -34,6 +59,16 @@ async function addDateWith(name: string) {
   await press('Save');
   await screen.findByRole('button', { name: 'Add activity' });
   await screen.findByText(name);
+}
+
+const passSeconds = (seconds: number) => act(async () => jest.advanceTimersByTime(seconds * 1000));
+
+const shown = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
+
+async function setPinAndDecoy() {
+  await press('Add a decoy PIN');
+  for (const label of ['Decoy PIN', 'Confirm decoy PIN']) await fill(label, DECOY);
+  await setPin();
 }
 
 async function lockFromSettings() {
@@ -88,7 +123,12 @@ test('Acceptance 11: Decoy vault', async () => {
   await press('Settings');
   await press(/^Set decoy PIN/);
   await provePin();
+  await screen.findByText(/set your usual PIN on the welcome screen/);
+  for (const label of ['Decoy PIN', 'Confirm PIN']) await fill(label, PIN);
+  await press('Save');
+  await screen.findByText(/That is your current PIN/);
   for (const label of ['Decoy PIN', 'Confirm PIN']) await fill(label, DECOY);
+  expect(shown(/That is your current PIN/)).toBe(false);
   await press('Save');
   await screen.findByText('Decoy PIN set');
 
@@ -210,4 +250,145 @@ test('when auto-lock is immediate, choosing a photo keeps both the draft and the
   await unlock();
   await screen.findByRole('button', { name: 'Photo 1' });
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+});
+
+test('the keypad keeps every digit, and a double tap on Unlock keeps its answer', async () => {
+  await renderApp();
+  await setPin('12345678');
+  await press('Lock now');
+  for (const key of '1234567899') await press(key);
+  await press('Unlock');
+  await screen.findByText(/4 to 8 digits/);
+  await tryPin('0000');
+  await press('Unlock');
+  await lockScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/Wrong PIN/);
+});
+
+test('First run shows no wait until it holds up a PIN, and the usual PIN brings the journal back', async () => {
+  await renderApp();
+  await setPinAndDecoy();
+  await addDateWith('Sam');
+  await press('Lock now');
+  for (let miss = 1; miss <= 3; miss++) await tryPin('0000');
+  await unlock(DECOY);
+  await press('Settings');
+  await press('Erase all data');
+  await press('Erase');
+  await provePin(DECOY);
+  await screen.findByRole('button', { name: 'Set PIN' });
+  // These two are the fourth and fifth guesses, which start a wait.
+  await press('Add a decoy PIN');
+  for (const label of ['PIN', 'Confirm PIN']) await fill(label, DECOY);
+  for (const label of ['Decoy PIN', 'Confirm decoy PIN']) await fill(label, PIN);
+  await press('Set PIN');
+  await screen.findByText(/decoy PIN can’t be used/);
+
+  await restartApp();
+  await screen.findByRole('button', { name: 'Set PIN' });
+  expect(shown(/Too many tries/)).toBe(false);
+  for (const label of ['PIN', 'Confirm PIN']) await fill(label, PIN);
+  await press('Set PIN');
+  await screen.findByText(/Too many tries/);
+  await passSeconds(30);
+  await setPin();
+  await screen.findByText('Sam');
+});
+
+test('five minutes with no touch or key lock, and a draft that a full disk refused comes back', async () => {
+  await renderApp();
+  await setPinAndDecoy();
+  await press('Add activity');
+  device.writeError = 'database or disk is full';
+  await fill('Notes', 'Half a thought');
+  for (const event of ['touchStartCapture', 'changeCapture', 'clickCapture']) {
+    await passSeconds(200);
+    fireEvent(screen.getByLabelText('Notes'), event);
+  }
+  await passSeconds(290);
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+  await passSeconds(11);
+  await lockScreen();
+  await tryPin(PIN);
+  await screen.findByText(/out of space/);
+
+  device.writeError = undefined;
+  await unlock(DECOY);
+  await screen.findByText(EMPTY);
+  await press('Lock now');
+  await unlock();
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+  await restartApp();
+  await unlock();
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+});
+
+test('a job’s progress counts as use, and only its own journal hears that a lock stopped it', async () => {
+  await renderApp();
+  await setPinAndDecoy();
+  await press('Settings');
+  await press('Count');
+  for (const share of [0.1, 0.2]) {
+    await passSeconds(200);
+    await act(async () => mockProbe.report(share));
+  }
+  expect(shown('Count')).toBe(true);
+  await stayAway(61);
+  await mockProbe.report(0.3);
+  // As work that ends after the lock might.
+  router.navigate('/settings');
+
+  await unlock(DECOY);
+  await screen.findByText(EMPTY);
+  await passSeconds(1);
+  expect([shown('Nothing was counted.'), shown('Count')]).toEqual([false, false]);
+  await press('Lock now');
+  await unlock();
+  await screen.findByText('Nothing was counted.');
+  await press('OK');
+  await press('Lock now');
+  await unlock();
+  await screen.findByText(EMPTY);
+  expect(shown('Nothing was counted.')).toBe(false);
+});
+
+test('a screen that cannot be drawn offers a way on, with the draft kept or dropped', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  async function crashOverDraft() {
+    mockProbe.broken = true;
+    await act(async () => router.push('/settings'));
+    await screen.findByText('This screen could not be shown');
+    mockProbe.broken = false;
+  }
+  await renderApp();
+  await setPin();
+  await press('Add activity');
+  await fill('Notes', 'Half a thought');
+  await crashOverDraft();
+  await press('Start again');
+  await press('Add activity');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+  await crashOverDraft();
+  await press('Discard unsaved changes');
+  await press('Add activity');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
+  logged.mockRestore();
+});
+
+test('Look around is marked, has no lock to set, and leaves nothing behind', async () => {
+  await renderApp();
+  await press('Look around');
+  await screen.findByText(/Made-up example/);
+  await screen.findByText('Upcoming');
+  await press('Settings');
+  await press('About');
+  await screen.findByText(/Diary, version \d+\.\d+/);
+  await screen.findByText(/this phone’s secure storage/);
+  await press('Back');
+  expect(shown(/Change PIN|Erase all data|Back up/)).toBe(false);
+  await press('Start your own journal');
+  await screen.findByRole('button', { name: 'Set PIN' });
+  expect([existsSync(join(device.folder, 'documents/databases')), device.keychain.size]).toEqual([false, 0]);
+  await setPin();
+  await screen.findByText(EMPTY);
 });
