@@ -1,6 +1,6 @@
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'es', 'de', 'fr', 'pt-BR', 'ja'],
   catalogs: [
     {
       path: '<rootDir>/app/src/wording/catalogues/{locale}',

@@ -21,4 +21,7 @@ const withPlainIcons = (name) =>
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, withLessRxjs(platform === 'web' ? withPlainIcons(name) : name), platform);
 
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+
 module.exports = config;

@@ -12,9 +12,9 @@ import { useJournal, usePreferences, useWeekStart } from '@/toolkit/useJournal';
 import { CurrencySetting } from './CurrencySetting';
 
 const appearances = (): Option<Preferences['appearance']>[] => [
-  { value: 'system', label: t({ message: t`System`, context: 'appearance' }) },
-  { value: 'light', label: t({ message: t`Light`, context: 'appearance' }) },
-  { value: 'dark', label: t({ message: t`Dark`, context: 'appearance' }) },
+  { value: 'system', label: t({ message: 'System', context: 'appearance' }) },
+  { value: 'light', label: t({ message: 'Light', context: 'appearance' }) },
+  { value: 'dark', label: t({ message: 'Dark', context: 'appearance' }) },
 ];
 
 const weekStarts = (): Option<Weekday>[] => [

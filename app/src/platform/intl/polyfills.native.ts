@@ -2,3 +2,9 @@
 import '@formatjs/intl-locale/polyfill';
 import '@formatjs/intl-pluralrules/polyfill';
 import '@formatjs/intl-pluralrules/locale-data/en';
+import '@formatjs/intl-pluralrules/locale-data/es';
+import '@formatjs/intl-pluralrules/locale-data/de';
+import '@formatjs/intl-pluralrules/locale-data/fr';
+import '@formatjs/intl-pluralrules/locale-data/pt';
+import '@formatjs/intl-pluralrules/locale-data/pt-PT';
+import '@formatjs/intl-pluralrules/locale-data/ja';

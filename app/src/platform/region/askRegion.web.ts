@@ -13,6 +13,7 @@ export function askRegion(): Region {
   const details: Intl.Locale & { getWeekInfo?: () => WeekInfo } = new Intl.Locale(locale);
   return {
     locale,
+    languages: [locale, ...navigator.languages],
     weekStartsOn: ((details.getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
     uses24Hours: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
     timeZone: null,

@@ -5,6 +5,8 @@ import { askRegion } from './askRegion';
 
 export interface Region {
   locale: string;
+  /** Those that the owner reads, the favourite first. */
+  languages: readonly string[];
   weekStartsOn: Weekday;
   uses24Hours: boolean;
   /** Null where the engine's own Date follows the device. */
