@@ -26,8 +26,9 @@ export const PHOTOS_AT_ONCE = 2;
 export const workOf = (table: BackupTable, rows: number): number =>
   rows * (table === 'photos' ? PHOTO_WORK : 1);
 
-export async function workIn(database: Reading, version: number): Promise<number> {
-  const counts = tablesIn(version).map((table) => `(select ${workOf(table, 1)} * count(*) from ${table})`);
+/** `rows` counts a table's rows. In a backup the last rowid does, without a page being decrypted twice. */
+export async function workIn(database: Reading, version: number, rows = 'count(*)'): Promise<number> {
+  const counts = tablesIn(version).map((table) => `(select ${workOf(table, 1)} * ${rows} from ${table})`);
   const [total] = await database.all<{ work: number }>(`select ${counts.join(' + ')} work`);
   return total!.work;
 }
@@ -74,7 +75,7 @@ async function readWhole(
   const [about] = await file.all('select madeAt from backup');
   if (typeof about?.madeAt !== 'number') throw refusal('damagedBackup');
   const { contents, adderFor } = collectRows(version, Math.max(now, about.madeAt));
-  const advance = meter(await workIn(file, version), report);
+  const advance = meter(await workIn(file, version, 'coalesce(max(rowid), 0)'), report);
   const photoPositions = new Map<unknown, number>();
 
   for (const table of tablesIn(version)) {
