@@ -127,8 +127,8 @@ test('the editor refuses, asks and forgives', async ({ page }) => {
     await expect(field(page, 'Find or add a person')).toHaveValue('');
     await expect(page.getByRole('button', { name: /^sam/i })).toHaveCount(1);
     await button(page, 'Hinge').click();
-    await giveStars(page, [4, 4]);
     await button(page, 'Last night').click();
+    await giveStars(page, [4, 4]);
     await field(page, 'Duration in minutes').fill('۹۰');
     await field(page, 'Tags').fill('typed but not added');
     await button(page, 'Save').dblclick();

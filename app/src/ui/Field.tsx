@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useRef } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -31,10 +31,13 @@ interface Props extends FieldProps {
 export function Field({ label, problem, hint, inline, style, children }: Props): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
-  const refusals = problem ? use(RefusalsContext) : 0;
+  const wrong = Boolean(problem);
+  const refusals = wrong ? use(RefusalsContext) : 0;
+  const show = useEffectEvent(() => problem && view.current && reveal(view.current, problem));
+  // Not when only its words change, as they may at each key.
   useEffect(() => {
-    if (problem && view.current) reveal(view.current, problem);
-  }, [problem, refusals, reveal]);
+    if (wrong) show();
+  }, [wrong, refusals]);
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, inline && styles.inline, style]}>

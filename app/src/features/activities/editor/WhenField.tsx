@@ -5,7 +5,7 @@ import { lastNight, movedTo, tomorrow } from '@/domain/activityChanges';
 import type { When, ActivityDraft } from '@/domain/activityDraft';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { useDraftField } from '@/toolkit/editor/binding';
-import { Chip, Chips } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { space } from '@/ui/tokens';
@@ -24,10 +24,10 @@ export function WhenField({
   return (
     <Field label={t`When`} problem={day.problem ?? time.problem} inline>
       {shortcuts && (
-        <Chips>
+        <Box style={styles.shortcuts}>
           <Chip label={t`Last night`} onPress={() => move(lastNight(Date.now()))} />
           <Chip label={t`Tomorrow`} onPress={() => move(tomorrow(Date.now()))} />
-        </Chips>
+        </Box>
       )}
       <Box style={styles.row}>
         <Box style={styles.day}>
@@ -55,6 +55,7 @@ export function WhenField({
 
 const styles = StyleSheet.create({
   row: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  shortcuts: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   day: { flexGrow: 3, maxWidth: '100%' },
   time: { flexGrow: 2, maxWidth: '100%' },
 });
