@@ -1,18 +1,36 @@
 import { readFileSync } from 'node:fs';
 import { addImport } from '@/journal/imports/add';
 import type { Journal } from '@/journal/journal';
+import { chosenFrom, NO_CHOICES } from '@/transfer/import/chosen';
+import type { Choices } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
+import type { Preview } from '@/transfer/import/preview';
+import { isSettled } from '@/transfer/import/questions';
 import { NOW } from './defaults';
 import { bytesAsFile } from './files';
 
 const TODAY = new Date(NOW).getTime();
 
-/** Adds all that a file holds, as Import does but without photos, and returns the import's id. */
-export async function importFile(journal: Journal, name: string, content: Uint8Array | string, now = TODAY) {
-  const { activities, cards } = await previewImport(journal, bytesAsFile(name, content), { now });
-  const withoutPhotos = cards.map((card) => ({ ...card, photos: [] }));
-  return addImport(journal, { activities, cards: withoutPhotos, people: new Map() }, now);
+/** Adds what a preview starts with ticked, and a calendar's events too, without photos. Returns the import's id. */
+export async function addPreview(journal: Journal, preview: Preview, choices: Partial<Choices> = {}) {
+  if (!isSettled(preview)) throw new Error(`Unanswered: ${preview.questions.map(({ id }) => id)}`);
+  const ticks = new Map(preview.activities.filter(({ change }) => !change).map(({ key }) => [key, true]));
+  const chosen = chosenFrom(preview, { ...NO_CHOICES, ticks, ...choices });
+  const people = chosen.people.map((person) => ({
+    ...person,
+    card: person.card && { ...person.card, photos: [] },
+  }));
+  await addImport(journal, { ...chosen, people }, preview.now);
+  return preview.importId;
 }
+
+export const importFile = async (
+  journal: Journal,
+  name: string,
+  content: Uint8Array | string,
+  now = TODAY,
+  answers = {},
+) => addPreview(journal, await previewImport(journal, bytesAsFile(name, content), { now, answers }));
 
 /** Adds the 420 activities and 16 people of the sample journal. */
 export const importSample = (journal: Journal, now = TODAY) =>

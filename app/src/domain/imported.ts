@@ -1,23 +1,47 @@
+import type { Problem } from './failure';
 import type { Field, Fields } from './fields';
 import { ACTIVITY, RATING } from './records';
-import type { ActivityValues, ContactValues, RatingValues } from './records';
+import type { ActivityValues, ContactValues, NoteValues, RatingValues, TestValues } from './records';
 import { nameKey } from './text';
+
+/** What Export writes of a record beside its values. */
+export interface Identity {
+  id: string;
+  changedAt: number;
+}
 
 /** What every reader of a file says about a record, besides its values. */
 export interface FromFile {
   line: number;
-  /** The same text whenever the same row, card or event is read. Its hash is the record's fingerprint. */
+  /** The same text whenever the same row, card or event is read. Its hash starts the record's fingerprint. */
   source: string;
-  /** For a row: what it was read to mean, which stays the same when another program saves the file again. */
+  /** What it was read to hold, which stays the same when another program saves the file again. */
   meaning?: string;
+  /** What stays the same when the record is changed in its file, such as an event's UID. */
+  anchor?: string;
+  identity?: Identity;
   /** What could not be stored as the file had it, and what became of that. */
-  remarks: string[];
+  remarks: Problem[];
 }
 
-export interface ImportedActivity extends ActivityValues, FromFile {
-  people: string[];
+/** A person as a file names them. */
+export interface Named {
+  name: string;
+  id?: string;
+}
+
+/** All that an activity holds, with its people and tags by name. */
+export interface ActivityContent extends ActivityValues {
+  people: Named[];
   tags: string[];
   rating: RatingValues | null;
+}
+
+export interface ImportedActivity extends ActivityContent, FromFile {
+  /** For an event: its title, and its source but for the start. */
+  event?: { title: string; series: string };
+  /** The line of the contact, in the same file, whom it is with. */
+  contactLine?: number;
 }
 
 export interface ImportedContact extends ContactValues, FromFile {
@@ -25,28 +49,90 @@ export interface ImportedContact extends ContactValues, FromFile {
   photos: Uint8Array[];
 }
 
+/** Only Export writes notes and tests, so each has its identity. */
+type FromExport = Required<Pick<FromFile, 'line' | 'identity'>>;
+
+export interface ImportedNote extends NoteValues, FromExport {
+  contactName: string;
+}
+
+export interface ImportedTest extends TestValues, FromExport {}
+
 export interface ImportedRecords {
   activities: ImportedActivity[];
   contacts: ImportedContact[];
+  notes: ImportedNote[];
+  tests: ImportedTest[];
 }
+
+/** The English name of a detail that has no field, which is written before it in the notes. */
+export type NoteLabel =
+  | 'Place'
+  | 'Tag'
+  | 'Invited'
+  | 'Protection'
+  | 'Methods'
+  | 'Overall'
+  | 'Chemistry'
+  | 'Satisfaction'
+  | 'See again'
+  | 'Nickname'
+  | 'Phone'
+  | 'E-mail'
+  | 'Birthday'
+  | 'How you met'
+  | 'Photo'
+  | 'Works at'
+  | 'Job'
+  | 'Role'
+  | 'Address'
+  | 'Website'
+  | 'Messaging'
+  | 'Profile'
+  | 'Anniversary'
+  | 'Date'
+  | 'Related';
+
+/** The words that Import writes into the owner's notes. */
+export interface NoteWords {
+  line(label: NoteLabel, value: string | number): string;
+  /** The heading of a column that has none. */
+  column(letters: string): string;
+}
+
+/** For a caller with no language of its own. */
+export const PLAIN_NOTE_WORDS: NoteWords = {
+  line: (label, value) => `${label}: ${value}`,
+  column: (letters) => `Column ${letters}`,
+};
 
 /** Told how far a long job is, from 0 to 1. It may let the screen draw, or throw to stop the job. */
 export type OnProgress = (fraction: number) => Promise<void> | void;
 
-const laterFieldsOf = (fields: Fields): [string, Field<unknown>][] =>
-  Object.entries(fields).filter(([, { since }]) => since > 2);
-const LATER_FIELDS = [...laterFieldsOf(ACTIVITY), ...laterFieldsOf(RATING)];
+export const namesIn = (people: readonly Named[]): string[] => people.map(({ name }) => name);
+
+/** Names without their case, order or repeats. */
+export const keysOf = (names: readonly string[]): string[] =>
+  names.length < 2 ? names.map(nameKey) : [...new Set(names.map(nameKey))].sort();
+
+export const isBlank = (value: unknown, { blank }: Field<unknown>): boolean =>
+  value === undefined || value === null || value === blank || (Array.isArray(value) && value.length === 0);
+
+/** Text with the lines of another that it lacks. */
+export function withLinesOf(text: string, other: string): string {
+  if (!text || text.includes(other)) return text || other;
+  return [text, ...other.split('\n').filter((line) => !text.includes(line))].join('\n');
+}
+
+const ALL_FIELDS: Fields = { ...ACTIVITY, ...RATING };
+const LATER_NAMES = Object.keys(ALL_FIELDS).filter((name) => ALL_FIELDS[name]!.since > 2);
 
 /**
  * The same text for two activities that are equal in everything, however their names are cased or ordered. Journals
  * hold hashes of it, so it never changes: a later field is added to it only where it is not blank.
  */
-export function meaningOf(
-  activity: ActivityValues & { rating: RatingValues | null },
-  people: string[],
-  tags: string[],
-): string {
-  const { day, time, kind, durationMin, place, notes, protection, cancelled, rating } = activity;
+export function meaningOf(activity: ActivityContent, notes = activity.notes): string {
+  const { day, time, kind, durationMin, place, protection, cancelled, rating } = activity;
   const scores = rating && [
     rating.overall,
     rating.chemistry,
@@ -55,12 +141,8 @@ export function meaningOf(
     rating.seeAgain ?? 'unsure',
     rating.note.trim(),
   ];
-  const names = [people, tags].map((list) => [...new Set(list.map(nameKey))].sort());
-  const later = LATER_FIELDS.flatMap(([name, { blank }]) => {
-    const value = activity[name as keyof ActivityValues] ?? rating?.[name as keyof RatingValues] ?? blank;
-    return value === blank || (Array.isArray(value) && value.length === 0) ? [] : [[name, value]];
-  });
-  return JSON.stringify([
+  const names = [keysOf(namesIn(activity.people)), keysOf(activity.tags)];
+  const meaning: unknown[] = [
     day,
     time,
     kind,
@@ -71,6 +153,21 @@ export function meaningOf(
     cancelled,
     scores,
     names,
-    ...later,
-  ]);
+  ];
+  for (const name of LATER_NAMES) {
+    const value = activity[name as keyof ActivityValues] ?? rating?.[name as keyof RatingValues];
+    if (!isBlank(value, ALL_FIELDS[name]!)) meaning.push([name, value]);
+  }
+  return JSON.stringify(meaning);
+}
+
+/** A short stand-in for a text, where a rare likeness does no harm. Journals and exports hold it, so it never changes. */
+export function digestOf(text: string): string {
+  let low = 0x811c9dc5;
+  let high = text.length;
+  for (let at = 0; at < text.length; at++) {
+    low = Math.imul(low ^ text.charCodeAt(at), 0x01000193);
+    high = ((high << 5) - high + low) | 0;
+  }
+  return (low >>> 0).toString(36) + (high >>> 0).toString(36);
 }

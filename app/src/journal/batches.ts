@@ -50,9 +50,14 @@ export async function* jsonBatchesOf(
 export const jsonObjectOf = (columns: string[]): string =>
   `json_object(${columns.map((column) => `'${column}', ${column}`)})`;
 
-export async function rowsOf<T>(reader: Reading, table: string, columns: string[]): Promise<T[]> {
+export async function rowsOf<T>(
+  reader: Reading,
+  table: string,
+  columns: string[],
+  where?: string,
+): Promise<T[]> {
   const rows: T[] = [];
-  for await (const { json } of jsonBatchesOf(reader, table, jsonObjectOf(columns)))
+  for await (const { json } of jsonBatchesOf(reader, table, jsonObjectOf(columns), where))
     rows.push(...(JSON.parse(json) as T[]));
   return rows;
 }

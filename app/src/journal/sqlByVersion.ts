@@ -61,9 +61,23 @@ const LAST_CHANGES = `
   create index notes_by_change on notes (updatedAt);
   create index tests_by_change on tests (updatedAt);`;
 
+// What an import replaced is kept for its undo, but only until the record is edited or deleted.
+const IMPORT_CHANGES = `
+  create table importChanges (recordId text not null, importId text not null, before text, primary key (recordId, importId));
+  ${['activities', 'contacts', 'notes', 'tests']
+    .map(
+      (table) => `
+        create trigger ${table}_edited_since_import after update of updatedAt on ${table}
+        when old.updatedAt <> new.updatedAt
+        begin update importChanges set before = null where recordId = old.id; end;
+        create trigger ${table}_deleted_since_import after delete on ${table}
+        begin delete from importChanges where recordId = old.id; end;`,
+    )
+    .join('')}`;
+
 /** What each version of the journal's format brought beside its declared tables and fields. A new journal runs it all. */
 export const SQL_BY_VERSION: Record<number, string> = {
   1: PLAIN_TABLES + INDEXES,
   2: PEOPLE_ORDERS,
-  3: NOTES_AND_TESTS + WHO_IS_NEXT + FIRST_TEST + MERGED_CARDS + LAST_CHANGES,
+  3: NOTES_AND_TESTS + WHO_IS_NEXT + FIRST_TEST + MERGED_CARDS + LAST_CHANGES + IMPORT_CHANGES,
 };

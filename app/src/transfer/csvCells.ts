@@ -10,8 +10,22 @@ export const joinNames = (names: readonly string[]): string =>
 export const splitNames = (cell: string): string[] =>
   cell ? cell.split(' | ').map((name) => name.replaceAll('||', '|')) : [];
 
-/** The # keeps a spreadsheet from taking an id for a number and rounding it. */
-export const joinIds = (ids: readonly string[]): string => ids.map((id) => `#${id}`).join(' ');
+/** Any id as one word of plain letters. */
+export const encodeId = (id: string): string => encodeURIComponent(id).replaceAll('~', '%7E');
 
-export const splitIds = (cell: string): string[] | undefined =>
-  /^#[\w~-]{1,70}( #[\w~-]{1,70})*$/.test(cell) ? cell.slice(1).split(' #') : undefined;
+export function decodeId(word: string): string | undefined {
+  try {
+    const id = word.length <= 1000 ? decodeURIComponent(word) : '';
+    return id && !id.includes('\0') ? id : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The # keeps a spreadsheet from taking an id for a number and rounding it. */
+export const joinIds = (ids: readonly string[]): string => ids.map((id) => `#${encodeId(id)}`).join(' ');
+
+export function splitIds(cell: string): string[] | undefined {
+  const ids = cell.split(' ').map((word) => (word.startsWith('#') ? decodeId(word.slice(1)) : undefined));
+  return ids.every((id) => id !== undefined) ? ids : undefined;
+}

@@ -1,9 +1,9 @@
 import { amountIn, checkAmount } from '@/domain/money';
 import type { Activity, ActivityValues, RatingValues, Start } from '@/domain/records';
-import { clockAsUtc } from './clock';
+import { wallOf } from '@/domain/time';
 import { joinIds, joinNames, splitIds, splitNames } from './csvCells';
-import { typedMethods } from './import/spreadsheet/names';
-import { readCancelled, readProtection, readSeeAgain, readTick } from './import/spreadsheet/words';
+import { readProtection, typedMethods } from './import/spreadsheet/names';
+import { readCancelled, readSeeAgain, readTick } from './import/spreadsheet/words';
 
 interface Headed {
   /** As Export writes it. */
@@ -39,7 +39,7 @@ const tick = (heading: string, alsoHeaded = '', read = readTick): FieldColumn<bo
 
 /** With `UTC` in front, since a spreadsheet would take a bare `+01:00` for a formula. */
 function offsetOf(start: Start): string {
-  const minutes = clockAsUtc(start) / 60_000 - Math.floor(start.startAt / 60_000);
+  const minutes = wallOf(start.day, start.time ?? '12:00') / 60_000 - Math.floor(start.startAt / 60_000);
   const clock = new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
   return `UTC${minutes < 0 ? '-' : '+'}${clock}`;
 }

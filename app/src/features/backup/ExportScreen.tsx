@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/failure';
 import type { Destination, SaveOutcome } from '@/platform/files/fileToSave';
 import { saveFile } from '@/platform/files/saveFile';
 import { exportActivities } from '@/transfer/export/csv';
+import { exportTests } from '@/transfer/export/tests';
 import { exportPeople } from '@/transfer/export/vcard';
 import { Choices } from '@/ui/Choices';
 import { Notice } from '@/ui/states';
@@ -16,7 +17,7 @@ import { usePinCheck } from '@/parts/pin/usePinCheck';
 import { JobFooter } from './JobFooter';
 import { SaveButtons } from './SaveButtons';
 
-const EXPORTS = { activities: exportActivities, people: exportPeople };
+const EXPORTS = { activities: exportActivities, people: exportPeople, tests: exportTests };
 
 type Subject = keyof typeof EXPORTS;
 
@@ -27,6 +28,7 @@ const options = (): { value: Subject; label: string; detail: string }[] => [
     detail: t`A spreadsheet with names, notes and ratings`,
   },
   { value: 'people', label: t`People as vCard`, detail: t`Contact cards with notes and a picture` },
+  { value: 'tests', label: t`Tests as CSV`, detail: t`A spreadsheet of your tests and their results` },
 ];
 
 const messageFor = (outcome: SaveOutcome, name: string): string =>

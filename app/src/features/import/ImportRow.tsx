@@ -1,30 +1,37 @@
+import { t } from '@lingui/core/macro';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { lastImport } from '@/journal/imports/undo';
+import { tallyInWords } from '@/wording/importNames';
 import { useConfirm } from '@/ui/confirm';
 import { formatDay } from '@/ui/dates';
 import { GroupItem } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { useChooseFile } from './chosenFile';
-import { recordsInWords, useUndoImport } from './useUndoImport';
+import { useUndoImport } from './useUndoImport';
 
 function UndoRow(): ReactNode {
   const { data: last } = useJournalQuery(lastImport, []);
   const confirm = useConfirm();
   const undo = useUndoImport();
   if (!last) return null;
-  const added = `${recordsInWords(last.activities, last.contacts)}, added ${formatDay(dayOf(last.createdAt))}`;
+  const [tally, day] = [tallyInWords(last), formatDay(dayOf(last.createdAt))];
   async function ask(id: string): Promise<void> {
-    const message = `${added}. Whatever you have edited or rated since then stays.`;
-    if (await confirm({ title: 'Take out the last file?', message, action: 'Take out', destructive: true }))
+    const message = t`${tally}, added ${day}. Whatever you have edited or rated since then stays.`;
+    if (await confirm({ title: t`Take out the last file?`, message, action: t`Take out`, destructive: true }))
       await undo(id);
   }
   return (
     <GroupItem first={false} last={false}>
-      <Row title="Undo the last file" detail={added} icon={Undo2} onPress={() => ask(last.id)} />
+      <Row
+        title={t`Undo the last file`}
+        detail={t`${tally}, added ${day}`}
+        icon={Undo2}
+        onPress={() => ask(last.id)}
+      />
     </GroupItem>
   );
 }
@@ -33,7 +40,7 @@ function UndoRow(): ReactNode {
 export function ImportRow(): ReactNode {
   return (
     <>
-      <Row title="Import" icon={FileInput} onPress={useChooseFile('push')} />
+      <Row title={t`Import`} icon={FileInput} onPress={useChooseFile('push')} />
       <UndoRow />
     </>
   );

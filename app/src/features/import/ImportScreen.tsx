@@ -1,18 +1,22 @@
+import { t } from '@lingui/core/macro';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { explain } from '@/wording/problems';
 import type { PickedFile } from '@/platform/files/pickedFile';
-import type { Preview } from '@/transfer/import/preview';
-import type { Answers } from '@/transfer/import/reading';
+import { previewImport, type Preview } from '@/transfer/import/preview';
+import type { Answers } from '@/transfer/import/questions';
+import { NOTE_WORDS } from '@/wording/importNames';
+import { explain } from '@/wording/problems';
 import { Button } from '@/ui/Button';
 import { EmptyState, Progress } from '@/ui/states';
 import { space } from '@/ui/tokens';
 import { Page } from '@/toolkit/Page';
+import { tellAfterUnlock } from '@/toolkit/stoppedByLock';
 import { useJournal } from '@/toolkit/useJournal';
-import { chosenFile, useChooseFile } from './chosenFile';
+import { useLock } from '@/toolkit/useLock';
+import { chosenFile, useChooseFile, useTellIfLocked } from './chosenFile';
 import { PreviewPage } from './PreviewPage';
 import { withPauses } from './withPauses';
 
@@ -22,6 +26,10 @@ function ChooseButton({ label }: { label: string }): ReactNode {
 
 function FilePage({ file }: { file: PickedFile }): ReactNode {
   const journal = useJournal();
+  const { name } = file;
+  const lock = useLock();
+  const tellIfLocked = useTellIfLocked();
+  const isAdded = useRef(false);
   const [share, setShare] = useState<number | null>(0);
   const [answers, setAnswers] = useState<Answers>({});
   const [outcome, setOutcome] = useState<{ preview?: Preview; failure?: string }>({});
@@ -31,10 +39,10 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
     let isWanted = true;
     const onProgress = withPauses((done) => {
       if (!isWanted) throw new Error('The reading was stopped');
+      lock.noteUse();
       setShare(done);
     });
-    import('@/transfer/import/preview')
-      .then(({ previewImport }) => previewImport(journal, file, { now: Date.now(), answers, onProgress }))
+    previewImport(journal, file, { now: Date.now(), answers, words: NOTE_WORDS, onProgress })
       .then(
         (preview) => ({ preview }),
         (error) => ({ failure: explain(error) }),
@@ -45,14 +53,15 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
         setShare(null);
       });
     return () => void (isWanted = false);
-  }, [journal, file, answers]);
+  }, [journal, lock, file, answers]);
 
   useEffect(
     () => () => {
       if (chosenFile.take(journal) === file) chosenFile.give(journal, undefined);
       file.close();
+      if (!isAdded.current) tellIfLocked();
     },
-    [journal, file],
+    [journal, file, tellIfLocked],
   );
 
   function answer(id: string, value: string): void {
@@ -64,23 +73,37 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
     setAnswers(Object.fromEntries([...kept, [id, value]]));
   }
 
+  function onAdded(): void {
+    isAdded.current = true;
+    // A lock that came during the last write has already said that nothing was added.
+    tellAfterUnlock(journal, undefined);
+  }
+
   if (outcome.preview) {
-    return <PreviewPage name={file.name} preview={outcome.preview} rereading={share} onAnswer={answer} />;
+    return (
+      <PreviewPage
+        name={name}
+        preview={outcome.preview}
+        rereading={share}
+        onAnswer={answer}
+        onAdded={onAdded}
+      />
+    );
   }
   if (outcome.failure) {
     return (
-      <Page title="Import" footer={<ChooseButton label="Choose another file" />}>
+      <Page title={t`Import`} footer={<ChooseButton label={t`Choose another file`} />}>
         <View role="alert" style={{ flexGrow: 1 }}>
-          <EmptyState icon={FileX} title={`Nothing was added from ${file.name}`} message={outcome.failure} />
+          <EmptyState icon={FileX} title={t`Nothing was added from ${name}`} message={outcome.failure} />
         </View>
       </Page>
     );
   }
   return (
-    <Page title="Import">
-      <EmptyState icon={FileInput} title={`Reading ${file.name}`} message="The file stays on this device.">
+    <Page title={t`Import`}>
+      <EmptyState icon={FileInput} title={t`Reading ${name}`} message={t`The file stays on this device.`}>
         <View style={{ alignSelf: 'stretch', marginTop: space.md }}>
-          <Progress label="Reading" share={share ?? 0} />
+          <Progress label={t`Reading`} share={share ?? 0} />
         </View>
       </EmptyState>
     </Page>
@@ -92,11 +115,11 @@ export function ImportScreen(): ReactNode {
   const [file] = useState(() => chosenFile.take(journal));
   if (file) return <FilePage file={file} />;
   return (
-    <Page title="Import" footer={<ChooseButton label="Choose a file" />}>
+    <Page title={t`Import`} footer={<ChooseButton label={t`Choose a file`} />}>
       <EmptyState
         icon={FileInput}
-        title="Bring your history"
-        message="Choose a spreadsheet, a contacts file, a calendar or an Apple Health export. You see what it holds before anything is added."
+        title={t`Bring your history`}
+        message={t`Choose a spreadsheet, a contacts file, a calendar or an Apple Health export. You see what it holds before anything is added.`}
       />
     </Page>
   );

@@ -1,31 +1,31 @@
+import { t } from '@lingui/core/macro';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { nameKey } from '@/domain/text';
-import type { PeopleChoices } from '@/journal/imports/add';
+import { FlatList, StyleSheet } from 'react-native';
+import { chosenFrom, isTicked, withEdit } from '@/transfer/import/chosen';
+import type { Item, Mention } from '@/transfer/import/chosen';
 import type { Preview } from '@/transfer/import/preview';
-import { Button } from '@/ui/Button';
-import { GroupItem, GroupTitle } from '@/ui/Group';
-import { Text } from '@/ui/Text';
+import { tallyInWords } from '@/wording/importNames';
+import { formatNumber } from '@/wording/numbers';
+import { Box } from '@/ui/elements';
 import { FormScrollView } from '@/ui/keyboard';
-import { Input } from '@/ui/TextField';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Page } from '@/toolkit/Page';
+import { useCurrency } from '@/toolkit/useCurrency';
 import { AddFooter } from './AddFooter';
 import { ItemRow } from './ItemRow';
-import { NamesInEvents, NamesInFile } from './NamesInFile';
+import { isActivity, itemsMatching, itemsOf } from './items';
+import { ItemSheet } from './ItemSheet';
+import { rowWords } from './itemWords';
+import { ListHeading } from './ListHeading';
+import { PeopleInFile } from './PeopleInFile';
 import { ReadingOptions } from './ReadingOptions';
-import { isCard, isNewContact, isUndecided, itemsMatching, mentionsIn, type Item } from './selection';
 import { SkippedRows, Summary } from './Summary';
-import { recordsInWords } from './useUndoImport';
-
-const LIST_TITLES = {
-  spreadsheet: 'Activities',
-  health: 'Activities',
-  calendar: 'Events',
-  contacts: 'Contacts',
-};
-const FEW = 8;
+import { useChoices } from './useChoices';
+import { WhoChoices, WhoSheet } from './WhoIs';
 
 interface Props {
   name: string;
@@ -33,102 +33,94 @@ interface Props {
   /** How far the file has been read again after an answer, or null. */
   rereading: number | null;
   onAnswer: (id: string, value: string) => void;
+  onAdded: () => void;
 }
 
-export function PreviewPage({ name, preview, rereading, onAnswer }: Props): ReactNode {
-  const isCalendar = preview.format === 'calendar';
-  // A spreadsheet's rows are known by their line, so that a tick outlasts a change of columns.
-  const keyOf = (item: Item): string =>
-    preview.format === 'spreadsheet' ? String(item.line) : item.fingerprint;
-  const [ticks, setTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const [people, setPeople] = useState<PeopleChoices>(new Map());
+/** How many unsettled names are asked about at once. */
+const NAMES_AT_ONCE = 3;
+
+export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Props): ReactNode {
+  const { choices, tick, edit, setWho } = useChoices(preview);
+  const settled = { preview, choices, currency: useCurrency() };
   const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<Item | 'names'>();
+  const [asked, setAsked] = useState<Mention>();
 
-  const isTicked = (item: Item): boolean => ticks.get(keyOf(item)) ?? !isCalendar;
-  const tick = (items: Item[], on: boolean): void =>
-    setTicks(new Map([...ticks, ...items.map((item) => [keyOf(item), on] as const)]));
-
-  const items = useMemo((): Item[] => {
-    // A calendar is searched from today back, ahead of its years of repeats to come.
-    const { activities, cards, readAt } = preview;
-    if (preview.format !== 'calendar') return [...cards, ...activities];
-    return [
-      ...activities.filter(({ startAt }) => startAt <= readAt).reverse(),
-      ...activities.filter(({ startAt }) => startAt > readAt),
-    ];
-  }, [preview]);
+  const items = useMemo(() => itemsOf(preview), [preview]);
   const typed = useDeferredValue(query);
   const shown = useMemo(() => itemsMatching(items, typed), [items, typed]);
-  const activities = preview.activities.filter(isTicked);
-  const cards = preview.cards.filter(isTicked);
-  const mentions = mentionsIn(activities, preview.namesakes);
-  const undecided = mentions.find((mention) => isUndecided(mention, people));
-  const inWords = recordsInWords(
-    activities.length,
-    cards.length + mentions.filter((mention) => isNewContact(mention, people)).length,
-  );
-  const areAllTicked = shown.every(isTicked);
+  const chosen = useMemo(() => chosenFrom(preview, choices), [preview, choices]);
+  const tally = tallyInWords(chosen.tally);
+  const unsettled = chosen.people.filter(({ who }) => !who);
+  const names = chosen.people.filter(({ count, card }) => count > 0 && !card);
+  // Ticking an event changes its names, so those are behind a row of one height and never move the list under a thumb.
+  const isCalendar = preview.format === 'calendar';
 
-  function choose(key: string, choice: string | undefined): void {
-    const others = [...people].filter(([other]) => other !== key);
-    setPeople(new Map(choice ? [...others, [key, choice]] : others));
-  }
-
-  const Names = isCalendar && items.length > 0 ? NamesInEvents : NamesInFile;
   const header = (
-    <View style={styles.sections}>
-      <Summary name={name} preview={preview} inWords={inWords} />
-      <ReadingOptions preview={preview} onAnswer={onAnswer} />
-      <Names mentions={mentions} choices={people} onChoose={choose}>
-        <SkippedRows skipped={preview.skipped} />
-      </Names>
-      {items.length > 0 && (
-        <View>
-          <View style={styles.listHeading}>
-            <GroupTitle>{LIST_TITLES[preview.format]}</GroupTitle>
-            {shown.length > 0 && (
-              <Button
-                look="plain"
-                label={`${areAllTicked ? 'Untick' : 'Tick'} ${typed.trim() ? 'these' : 'all'}`}
-                onPress={() => tick(shown, !areAllTicked)}
-              />
-            )}
-          </View>
-          {(isCalendar || items.length > FEW) && (
-            <Input
-              label="Find in this file"
-              placeholder="Find a name, a place or a word"
-              returnKeyType="search"
-              value={query}
-              onChangeText={setQuery}
-              style={styles.find}
+    <Box style={styles.sections}>
+      <Summary name={name} preview={preview} tally={tally} hasItems={items.length > 0} />
+      {!isCalendar &&
+        unsettled
+          .slice(0, NAMES_AT_ONCE)
+          .map((mention) => (
+            <WhoChoices
+              key={mention.key}
+              mention={mention}
+              directory={preview.directory}
+              onChoose={(who) => setWho(mention.key, who)}
             />
-          )}
-          {shown.length === 0 && (
-            <Text color="muted" centered>
-              Nothing found
-            </Text>
-          )}
-        </View>
+          ))}
+      <ReadingOptions preview={preview} onAnswer={onAnswer}>
+        {isCalendar && items.length > 0 && (
+          <Row
+            title={t`People in the titles`}
+            value={formatNumber(names.length)}
+            onPress={() => setOpened('names')}
+          />
+        )}
+      </ReadingOptions>
+      <SkippedRows skipped={preview.skipped} />
+      {!isCalendar && (
+        <PeopleInFile
+          title={t`People`}
+          first={4}
+          preview={preview}
+          mentions={names.filter(({ who }) => who)}
+          onOpen={setAsked}
+        />
       )}
-    </View>
-  );
-
-  const where = isCalendar ? ', under People in the titles' : '';
-  const footer = (
-    <AddFooter
-      chosen={{ activities, cards, people, inWords }}
-      undecided={undecided && `First choose which ${undecided.name} this is${where}.`}
-      rereading={rereading}
-    />
+      {items.length > 0 && (
+        <ListHeading
+          items={items}
+          shown={shown}
+          areAllTicked={shown.every((item) => isTicked(item, choices))}
+          query={query}
+          onQuery={setQuery}
+          onTick={tick}
+        />
+      )}
+    </Box>
   );
 
   return (
-    <Page title="Import" scroll={false} footer={footer}>
+    <Page
+      title={t`Import`}
+      scroll={false}
+      footer={
+        <AddFooter
+          chosen={chosen}
+          tally={tally}
+          unsettled={unsettled[0]}
+          rereading={rereading}
+          onAskWho={setAsked}
+          onAdded={onAdded}
+        />
+      }
+    >
       <FlatList
         data={shown}
-        extraData={ticks}
-        keyExtractor={(item) => item.fingerprint}
+        extraData={choices}
+        keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="none"
         renderScrollComponent={(props) => <FormScrollView {...props} />}
@@ -136,17 +128,43 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
-          <GroupItem first={index === 0} last={index === shown.length - 1}>
-            <ItemRow
-              item={item}
-              isEvent={isCalendar}
-              hasNamesake={isCard(item) && preview.namesakes.has(nameKey(item.name))}
-              checked={isTicked(item)}
-              onPress={() => tick([item], !isTicked(item))}
-            />
-          </GroupItem>
+          <ItemRow
+            item={item}
+            {...rowWords(settled, isActivity(item) ? withEdit(item, choices.edits.get(item.key)) : item)}
+            checked={isTicked(item, choices)}
+            first={index === 0}
+            last={index === shown.length - 1}
+            onTick={tick}
+            onOpen={setOpened}
+          />
         )}
       />
+      {asked && (
+        <WhoSheet
+          mention={asked}
+          directory={preview.directory}
+          onChoose={(who) => {
+            setWho(asked.key, who);
+            setAsked(undefined);
+          }}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+      {!asked && opened === 'names' && (
+        <Sheet title={t`People in the titles`} onClose={() => setOpened(undefined)}>
+          <Text color="muted">{t`A ticked event such as “Dinner with Sam” is added with Sam on it. To change the people of one event, open its details.`}</Text>
+          <PeopleInFile first={50} preview={preview} mentions={names} onOpen={setAsked} />
+        </Sheet>
+      )}
+      {!asked && typeof opened === 'object' && (
+        <ItemSheet
+          item={opened}
+          settled={settled}
+          onEdit={(changes) => edit(opened, changes)}
+          onAskWho={setAsked}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </Page>
   );
 }
@@ -154,11 +172,4 @@ export function PreviewPage({ name, preview, rereading, onAnswer }: Props): Reac
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
   sections: { gap: space.xl - space.xs },
-  listHeading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  find: { marginBottom: space.md },
 });

@@ -1,37 +1,34 @@
-import Columns3 from 'lucide-react-native/icons/columns-3';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Preview } from '@/transfer/import/preview';
-import type { Question } from '@/transfer/import/reading';
-import { FIELD_CHOICES, type Column } from '@/transfer/import/spreadsheet/fields';
-import { Choices } from '@/ui/Choices';
+import type { Question } from '@/transfer/import/questions';
+import type { Column } from '@/transfer/import/spreadsheet/fields';
+import { answerInWords, questionText } from '@/wording/importQuestions';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { ColumnsSheet } from './ColumnsSheet';
+import { QuestionChoices } from './QuestionChoices';
 
 interface Props {
   preview: Preview;
   onAnswer: (id: string, value: string) => void;
+  /** Further rows for the same group. */
+  children?: ReactNode;
 }
 
-const labelOf = ({ options, answer }: Question): string | undefined =>
-  options.find(({ value }) => value === answer)?.label;
-
-const questionAbout = ({ id, heading, field }: Column): Question => ({
-  id,
-  text: `What is in “${heading}”?`,
-  options: FIELD_CHOICES,
-  answer: field,
-});
-
 function matchInWords(columns: Column[]): string {
-  const others = columns.filter(({ field }) => field === 'other').map(({ heading }) => heading);
+  const others = columns.flatMap(({ field, heading }) => (field === 'other' ? heading : [])).join(', ');
   const matched = columns.filter(({ field }) => field !== 'other' && field !== 'omitted').length;
-  return `${matched} of ${columns.length} matched${others.length > 0 ? `. Into the notes: ${others.join(', ')}` : ''}`;
+  const all = columns.length;
+  return others
+    ? t`${matched} of ${all} matched. Into the notes: ${others}`
+    : t`${matched} of ${all} matched`;
 }
 
 /** How the file is read: the questions still open, then the answers and the columns, which can be changed. */
-export function ReadingOptions({ preview: { questions, columns }, onAnswer }: Props): ReactNode {
+export function ReadingOptions({ preview: { questions, columns }, onAnswer, children }: Props): ReactNode {
   const [showsColumns, setShowsColumns] = useState(false);
   const [asked, setAsked] = useState<Question>();
   const answered = questions.filter(({ answer }) => answer !== undefined);
@@ -39,13 +36,11 @@ export function ReadingOptions({ preview: { questions, columns }, onAnswer }: Pr
     <>
       {questions
         .filter(({ answer }) => answer === undefined)
-        .map(({ id, text, options }) => (
-          <Choices
-            key={id}
-            question={text}
-            options={options}
-            value={undefined}
-            onChange={(value) => onAnswer(id, value)}
+        .map((question) => (
+          <QuestionChoices
+            key={question.id + question.example?.heading}
+            question={question}
+            onAnswer={onAnswer}
           />
         ))}
       {answered.length + columns.length > 0 && (
@@ -53,46 +48,28 @@ export function ReadingOptions({ preview: { questions, columns }, onAnswer }: Pr
           {answered.map((question) => (
             <Row
               key={question.id}
-              title={question.text}
-              detail={labelOf(question)}
+              title={questionText(question)}
+              detail={answerInWords(question)}
               onPress={() => setAsked(question)}
             />
           ))}
           {columns.length > 0 && (
-            <Row
-              title="Columns"
-              icon={Columns3}
-              detail={matchInWords(columns)}
-              onPress={() => setShowsColumns(true)}
-            />
+            <Row title={t`Columns`} detail={matchInWords(columns)} onPress={() => setShowsColumns(true)} />
           )}
+          {children}
         </Group>
       )}
-      {showsColumns && !asked && (
-        <Sheet title="Columns" onClose={() => setShowsColumns(false)}>
-          <Group>
-            {columns.map((column) => (
-              <Row
-                key={column.id}
-                title={column.heading}
-                detail={column.example}
-                value={labelOf(questionAbout(column))}
-                onPress={() => setAsked(questionAbout(column))}
-              />
-            ))}
-          </Group>
-        </Sheet>
+      {showsColumns && (
+        <ColumnsSheet columns={columns} onAnswer={onAnswer} onClose={() => setShowsColumns(false)} />
       )}
       {asked && (
-        <Sheet title={asked.text} onClose={() => setAsked(undefined)}>
-          <Choices
-            question={asked.text}
+        <Sheet title={questionText(asked)} onClose={() => setAsked(undefined)}>
+          <QuestionChoices
+            question={asked}
             titled={false}
-            options={asked.options}
-            value={asked.answer}
-            onChange={(value) => {
+            onAnswer={(id, value) => {
               setAsked(undefined);
-              onAnswer(asked.id, value);
+              onAnswer(id, value);
             }}
           />
         </Sheet>

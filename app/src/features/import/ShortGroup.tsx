@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { formatNumber } from '@/wording/numbers';
 import { Group } from '@/ui/Group';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -8,18 +9,18 @@ import { Row } from '@/ui/Row';
 const MORE_AT_ONCE = 200;
 
 interface Props<T> {
-  title: string;
+  title?: string;
   footer?: string;
   items: readonly T[];
   /** How many rows show at first. */
   first: number;
-  /** What the rows are, for the button that shows more. */
-  what: string;
+  /** The label of the row that shows more. */
+  more: string;
   children: (item: T, index: number) => ReactNode;
 }
 
 /** A group that starts short, so that it does not push the rest of the preview out of sight. */
-export function ShortGroup<T>({ title, footer, items, first, what, children }: Props<T>): ReactNode {
+export function ShortGroup<T>({ title, footer, items, first, more, children }: Props<T>): ReactNode {
   const [shown, setShown] = useState(first);
   if (items.length === 0) return null;
   return (
@@ -27,8 +28,8 @@ export function ShortGroup<T>({ title, footer, items, first, what, children }: P
       {items.slice(0, shown).map(children)}
       {items.length > shown && (
         <Row
-          title={`Show more ${what}`}
-          value={(items.length - shown).toLocaleString('en')}
+          title={more}
+          value={formatNumber(items.length - shown)}
           color="accent"
           trailing={<Icon shape={ChevronDown} size={18} color="outline" />}
           onPress={() => setShown(shown + MORE_AT_ONCE)}

@@ -1,89 +1,75 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { Refusal } from '@/domain/failure';
 import type { OnProgress } from '@/domain/imported';
 import { MOST_PHOTOS, type Photo } from '@/domain/photos';
-import { countOf } from '@/domain/text';
-import { addImport, type CardToAdd, type PeopleChoices } from '@/journal/imports/add';
-import type { NewActivity, NewCard } from '@/journal/imports/match';
-import type { Report } from '@/journal/merge/contents';
+import { addImport } from '@/journal/imports/add';
+import type { PersonToAdd } from '@/journal/imports/addPeople';
 import { preparePhoto } from '@/platform/photos/preparePhoto';
+import type { Chosen } from '@/transfer/import/chosen';
 import { useToast } from '@/ui/toast';
 import { routes } from '@/toolkit/routes';
 import { useJob } from '@/toolkit/useJob';
 import { useJournal } from '@/toolkit/useJournal';
+import { useIsShown } from './chosenFile';
 import { useUndoImport } from './useUndoImport';
 import { withPauses } from './withPauses';
 
-export interface Chosen {
-  activities: NewActivity[];
-  cards: NewCard[];
-  people: PeopleChoices;
-  inWords: string;
-}
-
 /** A photo that is no picture costs only itself. */
-async function withPreparedPhotos(cards: NewCard[], onProgress: OnProgress): Promise<CardToAdd[]> {
-  const prepared: CardToAdd[] = [];
-  for (const card of cards) {
-    await onProgress(prepared.length / cards.length);
+async function withPreparedPhotos(people: Chosen['people'], onProgress: OnProgress): Promise<PersonToAdd[]> {
+  const prepared: PersonToAdd[] = [];
+  for (const { card, ...person } of people) {
+    await onProgress(prepared.length / people.length);
     const photos: Photo[] = [];
-    for (const bytes of card.photos.slice(0, MOST_PHOTOS)) {
+    for (const bytes of card?.photos.slice(0, MOST_PHOTOS) ?? []) {
       try {
         photos.push(await preparePhoto(new Uint8Array(bytes)));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
       }
     }
-    prepared.push({ ...card, photos });
+    prepared.push({ ...person, card: card && { ...card, photos } });
   }
   return prepared;
 }
 
-const photoCount = (cards: { photos: unknown[] }[]): number =>
-  cards.reduce((count, { photos }) => count + photos.length, 0);
+const photoCount = (people: PersonToAdd<unknown>[]): number =>
+  people.reduce((count, { card }) => count + (card?.photos.length ?? 0), 0);
 
-export function useAdding(): {
-  add: (chosen: Chosen) => Promise<void>;
+export function useAdding(onAdded: () => void): {
+  add: (chosen: Chosen, tally: string) => Promise<void>;
   share: number | null;
   failure?: string;
 } {
   const journal = useJournal();
   const toast = useToast();
   const undo = useUndoImport();
-  const { run, share, failure } = useJob();
+  const isShown = useIsShown();
+  const { run, share, failure } = useJob(t`The import was stopped. Nothing was added.`);
   // The screen can still be pressed while it slides away.
   const isAdded = useRef(false);
 
-  /** Leaving the screen stops the work at its next report, and nothing is left there to say so. */
-  const telling =
-    (report: Report): Report =>
-    (share) => {
-      try {
-        report(share);
-      } catch (stop) {
-        toast({ message: 'The import was stopped. Nothing was added.' });
-        throw stop;
-      }
-    };
-
-  const add = ({ activities, cards, people, inWords }: Chosen): Promise<void> =>
+  const add = (chosen: Chosen, tally: string): Promise<void> =>
     run(async (report) => {
       if (isAdded.current) return;
       report(0);
-      const onProgress = withPauses(telling(report));
-      const prepared = await withPreparedPhotos(cards, onProgress);
-      const id = await addImport(journal, { activities, cards: prepared, people }, Date.now(), onProgress);
+      const onProgress = withPauses(report);
+      const people = await withPreparedPhotos(chosen.people, onProgress);
+      await addImport(journal, { ...chosen, people }, Date.now(), onProgress);
       isAdded.current = true;
-      const lost = photoCount(cards) - photoCount(prepared);
+      onAdded();
+      const lost = photoCount(chosen.people) - photoCount(people);
       toast({
-        message: `Added ${inWords}.${lost > 0 ? ` ${countOf(lost, 'photo')} could not be used.` : ''}`,
-        action: { label: 'Undo', onPress: () => void undo(id) },
+        message:
+          lost > 0
+            ? t`Added ${tally}. ${plural(lost, { one: '# photo', other: '# photos' })} could not be used.`
+            : t`Added ${tally}.`,
+        action: { label: t`Undo`, onPress: () => void undo(chosen.importId) },
       });
-      // Stops here if the owner has left in the meantime.
-      report(1);
-      router.dismissTo(activities.length > 0 ? routes.home : routes.people);
+      if (isShown())
+        router.dismissTo(chosen.activities.length + chosen.tests.length > 0 ? routes.home : routes.people);
     });
 
-  return { add, share, failure: failure && `Nothing was added. ${failure}` };
+  return { add, share, failure: failure && t`Nothing was added. ${failure}` };
 }

@@ -1,50 +1,68 @@
-import type { OnProgress, FromFile } from '@/domain/imported';
-import { toHex } from '@/platform/crypto/random';
-import { webCrypto } from '@/platform/crypto/webCrypto';
+import { digestOf } from '@/domain/imported';
+import type { FromFile, OnProgress } from '@/domain/imported';
+import { hashesOf } from '@/platform/crypto/hashes';
+import { rowsOf } from '../batches';
 import type { Reader } from '../store/access';
 
-// A fingerprint is the hash of a record's source and its number among identical ones, then for a
-// spreadsheet's row the hash of its meaning. Hashes, so that text edited away leaves no copy.
+// A fingerprint is the hash of a record's source with its number among identical ones, then the hash of its meaning,
+// then the digest of its anchor. Hashes, so that text edited away leaves no copy. Version 1.0.0 wrote no third part,
+// and a second only for rows.
 
 const HASHES_AT_ONCE = 500;
+/** Starts the fingerprint of a record that came with its own id, which Restore need not match by likeness. */
+const OWN_ID = 'id:';
 
-export const sourcePart = (fingerprint: string): string | undefined => fingerprint.split(' ')[0];
+export const sourcePart = (fingerprint: string): string => fingerprint.split(' ')[0]!.replace(OWN_ID, '');
 
 export const meaningPart = (fingerprint: string): string | undefined => fingerprint.split(' ')[1];
 
-export async function withFingerprints<T extends FromFile>(
-  records: T[],
-  onProgress: OnProgress,
-): Promise<(T & { fingerprint: string })[]> {
-  const encoder = new TextEncoder();
-  const hashOf = async (text: string): Promise<string> =>
-    toHex(new Uint8Array(await webCrypto.subtle.digest('SHA-256', encoder.encode(text)), 0, 8));
-  const seen = new Map<string, number>();
-  const marked: (T & { fingerprint: string })[] = [];
-  for (let from = 0; from < records.length; from += HASHES_AT_ONCE) {
-    await onProgress(from / records.length);
-    const batch = records.slice(from, from + HASHES_AT_ONCE);
-    const sources = await Promise.all(batch.map(({ source }) => hashOf(source)));
-    const meanings = await Promise.all(batch.map(({ meaning }) => meaning && hashOf(meaning)));
-    batch.forEach((record, index) => {
-      const source = sources[index]!;
-      seen.set(source, (seen.get(source) ?? 0) + 1);
-      marked.push({
-        ...record,
-        fingerprint: `${source}-${seen.get(source)} ${meanings[index] ?? ''}`.trim(),
-      });
-    });
-  }
-  return marked;
+export const anchorPart = (fingerprint: string): string | undefined => fingerprint.split(' ')[2];
+
+export const hasOwnId = (fingerprint: string | null): boolean => fingerprint?.startsWith(OWN_ID) ?? false;
+
+export const marked = (fingerprint: string, ownId: boolean): string =>
+  ownId ? OWN_ID + fingerprint : fingerprint;
+
+/** What a record has once it is on offer. */
+export interface Marks {
+  fingerprint: string;
+  /** Its line and its place on that line, which outlast other answers about the file. */
+  key: string;
 }
 
-/** The ids of a table's imported records, by fingerprint. */
-export async function fingerprintsIn(
-  reader: Reader,
-  table: 'activities' | 'contacts',
-): Promise<Map<string, string>> {
-  const rows = await reader.all<{ fingerprint: string; id: string }>(
-    `select fingerprint, id from ${table} where fingerprint is not null`,
-  );
-  return new Map(rows.map(({ fingerprint, id }) => [fingerprint, id]));
+/** Marks the records themselves, since copies of a large file's would double its memory. */
+export async function withMarks<T extends FromFile>(
+  records: T[],
+  type: string,
+  onProgress: OnProgress,
+): Promise<(T & Marks)[]> {
+  const seen = new Map<string, number>();
+  const onLine = new Map<number, number>();
+  for (let from = 0; from < records.length; from += HASHES_AT_ONCE) {
+    await onProgress(from / records.length);
+    const batch = records.slice(from, from + HASHES_AT_ONCE) as (T & Marks)[];
+    const sources = await hashesOf(batch.map(({ source }) => source));
+    const meanings = await hashesOf(batch.map(({ meaning = '' }) => meaning));
+    batch.forEach((record, index) => {
+      const source = sources[index]!;
+      const number = (seen.get(source) ?? 0) + 1;
+      const place = (onLine.get(record.line) ?? 0) + 1;
+      seen.set(source, number);
+      onLine.set(record.line, place);
+      const anchor = record.anchor ? ` ${digestOf(record.anchor)}` : '';
+      record.fingerprint = `${source}-${number}${record.meaning ? ` ${meanings[index]}${anchor}` : ''}`;
+      record.key = `${type} ${record.line} ${place}`;
+      record.source = record.meaning = '';
+    });
+  }
+  return records as (T & Marks)[];
 }
+
+export interface ImportedRow {
+  id: string;
+  fingerprint: string;
+  importId: string | null;
+}
+
+export const importedActivities = (reader: Reader): Promise<ImportedRow[]> =>
+  rowsOf(reader, 'activities', ['id', 'fingerprint', 'importId'], 'fingerprint is not null');

@@ -1,13 +1,15 @@
 import { BLANK_CONTACT } from '@/domain/records';
+import { chosenFrom } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
 import { bytesAsFile } from '@test/support/files';
 import { cardOf } from '@test/support/importFiles';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
-import { importFile, importSample } from '@test/support/sampleJournal';
+import { addPreview, importFile, importSample } from '@test/support/sampleJournal';
 import { selectActivities } from '../activities/read';
 import { rateActivity } from '../activities/write';
 import { contactColumns, newRow } from '../rows';
-import { addImport, LEFT_OUT, NEW_CONTACT } from './add';
+import { addImport } from './add';
+import { personKey } from './directory';
 import { lastImport, undoImport } from './undo';
 
 const LATER = NOW + 60_000;
@@ -22,7 +24,8 @@ const TABLES = [
   'imports',
 ];
 
-const preview = (journal, text) => previewImport(journal, bytesAsFile('file', text), { now: NOW });
+const preview = (journal, text) =>
+  previewImport(journal, bytesAsFile('file', text), { now: NOW, answers: { rows: 'date' } });
 const everything = (journal) =>
   Promise.all(TABLES.map((table) => journal.all(`select * from ${table} order by id`)));
 const peopleOn = async (journal) =>
@@ -67,7 +70,7 @@ test('a row is known after its activity was edited, and when it equals one typed
   await addActivity(journal, { day: '2024-02-01', time: null, people: ['Ana'] });
   expect(await preview(journal, 'When;Who\n31.01.2024;Sam\n01.02.2024;Ana\n01.02.2024;Ben')).toMatchObject({
     known: 2,
-    activities: [{ people: ['Ben'] }],
+    activities: [{ people: [{ name: 'Ben' }] }],
   });
 });
 
@@ -77,31 +80,32 @@ test('a file is known whatever was answered about it, and a row that differs in 
     now: NOW,
     answers: { 'column-B': 'people' },
   });
-  await addImport(journal, { ...corrected, people: new Map() }, NOW);
+  await addPreview(journal, corrected);
   expect(await preview(journal, file)).toMatchObject({ known: 1, activities: [] });
   expect(await preview(journal, 'Date,Crush\n2024-01-31,Ana')).toMatchObject({ known: 0 });
 });
 
 test('a file is known when a spreadsheet has changed how its unmatched columns look', async () => {
-  await importFile(journal, 'a.csv', 'Date,Cost,Matched,Kiss\n1/31/24,$45.00,1/13/24,True');
-  expect(await preview(journal, 'Date;Cost;Matched;Kiss\n31.01.2024;45;13.01.2024;TRUE')).toMatchObject({
+  await importFile(journal, 'a.csv', 'Date,Tip,Matched,Kiss\n1/31/24,$45.00,1/13/24,True', NOW, {
+    rows: 'date',
+  });
+  expect(await preview(journal, 'Date;Tip;Matched;Kiss\n31.01.2024;45;13.01.2024;TRUE')).toMatchObject({
     known: 1,
     activities: [],
   });
 });
 
 test('adding the same preview twice adds it once', async () => {
-  const additions = { ...(await preview(journal, 'Date\n2024-01-31')), people: new Map() };
+  const additions = chosenFrom(await preview(journal, 'Date\n2024-01-31'));
   await Promise.all([addImport(journal, additions, NOW), addImport(journal, additions, NOW)]);
   expect(await journal.select('activities')).toHaveLength(1);
 });
 
 test('a failure halfway leaves nothing', async () => {
   const before = await everything(journal);
-  const additions = {
-    ...(await preview(journal, `Date,Who,Tags\n${'2024-01-31,Sam,gig\n'.repeat(600)}`)),
-    people: new Map(),
-  };
+  const additions = chosenFrom(
+    await preview(journal, `Date,Who,Tags\n${'2024-01-31,Sam,gig\n'.repeat(600)}`),
+  );
   const adding = addImport(journal, additions, NOW, (share) => {
     if (share > 0) throw new Error('disk is full');
   });
@@ -113,14 +117,14 @@ test('a name that two contacts share must be chosen, and any name can be new or 
   for (const [id, name] of Object.entries({ first: 'Sam', second: 'Sam', ana: 'Ana', ben: 'Ben' }))
     await addContact(journal, id, { name });
   const matches = await preview(journal, 'Date,Who\n2024-01-01,Sam\n2024-01-02,Ana\n2024-01-03,Ben');
-  await expect(addImport(journal, { ...matches, people: new Map() }, NOW)).rejects.toThrow(
-    'Choose which contact Sam is',
-  );
-  await addImport(
-    journal,
-    { ...matches, people: new Map(Object.entries({ sam: 'second', ana: LEFT_OUT, ben: NEW_CONTACT })) },
-    NOW,
-  );
+  await expect(addPreview(journal, matches)).rejects.toRefuse('Choose which contact Sam is');
+  const people = new Map([
+    [personKey({ name: 'Sam' }), { is: 'contact', id: 'second' }],
+    [personKey({ name: 'Ana' }), { is: 'nobody' }],
+    [personKey({ name: 'Ben' }), { is: 'new', name: 'Benjamin' }],
+  ]);
+  await addPreview(journal, matches, { people });
+  expect(await journal.select('contacts', { name: 'Benjamin' })).toHaveLength(1);
   expect(await peopleOn(journal)).toEqual([['second'], [], [expect.not.stringMatching(/^ben$/)]]);
 });
 
@@ -160,13 +164,20 @@ test('a card fills in the contact of its name unless they disagree, and undo tak
     cardOf('FN:sam', 'TEL:0123456', 'NOTE:Vegan', 'PHOTO:AQID') +
     cardOf('FN:Ana', 'TEL:0222222') +
     cardOf('FN:Ben', 'TEL:0333333');
-  const { cards, known } = await preview(journal, file);
-  expect([known, cards.map(({ fills }) => fills)]).toEqual([1, ['sam', null]]);
+  const offered = await preview(journal, file);
+  const { people, ...chosen } = chosenFrom(offered);
+  expect([offered.known, people.map(({ who }) => who)]).toEqual([
+    1,
+    [
+      { is: 'contact', id: 'sam' },
+      { is: 'new', name: 'Ana' },
+    ],
+  ]);
 
   const photos = [{ image: Uint8Array.of(1), thumbnail: Uint8Array.of(2) }];
-  const id = await addImport(
+  await addImport(
     journal,
-    { activities: [], cards: cards.map((card) => ({ ...card, photos })), people: new Map() },
+    { ...chosen, people: people.map((person) => ({ ...person, card: { ...person.card, photos } })) },
     NOW,
   );
   expect(await journal.select('contacts', { id: 'sam' })).toMatchObject([
@@ -175,7 +186,7 @@ test('a card fills in the contact of its name unless they disagree, and undo tak
   expect(await journal.all('select id from photos')).toHaveLength(2);
   expect(await preview(journal, file)).toMatchObject({ known: 3, cards: [] });
 
-  await undoImport(journal, id);
+  await undoImport(journal, chosen.importId);
   const withoutSync = (tables) => tables.map((rows) => rows.map(({ _status, _changed, ...row }) => row));
   expect(withoutSync(await everything(journal))).toEqual(withoutSync(before));
 });

@@ -1,34 +1,42 @@
 import sql from 'sql-template-tag';
-import type { Activity } from '@/domain/records';
 import { dayOf, localStartOf } from '@/domain/time';
 import { selectActivities } from '@/journal/activities/read';
 import type { ListedActivity } from '@/journal/activities/read';
 import { ROWS_AT_ONCE } from '@/journal/batches';
+import { among } from '@/journal/sqlParts';
 import type { Reader } from '@/journal/store/access';
 import type { FileToSave } from '@/platform/files/fileToSave';
-import { escapeCell } from '../csvCells';
+import { joinIds } from '../csvCells';
 import { cellsOf, CSV_HEADINGS } from '../csvColumns';
+import { IDENTITY_HEADINGS, writePeople, writeStamp } from '../identity';
+import { csvFile, csvLine } from './csvFile';
 
-/** Semicolons and tabs are quoted too: some regions' spreadsheets split at them, which could bare a formula. */
-const quote = (cell: string): string =>
-  /[",;\t\r\n]|^\s|\s$/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
-
-const lineOf = (activity: Activity): string =>
-  cellsOf(activity)
-    .map((cell) => quote(escapeCell(cell)))
-    .join();
+async function linesOf(reader: Reader, activities: ListedActivity[]): Promise<string[]> {
+  const stamps = await reader.query<{ id: string; changedAt: number }>(
+    sql`select a.id, max(a.updatedAt, coalesce(r.ratedAt, 0)) changedAt
+        from activities a left join ratings r on r.activityId = a.id
+        where a.rowid in ${among(activities.map(({ position }) => position))}`,
+  );
+  const changedAt = new Map(stamps.map((stamp) => [stamp.id, stamp.changedAt]));
+  return activities.map((activity) =>
+    csvLine([
+      ...cellsOf(activity),
+      joinIds([activity.id]),
+      writeStamp(changedAt.get(activity.id) ?? 0),
+      writePeople(activity.people),
+    ]),
+  );
+}
 
 /** Every activity, oldest first. */
 export async function exportActivities(reader: Reader, now: number): Promise<FileToSave> {
-  const lines = [CSV_HEADINGS.join()];
+  const lines = [csvLine([...CSV_HEADINGS, ...Object.values(IDENTITY_HEADINGS)])];
   let last: ListedActivity | undefined;
   do {
     const after = last ? [sql`(a.localStart, a.rowid) > (${localStartOf(last)}, ${last.position})`] : [];
     const activities = await selectActivities(reader, after, 'asc', ROWS_AT_ONCE);
-    lines.push(...activities.map(lineOf));
+    lines.push(...(await linesOf(reader, activities)));
     last = activities[ROWS_AT_ONCE - 1];
   } while (last);
-  // Without the byte-order mark, Excel misreads accents.
-  const bytes = new TextEncoder().encode(`\ufeff${lines.join('\r\n')}\r\n`);
-  return { name: `diary-${dayOf(now)}.csv`, type: 'text/csv', bytes };
+  return csvFile(`diary-${dayOf(now)}.csv`, lines);
 }

@@ -1,78 +1,95 @@
 import { includesSex, isPlanned } from '@/domain/activity';
-import { checkDuration, checkText, checkName, checkTagName } from '@/domain/checks';
-import { ACTIVITY, checkActivity, RATING } from '@/domain/records';
-import type { ImportedActivity } from '@/domain/imported';
+import { checkDuration, checkName, checkText, checkTypedTagName } from '@/domain/checks';
+import type { Problem } from '@/domain/failure';
+import { checkFields } from '@/domain/fields';
+import type { ActivityContent, ImportedActivity, NoteWords } from '@/domain/imported';
+import { BLANK_ACTIVITY, checkActivity, RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
 import { refuseIfMore } from './limits';
-import { joinLines, quoted, type Job } from './reading';
-import { blankOf, checkFields } from '@/domain/fields';
+import { excerpt, joinLines, skip, type FilePass } from './reading';
 
-export const BLANK_ACTIVITY = { ...blankOf(ACTIVITY), rating: null };
+export const BLANK_CONTENT: ActivityContent = { ...BLANK_ACTIVITY, people: [], tags: [], rating: null };
 
-export function addToNotes(record: { notes: string }, text: string): void {
+export interface Noted {
+  notes: string;
+  remarks: Problem[];
+}
+
+export function addToNotes(record: Pick<Noted, 'notes'>, text: string): void {
   record.notes += record.notes ? `\n${text}` : text;
 }
 
 /** Keeps in the notes what has no other place, and says why. */
-export function keepInNotes(record: { notes: string; remarks: string[] }, text: string, cause: string): void {
+export function keepInNotes(record: Noted, text: string, remark: Problem): void {
   addToNotes(record, text);
-  record.remarks.push(`${cause}, so it is kept in the notes.`);
+  record.remarks.push(remark);
 }
 
-export const ratingInWords = (rating: Partial<RatingValues>): string =>
+export const ratingInWords = (rating: Partial<RatingValues>, { line }: NoteWords): string =>
   joinLines([
-    rating.overall ? `Overall: ${rating.overall}` : '',
-    rating.chemistry ? `Chemistry: ${rating.chemistry}` : '',
-    rating.satisfaction ? `Satisfaction: ${rating.satisfaction}` : '',
-    rating.seeAgain ? `See again: ${rating.seeAgain}` : '',
+    rating.overall ? line('Overall', rating.overall) : '',
+    rating.chemistry ? line('Chemistry', rating.chemistry) : '',
+    rating.satisfaction ? line('Satisfaction', rating.satisfaction) : '',
+    rating.seeAgain ? line('See again', rating.seeAgain) : '',
     rating.note ?? '',
   ]);
 
-function fitToJournal(activity: ImportedActivity, now: number): void {
-  if (checkDuration(activity.durationMin)) {
-    activity.remarks.push(
-      `The duration of ${activity.durationMin} minutes is outside 1 to 1440, so it is left empty.`,
-    );
+function fitToDate(activity: ImportedActivity, { line }: NoteWords): void {
+  const { rating, protection, methods } = activity;
+  if (rating?.satisfaction) {
+    keepInNotes(activity, line('Satisfaction', rating.satisfaction), { code: 'satisfactionOfDate' });
+    activity.rating = { ...rating, satisfaction: null };
+  }
+  if (!protection && methods.length === 0) return;
+  const text = joinLines([
+    protection ? line('Protection', protection) : '',
+    methods.length > 0 ? line('Methods', methods.join(', ')) : '',
+  ]);
+  keepInNotes(activity, text, { code: 'protectionOfDate' });
+  activity.protection = null;
+  activity.methods = [];
+}
+
+function fitToJournal(activity: ImportedActivity, { now, words }: FilePass): void {
+  const { durationMin, place, tags, rating } = activity;
+  if (durationMin !== null && checkDuration(durationMin)) {
+    activity.remarks.push({ code: 'durationOutOfRange', minutes: durationMin });
     activity.durationMin = null;
   }
-  if (checkText(activity.place, 'place')) {
-    keepInNotes(activity, `Place: ${activity.place}`, 'The place is too long');
+  if (checkText(place, 'place')) {
+    keepInNotes(activity, words.line('Place', place), {
+      code: 'detailUnfit',
+      label: 'Place',
+      cell: excerpt(place),
+    });
     activity.place = '';
   }
-  for (const tag of activity.tags.filter(checkTagName)) {
-    keepInNotes(activity, `Tag: ${tag}`, `${quoted(tag)} is too long for a tag`);
+  if (tags.some(checkTypedTagName)) {
+    for (const tag of tags.filter(checkTypedTagName))
+      keepInNotes(activity, words.line('Tag', tag), {
+        code: 'detailUnfit',
+        label: 'Tag',
+        cell: excerpt(tag),
+      });
+    activity.tags = tags.filter((tag) => !checkTypedTagName(tag));
   }
-  activity.tags = activity.tags.filter((tag) => !checkTagName(tag));
-  if (activity.rating && isPlanned(activity, now)) {
-    keepInNotes(activity, ratingInWords(activity.rating), 'A planned activity takes no rating');
+  if (rating && isPlanned(activity, now)) {
+    keepInNotes(activity, ratingInWords(rating, words), { code: 'ratingOfPlan' });
     activity.rating = null;
   }
-  if (includesSex(activity.kind)) return;
-  if (activity.rating?.satisfaction) {
-    keepInNotes(
-      activity,
-      `Satisfaction: ${activity.rating.satisfaction}`,
-      'A plain date takes no satisfaction',
-    );
-    activity.rating.satisfaction = null;
+  if (activity.solo && activity.people.length > 0) {
+    activity.remarks.push({ code: 'soloWithPeople' });
+    activity.solo = false;
   }
-  if (activity.protection) {
-    keepInNotes(activity, `Protection: ${activity.protection}`, 'A plain date takes no protection');
-    activity.protection = null;
-  }
+  if (!includesSex(activity.kind)) fitToDate(activity, words);
 }
 
 /** Adds an activity to the reading in the form that the journal stores, or reports why it cannot be. */
-export function admitActivity({ reading, now }: Job, activity: ImportedActivity): void {
-  fitToJournal(activity, now);
-  const problem =
-    checkActivity(activity, now) ??
-    activity.people.map(checkName).find(Boolean) ??
-    (activity.rating ? checkFields(RATING, activity.rating) : undefined);
-  if (problem)
-    reading.skipped.push({
-      line: activity.line,
-      reason: { code: 'badRecord', record: activity.day, cause: problem },
-    });
-  else refuseIfMore(reading.activities.push(activity), 'activities');
+export function admitActivity(pass: FilePass, activity: ImportedActivity): void {
+  fitToJournal(activity, pass);
+  let cause =
+    checkActivity(activity, pass.now) ?? (activity.rating ? checkFields(RATING, activity.rating) : undefined);
+  for (const { name } of activity.people) cause ??= checkName(name);
+  if (cause) skip(pass, activity.line, { code: 'badRecord', record: activity.day, cause });
+  else refuseIfMore(pass.reading.activities.push(activity), 'activities');
 }

@@ -1,5 +1,5 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import { refuseIfMore } from './limits';
+import { composed } from './reading';
+import { libraries } from './libraries';
 
 // The line syntax that vCard and iCalendar share. The libraries for them give no line numbers, and throw
 // away the whole file for one bad value or for vCard 2.1.
@@ -20,10 +20,10 @@ export interface Component {
   isWhole: boolean;
 }
 
-const PARTS = new Set(['STANDARD', 'DAYLIGHT', 'VALARM', 'VLOCATION', 'VRESOURCE', 'PARTICIPANT']);
 const HEAD = /^(?:[\w-]+\.)?([\w-]+)((?:;(?:[^:"]|"[^"]*"){0,2000})?):/;
 
-function* unfold(text: string): Iterable<{ line: number; text: string }> {
+function unfold(text: string): string[] {
+  const unfolded: string[] = [];
   // iOS 5 ends a line with two carriage returns.
   const lines = text.split(/\r{0,2}\n|\r/);
   const padding = /BEGIN:\w+([ \t]*)/i.exec(text)?.[1] ?? '';
@@ -32,7 +32,6 @@ function* unfold(text: string): Iterable<{ line: number; text: string }> {
     return padding && line.endsWith(padding) ? line.slice(0, -padding.length) : line;
   };
   for (let index = 0; index < lines.length; index++) {
-    const line = index + 1;
     const pieces = [lineAt(index)];
     const isQuotedPrintable = /^[^:]*QUOTED-PRINTABLE/i.test(lineAt(index));
     for (; index + 1 < lines.length; index++) {
@@ -42,17 +41,18 @@ function* unfold(text: string): Iterable<{ line: number; text: string }> {
       } else if (/^[ \t]/.test(next)) pieces.push(next.slice(1));
       else if (next) break;
     }
-    yield { line, text: pieces.join('') };
+    unfolded.push(pieces.join(''));
   }
+  return unfolded;
 }
 
 function decodeQuotedPrintable(value: string, charset: string | undefined): string {
-  const known = normalizeEncoding(charset ?? 'utf-8');
+  const known = libraries.encoding.normalizeEncoding(charset ?? 'utf-8');
   const encoding = known && known !== 'replacement' ? known : 'utf-8';
   // Printable ASCII goes along, because it can be the second byte of a Japanese or Chinese letter.
   return value.replace(/[ -~]+/g, (run) => {
     const bytes = run.replace(/=([0-9a-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-    return legacyHookDecode(
+    return libraries.encoding.legacyHookDecode(
       Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)),
       encoding,
     );
@@ -75,12 +75,39 @@ function propertyOf(text: string): Property | undefined {
   };
 }
 
-/** Every card, calendar, zone and event, in the order in which they begin. */
-export function componentsOf(text: string): Component[] {
-  const components: Component[] = [];
-  let open: Component[] = [];
+/** The text from the BEGIN of one card, calendar, zone or event to that of the next. */
+export interface Block {
+  name: string;
+  line: number;
+  /** Where it starts in the file's text. */
+  at: number;
+  text: string;
+}
+
+/** One at a time, so that a large file is never held as properties. */
+export function* blocksOf(text: string): Iterable<Block> {
+  const beginnings =
+    /(?:^\s*|[\r\n])(BEGIN: ?(?!STANDARD|DAYLIGHT|VALARM|VLOCATION|VRESOURCE|PARTICIPANT)([\w-]+))/gi;
+  let block: Block = { name: '', line: 1, at: 0, text: '' };
+  for (let match = beginnings.exec(text); match; match = beginnings.exec(text)) {
+    const at = beginnings.lastIndex - match[1]!.length;
+    const before = text.slice(block.at, at);
+    if (block.name) yield { ...block, text: before };
+    block = {
+      name: match[2]!.toUpperCase(),
+      line: block.line + (before.match(/\r{0,2}\n|\r/g)?.length ?? 0),
+      at,
+      text: '',
+    };
+  }
+  if (block.name) yield { ...block, text: text.slice(block.at) };
+}
+
+export function componentIn({ name, line, text }: Block): Component {
+  const component: Component = { name, line, properties: [], parts: [], isWhole: false };
+  let open = component;
   let last: Property | undefined;
-  for (const { line, text: content } of unfold(text)) {
+  for (const content of unfold(text).slice(1)) {
     const property = propertyOf(content.trimStart());
     if (!property) {
       // A line break that its writer did not escape, or base64 that is not indented.
@@ -88,18 +115,14 @@ export function componentsOf(text: string): Component[] {
       continue;
     }
     last = undefined;
-    const name =
-      property.name === 'BEGIN' || property.name === 'END' ? property.value.trim().toUpperCase() : '';
     if (property.name === 'BEGIN') {
-      const component = { name, line, properties: [], parts: [], isWhole: false };
-      if (PARTS.has(name)) open[0]?.parts.push(component);
-      else refuseIfMore(components.push(component), 'entries');
-      open = PARTS.has(name) ? [...open.slice(0, 1), component] : [component];
-    } else if (property.name !== 'END') open.at(-1)?.properties.push((last = property));
-    else if (open.at(-1)?.name === name) open.pop()!.isWhole = true;
-    else if (open[0]?.name === name) open.splice(0)[0]!.isWhole = true;
+      open = { name: property.value.trim().toUpperCase(), line, properties: [], parts: [], isWhole: false };
+      component.parts.push(open);
+    } else if (property.name !== 'END') open.properties.push((last = property));
+    else if (property.value.trim().toUpperCase() === name) return { ...component, isWhole: true };
+    else open = component;
   }
-  return components;
+  return component;
 }
 
 export const allOf = ({ properties }: Component, name: string): Property[] =>
@@ -108,13 +131,20 @@ export const allOf = ({ properties }: Component, name: string): Property[] =>
 export const firstOf = ({ properties }: Component, name: string): Property | undefined =>
   properties.find((property) => property.name === name);
 
-export const unescapeText = (value: string): string =>
+/** To the letter, as Export wrote it. */
+export const exactText = (value: string): string =>
   value
     .replace(/\\([nN\\,;:"])/g, (_, letter: string) => (letter.toLowerCase() === 'n' ? '\n' : letter))
     .replace(/\r\n?/g, '\n')
-    .replaceAll('\0', '')
-    .normalize('NFC')
-    .trim();
+    .replaceAll('\0', '');
+
+export const unescapeText = (value: string): string => composed(exactText(value)).trim();
 
 export const textIn = (component: Component, name: string): string =>
   unescapeText(firstOf(component, name)?.value ?? '');
+
+const SHORTEST_UID = 8;
+
+/** What a card or an event is known by after it has changed. A file that is written by hand may count 1, 2, 3. */
+export const anchorOf = (uid: string, name: string): string | undefined =>
+  uid.length >= SHORTEST_UID ? uid : (uid && `${uid} ${name}`) || undefined;

@@ -40,7 +40,7 @@ test.each([
       },
       { line: 11, protection: 'no' },
     ],
-    skipped: [{ line: 14, reason: 'The start “soon” is not a date and time.' }],
+    skipped: [{ line: 14, reason: 'The start “soon” is not a date.' }],
   });
 });
 
@@ -56,7 +56,7 @@ test('no record is lost or doubled where one chunk of the stream ends', async ()
 });
 
 test('an export with none says so', () =>
-  expect(readFile(healthExportOf(STEP_RECORD))).rejects.toThrow('no sexual activity'));
+  expect(readFile(healthExportOf(STEP_RECORD))).rejects.toRefuse('no sexual activity'));
 
 test('an export that is cut short says so', async () => {
   const { activities, skipped } = await readFile(EXPORT.slice(0, EXPORT.indexOf('2026-10-16')));
@@ -65,7 +65,7 @@ test('an export that is cut short says so', async () => {
     'This record is damaged.',
     expect.stringContaining('cut short'),
   ]);
-  await expect(readFile(zipOf({ 'export.xml': EXPORT }).slice(0, -30))).rejects.toThrow('cut short');
+  await expect(readFile(zipOf({ 'export.xml': EXPORT }).slice(0, -30))).rejects.toRefuse('cut short');
 });
 
 test('a time on the 12-hour clock is read', async () => {

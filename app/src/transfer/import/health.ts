@@ -1,13 +1,13 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import { SaxesParser } from 'saxes';
 import { Refusal } from '@/domain/failure';
+import type { Problem } from '@/domain/failure';
 import type { Protection } from '@/domain/records';
-import { admitActivity, BLANK_ACTIVITY } from './admit';
+import { isDay, wallOf } from '@/domain/time';
+import { admitActivity, BLANK_CONTENT } from './admit';
 import { bytesOf, type Content } from './content';
-import { refuseIfMore } from './limits';
-import { quoted, type Job } from './reading';
-import { readTime } from './spreadsheet/times';
+import { excerpt, skip, type FilePass } from './reading';
+import { readOffset, readTime } from './spreadsheet/times';
+import { libraries } from './libraries';
 
 // An export is gigabytes of other records under a DTD that is not valid. So its bytes are only searched,
 // and just the few records that are wanted go through an XML parser.
@@ -23,17 +23,17 @@ const PROTECTION: Record<string, Protection> = { 0: 'no', 1: 'yes' };
 
 /** `2026-10-13 22:00:00 +0100`. A phone that is set to the 12-hour clock may write `10:00:00 PM`. */
 function readStamp(stamp: string): { startAt: number; day: string; time: string } {
-  const [, day = '', clock = '', seconds, half = '', hours, minutes] =
-    /^(\S{10}) (\d\d?:\d\d)(:\d\d)(\D{0,8}) ([+-]\d\d):?(\d\d)$/.exec(stamp) ?? [];
+  const [, day = '', clock = '', seconds, half = '', zone = ''] =
+    /^(\S{10}) (\d\d?:\d\d):([0-5]\d)(\D{0,8}) ([+-]\d\d:?\d\d)$/.exec(stamp) ?? [];
   const time = readTime(clock + half)?.time ?? '';
-  return { startAt: time ? Date.parse(`${day}T${time}${seconds}${hours}:${minutes}`) : NaN, day, time };
+  const wall = time && isDay(day) ? wallOf(day, time) + Number(seconds) * 1000 : NaN;
+  return { startAt: wall - (readOffset(zone) ?? NaN) * 60_000, day, time };
 }
 
-function readRecord(job: Job, xml: string, line: number): void {
-  const skip = (reason: string): void => refuseIfMore(job.reading.skipped.push({ line, reason }), 'faults');
+function readRecord(pass: FilePass, xml: string, line: number): void {
   let record: Record<string, string> = {};
   let used = '';
-  const parser = new SaxesParser();
+  const parser = new libraries.SaxesParser();
   parser.on('opentag', ({ name, attributes }) => {
     if (name === 'Record') record = attributes;
     else if (attributes.key === 'HKSexualActivityProtectionUsed') used = attributes.value ?? '';
@@ -41,15 +41,15 @@ function readRecord(job: Job, xml: string, line: number): void {
   try {
     parser.write(xml).close();
   } catch {
-    return skip('This record is damaged.');
+    return skip(pass, line, { code: 'damagedRecord' });
   }
   if (record.type !== WANTED) return;
   const { startDate = '', endDate = '' } = record;
   const { startAt, day, time } = readStamp(startDate);
   const endAt = readStamp(endDate).startAt;
-  if (Number.isNaN(startAt)) return skip(`The start ${quoted(startDate)} is not a date and time.`);
-  admitActivity(job, {
-    ...BLANK_ACTIVITY,
+  if (Number.isNaN(startAt)) return skip(pass, line, { code: 'notAStart', cell: excerpt(startDate) });
+  admitActivity(pass, {
+    ...BLANK_CONTENT,
     line,
     // Health writes every record in the zone that the phone was in when it exported, so only instants are stable.
     source: `health ${startAt} ${endAt}`,
@@ -60,8 +60,6 @@ function readRecord(job: Job, xml: string, line: number): void {
     time,
     durationMin: Math.round((endAt - startAt) / 60_000) || null,
     protection: PROTECTION[Number.parseInt(used)] ?? 'unknown',
-    people: [],
-    tags: [],
   });
 }
 
@@ -89,8 +87,10 @@ function countLines(bytes: Uint8Array): number {
   return count;
 }
 
-export async function readHealth(job: Job, content: Content): Promise<void> {
-  const decoder = new TextDecoder(getBOMEncoding(await bytesOf(content, 3)) ?? 'utf-8');
+export async function readHealth(pass: FilePass, content: Content): Promise<void> {
+  const decoder = new libraries.encoding.TextDecoder(
+    libraries.encoding.getBOMEncoding(await bytesOf(content, 3)) ?? 'utf-8',
+  );
   let store = new Uint8Array(0);
   let held = 0;
   let line = 1;
@@ -115,7 +115,7 @@ export async function readHealth(job: Job, content: Content): Promise<void> {
       if (start < near || find(bytes.subarray(start, at), RECORD, 0) !== 0) continue;
       line += countLines(bytes.subarray(counted, start));
       counted = start + 1;
-      readRecord(job, recordIn(bytes.subarray(start, start + LONGEST_RECORD)), line);
+      readRecord(pass, recordIn(bytes.subarray(start, start + LONGEST_RECORD)), line);
     }
     line += countLines(bytes.subarray(counted, limit));
     store.copyWithin(0, limit, held);
@@ -125,17 +125,14 @@ export async function readHealth(job: Job, content: Content): Promise<void> {
   for await (const chunk of content.chunks()) {
     hold(decoder.encoding === 'utf-8' ? chunk : utf8fromStringLoose(decoder.decode(chunk, { stream: true })));
     if (held > 2 * LONGEST_RECORD) consume(held - LONGEST_RECORD);
-    await job.onProgress((done += chunk.length) / content.size);
+    await pass.onProgress((done += chunk.length) / content.size);
   }
   const isWhole = find(store.subarray(0, held), utf8fromStringLoose('</HealthData'), 0) >= 0;
   consume(held);
 
-  const { activities, skipped } = job.reading;
-  const cutShort = 'This Health export is cut short, so records may be missing. Export it again.';
-  if (activities.length + skipped.length === 0) {
-    throw new Refusal(
-      isWhole ? 'This Health export has no sexual activity in it, so there is nothing to add.' : cutShort,
-    );
-  }
-  if (!isWhole) skipped.push({ line, reason: cutShort });
+  const { activities, skipped } = pass.reading;
+  const cutShort: Problem = { code: 'healthCutShort' };
+  if (activities.length + skipped.length === 0)
+    throw new Refusal(isWhole ? { code: 'noSexInHealth' } : cutShort);
+  if (!isWhole) skip(pass, line, cutShort);
 }

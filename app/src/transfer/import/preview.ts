@@ -1,31 +1,40 @@
-import type { OnProgress } from '@/domain/imported';
-import { contactsByName, matchImport, type Matches } from '@/journal/imports/match';
+import { PLAIN_NOTE_WORDS } from '@/domain/imported';
+import type { ImportedRecords } from '@/domain/imported';
+import { readDirectory } from '@/journal/imports/directory';
+import { matchImport, type Matches } from '@/journal/imports/match';
 import type { Reader } from '@/journal/store/access';
+import { randomId } from '@/platform/crypto/random';
 import type { PickedFile } from '@/platform/files/pickedFile';
-import { withCompanions } from './calendar/companions';
 import { readImport } from './readImport';
-import type { Answers, Reading } from './reading';
+import type { Reading, ReadingOptions } from './reading';
 
-export type Preview = Omit<Reading, 'activities' | 'contacts'> & Matches & { readAt: number };
+export interface Preview
+  extends Omit<Reading, keyof ImportedRecords>, Matches, Pick<ReadingOptions, 'now' | 'directory' | 'words'> {
+  importId: string;
+}
 
-const READING_SHARE = 0.85;
+const READING_SHARE = 0.7;
 
-/** What a file would add to a journal. */
+/** What a file would add to a journal, and change in it. */
 export async function previewImport(
   reader: Reader,
   file: PickedFile,
-  { now, answers, onProgress }: { now: number; answers?: Answers; onProgress?: OnProgress },
+  options: Pick<ReadingOptions, 'now'> & Partial<Omit<ReadingOptions, 'directory'>>,
 ): Promise<Preview> {
-  const { activities, contacts, ...reading } = await readImport(file, {
-    now,
+  const { now, answers = {}, words = PLAIN_NOTE_WORDS, onProgress = () => undefined } = options;
+  const given = { now, words, directory: await readDirectory(reader) };
+  const { activities, contacts, notes, tests, ...reading } = await readImport(file, {
+    ...given,
     answers,
-    onProgress: (share) => onProgress?.(share * READING_SHARE),
+    onProgress: (share) => onProgress(share * READING_SHARE),
   });
-  const everyone =
-    reading.format === 'calendar' ? [...(await contactsByName(reader)).values()].flat() : undefined;
-  const records = { activities: everyone ? withCompanions(activities, everyone) : activities, contacts };
-  const matches = await matchImport(reader, records, (share) =>
-    onProgress?.(READING_SHARE + share * (1 - READING_SHARE)),
+  const matches = await matchImport(
+    reader,
+    { activities, contacts, notes, tests },
+    {
+      ...given,
+      onProgress: (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)),
+    },
   );
-  return { ...reading, ...matches, readAt: now };
+  return { ...reading, ...matches, ...given, importId: randomId() };
 }

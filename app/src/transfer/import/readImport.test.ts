@@ -14,7 +14,7 @@ import {
   workbookOf,
   zipOf,
 } from '@test/support/importFiles';
-import { readFile } from '@test/support/importing';
+import { readFile, readingOptions } from '@test/support/importing';
 import { readImport } from './readImport';
 import { checkFields } from '@/domain/fields';
 
@@ -67,7 +67,9 @@ test.each([
   [Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), 'Save it as .xlsx'],
   [zipOf({ 'photo.jpg': '' }), 'holds nothing that Import reads'],
   [calendarOf(), 'no events'],
-])('file %# is refused with its cause', (content, cause) => expect(readFile(content)).rejects.toThrow(cause));
+])('file %# is refused with its cause', (content, cause) =>
+  expect(readFile(content)).rejects.toRefuse(cause),
+);
 
 test.each([
   ['spreadsheet', 25],
@@ -77,16 +79,16 @@ test.each([
 ])('a %s file over %i MB is refused from its first bytes', async (format, megabytes) => {
   const file = bytesAsFile('file', TEXTS[format].padEnd(5000));
   const read = jest.fn(file.read);
-  await expect(readImport({ ...file, read, size: megabytes * 1e6 + 1 }, { now })).rejects.toThrow(
-    `up to ${megabytes.toLocaleString('en')} MB`,
-  );
+  await expect(
+    readImport({ ...file, read, size: megabytes * 1e6 + 1 }, await readingOptions()),
+  ).rejects.toRefuse(`up to ${megabytes.toLocaleString('en')} MB`);
   expect(read.mock.calls.map(([start]) => start)).toEqual([0, 0]);
 });
 
 test('a zip that unpacks to more than it says is refused', async () => {
   const zip = Buffer.from(zipOf({ 'dates.csv': `Date\n${'2024-01-31\n'.repeat(10_000)}` }));
   zip.writeUInt32LE(5000, zip.indexOf('PK\x01\x02') + 24);
-  await expect(readFile(zip)).rejects.toThrow('damaged');
+  await expect(readFile(zip)).rejects.toRefuse('damaged');
 });
 
 test.each([

@@ -1,19 +1,11 @@
-import type { ImportedRecords, OnProgress } from '@/domain/imported';
-import type { Column } from './spreadsheet/fields';
 import type { Problem } from '@/domain/failure';
+import type { ImportedRecords, NoteWords, OnProgress } from '@/domain/imported';
+import type { Directory } from '@/journal/imports/directory';
+import { refuseIfMore } from './limits';
+import type { Answers, Question } from './questions';
+import type { Column } from './spreadsheet/fields';
 
 export type Format = 'spreadsheet' | 'contacts' | 'calendar' | 'health';
-
-/** Something that the file cannot settle. While one has no answer, nothing is read. */
-export interface Question {
-  id: string;
-  text: string;
-  options: { value: string; label: string }[];
-  answer?: string;
-}
-
-/** The owner's answers by question id, and their corrections of columns by column id. */
-export type Answers = Readonly<Record<string, string>>;
 
 export interface Skipped {
   line: number;
@@ -23,55 +15,56 @@ export interface Skipped {
 export interface Reading extends ImportedRecords {
   format: Format;
   skipped: Skipped[];
+  /** How many rows are no activity, such as a day with a No. */
+  passedOver: number;
   questions: Question[];
   columns: Column[];
 }
 
-/** One pass over a file: what a reader is given, and the reading that it fills. */
-export interface Job {
+export interface ReadingOptions {
   now: number;
   answers: Answers;
+  /** The contacts that the file's names may mean. */
+  directory: Directory;
+  words: NoteWords;
   onProgress: OnProgress;
+}
+
+/** One pass over a file: what a reader is given, and the reading that it fills. */
+export interface FilePass extends ReadingOptions {
   reading: Reading;
 }
 
-/** Puts a question to the owner, and gives their answer if there is one yet. */
-export function ask({ answers, reading }: Job, question: Question): string | undefined {
-  const answer =
-    question.options.find(({ value }) => value === answers[question.id])?.value ?? question.answer;
-  reading.questions.push({ ...question, answer });
-  return answer;
-}
+/** The same pass, for a step that takes its progress from one share to another. */
+export const stepOf = (pass: FilePass, from: number, to: number): FilePass => ({
+  ...pass,
+  onProgress: (share) => pass.onProgress(from + share * (to - from)),
+});
 
-/** The only one of `items`, or the one that the owner picks. */
-export function oneOf<Item extends { name: string }>(
-  job: Job,
-  question: Pick<Question, 'id' | 'text'>,
-  items: Item[],
-): Item | undefined {
-  if (items.length < 2) return items[0];
-  const answer = ask(job, { ...question, options: items.map(({ name }) => ({ value: name, label: name })) });
-  return items.find(({ name }) => name === answer);
-}
-
-export const isSettled = ({ questions }: Pick<Reading, 'questions'>): boolean =>
-  questions.every(({ answer }) => answer !== undefined);
-
-const ITEMS_BETWEEN_REPORTS = 250;
+export const ITEMS_BETWEEN_REPORTS = 250;
 
 export async function forEachWithProgress<Item>(
-  job: Job,
-  items: readonly Item[],
+  pass: FilePass,
+  items: Iterable<Item>,
+  shareAt: (item: Item, index: number) => number,
   visit: (item: Item) => void,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_BETWEEN_REPORTS) {
-    await job.onProgress(start / items.length);
-    items.slice(start, start + ITEMS_BETWEEN_REPORTS).forEach(visit);
+  let index = 0;
+  for (const item of items) {
+    if (index % ITEMS_BETWEEN_REPORTS === 0) await pass.onProgress(shareAt(item, index));
+    visit(item);
+    index++;
   }
 }
 
+export const skip = ({ reading }: FilePass, line: number, reason: Skipped['reason']): void =>
+  refuseIfMore(reading.skipped.push({ line, reason }), 'faults');
+
 /** A piece of the file, short enough for a message. */
-export const quoted = (text: string): string =>
-  `“${(text.length > 40 ? `${text.slice(0, 40)}…` : text).replace(/\s+/g, ' ')}”`;
+export const excerpt = (text: string): string =>
+  (text.length > 40 ? `${text.slice(0, 40)}…` : text).replace(/\s+/g, ' ');
 
 export const joinLines = (lines: readonly string[]): string => lines.filter(Boolean).join('\n');
+
+/** With its accents joined to their letters. On Android `normalize` is a call into Java, and Latin-1 has none apart. */
+export const composed = (text: string): string => (/[^\0-\xff]/.test(text) ? text.normalize('NFC') : text);

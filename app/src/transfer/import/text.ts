@@ -1,43 +1,63 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { ask, type Job } from './reading';
+import { ask } from './questions';
+import type { FilePass } from './reading';
+import { libraries } from './libraries';
 
-const OLDER_ENCODINGS = {
-  'windows-1252': 'Western',
-  'windows-1250': 'Central European',
-  'windows-1251': 'Cyrillic',
-  'windows-1253': 'Greek',
-  'windows-1254': 'Turkish',
-  'windows-1255': 'Hebrew',
-  'windows-1256': 'Arabic',
-  macintosh: 'Older Mac',
-  shift_jis: 'Japanese',
-  gbk: 'Simplified Chinese',
-  big5: 'Traditional Chinese',
-  'euc-kr': 'Korean',
-  'utf-8': 'UTF-8',
+export const ENCODINGS = [
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1255',
+  'windows-1256',
+  'macintosh',
+  'shift_jis',
+  'gb18030',
+  'big5',
+  'euc-kr',
+  'utf-8',
+] as const;
+
+/** chardet names the standard that a Windows code page extends, when a file uses nothing beyond it. */
+const CODE_PAGES: Record<string, string> = {
+  'iso-8859-2': 'windows-1250',
+  'iso-8859-7': 'windows-1253',
+  'iso-8859-8': 'windows-1255',
 };
+/** By a few names chardet cannot tell one Latin code page from another, and most such files are Western. */
+const WESTERN_ODDS = 2;
+const SAMPLE_BYTES = 20_000;
 
-/** What Western text does not hold, and other encodings do when they are read as Western. */
-const NOT_WESTERN = /[^\0-\x7fÀ-üœ‘’“”–—…•€£°«»¡¿´½\xa0]|[À-ÿ]{3}|[ÂÃâïð][\xa0-¿€]|[a-z][‘¿]|£[a-z]/;
-
-/** A file that is not Unicode does not say what it is, so its encoding is one of the preview's questions. */
-function askEncoding(job: Job, bytes: Uint8Array): string | undefined {
-  const western = legacyHookDecode(bytes, 'windows-1252');
-  const word = /[a-z]{0,12}[^\0-\x7f][^\0-\x20,;:"]{0,12}/i.exec(western)!;
-  const sample = bytes.subarray(word.index, word.index + word[0].length);
-  return ask(job, {
+/** A file that is not Unicode does not say what it is, so the preview shows one of its words in each encoding. */
+function askEncoding(pass: FilePass, bytes: Uint8Array): string | undefined {
+  const { legacyHookDecode, normalizeEncoding } = libraries.encoding;
+  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 200);
+  const sample = bytes.subarray(from, from + SAMPLE_BYTES);
+  const [likely] = libraries
+    .analyse(sample)
+    .map(({ name, confidence }) => {
+      const standard = normalizeEncoding(name) ?? '';
+      const encoding = ENCODINGS.find((each) => each === (CODE_PAGES[standard] ?? standard));
+      return { encoding, weight: encoding === ENCODINGS[0] ? confidence * WESTERN_ODDS : confidence };
+    })
+    .filter(({ encoding }) => encoding)
+    .sort((a, b) => b.weight - a.weight);
+  const word = /[a-z]{0,12}[^\0-\x7f][^\0-\x20,;:"]{0,12}/i.exec(legacyHookDecode(sample, 'windows-1252'))!;
+  const letters = sample.subarray(word.index, word.index + word[0].length);
+  return ask(pass, {
     id: 'encoding',
-    text: 'Which of these is spelled right?',
-    options: Object.entries(OLDER_ENCODINGS).map(([value, name]) => ({
-      value,
-      label: `${legacyHookDecode(sample, value)} (${name})`,
-    })),
-    answer: NOT_WESTERN.test(western) ? undefined : 'windows-1252',
+    topic: 'encoding',
+    options: ENCODINGS.map((value) => ({ value, text: legacyHookDecode(letters, value) })),
+    answer: likely?.encoding ?? ENCODINGS[0],
   });
 }
 
-export function textOf(job: Job, bytes: Uint8Array): string {
-  const text = legacyHookDecode(bytes);
-  if (!text.includes('\ufffd') || getBOMEncoding(bytes)) return text;
-  return legacyHookDecode(bytes, askEncoding(job, bytes));
+export function textOf(pass: FilePass, bytes: Uint8Array): string {
+  const { getBOMEncoding, legacyHookDecode, TextDecoder } = libraries.encoding;
+  if (getBOMEncoding(bytes)) return legacyHookDecode(bytes);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return legacyHookDecode(bytes, askEncoding(pass, bytes));
+  }
 }

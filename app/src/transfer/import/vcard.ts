@@ -1,23 +1,26 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { checkBirthday, checkEmail, checkText, checkPhone } from '@/domain/checks';
-import { type MaybeProblem } from '@/domain/failure';
-import type { ImportedContact } from '@/domain/imported';
-import { BLANK_CONTACT, CONTACT, STATUSES } from '@/domain/records';
-import { addToNotes, keepInNotes } from './admit';
+import { checkPhone } from '@/domain/checks';
+import { checkFields } from '@/domain/fields';
+import type { ImportedContact, NoteLabel, NoteWords } from '@/domain/imported';
+import { FLAGS, NOTE, STATUSES } from '@/domain/records';
+import { CARD_UID_PREFIX, identityReader } from '../identity';
+import { keepInNotes } from './admit';
+import { admitContact, blankContact, setAddresses, setDetail } from './contactDetails';
 import {
   allOf,
-  componentsOf,
+  anchorOf,
+  blocksOf,
+  componentIn,
+  exactText,
   firstOf,
   textIn,
   unescapeText,
-  type Component,
-  type Property,
 } from './contentLines';
-import { forEachWithProgress, joinLines, quoted, type Job } from './reading';
-import { checkFields } from '@/domain/fields';
+import type { Component, Property } from './contentLines';
+import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from './reading';
 
 /** What a contact has no field for, and its label in the notes. */
-const OTHER_DETAILS = {
+const OTHER_DETAILS: Record<string, NoteLabel> = {
   ORG: 'Works at',
   TITLE: 'Job',
   ROLE: 'Role',
@@ -40,11 +43,11 @@ function nameOn(card: Component): string {
 }
 
 /** vCard 2.1 has no nickname, so Android writes its own. */
-function nicknameOn(card: Component): string {
+function androidNicknameOn(card: Component): string {
   const android = allOf(card, 'X-ANDROID-CUSTOM')
     .map(({ value }) => partsOf(value.slice(0, 2000)))
     .find(([type]) => type?.endsWith('/nickname'));
-  return textIn(card, 'NICKNAME') || (android?.[1] ?? '');
+  return android?.[1] ?? '';
 }
 
 /** The preferred one first, then a mobile, and a fax last. */
@@ -55,42 +58,24 @@ function rankOf({ parameters }: Property): number {
   return /cell|iphone/i.test(type) ? 1 : 2;
 }
 
-/** The best phone or e-mail that passes its check. The others go into the notes. */
-function bestOf(
-  contact: ImportedContact,
-  properties: Property[],
-  label: string,
-  check: (text: string) => MaybeProblem,
-): string {
-  const ranked = properties.sort((a, b) => rankOf(a) - rankOf(b));
-  // iPhones wrap a pasted number in invisible marks of writing direction.
-  const bare = ranked.map(({ value }) =>
-    unescapeText(value).replace(/^(tel|mailto):|[\u200e\u200f\u202a-\u202e]/gi, ''),
-  );
-  const values = [...new Set(bare)];
-  const best = values.find((value) => value && !check(value)) ?? '';
-  for (const value of values.filter((other) => other && other !== best)) {
-    if (check(value)) keepInNotes(contact, `${label}: ${value}`, `${label} ${quoted(value)} is not valid`);
-    else addToNotes(contact, `${label}: ${value}`);
-  }
-  return best;
-}
+/** A card's phones or e-mails, the best first. iPhones wrap a pasted number in invisible marks of writing direction. */
+const addressesOn = (card: Component, name: string): string[] =>
+  allOf(card, name)
+    .sort((a, b) => rankOf(a) - rankOf(b))
+    .map(({ value }) => unescapeText(value).replace(/^(tel|mailto):|[\u200e\u200f\u202a-\u202e]/gi, ''))
+    .filter(Boolean);
 
-function readBirthday(contact: ImportedContact, property: Property | undefined): void {
-  const text = property?.value.trim();
-  if (!text) return;
-  const [, year, month, day] = /^(\d{4}|-|--)-?(\d\d)-?(\d\d)(?:T.*)?$/.exec(text) ?? [];
+function readBirthday(contact: ImportedContact, words: NoteWords, property: Property | undefined): void {
+  const text = property?.value.trim() ?? '';
+  const [, year, month, day] = /^(\d{4}|-|--)-?(\d\d)-?(\d\d)(?:[T ].*|;*)$/.exec(text) ?? [];
   // Apple writes a birthday with no year in 1604.
   const hasYear = Number(year) > 1604 && year !== property?.parameters['X-APPLE-OMIT-YEAR'];
-  const birthday = `${hasYear ? year : '-'}-${month}-${day}`;
-  if (checkBirthday(birthday))
-    keepInNotes(contact, `Birthday: ${text}`, `The birthday ${quoted(text)} is not a day`);
-  else contact.birthday = birthday;
+  setDetail(contact, words, 'birthday', `${hasYear ? year : '-'}-${month}-${day}`, text);
 }
 
-function readPhoto(contact: ImportedContact, { value }: Property): void {
+function readPhoto(contact: ImportedContact, words: NoteWords, { value }: Property): void {
   if (/^\s*(https?|file|content)\\?:/i.test(value)) {
-    return keepInNotes(contact, `Photo: ${unescapeText(value)}`, 'The photo is only a link');
+    return keepInNotes(contact, words.line('Photo', unescapeText(value)), { code: 'photoIsALink' });
   }
   try {
     const base64 = value.replace(/^\s*data:[^,]*,/i, '').replace(/[\s=]+/g, '');
@@ -99,63 +84,85 @@ function readPhoto(contact: ImportedContact, { value }: Property): void {
     const bytes = fromBase64(base64 + padding);
     if (base64) contact.photos.push(bytes.subarray(0, bytes.length - padding.length));
   } catch {
-    contact.remarks.push('A photo is damaged, so it is left out.');
+    contact.remarks.push({ code: 'photoIsDamaged' });
   }
 }
 
-function readLine(contact: ImportedContact, text: string, label: string): string {
-  if (!checkText(text, 'nickname')) return text;
-  keepInNotes(contact, `${label}: ${text}`, `${label} is too long`);
-  return '';
-}
-
-function contactOn(card: Component): ImportedContact {
-  const notes = joinLines([...new Set(allOf(card, 'NOTE').map(({ value }) => unescapeText(value)))]);
-  const contact: ImportedContact = {
-    ...BLANK_CONTACT,
-    line: card.line,
-    source: '',
-    remarks: [],
-    photos: [],
-    notes,
-  };
-  contact.nickname = readLine(contact, nicknameOn(card), 'Nickname');
-  contact.howMet = readLine(contact, textIn(card, 'X-HOW-MET'), 'How you met');
-  contact.status = STATUSES.find((status) => status === textIn(card, 'X-STATUS')) ?? 'active';
-  contact.phone = bestOf(contact, allOf(card, 'TEL'), 'Phone', checkPhone);
-  contact.email = bestOf(contact, allOf(card, 'EMAIL'), 'E-mail', checkEmail);
-  readBirthday(contact, firstOf(card, 'BDAY'));
-  for (const photo of allOf(card, 'PHOTO')) readPhoto(contact, photo);
+function contactOn(card: Component, words: NoteWords): ImportedContact {
+  const isExport = firstOf(card, 'X-STATUS') !== undefined;
+  const textOf = isExport ? exactText : unescapeText;
+  const valueOf = (name: string): string => textOf(firstOf(card, name)?.value ?? '').trim();
+  const contact = blankContact(
+    card.line,
+    joinLines([...new Set(allOf(card, 'NOTE').map(({ value }) => textOf(value)))]),
+  );
+  setDetail(contact, words, 'nickname', valueOf('NICKNAME') || androidNicknameOn(card));
+  setDetail(contact, words, 'howMet', valueOf('X-HOW-MET'));
+  contact.status = STATUSES.find((status) => status === valueOf('X-STATUS')) ?? 'active';
+  const phones = addressesOn(card, 'TEL');
+  setAddresses(contact, words, { phones, emails: addressesOn(card, 'EMAIL'), isExport });
+  readBirthday(contact, words, firstOf(card, 'BDAY'));
+  for (const photo of allOf(card, 'PHOTO')) readPhoto(contact, words, photo);
   const details = Object.entries(OTHER_DETAILS).flatMap(([name, label]) =>
     allOf(card, name)
       .map(({ value }) => (/^(ORG|ADR)$/.test(name) ? partsOf(value.slice(0, 2000)) : [unescapeText(value)]))
       .map((parts) => parts.filter(Boolean).join(', '))
       .filter(Boolean)
-      .map((text) => `${label}: ${text}`),
+      .map((text) => words.line(label, text)),
   );
   contact.notes = joinLines([contact.notes, ...new Set(details)]);
-  contact.name =
+  const name =
     nameOn(card).replace(/[\n\t\u00a0]+/g, ' ') ||
     contact.email ||
     contact.phone ||
     contact.nickname ||
     textIn(card, 'TEL');
-  contact.source = JSON.stringify(['card', contact.name, contact.phone, contact.email]);
+  contact.name = (isExport && valueOf('FN')) || name;
+  // With the number as it is written, and by the looser check: journals hold hashes of this.
+  contact.source = JSON.stringify([
+    'card',
+    name,
+    phones.find((phone) => !checkPhone(phone)) ?? '',
+    contact.email,
+  ]);
   return contact;
 }
 
-export function readCards(job: Job, text: string): Promise<void> {
-  const { contacts, skipped } = job.reading;
-  const cards = componentsOf(text).filter(({ name }) => name === 'VCARD');
-  return forEachWithProgress(job, cards, (card) => {
-    const contact = contactOn(card);
-    const problem = card.isWhole ? checkFields(CONTACT, contact) : 'This card is cut short.';
-    if (!contact.name) skipped.push({ line: card.line, reason: 'This card has no name, e-mail or phone.' });
-    else if (problem)
-      skipped.push({
-        line: card.line,
-        reason: { code: 'badRecord', record: quoted(contact.name), cause: problem },
-      });
-    else contacts.push(contact);
-  });
+export function readCards(pass: FilePass, text: string): Promise<void> {
+  const [identityOf, noteIdentityOf] = [identityReader(), identityReader()];
+
+  function readNotes(card: Component, { line, name }: ImportedContact, contactId: string): void {
+    for (const { parameters, value } of allOf(card, 'X-DIARY-NOTE')) {
+      const identity = noteIdentityOf(parameters['X-ID'], parameters['X-CHANGED']);
+      const flag = FLAGS.find((known) => known === parameters['X-FLAG']) ?? null;
+      const note = { contactId, day: parameters['X-DAY'] ?? '', flag, text: exactText(value) };
+      const cause = identity ? checkFields(NOTE, note) : ({ code: 'damagedRecord' } as const);
+      if (cause) skip(pass, line, { code: 'badRecord', record: excerpt(note.text), cause });
+      else pass.reading.notes.push({ ...note, line, identity: identity!, contactName: name });
+    }
+  }
+
+  return forEachWithProgress(
+    pass,
+    blocksOf(text),
+    ({ at }) => at / text.length,
+    (block) => {
+      if (block.name !== 'VCARD') return;
+      const card = componentIn(block);
+      const contact = contactOn(card, pass.words);
+      if (!contact.name) return skip(pass, card.line, { code: 'cardHasNoName' });
+      if (!card.isWhole)
+        return skip(pass, card.line, {
+          code: 'badRecord',
+          record: excerpt(contact.name),
+          cause: { code: 'cardCutShort' },
+        });
+      const [uid, changed] = [textIn(card, 'UID'), textIn(card, 'X-DIARY-CHANGED')];
+      if (changed && uid.startsWith(CARD_UID_PREFIX))
+        contact.identity = identityOf(uid.slice(CARD_UID_PREFIX.length), changed);
+      if (contact.identity) contact.source += uid;
+      else contact.anchor = anchorOf(uid, contact.name);
+      if (admitContact(pass, contact) && contact.identity) readNotes(card, contact, contact.identity.id);
+    },
+  );
 }

@@ -1,13 +1,15 @@
-import { Inflate, strFromU8 } from 'fflate';
 import { Refusal } from '@/domain/failure';
 import type { PickedFile } from '@/platform/files/pickedFile';
 import { chunksOf, type Content } from './content';
+import { libraries } from './libraries';
 
 // fflate lists a zip only when all of it is in memory, so the index at its end is read here, in slices.
 
 const END_OF_INDEX = 0x06054b50;
 const ZIP64_LOCATOR = 0x07064b50;
 const IN_ZIP64 = 0xffffffff;
+const STORED = 0;
+const DEFLATED = 8;
 const LONGEST_TAIL = 66_000;
 const LARGEST_INDEX = 20_000_000;
 // Deflate can grow a thousandfold, so a small bite keeps each piece small.
@@ -19,10 +21,11 @@ interface Entry {
   packedSize: number;
   headerAt: number;
   method: number;
+  checksum: number;
   locked: boolean;
 }
 
-const damaged = (): Refusal => new Refusal('This file is damaged or cut short. Export or download it again.');
+const damaged = (): Refusal => new Refusal({ code: 'damagedZip' });
 
 async function viewOf(file: PickedFile, start: number, length: number): Promise<DataView> {
   if (start + length > file.size) throw damaged();
@@ -60,11 +63,14 @@ function* entriesOf(index: DataView): Iterable<Entry> {
       return value === IN_ZIP64 ? uint64(index, (wideAt += 8)) : value;
     };
     yield {
-      name: strFromU8(new Uint8Array(index.buffer, index.byteOffset + at + 46, uint16(28))),
+      name: libraries.encoding.legacyHookDecode(
+        new Uint8Array(index.buffer, index.byteOffset + at + 46, uint16(28)),
+      ),
       size: wide(24),
       packedSize: wide(20),
       headerAt: wide(42),
       method: uint16(10),
+      checksum: index.getInt32(at + 16, true),
       locked: (uint16(8) & 1) === 1,
     };
     at += extrasEnd + uint16(32);
@@ -73,7 +79,7 @@ function* entriesOf(index: DataView): Iterable<Entry> {
 
 async function* inflate(packed: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
   const pieces: Uint8Array[] = [];
-  const inflater = new Inflate((piece) => pieces.push(piece));
+  const inflater = new libraries.Inflate((piece) => pieces.push(piece));
   const push = (bite: Uint8Array, last: boolean): Uint8Array[] => {
     try {
       inflater.push(bite, last);
@@ -90,28 +96,32 @@ async function* inflate(packed: AsyncIterable<Uint8Array>): AsyncIterable<Uint8A
 }
 
 async function* unpack(file: PickedFile, entry: Entry): AsyncIterable<Uint8Array> {
-  if (entry.locked)
-    throw new Refusal('This zip has a password. Unpack it first, then choose the file inside.');
+  if (entry.method !== STORED && entry.method !== DEFLATED) throw new Refusal({ code: 'unusualZip' });
   const header = await viewOf(file, entry.headerAt, 30);
   const start = entry.headerAt + 30 + header.getUint16(26, true) + header.getUint16(28, true);
   if (start + entry.packedSize > file.size) throw damaged();
   const packed = chunksOf(file, start, entry.packedSize);
   let size = 0;
-  for await (const piece of entry.method === 0 ? packed : inflate(packed)) {
+  let checksum = 0;
+  for await (const piece of entry.method === STORED ? packed : inflate(packed)) {
     size += piece.length;
     // Limits are checked against the size that the index states, so it must be true.
     if (size > entry.size) throw damaged();
+    checksum = libraries.CRC32.buf(piece, checksum);
     yield piece;
   }
-  if (size < entry.size) throw damaged();
+  if (size < entry.size || checksum !== entry.checksum) throw damaged();
 }
 
-export const isZip = (head: Uint8Array): boolean => strFromU8(head.subarray(0, 4), true) === 'PK\x03\x04';
+export const isZip = (head: Uint8Array): boolean =>
+  String.fromCharCode(...head.subarray(0, 4)) === 'PK\x03\x04';
 
 /** The files in a zip. Each is unpacked only as it is read. */
 export async function openZip(file: PickedFile): Promise<Content[]> {
   try {
-    return [...entriesOf(await readIndex(file))].map((entry) => ({
+    const entries = [...entriesOf(await readIndex(file))];
+    if (entries.some(({ locked }) => locked)) throw new Refusal({ code: 'lockedZip' });
+    return entries.map((entry) => ({
       name: entry.name,
       size: entry.size,
       chunks: () => unpack(file, entry),

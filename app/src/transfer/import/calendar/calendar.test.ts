@@ -1,7 +1,5 @@
-import { BLANK_CONTACT } from '@/domain/records';
 import { calendarOf, eventOf, zipOf } from '@test/support/importFiles';
 import { readFile } from '@test/support/importing';
-import { withCompanions } from './companions';
 import { repeatsOf } from './repeats';
 
 const read = (...parts) => readFile(calendarOf(...parts));
@@ -33,6 +31,20 @@ test.each([
   [';TZID=Pacific Standard Time:20220705T090000', '2022-07-05 09:00', '2022-07-05T16:00Z'],
   [';TZID="(UTC+01:00) Amsterdam, Berlin":20220705T090000', '2022-07-05 09:00', '2022-07-05T07:00Z'],
   [';TZID="(UTC+01:00) Amsterdam, Berlin":20221205T090000', '2022-12-05 09:00', '2022-12-05T08:00Z'],
+  [';TZID="(UTC-05:00) Eastern Time (US & Canada)":20260701T190000', '2026-07-01 19:00', '2026-07-01T23:00Z'],
+  [';TZID="(GMT+01.00) Sarajevo/Warsaw/Zagreb":20260701T190000', '2026-07-01 19:00', '2026-07-01T17:00Z'],
+  [
+    ';TZID="(UTC) Dublin, Edinburgh, Lisbon, London":20260701T190000',
+    '2026-07-01 19:00',
+    '2026-07-01T18:00Z',
+  ],
+  [
+    ';TZID="(UTC+10:00) Canberra, Melbourne, Sydney":20260101T190000',
+    '2026-01-01 19:00',
+    '2026-01-01T08:00Z',
+  ],
+  [';TZID="(UTC-07:00) Arizona":20260701T190000', '2026-07-01 19:00', '2026-07-02T02:00Z'],
+  [';TZID=Asia/Almaty:20230701T190000', '2023-07-01 19:00', '2023-07-01T13:00Z'],
   [';TZID=Europe/Berlin:20260329T023000', '2026-03-29 03:30', '2026-03-29T01:30Z'],
   [';TZID=Europe/Berlin:20261025T023000', '2026-10-25 02:30', '2026-10-25T00:30Z'],
   [':20220705T200000Z', '2022-07-06 08:00', '2022-07-05T20:00Z'],
@@ -86,10 +98,11 @@ test('one unreadable event costs only itself', async () => {
       eventOf('SUMMARY:Trip', 'DTSTART;VALUE=DATE:Next Year'),
       eventOf('DTSTART:20240230'),
       eventOf('DTSTART:20240131'),
+      eventOf('DTSTART:20241301'),
     ),
   ).toMatchObject({
     activities: [{ day: '2024-01-31' }],
-    skipped: [{ line: 3, reason: '“Trip”: The start “Next Year” is not a date.' }, { line: 7 }],
+    skipped: [{ line: 3, reason: '“Trip”: The start “Next Year” is not a date.' }, { line: 7 }, { line: 13 }],
   });
 });
 
@@ -165,7 +178,7 @@ describe('repeats', () => {
     });
     const century = [Date.UTC(1926, 0), Date.UTC(2026, 0)];
     expect(() => repeatsOf('FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30', ...century, { left: 1000 })).toThrow(
-      'too many repeats',
+      'tooManyRepeats',
     );
   });
 });
@@ -178,19 +191,38 @@ test('of the calendars in a zip, the owner picks one', async () => {
 
 test.each([
   ['Dinner with Noor and Kai Lee', ['Noor', 'Kai Lee']],
-  ['Sam’s birthday', ['Sam Smith']],
+  ['Dinner with Noor, Kai & Jo at Will’s', ['Noor', 'Kai', 'Jo']],
+  ['Dinner with Noor and drinks', ['Noor']],
+  ['Sam Smith’s birthday', ['Sam Smith']],
+  ['Sam’s birthday', []],
+  ['Will Young concert', []],
   ['drinks w/ will', ['Will']],
   ['we will see', []],
   ['Lunch with the team', []],
+  ['Drinks with May', ['May']],
+  ['Drinks with Zoë May 4', ['Zoë']],
+  ['Cena con José', ['José']],
   ['Ana', []],
   ['Ana Ruiz, cinema', ['Ana Ruiz']],
-])('the title “%s” names %j', (notes, people) => {
-  const contacts = ['Sam Smith', 'Will', 'Ana Ruiz', 'Ana Berg'].map((name) => ({
-    ...BLANK_CONTACT,
-    id: name,
-    name,
-  }));
-  expect(withCompanions([{ notes }], contacts)).toMatchObject([{ people }]);
+])('the title “%s” names %j', async (title, people) => {
+  const contacts = ['Sam Smith', 'Will', 'Ana Ruiz', 'Ana Berg'].map((name) => ({ name }));
+  const file = calendarOf(eventOf('DTSTART:20240131', `SUMMARY:${title}`));
+  expect((await readFile(file, {}, 'file', contacts)).activities).toMatchObject([{ people }]);
+});
+
+test('300 yearly birthdays from 1604 are read from 1970 on', async () => {
+  const birthdays = Array.from({ length: 300 }, (_, at) =>
+    eventOf(`DTSTART;VALUE=DATE:1604${at === 0 ? '0229' : '0704'}`, 'RRULE:FREQ=YEARLY'),
+  );
+  const { activities, skipped } = await read(...birthdays);
+  expect([activities.length, activities[0].day, skipped]).toEqual([299 * 59 + 15, '1970-07-04', []]);
+});
+
+test('a label that names no known place gives its offset, and says so', async () => {
+  const { activities } = await read(eventOf('DTSTART;TZID="(UTC+03:00) Somewhere":20260701T190000'));
+  expect(activities).toMatchObject([
+    { startAt: Date.parse('2026-07-01T16:00Z'), remarks: [expect.stringContaining('offset')] },
+  ]);
 });
 
 test.each([

@@ -1,51 +1,52 @@
-import { addYears } from 'date-fns/addYears';
 import { Refusal } from '@/domain/failure';
-import type { Start } from '@/domain/records';
+import type { Problem } from '@/domain/failure';
+import { digestOf } from '@/domain/imported';
+import type { Named } from '@/domain/imported';
+import { KINDS } from '@/domain/records';
+import type { Kind, Start } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { DAY_MS, startOn } from '@/domain/time';
-import { admitActivity, BLANK_ACTIVITY } from '../admit';
-import { allOf, componentsOf, firstOf, textIn, unescapeText, type Component } from '../contentLines';
-import { forEachWithProgress, joinLines, quoted, type Job } from '../reading';
+import { dayAtWall, dayOf, shiftMonths, startOn, timeAtWall, wallOf } from '@/domain/time';
+import { DAY_MS, deviceZone } from '@/domain/zones';
+import { admitActivity, BLANK_CONTENT } from '../admit';
 import {
-  keysOf,
-  minutesOf,
-  momentAt,
-  momentOf,
-  occurrenceKey,
-  startsOf,
-  type Calendar,
-  type Moment,
-} from './events';
+  allOf,
+  anchorOf,
+  blocksOf,
+  componentIn,
+  firstOf,
+  textIn,
+  unescapeText,
+  type Component,
+} from '../contentLines';
+import { ask, optionsOf } from '../questions';
+import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from '../reading';
+import { companionReader } from './companions';
+import { minutesOf, momentAt, momentOf, occurrenceKey, startsOf, type Calendar, type Moment } from './events';
 import { withoutMarkup } from './markup';
 import { fullEffort } from './repeats';
-import { DEVICE_ZONE, UTC, zoneFinder } from './zones';
+import { isReplaced, replacedBy, seriesByUid, type Series } from './series';
+import { isOnlyAnOffset } from './windowsZones';
+import { UTC, zoneFinder } from './zones';
 
-/** An event that stands in for one occurrence of a repeating one, and all after it. */
-interface Change {
-  event: Component;
-  replaces: Moment;
-}
-
-/** The changes to one repeating event. */
-interface Series {
-  /** The keys of the occurrences that were replaced. */
-  replaced: Set<string>;
-  onward: Change[];
+interface CalendarPass {
+  pass: FilePass;
+  calendar: Calendar;
+  kind: Kind;
+  peopleIn(title: string): Named[];
 }
 
 /** The day and time on the event's own clock. UTC is nobody's clock, so the calendar's zone stands in. */
 function startOf(calendar: Calendar, { wall, zone, instant, isAllDay }: Moment): Start {
-  if (isAllDay) return startOn(new Date(wall).toISOString().slice(0, 10), null);
-  const local = new Date(instant + (zone === UTC ? calendar.home : zone)(instant)).toISOString();
-  return { startAt: instant, day: local.slice(0, 10), time: local.slice(11, 16) };
+  if (isAllDay) return startOn(dayAtWall(wall), null);
+  const local = instant + (zone === UTC ? calendar.home : zone)(instant);
+  return { startAt: instant, day: dayAtWall(local), time: timeAtWall(local) };
 }
 
-function notesOf(event: Component): string {
-  const guests = allOf(event, 'ATTENDEE').map(({ parameters }) => parameters.CN ?? '');
-  const named = guests.filter((name) => name && !name.includes('@'));
-  const invited = named.length > 0 ? `Invited: ${named.join(', ')}` : '';
-  return joinLines([textIn(event, 'SUMMARY'), withoutMarkup(textIn(event, 'DESCRIPTION')), invited]);
-}
+const guestsOf = (event: Component): string =>
+  allOf(event, 'ATTENDEE')
+    .map(({ parameters }) => parameters.CN ?? '')
+    .filter((name) => name && !name.includes('@'))
+    .join(', ');
 
 function tagsOf(event: Component): string[] {
   const names = allOf(event, 'CATEGORIES').flatMap(({ value }) =>
@@ -54,114 +55,125 @@ function tagsOf(event: Component): string[] {
   return [...new Map(names.filter(Boolean).map((name) => [nameKey(name), name])).values()];
 }
 
+function zoneRemarks(calendar: Calendar, event: Component): Problem[] {
+  const label = firstOf(event, 'DTSTART')?.parameters.TZID;
+  const zone = label ? calendar.findZone(label) : undefined;
+  if (!label || (zone && !isOnlyAnOffset(zone))) return [];
+  return [{ code: zone ? 'zoneByOffset' : 'unknownZone', cell: excerpt(label) }];
+}
+
 /** Reads an event's words once, and gives the function that adds each of its occurrences. */
 function adderFor(
-  job: Job,
-  calendar: Calendar,
+  { pass, calendar, kind, peopleIn }: CalendarPass,
   event: Component,
   first: Moment,
-): (start: Moment, key: string) => void {
-  const label = firstOf(event, 'DTSTART')?.parameters.TZID;
+): (start: Moment, key: string, ordinal?: number) => void {
+  const [title, uid, guests] = [textIn(event, 'SUMMARY'), textIn(event, 'UID'), guestsOf(event)];
   const minutes = minutesOf(calendar, event, first);
-  const remarks = [
-    label && !calendar.findZone(label)
-      ? `The zone ${quoted(label)} is unknown, so the time is taken as written.`
-      : '',
-    first.isAllDay && (minutes ?? 0) > 1500 ? 'It lasts several days, and is put on the first.' : '',
-  ].filter(Boolean);
-  const tags = tagsOf(event);
-  const identity = textIn(event, 'UID') || textIn(event, 'SUMMARY');
+  const remarks = zoneRemarks(calendar, event);
+  if (first.isAllDay && (minutes ?? 0) > 1500) remarks.push({ code: 'lastsSeveralDays' });
+  const text = joinLines([title, withoutMarkup(textIn(event, 'DESCRIPTION'))]);
   const values = {
-    ...BLANK_ACTIVITY,
+    ...BLANK_CONTENT,
     line: event.line,
+    kind,
     durationMin: first.isAllDay ? null : minutes,
     place: textIn(event, 'LOCATION').replace(/\n+/g, ', ').replaceAll('\u00a0', ' '),
-    notes: notesOf(event),
+    notes: guests ? joinLines([text, pass.words.line('Invited', guests)]) : text,
     cancelled: /^CANCEL/i.test(textIn(event, 'STATUS')),
+    people: peopleIn(title),
+    tags: tagsOf(event),
+    event: { title, series: `event ${uid || title}` },
   };
-  return (start, key) =>
-    admitActivity(job, {
+  const content = digestOf(
+    [values.durationMin, values.place, values.cancelled, values.tags, guests, text].join('\0'),
+  );
+  const anchor = anchorOf(uid, title);
+  return (start, key, ordinal) =>
+    admitActivity(pass, {
       ...values,
       ...startOf(calendar, start),
-      source: `event ${identity} ${key}`,
+      source: `${values.event.series} ${key}`,
+      meaning: `${content} ${sourceKey(start)}`,
+      anchor: anchor && ordinal !== undefined ? `${anchor} ${ordinal}` : undefined,
       remarks: [...remarks],
-      people: [],
-      tags,
     });
 }
 
 /** A time with no zone is another instant on another device, so it is known by its clock. */
 const sourceKey = (moment: Moment): string =>
-  moment.zone === DEVICE_ZONE && !moment.isAllDay ? `at ${moment.wall}` : occurrenceKey(moment);
+  moment.zone === deviceZone && !moment.isAllDay ? `at ${moment.wall}` : occurrenceKey(moment);
 
-const replacedBy = (calendar: Calendar, event: Component): Moment | undefined => {
-  const property = firstOf(event, 'RECURRENCE-ID');
-  return property && momentOf(calendar, property, momentOf(calendar, firstOf(event, 'DTSTART'))?.zone);
-};
-
-function seriesByUid(calendar: Calendar, events: Component[]): Map<string, Series> {
-  const found = new Map<string, Series>();
-  for (const event of events) {
-    const replaces = replacedBy(calendar, event);
-    if (!replaces) continue;
-    const series = found.get(textIn(event, 'UID')) ?? { replaced: new Set(), onward: [] };
-    found.set(textIn(event, 'UID'), series);
-    // Outlook names a day of an all-day event by its midnight.
-    for (const key of keysOf(replaces))
-      series.replaced.add(key === occurrenceKey(replaces) ? key : `on ${key}`);
-    if (/THISANDFUTURE/i.test(firstOf(event, 'RECURRENCE-ID')?.parameters.RANGE ?? ''))
-      series.onward.push({ event, replaces });
-  }
-  for (const { onward } of found.values()) onward.sort((a, b) => b.replaces.instant - a.replaces.instant);
-  return found;
-}
-
-const isReplaced = (start: Moment, { replaced }: Series): boolean =>
-  keysOf(start).some((key) => replaced.has(key) || (start.isAllDay && replaced.has(`on ${key}`)));
-
-function readEvent(job: Job, calendar: Calendar, event: Component, series: Series | undefined): void {
-  function report(cause: string): void {
-    job.reading.skipped.push({
-      line: event.line,
-      reason: `${quoted(textIn(event, 'SUMMARY') || 'Untitled')}: ${cause}`,
-    });
-  }
+function readEvent(reader: CalendarPass, event: Component, series: Series | undefined): void {
+  const { pass, calendar } = reader;
+  const record = excerpt(textIn(event, 'SUMMARY'));
+  const report = (cause: Problem): void =>
+    skip(pass, event.line, record ? { code: 'badRecord', record, cause } : cause);
   const replaces = replacedBy(calendar, event);
   const written = firstOf(event, 'DTSTART');
   const first = written ? momentOf(calendar, written) : replaces;
-  if (!event.isWhole) return report('This event is cut short.');
+  if (!event.isWhole) return report({ code: 'eventCutShort' });
   if (!first)
-    return report(written ? `The start ${quoted(written.value)} is not a date.` : 'This event has no start.');
-  const add = adderFor(job, calendar, event, first);
+    return report(
+      written ? { code: 'notAStart', cell: excerpt(written.value) } : { code: 'eventHasNoStart' },
+    );
+  const add = adderFor(reader, event, first);
   if (replaces) return add(first, sourceKey(replaces));
 
-  for (const start of startsOf(calendar, event, first, report)) {
-    if (series && isReplaced(start, series)) continue;
+  startsOf(calendar, event, first, report).forEach((start, ordinal) => {
+    if (series && isReplaced(start, series)) return;
     const change = series?.onward.find((candidate) => candidate.replaces.instant < start.instant);
     const moved = change && momentOf(calendar, firstOf(change.event, 'DTSTART'));
-    if (!change || !moved) add(start, sourceKey(start));
-    else {
-      const shifted = momentAt(start.wall + moved.instant - change.replaces.instant, start);
-      adderFor(job, calendar, change.event, moved)(shifted, sourceKey(start));
-    }
-  }
+    if (!change || !moved) return add(start, sourceKey(start), ordinal);
+    const shifted = momentAt(start.wall + moved.instant - change.replaces.instant, start);
+    adderFor(reader, change.event, moved)(shifted, sourceKey(start), ordinal);
+  });
 }
 
-export async function readCalendar(job: Job, text: string): Promise<void> {
-  const components = componentsOf(text);
-  const events = components.filter(({ name }) => name === 'VEVENT');
-  if (events.length === 0) throw new Refusal('This calendar has no events in it.');
-  const horizon = addYears(job.now, 2).getTime() - DAY_MS;
-  const effort = fullEffort();
-  const findZone = zoneFinder(components, horizon, effort);
-  const homeLabel = textIn(components[0]!, 'X-WR-TIMEZONE');
-  // A Google calendar that was never given a zone says UTC.
-  const home = (/^(|(Etc\/)?UTC)$/.test(homeLabel) ? undefined : findZone(homeLabel)) ?? DEVICE_ZONE;
-  const calendar = { home, findZone, horizon, effort };
+/** The share of the reading that goes on finding the zones, and the events that change others. */
+const SURVEY_SHARE = 0.1;
 
-  const series = seriesByUid(calendar, events);
-  await forEachWithProgress(job, events, (event) =>
-    readEvent(job, calendar, event, series.get(textIn(event, 'UID'))),
+export async function readCalendar(pass: FilePass, text: string): Promise<void> {
+  const surveyed: Component[] = [];
+  let hasEvents = false;
+  await forEachWithProgress(
+    pass,
+    blocksOf(text),
+    ({ at }) => (at / text.length) * SURVEY_SHARE,
+    (block) => {
+      hasEvents ||= block.name === 'VEVENT';
+      if (/^(VCALENDAR|VTIMEZONE)$/.test(block.name) || /RECURRENCE-ID/i.test(block.text))
+        surveyed.push(componentIn(block));
+    },
   );
-  job.reading.activities.sort((a, b) => a.startAt - b.startAt);
+  if (!hasEvents) throw new Refusal({ code: 'noEvents' });
+  const horizon = wallOf(shiftMonths(dayOf(pass.now), 24)) - DAY_MS;
+  const effort = fullEffort();
+  const findZone = zoneFinder(surveyed, horizon, effort);
+  const homeLabel = surveyed[0] ? textIn(surveyed[0], 'X-WR-TIMEZONE') : '';
+  // A Google calendar that was never given a zone says UTC.
+  const home = (/^(|(Etc\/)?UTC)$/.test(homeLabel) ? undefined : findZone(homeLabel)) ?? deviceZone;
+  const calendar = { home, findZone, horizon, effort };
+  const kind = ask(pass, {
+    id: 'rows',
+    topic: 'events',
+    options: optionsOf(...KINDS),
+    answer: 'date',
+  }) as Kind;
+  const reader = { pass, calendar, kind, peopleIn: companionReader(pass.directory) };
+
+  const series = seriesByUid(
+    calendar,
+    surveyed.filter(({ name }) => name === 'VEVENT'),
+  );
+  await forEachWithProgress(
+    pass,
+    blocksOf(text),
+    ({ at }) => SURVEY_SHARE + (at / text.length) * (1 - SURVEY_SHARE),
+    (block) => {
+      const event = block.name === 'VEVENT' && componentIn(block);
+      if (event) readEvent(reader, event, series.get(textIn(event, 'UID')));
+    },
+  );
+  pass.reading.activities.sort((a, b) => a.startAt - b.startAt);
 }

@@ -1,53 +1,93 @@
-import { checkName } from '@/domain/checks';
-import type { ImportedActivity } from '@/domain/imported';
-import type { Contact } from '@/domain/records';
-import { nameKey } from '@/domain/text';
+import { checkTypedName } from '@/domain/checks';
+import type { Named } from '@/domain/imported';
+import { calledBy } from '@/journal/imports/directory';
+import type { Directory } from '@/journal/imports/directory';
+
+// A calendar names nobody, so the people of `Dinner with Sam` are taken from its title, for the owner to confirm.
 
 const LONGEST_NAME_WORDS = 3;
+const LONGEST_TITLE = 200;
 
-const isCapitalized = (word: string): boolean => word[0] !== word[0]?.toLowerCase();
+const setOf = (words: string): Set<string> => new Set(words.split(' '));
+
+const WITH = setOf('with w mit avec con com');
+const AND = setOf('and & + , und et y e');
+/** What follows these is a place, a time or a subject. */
+const AFTER_NAMES = setOf('at @ in on for to from by near after before about re - – — : (');
+const NO_NAMES = setOf(
+  'the a an my our his her their some me us you friends friend family team work colleagues everyone ' +
+    'today tonight tomorrow morning afternoon evening night again ' +
+    'monday tuesday wednesday thursday friday saturday sunday',
+);
+/** These may be a first name, but do not continue one. */
+const MONTHS = setOf('january february march april may june july august september october november december');
+
+const isCapitalised = (word: string): boolean => word[0] !== word[0]!.toLowerCase();
 
 const isCaseless = (word: string): boolean => word.toLowerCase() === word.toUpperCase();
 
-/** Contacts' names by what an event may call them: the whole name, or a first name that only one has. */
-function directoryOf(contacts: Contact[]): Map<string, string | undefined> {
-  const directory = new Map<string, string | undefined>();
-  for (const { name } of contacts) {
-    const first = nameKey(name).split(' ')[0]!;
-    directory.set(first, directory.has(first) && directory.get(first) !== name ? undefined : name);
-  }
-  for (const { name } of contacts) directory.set(nameKey(name), name);
-  return directory;
+function mayBeName(word: string): boolean {
+  const lower = word.toLowerCase();
+  return /^\p{L}/u.test(word) && ![WITH, AND, AFTER_NAMES, NO_NAMES].some((words) => words.has(lower));
 }
 
-function namedIn(title: string, directory: Map<string, string | undefined>): string[] {
-  const words = title.replace(/['’]s\b/g, '').match(/[^\s!"#%-&(-,./:-@[-`{-~]+|[&,]/g) ?? [];
+const continuesName = (word: string | undefined): boolean =>
+  word !== undefined && mayBeName(word) && isCapitalised(word) && !MONTHS.has(word.toLowerCase());
+
+function namesIn(title: string, directory: Directory): string[] {
+  const words =
+    title.replace(/['’]s\b/g, ' ').match(/[\p{L}\p{M}\p{N}]+(?:['’-][\p{L}\p{M}]+)*|[&+,@:(–—-]/gu) ?? [];
+  const textAt = (at: number, length: number): string => words.slice(at, at + length).join(' ');
+  const knownAt = (at: number): number => {
+    let length = Math.min(LONGEST_NAME_WORDS, words.length - at);
+    while (length > 0 && calledBy(directory, textAt(at, length)).length === 0) length--;
+    return length;
+  };
   const names = new Set<string>();
-  let followsWith = false;
+  let expectsName = false;
+  let isInPlace = false;
   for (let at = 0; at < words.length; at++) {
     const word = words[at]!;
-    let length = LONGEST_NAME_WORDS;
-    const known = (): string | undefined => directory.get(nameKey(words.slice(at, at + length).join(' ')));
-    while (length > 0 && !known()) length--;
-    // In lower case, `will` and `may` are names only after `with`.
-    if (length > 0 && (followsWith || isCapitalized(word) || isCaseless(word))) {
-      names.add(known()!);
-      at += length - 1;
-    } else if (followsWith && isCapitalized(word)) {
-      const surname = isCapitalized(words[at + 1] ?? '') ? ` ${words[++at]}` : '';
-      names.add(word + surname);
-    } else followsWith = /^(with|w)$/i.test(word) || (followsWith && /^(and|&|,)$/.test(word));
+    const lower = word.toLowerCase();
+    const known = knownAt(at);
+    if (expectsName && (known > 0 || mayBeName(word))) {
+      let length = Math.max(known, 1);
+      while (length < LONGEST_NAME_WORDS && continuesName(words[at + length])) length++;
+      const name = textAt(at, length);
+      names.add(name[0]!.toUpperCase() + name.slice(1));
+      at += length;
+      // In lower case, what follows `and` is as likely the rest of the evening.
+      const next = words[at + 1] ?? '';
+      expectsName =
+        AND.has(words[at]?.toLowerCase() ?? '') &&
+        next !== '' &&
+        (isCapitalised(next) || isCaseless(next) || !isCapitalised(word) || knownAt(at + 1) > 0);
+      if (!expectsName) at--;
+    } else if (
+      known > 0 &&
+      !isInPlace &&
+      (isCapitalised(word) || isCaseless(word)) &&
+      (known > 1 || !continuesName(words[at + 1]))
+    ) {
+      // With no `with`, only a contact's whole name or nickname counts, and `will` or `may` in lower case does not.
+      names.add(textAt(at, known));
+      at += known - 1;
+    } else {
+      expectsName = WITH.has(lower);
+      if (/^(at|@|in|near)$/.test(lower)) isInPlace = true;
+    }
   }
-  return [...names].filter((name) => !checkName(name));
+  return [...names].filter((name) => !checkTypedName(name));
 }
 
-/** A calendar names nobody, so the people of `Dinner with Sam` are taken from its title, for the owner to confirm. */
-export function withCompanions(events: ImportedActivity[], contacts: Contact[]): ImportedActivity[] {
-  const directory = directoryOf(contacts);
-  const found = new Map<string, string[]>();
-  return events.map((event) => {
-    const title = event.notes.slice(0, 200).split('\n')[0]!;
-    if (!found.has(title)) found.set(title, namedIn(title, directory));
-    return { ...event, people: found.get(title)! };
-  });
+export function companionReader(directory: Directory): (title: string) => Named[] {
+  const found = new Map<string, Named[]>();
+  return (title) => {
+    if (!found.has(title))
+      found.set(
+        title,
+        namesIn(title.slice(0, LONGEST_TITLE), directory).map((name) => ({ name })),
+      );
+    return found.get(title)!;
+  };
 }

@@ -1,8 +1,11 @@
-import { DAY_MS } from '@/domain/time';
+import type { Problem } from '@/domain/failure';
+import { dayAtWall } from '@/domain/time';
+import { DAY_MS, instantIn } from '@/domain/zones';
+import type { Zone } from '@/domain/zones';
 import { allOf, firstOf, textIn, type Component, type Property } from '../contentLines';
-import { quoted } from '../reading';
+import { excerpt } from '../reading';
 import { partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
-import { instantIn, UTC, type Zone } from './zones';
+import { UTC } from './zones';
 
 export interface Moment {
   wall: WallTime;
@@ -42,7 +45,7 @@ export function momentOf(
 
 /** Whether two properties mean the same occurrence, whatever zones they are written in. */
 export const occurrenceKey = ({ wall, instant, isAllDay }: Moment): string =>
-  isAllDay ? new Date(wall).toISOString().slice(0, 10) : String(instant);
+  isAllDay ? dayAtWall(wall) : String(instant);
 
 /** An occurrence can also be named by its day alone. */
 export const keysOf = (moment: Moment): string[] => [
@@ -64,13 +67,13 @@ export function startsOf(
   calendar: Calendar,
   event: Component,
   start: Moment,
-  report: (reason: string) => void,
+  report: (cause: Problem) => void,
 ): Moment[] {
   const listed = (name: string): Moment[] =>
     allOf(event, name).flatMap((property) =>
       property.value.split(',').flatMap((value) => {
         const moment = momentOf(calendar, { ...property, value: value.split('/')[0]! }, start.zone);
-        if (!moment && value.trim()) report(`${quoted(value)} among its repeats is not a date.`);
+        if (!moment && value.trim()) report({ code: 'notARepeatDate', cell: excerpt(value) });
         return moment ?? [];
       }),
     );
@@ -85,10 +88,7 @@ export function startsOf(
       until ? until.instant + (until.isAllDay ? DAY_MS - 1 : 0) : Infinity,
     );
     const times = repeatsOf(rule, start.wall, last + DAY_MS, calendar.effort);
-    if (!times)
-      report(
-        `Only the first is read, because the repeat ${quoted(rule)} is not a daily, weekly, monthly or yearly one.`,
-      );
+    if (!times) report({ code: 'unusualRepeat', cell: excerpt(rule) });
     // An all-day UNTIL is a day, even where it is written as an instant.
     const isInTime = (moment: Moment): boolean =>
       start.isAllDay && until

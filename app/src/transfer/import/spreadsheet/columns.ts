@@ -1,12 +1,21 @@
+import { STATUSES } from '@/domain/records';
 import { FIELD_COLUMNS } from '@/transfer/csvColumns';
-import { ask, quoted, type Job } from '../reading';
+import { IDENTITY_HEADINGS } from '@/transfer/identity';
+import { ask, optionsOf } from '../questions';
+import { excerpt, type FilePass } from '../reading';
 import { readDate } from './dates';
-import { FIELD_CHOICES, matchesOf, type Column, type Field } from './fields';
+import { FIELDS, isNumberedDate, matchesOf, type Column, type Field } from './fields';
+import { knownFileOf } from './knownFiles';
 import type { Table } from './table';
 import { readDuration, readFractionOfDay, readOffset, readTime } from './times';
-import { isNothing, readScore, readYesOrNo } from './words';
+import { isNothing, readScore, readTimes } from './words';
 
 const SAMPLE_SIZE = 200;
+
+/** A column with the first of its cells that are not empty. */
+export interface SampledColumn extends Column {
+  sample: string[];
+}
 
 const anyTime = (cell: string): unknown =>
   readTime(cell) ?? readFractionOfDay(cell) ?? (readDate(cell)?.clock || undefined);
@@ -17,125 +26,143 @@ const READERS: Partial<Record<Field, (cell: string) => unknown>> = {
   time: anyTime,
   end: anyTime,
   duration: readDuration,
-  sex: readYesOrNo,
+  sex: readTimes,
+  count: readTimes,
   overall: readScore,
   chemistry: readScore,
   satisfaction: readScore,
   offset: readOffset,
+  howMet: (cell) => (readDate(cell) ? undefined : cell),
+  status: (cell) => STATUSES.find((status) => status === cell.toLowerCase()),
   ...Object.fromEntries(
     FIELD_COLUMNS.map(([name, { read }]) => [name, (cell: string) => read(cell, { isExport: false })]),
   ),
 };
 
-/** Fields that several columns can fill together. */
-const SHARED: Field[] = ['people', 'tags', 'notes', 'other', 'omitted'];
+/** Fields that any number of columns fill together. */
+const GATHERED: Field[] = ['notes', 'phone', 'email', 'laterDate', 'other', 'omitted'];
+/** `Partner 1` and `Partner 2` are both people, where `Name` beside `Partner` is something else. */
+const SHARED: Field[] = [...GATHERED, 'people', 'tags', 'methods'];
 
 const lettersOf = (index: number): string =>
   (index < 26 ? '' : lettersOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
-function sampleOf({ rows }: Table, index: number): string[] {
-  const sample: string[] = [];
-  for (const { cells } of rows) {
-    if (cells[index] && sample.push(cells[index]) >= SAMPLE_SIZE) break;
+/** The columns that hold anything. */
+function sampledColumns({ words }: FilePass, { headings, rows, isExport }: Table): SampledColumn[] {
+  const samples = headings.map((): string[] => []);
+  let wanting = headings.map((_, index) => index);
+  for (let at = 0; at < rows.length && wanting.length > 0; at++) {
+    const { cells } = rows[at]!;
+    let isOneFull = false;
+    for (let each = 0; each < wanting.length && wanting[each]! < cells.length; each++) {
+      const cell = cells[wanting[each]!];
+      if (cell && samples[wanting[each]!]!.push(cell) >= SAMPLE_SIZE) isOneFull = true;
+    }
+    if (isOneFull) wanting = wanting.filter((index) => samples[index]!.length < SAMPLE_SIZE);
   }
-  return sample;
+  return headings.flatMap((heading, index) => {
+    const sample = samples[index]!;
+    if (sample.length === 0 || (isExport && Object.values(IDENTITY_HEADINGS).includes(heading))) return [];
+    const letters = lettersOf(index);
+    const example = sample[0]!.slice(0, 60);
+    return {
+      id: `column-${letters}`,
+      index,
+      heading: heading || words.column(letters),
+      example,
+      field: 'other',
+      sample,
+    };
+  });
 }
 
-function matchByHeading(table: Table, columns: Column[], samples: string[][]): void {
+function matchByHeading(table: Table, columns: SampledColumn[]): void {
   const candidates = columns
     .flatMap((column) => matchesOf(table.headings[column.index]!).map((match) => ({ ...match, column })))
     .filter(({ field, column }) => {
-      const values = samples[column.index]!.filter((cell) => !isNothing(cell));
+      const values = column.sample.filter((cell) => !isNothing(cell));
       const read = READERS[field];
       return (
         !read || (values.length === 0 ? field !== 'date' : values.some((cell) => read(cell) !== undefined))
       );
     })
     .sort((a, b) => Number(b.field === 'date') - Number(a.field === 'date') || a.rank - b.rank);
-  const taken = new Map<Field, number>();
+  const taken = new Map<Field, number>(columns.map(({ field }) => [field, -1]));
   for (const { field, rank, column } of candidates) {
-    // `Partner 1` and `Partner 2` are both people, where `Name` beside `Partner` is something else.
     const isFree =
-      !taken.has(field) || field === 'notes' || (SHARED.includes(field) && taken.get(field) === rank);
+      !taken.has(field) || GATHERED.includes(field) || (SHARED.includes(field) && taken.get(field) === rank);
     if (column.field !== 'other' || !isFree) continue;
     column.field = field;
     taken.set(field, rank);
   }
 }
 
-const holdsDates = (sample: string[]): boolean => sample.filter(readDate).length > sample.length / 2;
+/** A bare number is a date only under a heading that says so: it may as well be a postcode. */
+export const holdsDates = ({ sample }: SampledColumn): boolean =>
+  sample.filter((cell) => !/^\d{5}$/.test(cell) && readDate(cell)).length > sample.length / 2;
 
-function findDates(job: Job, table: Table, columns: Column[], samples: string[][]): void {
-  const free = columns.filter(({ id }) => !job.answers[id]);
-  const dated = free.filter(({ index }) => holdsDates(samples[index]!));
+/** What each column holds: as the owner said, else as its app is known to write, else by its heading. */
+export function matchColumns(pass: FilePass, table: Table): SampledColumn[] {
+  const columns = sampledColumns(pass, table);
+  const known = knownFileOf(table.headings);
+  for (const column of columns) {
+    const { heading, example } = column;
+    const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(heading) && /^\d+$/.test(example);
+    if (known?.columns && Object.hasOwn(known.columns, heading))
+      [column.field, column.tickedAs] = known.columns[heading]!;
+    else if (isRowNumber || known?.omitted.test(heading)) column.field = 'omitted';
+    else if (isNumberedDate(heading) && column.sample.some(readDate)) column.field = 'laterDate';
+  }
+  matchByHeading(table, columns);
+
+  // A form stamps each row with when it was filled in, which is not when the date was.
+  const stamp = columns.find(({ field, heading }) => field === 'date' && /^time ?stamp$/i.test(heading));
+  if (stamp && columns.some((column) => column.field === 'other' && holdsDates(column)))
+    stamp.field = 'other';
+
+  for (const column of columns) {
+    const field = FIELDS.find((value) => value === pass.answers[column.id]);
+    if (!field || field === column.field) continue;
+    for (const other of columns) if (other.field === field && !SHARED.includes(field)) other.field = 'other';
+    column.field = field;
+    column.tickedAs = undefined;
+  }
+  const firstDate =
+    columns.find(({ field }) => field === 'date') ?? columns.find(({ field }) => field === 'laterDate');
+  if (firstDate) firstDate.field = 'date';
+  return columns;
+}
+
+/** With no heading for the dates, their column is found by its values. */
+export function findDates(pass: FilePass, table: Table, columns: SampledColumn[]): void {
+  if (columns.some(({ field }) => field === 'date')) return;
+  const free = columns.filter(({ id, field }) => !pass.answers[id] && field !== 'birthday');
+  const dated = free.filter(holdsDates);
   const named = free.filter(({ index }) => matchesOf(table.headings[index]!)[0]?.field === 'date');
   const likely = dated.length > 0 ? dated : named;
-  const choices = likely.length > 0 ? likely : columns;
-  const id =
-    likely.length === 1
-      ? likely[0]!.id
-      : ask(job, {
-          id: 'dates',
-          text: 'Which column holds the dates?',
-          options: choices.map(({ id: value, heading, example }) => ({
-            value,
-            label: `${heading} (${example})`,
-          })),
-        });
+  const options = (likely.length > 0 ? likely : columns).map(({ id, heading, example }) => ({
+    value: id,
+    text: `${heading} (${example})`,
+  }));
+  const id = likely.length === 1 ? likely[0]!.id : ask(pass, { id: 'dates', topic: 'dates', options });
   const column = columns.find((candidate) => candidate.id === id);
   if (column) column.field = 'date';
 }
 
-/** A form stamps each row with when it was filled in, which is not when the date was. */
-function doubtTimestamp(columns: Column[], samples: string[][]): void {
-  const stamp = columns.find(({ field, heading }) => field === 'date' && /^time ?stamp$/i.test(heading));
-  const hasRival = columns.some(({ field, index }) => field === 'other' && holdsDates(samples[index]!));
-  if (stamp && hasRival) stamp.field = 'other';
-}
-
 /** Under `Time`, `2h` and `1h30` are as likely how long it took. */
-function settleTimeOrLength(job: Job, columns: Column[], samples: string[][]): void {
+export function settleTimeOrLength(pass: FilePass, columns: SampledColumn[]): void {
   const column = columns.find(({ field }) => field === 'time');
-  if (!column || job.answers[column.id] || columns.some(({ field }) => field === 'duration')) return;
-  const sample = samples[column.index]!;
-  const lengths = sample.filter((cell) => /[hm]/i.test(cell) && (readDuration(cell) ?? Infinity) < 7 * 60);
-  if (lengths.length <= sample.length / 2) return;
-  const answer = ask(job, {
+  if (!column || pass.answers[column.id] || columns.some(({ field }) => field === 'duration')) return;
+  const lengths = column.sample.filter(
+    (cell) => /[hm]/i.test(cell) && (readDuration(cell) ?? Infinity) < 7 * 60,
+  );
+  if (lengths.length <= column.sample.length / 2) return;
+  const example = { heading: column.heading, cell: excerpt(lengths[0]!), line: 0 };
+  const answer = ask(pass, {
     id: 'time-meaning',
-    text: `${column.heading} is ${quoted(lengths[0]!)}. Is that how long it lasted, or when it began?`,
-    options: [
-      { value: 'duration', label: 'How long it lasted' },
-      { value: 'time', label: 'When it began' },
-    ],
+    topic: 'timeMeaning',
+    example,
+    options: optionsOf('duration', 'time'),
   });
   if (answer === 'duration') column.field = 'duration';
-}
-
-/** What each column holds: as the owner said, else by its heading, and for the dates by its values. */
-export function matchColumns(job: Job, table: Table): Column[] {
-  const samples = table.headings.map((_, index) => sampleOf(table, index));
-  const columns = table.headings
-    .map((heading, index): Column => ({
-      id: `column-${lettersOf(index)}`,
-      index,
-      heading: heading || `Column ${lettersOf(index)}`,
-      example: samples[index]![0]?.slice(0, 60) ?? '',
-      field: 'other',
-    }))
-    .filter(({ example }) => example);
-  matchByHeading(table, columns, samples);
-  doubtTimestamp(columns, samples);
-  for (const column of columns) {
-    const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(column.heading) && /^\d+$/.test(column.example);
-    if (isRowNumber) column.field = 'omitted';
-  }
-  for (const column of columns) {
-    const field = FIELD_CHOICES.find(({ value }) => value === job.answers[column.id])?.value;
-    if (!field) continue;
-    for (const other of columns) if (other.field === field && !SHARED.includes(field)) other.field = 'other';
-    column.field = field;
-  }
-  if (!columns.some(({ field }) => field === 'date')) findDates(job, table, columns, samples);
-  settleTimeOrLength(job, columns, samples);
-  return columns;
 }

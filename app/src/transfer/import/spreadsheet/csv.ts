@@ -1,44 +1,79 @@
-import Papa from 'papaparse';
-import { refuseIfMore } from '../limits';
-import { fieldsNamedIn, type Row } from './fields';
+import { MOST_TITLE_ROWS, rowCounter } from '../limits';
+import { forEachWithProgress, type FilePass } from '../reading';
+import { fieldsNamedIn } from './fields';
+import type { Row } from './table';
+
+// People's files mix their line ends, put a space before a quote, and start a cell with a quote that never closes.
+// Papa Parse swallows the rows after that, and holds every empty row in memory.
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 30_000;
+/** Far more than a table may have, so that a wider row is still refused. */
+const MOST_CELLS_IN_A_ROW = 10_000;
+const LINE_END = /\r\n?|\n/g;
 
-/**
- * Papa Parse takes one kind of line end, no space before a quote, and no stray quote at the start of a cell,
- * after which it swallows the rows that follow. People's files have all three.
- */
-function regularize(text: string, separator: string): string {
-  const quotedCell = `"[^"]*(?:""[^"]*)*"(?= *(?:[${separator}\\r\\n]|$))`;
-  const pattern = new RegExp(
-    `(^|[${separator}\\n]|\\r\\n?) *(?:(${quotedCell}) *|("[^${separator}\\r\\n]*))|\\r\\n?`,
-    'g',
+/** The rows that hold anything, each with how far into the text it ends. */
+function* rowsIn(text: string, separator: string): Iterable<[row: Row, end: number]> {
+  const unquoted = /[^"\r\n]*/y;
+  const blank = new RegExp(`[ ${separator}]*(?:\\r\\n?|\\n|$)`, 'y');
+  const cell = new RegExp(
+    ` *"([^"]*(?:""[^"]*)*)" *(?=[${separator}\\r\\n]|$)| *("[^${separator}\\r\\n]*)|[^${separator}\\r\\n]*`,
+    'y',
   );
-  return text.replace(pattern, (_, before = '\n', whole = '', stray = '') => {
-    const cell = stray ? `"${stray.replaceAll('"', '""')}"` : whole;
-    return before.replace(/\r\n?/, '\n') + cell;
-  });
+  for (let at = 0, line = 1; at < text.length; line++) {
+    blank.lastIndex = unquoted.lastIndex = at;
+    if (blank.test(text)) {
+      at = blank.lastIndex;
+      continue;
+    }
+    const first = line;
+    unquoted.test(text);
+    let cells: string[] = [];
+    if (text[unquoted.lastIndex] !== '"') {
+      cells = text.slice(at, unquoted.lastIndex).split(separator, MOST_CELLS_IN_A_ROW);
+      at = unquoted.lastIndex;
+    } else {
+      do {
+        cell.lastIndex = cells.length > 0 ? at + 1 : at;
+        const [plain, quoted, stray] = cell.exec(text)!;
+        if (cells.length < MOST_CELLS_IN_A_ROW) cells.push(quoted?.replaceAll('""', '"') ?? stray ?? plain);
+        if (quoted) line += quoted.match(LINE_END)?.length ?? 0;
+        at = cell.lastIndex;
+      } while (text[at] === separator);
+    }
+    at += text.startsWith('\r\n', at) ? 2 : 1;
+    const width = cells.length;
+    let kept = width;
+    while (kept > 0 && !cells[kept - 1]) kept--;
+    if (cells.some((each) => each.trim()))
+      yield [{ line: first, cells: kept < width ? cells.slice(0, kept) : cells, width }, at];
+  }
 }
 
-const parse = (text: string, delimiter: string): string[][] =>
-  Papa.parse<string[]>(regularize(text, delimiter), { delimiter, newline: '\n' }).data;
-
 /** Column names decide, since a title or commas in notes mislead a count. Without names, even rows do. */
-function scoreOf(rows: string[][]): number {
-  const named = Math.max(0, ...rows.slice(0, 50).map(fieldsNamedIn));
-  const widths = rows.map((cells) => cells.length).filter((width) => width > 1);
+function scoreOf(sample: string, separator: string): number {
+  const rows = [...rowsIn(sample, separator)].map(([row]) => row);
+  const named = Math.max(0, ...rows.slice(0, MOST_TITLE_ROWS).map(({ cells }) => fieldsNamedIn(cells)));
+  const widths = rows.map(({ width }) => width).filter((width) => width > 1);
   const even = widths.filter((width) => width === widths[widths.length >> 1]).length;
   return named + even / (rows.length + 1);
 }
 
-export function csvRows(text: string): Row[] {
-  const scores = SEPARATORS.map((separator) => scoreOf(parse(text.slice(0, SAMPLE_LENGTH), separator)));
+export async function csvRows(pass: FilePass, text: string): Promise<Row[]> {
+  const from = Math.max(0, text.search(/[^\s,;|]/));
+  const sample = text.slice(text.lastIndexOf('\n', from) + 1, from + SAMPLE_LENGTH);
+  const scores = SEPARATORS.map((separator) => scoreOf(sample, separator));
   const rows: Row[] = [];
-  let line = 1;
-  for (const cells of parse(text, SEPARATORS[scores.indexOf(Math.max(...scores))]!)) {
-    if (cells.some((cell) => cell.trim())) refuseIfMore(rows.push({ line, cells }), 'rows');
-    line += cells.reduce((count, cell) => count + (cell.match(/\r\n?|\n/g)?.length ?? 0), 1);
-  }
+  const count = rowCounter();
+  const found = rowsIn(text, SEPARATORS[scores.indexOf(Math.max(...scores))]!);
+  await forEachWithProgress(
+    pass,
+    found,
+    ([, end]) => end / text.length,
+    ([row]) => {
+      count(1, row.cells.length);
+      rows.push(row);
+    },
+  );
   return rows;
 }

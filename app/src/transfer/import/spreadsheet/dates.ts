@@ -11,6 +11,8 @@ export interface WrittenDate {
   days: Partial<Record<DateOrder, Day>>;
   /** The time that follows it in the same cell, if any. */
   clock: string;
+  /** It is the start of several days, which end on this one if that is written out. */
+  until?: Omit<WrittenDate, 'until'>;
 }
 
 // English, German, French, Spanish, Italian, Portuguese and Dutch, without accents.
@@ -63,9 +65,13 @@ function daysMeantBy(text: string): WrittenDate['days'] {
   const month = words.map(monthNamed).filter(Boolean).pop();
   const [a = '', b = '', c = ''] = numbers;
   if (words.some((word) => !monthNamed(word) && !WEEKDAYS_AND_JOINERS.includes(` ${word}`))) return {};
+  // `12-13 June` and `June 12-13` are two days with no year.
+  if (month && /^\d\d?\.? ?[-–] ?\d\d?\.? [a-z]|[a-z] \d\d? ?[-–] ?\d\d?\b/.test(text)) return {};
   if (numbers.length === 2 && month)
     return inAnyOrder(a.length === 4 ? dayFrom(a, month, b) : dayFrom(b, month, a));
   if (numbers.length !== 3 || text.includes(':')) return {};
+  // Beside a month in figures, only `mar` can be a word: a Tuesday.
+  if (month && !text.startsWith('mar')) return {};
   if (a.length === 4) return inAnyOrder(dayFrom(a, b, c));
   const isPadded = [a, b, c].every((number) => number.length === 2);
   return {
@@ -75,11 +81,7 @@ function daysMeantBy(text: string): WrittenDate['days'] {
   };
 }
 
-/** A date in any usual spelling, or undefined when it is no real day in any order. */
-export function readDate(cell: string): WrittenDate | undefined {
-  if (cell.length === 10 && isDay(cell)) return { days: inAnyOrder(cell), clock: '' };
-  if (cell.length > 80 || !/[\d０-９]/.test(cell)) return undefined;
-  const folded = fold(cell).trim();
+function oneDateIn(folded: string): WrittenDate | undefined {
   const serial = /^[2-6]\d{4}([.,]\d+)?$/.test(folded) ? Number(folded.replace(',', '.')) : undefined;
   const text = serial ? dateOfSerial(serial) : folded.replace(DOTTED_CLOCK, '$1:$2');
   const match = CLOCK.exec(text);
@@ -87,4 +89,32 @@ export function readDate(cell: string): WrittenDate | undefined {
   // After ISO's T, `20:00-05:00` is a time with its offset. Seconds tell that from a range.
   const clock = match?.[1] ? match[2]!.replace(/^(\d\d:\d\d)(?=-)/, '$1:00') : (match?.[2] ?? '');
   return Object.values(days).some(Boolean) ? { days, clock } : undefined;
+}
+
+/** The start of `3-4 June 2026`, `June 3–4, 2026` or `30 Dec to 2 Jan 2026`, which borrows what it lacks from the end. */
+function rangeOf(from: string, to: string): WrittenDate | undefined {
+  const until = oneDateIn(to);
+  const year = Number(/\d{4}/.exec(to)?.[0]);
+  if (!until && !/^\d\d?(st|nd|rd|th)?,? \d{4}$/.test(to)) return undefined;
+  const starts = /^\d\d?(\.|st|nd|rd|th)?$/.test(from)
+    ? [to.replace(/\b\d\d?(?!\d)/, String(Number.parseInt(from)))]
+    : [from, `${from} ${year}`, `${from} ${year - 1}`];
+  const isInOrder = ({ days }: WrittenDate): boolean =>
+    DATE_ORDERS.some((order) => days[order] && days[order] <= (until?.days[order] ?? (until ? '' : '9')));
+  const start = starts.map(oneDateIn).find((date) => date && isInOrder(date));
+  return start && { ...start, until: until ?? { days: {}, clock: '' } };
+}
+
+/** A date in any usual spelling, or undefined when it is no real day in any order. */
+export function readDate(cell: string): WrittenDate | undefined {
+  if (cell.length === 10 && isDay(cell)) return { days: inAnyOrder(cell), clock: '' };
+  const text = cell.length > 120 ? '' : fold(cell).trim();
+  if (!/\d/.test(text)) return undefined;
+  const one = oneDateIn(text);
+  if (one && one.clock.length < 16) return one;
+  for (const { 0: between, index } of text.matchAll(/ ?(?:[-–—→&]|\bto\b|\bbis\b) ?/g)) {
+    const range = rangeOf(text.slice(0, index), text.slice(index + between.length));
+    if (range) return range;
+  }
+  return one;
 }

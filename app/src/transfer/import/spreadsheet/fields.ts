@@ -1,37 +1,59 @@
+import type { ContactValues } from '@/domain/records';
 import { fold } from '@/domain/text';
 import { CSV_COLUMNS } from '@/transfer/csvColumns';
-
-export interface Row {
-  line: number;
-  cells: string[];
-}
-
-export interface Sheet {
-  name: string;
-  rows: Row[];
-}
-
-export const MOST_COLUMNS = 256;
+import { MOST_COLUMNS } from '../limits';
 
 /** What people's own spreadsheets have, beside the journal's columns. */
 const OTHER_COLUMNS = {
   end: { heading: 'End time', alsoHeaded: 'end, ends, ended, until, finish' },
+  laterDate: { heading: '', alsoHeaded: '' },
   sex: { heading: 'Sex', alsoHeaded: 'had sex, slept together, hookup, hooked up, intimate, intimacy' },
+  count: {
+    heading: 'Times',
+    alsoHeaded: 'count, how many, how many times, number of times, anzahl, veces, fois',
+  },
+  middleName: { heading: 'Middle name', alsoHeaded: 'additional name, weitere vornamen' },
   surname: {
     heading: 'Last name',
-    alsoHeaded: 'surname, family name, nachname, nom de famille, apellido, apellidos, cognome, achternaam',
+    alsoHeaded:
+      'surname, family name, nachname, nom de famille, apellido, apellidos, cognome, sobrenome, achternaam',
   },
 };
 
-const HEADED = { ...CSV_COLUMNS, ...OTHER_COLUMNS };
+/** What a row can say about its person. */
+const CONTACT_COLUMNS: Record<Exclude<keyof ContactValues, 'name' | 'notes'>, typeof OTHER_COLUMNS.end> = {
+  nickname: { heading: 'Nickname', alsoHeaded: 'spitzname, surnom, apodo, apelido' },
+  phone: {
+    heading: 'Mobile',
+    alsoHeaded:
+      'mobile phone, cell, cell phone, phone, phone value, phone number, telephone, tel, primary phone, home phone, business phone, other phone, mobiltelefon, handy, telefon, telefon privat, tel mobile, portable, telefono movil, movil, telefono, celular, telefone, 携帯電話, 電話',
+  },
+  email: {
+    heading: 'E mail',
+    alsoHeaded:
+      'email, e mail value, e mail address, email address, mail, e mail adresse, adresse de messagerie, correo electronico, direccion de correo electronico, メール',
+  },
+  birthday: {
+    heading: 'Birthday',
+    alsoHeaded:
+      'date of birth, birth date, birthdate, dob, born, geburtstag, geburtsdatum, anniversaire, date de naissance, cumpleanos, fecha de nacimiento, aniversario, 誕生日',
+  },
+  howMet: {
+    heading: 'How we met',
+    alsoHeaded:
+      'how you met, how met, how did you meet, where we met, met on, met via, met through, app, dating app, platform',
+  },
+  status: { heading: 'Status', alsoHeaded: '' },
+};
 
+export const CONTACT_FIELDS = Object.keys(CONTACT_COLUMNS) as Field[];
+
+const HEADED = { ...CSV_COLUMNS, ...OTHER_COLUMNS, ...CONTACT_COLUMNS };
+
+/** `other` goes into the notes under its heading. */
 export type Field = keyof typeof HEADED | 'other' | 'omitted';
 
-export const FIELD_CHOICES: { value: Field; label: string }[] = [
-  ...Object.entries(HEADED).map(([value, { heading }]) => ({ value: value as Field, label: heading })),
-  { value: 'other', label: 'Notes, under its heading' },
-  { value: 'omitted', label: 'Leave out' },
-];
+export const FIELDS = [...Object.keys(HEADED), 'other', 'omitted'] as Field[];
 
 export interface Column {
   /** Its key in the answers. */
@@ -40,6 +62,8 @@ export interface Column {
   heading: string;
   example: string;
   field: Field;
+  /** For a column of ticks: what a ticked cell says. */
+  tickedAs?: string;
 }
 
 export interface Match {
@@ -83,3 +107,7 @@ export function matchesOf(heading: string): Match[] {
 
 export const fieldsNamedIn = (cells: string[]): number =>
   new Set(cells.slice(0, MOST_COLUMNS).flatMap((cell) => matchesOf(cell)[0]?.field ?? [])).size;
+
+/** `1st date`, `Second date` or `Date 3`. */
+export const isNumberedDate = (heading: string): boolean =>
+  /^(\d\d?(st|nd|rd|th|\.)?|first|second|third|fourth|fifth) date$|^date ?#?\d\d?$/i.test(heading);

@@ -1,8 +1,11 @@
-import { METHODS } from '@/domain/health';
+import { isMethod, METHODS } from '@/domain/health';
+import type { Protection } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { isNothing } from './words';
+import { isNothing, readProtectionWord } from './words';
 
 const BETWEEN_PEOPLE = /,(?! ?[JS]r\b)|[;\n&、，]| (?:and|And|AND|und|et|y|e|en|и) |\+(?! ?\d)|(?<!\bw)\//;
+/** Notion writes a relation as `Title (address)`. */
+const NOTION_LINK = / \((?:https?:\/\/[^\s()]{1,500}|[^\s()]{1,500}\.(?:md|csv|html))\)/g;
 const BETWEEN_TAGS = /[,;\n、，]|(?:^| )#/;
 
 /** Splits outside brackets, so that `Sam (Jo's friend, tall)` is one person. A bar, where used, is the only separator. */
@@ -24,21 +27,33 @@ function split(cell: string, separator: RegExp): string[] {
 }
 
 export const typedPeople = (cell: string): string[] =>
-  isNothing(cell) || /^unknown( person)?$/i.test(cell) ? [] : split(cell, BETWEEN_PEOPLE);
+  isNothing(cell) || /^unknown( person)?$/i.test(cell)
+    ? []
+    : split(cell.replace(NOTION_LINK, ''), BETWEEN_PEOPLE);
 
 export const typedTags = (cell: string): string[] => (isNothing(cell) ? [] : split(cell, BETWEEN_TAGS));
 
-export const typedMethods = (cell: string): string[] =>
-  typedTags(cell).map((name) => METHODS.find((method) => nameKey(method) === nameKey(name)) ?? name);
+export const typedMethods = (cell: string): string[] => [
+  ...new Set(
+    typedTags(cell).map((name) => METHODS.find((method) => nameKey(method) === nameKey(name)) ?? name),
+  ),
+];
+
+/** The methods that a cell under Protection names, such as `condom, pill`. */
+export function methodsNamedIn(cell: string): string[] {
+  const methods = cell.length > 3 ? typedMethods(cell) : [];
+  return methods.every(isMethod) ? methods : [];
+}
+
+export const readProtection = (cell: string): Protection | undefined =>
+  readProtectionWord(cell) ?? (methodsNamedIn(cell).length > 0 ? 'yes' : undefined);
 
 /** `Sam`, `SAM` and `Sam.` in one file are one name. Gives each the spelling that the file uses most. */
-export function usualSpelling(names: string[]): (name: string) => string {
-  const counts = new Map<string, number>();
-  for (const name of names) counts.set(name, (counts.get(name) ?? 0) + 1);
+export function usualSpelling(counts: Map<string, number>): (name: string) => string {
   const byKey = new Map<string, string>();
   const spellings = new Map<string, string>();
   for (const [name] of [...counts].sort((a, b) => b[1] - a[1])) {
-    const key = nameKey(name.normalize('NFKC').replace(/\.$/, ''));
+    const key = nameKey((/[^\0-\x7f]/.test(name) ? name.normalize('NFKC') : name).replace(/\.$/, ''));
     if (!byKey.has(key)) byKey.set(key, name);
     spellings.set(name, byKey.get(key)!);
   }

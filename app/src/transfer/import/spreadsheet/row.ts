@@ -1,200 +1,149 @@
 import { Refusal } from '@/domain/failure';
-import { meaningOf, type ImportedActivity } from '@/domain/imported';
-import { blankOf, pickFields } from '@/domain/fields';
-import { ACTIVITY, BLANK_ACTIVITY, RATING } from '@/domain/records';
-import { FIELD_COLUMNS } from '@/transfer/csvColumns';
-import type { ActivityValues, Kind, RatingValues, Start } from '@/domain/records';
-import { dayOf, localStartOf, startOn, timeOf } from '@/domain/time';
-import { keepInNotes, ratingInWords } from '../admit';
-import { joinLines, quoted } from '../reading';
-import { STAR_FIELDS, type Conventions, type StarField } from './conventions';
-import { readDate } from './dates';
-import type { Column, Field, Row } from './fields';
-import {
-  lacksHalfOfDay,
-  minutesBetween,
-  readDuration,
-  readFractionOfDay,
-  readNumber,
-  readOffset,
-  readTime,
-  type WrittenTime,
-} from './times';
-import { isNothing, readKind, readScore, readYesOrNo } from './words';
+import { blankOf } from '@/domain/fields';
+import { keysOf, meaningOf, namesIn } from '@/domain/imported';
+import type { ImportedActivity } from '@/domain/imported';
+import { RATING } from '@/domain/records';
+import type { RatingValues } from '@/domain/records';
+import { nameKey } from '@/domain/text';
+import { BLANK_CONTENT, keepInNotes, ratingInWords } from '../admit';
+import { excerpt, joinLines } from '../reading';
+import type { Column } from './fields';
+import { cellOf, headingOf, textOf, valueOf, type Cursor, type Layout } from './layout';
+import { methodsNamedIn } from './names';
+import { isSolo, readKindAndTimes } from './rowKind';
+import { readStart } from './rowStart';
+import { STAR_FIELDS, type StarField } from './scales';
+import type { Row } from './table';
+import { readDuration, readNumber } from './times';
+import { readKind, readScore } from './words';
 
-export interface Layout extends Conventions {
-  headings: string[];
-  isExport: boolean;
-  columns: Partial<Record<Field, Column[]>>;
-  peopleIn: (row: Row) => string[];
-  tagsIn: (row: Row) => string[];
-}
+const BLANK_RATING = blankOf(RATING);
+const BLANK_ROW: ImportedActivity = {
+  ...BLANK_CONTENT,
+  line: 0,
+  source: '',
+  meaning: '',
+  anchor: '',
+  remarks: [],
+};
 
-/** A row as it is being read, with what had to be put aside so far. */
-interface Cursor {
-  row: Row;
-  layout: Layout;
-  aside: { notes: string; remarks: string[] };
-}
-
-const textsOf = ({ row, layout }: Cursor, field: Field): string[] =>
-  (layout.columns[field] ?? []).map(({ index }) => row.cells[index] ?? '');
-
-const cellOf = (cursor: Cursor, field: Field): string => textsOf(cursor, field)[0]?.trim() ?? '';
-
-const headingOf = ({ layout }: Cursor, field: Field): string => layout.columns[field]?.[0]?.heading ?? '';
-
-/** A cell's value. One that cannot be read is kept in the notes, as it was typed. */
-function valueOf<Value>(
-  cursor: Cursor,
-  field: Field,
-  read: (cell: string) => Value | undefined,
-  what: string,
-): Value | undefined {
-  const cell = cellOf(cursor, field);
-  const value = cell ? read(cell) : undefined;
-  if (value === undefined && !isNothing(cell)) {
-    const heading = headingOf(cursor, field);
-    keepInNotes(cursor.aside, `${heading}: ${cell}`, `${heading} ${quoted(cell)} is not ${what}`);
-  }
-  return value;
-}
-
-function timeIn(cell: string, { hasFractionTimes, hasEveningTimes }: Layout): WrittenTime | undefined {
-  const fraction = hasFractionTimes && readFractionOfDay(cell);
-  if (fraction) return { time: fraction };
-  if (hasEveningTimes && lacksHalfOfDay(cell)) return readTime(`${cell}pm`);
-  const time = readTime(cell) ?? readTime(readDate(cell)?.clock ?? '');
-  if (!time && /^\d+:\d+(:\d+)?( ?[ap]m)?$/i.test(cell))
-    throw new Refusal(`${quoted(cell)} is not a real time.`);
-  return time;
-}
-
-function whyNoDay(cell: string): string {
-  if (!cell) return 'This row has no date.';
-  if (!/\d/.test(cell)) return `${quoted(cell)} is not a date.`;
-  // A spreadsheet saves a typed day as it shows it, which is `13-Jan` until it is told otherwise.
-  if (readDate(`${cell}/2024`))
-    return `The date ${quoted(cell)} has no year. Show the years in your spreadsheet, and save it again.`;
-  return `The date ${quoted(cell)} is not a real day with its month and year.`;
-}
-
-function readStart(cursor: Cursor): Start & { minutes: number | null } {
-  const cell = cellOf(cursor, 'date');
-  const date = readDate(cell);
-  const day =
-    date && (date.days[cursor.layout.dateOrder] ?? date.days['day-first'] ?? date.days['month-first']);
-  if (!day) throw new Refusal(whyNoDay(cell));
-  const own = valueOf(cursor, 'time', (text) => timeIn(text, cursor.layout), 'a clear time of day');
-  const inDate = cursor.layout.hasTimesInDates ? date.clock : '';
-  const clock = own ?? (inDate ? readTime(inDate) : undefined);
-  if (inDate && !clock) throw new Refusal(`The time in ${quoted(cell)} cannot be read.`);
-  const time = clock?.time ?? null;
-  const end =
-    valueOf(
-      cursor,
-      'end',
-      (text) => (time ? timeIn(text, cursor.layout)?.time : undefined),
-      'the end of a clear start',
-    ) ?? clock?.end;
-  const minutes = time && end ? minutesBetween(time, end) || null : null;
-  const offset = valueOf(cursor, 'offset', readOffset, 'an offset from UTC') ?? clock?.offset;
-  if (offset === undefined) return { ...startOn(day, time), minutes };
-  const startAt = Date.parse(`${localStartOf({ day, time })}Z`) - offset * 60_000;
-  // A stamp in UTC is nobody's clock, so the device's stands in.
-  return clock?.isUtc
-    ? { startAt, day: dayOf(startAt), time: timeOf(startAt), minutes }
-    : { startAt, day, time, minutes };
-}
-
-function readType(cursor: Cursor): Kind {
-  const cell = cellOf(cursor, 'kind');
-  const kind = readKind(cell);
-  if (!kind && !isNothing(cell) && !cursor.layout.hasFreeTypes)
-    throw new Refusal(`The type ${quoted(cell)} is not date, sex or both.`);
-  valueOf(cursor, 'kind', readKind, 'date, sex or both');
-  const hadSex = valueOf(cursor, 'sex', readYesOrNo, 'yes or no') === 'yes';
-  return hadSex && kind !== 'sex' ? 'both' : (kind ?? 'date');
-}
-
-/** Whole stars out of 5, with the score as it was written where that is something else. */
-function readStars(cursor: Cursor, field: StarField): { stars: number | null; written: string } {
-  const score = valueOf(cursor, field, readScore, 'a rating');
-  if (!score) return { stars: null, written: '' };
+/** Sets whole stars out of 5, and keeps the score as it was written where that is something else. */
+function readStars(cursor: Cursor, field: StarField, rating: RatingValues): void {
+  const score = valueOf(cursor, field, readScore, 'rating');
+  if (!score) return;
   const { value, outOf = cursor.layout.scales[field] ?? 5 } = score;
   const heading = headingOf(cursor, field);
-  if (value > outOf || value < (outOf === 5 ? 0.5 : 0)) {
-    throw new Refusal(`${heading} is ${quoted(cellOf(cursor, field))}, and must be from 1 to ${outOf}.`);
-  }
-  const stars = Math.max(1, Math.round((value * 5) / outOf));
-  if (outOf === 5 && stars === value) return { stars, written: '' };
-  cursor.aside.remarks.push(`${heading} ${value}/${outOf} becomes ${stars} of 5 stars.`);
-  return { stars, written: `${heading}: ${value}/${outOf}` };
+  if (value > outOf || value < (outOf === 5 ? 0.5 : 0))
+    throw new Refusal({ code: 'offItsScale', heading, cell: excerpt(cellOf(cursor, field)), outOf });
+  const stars = (rating[field] = Math.max(1, Math.round((value * 5) / outOf)));
+  if (outOf === 5 && stars === value) return;
+  cursor.aside.remarks.push({ code: 'ratingRounded', heading, value, outOf, stars });
+  rating.note = joinLines([rating.note, `${heading}: ${value}/${outOf}`]);
 }
 
-/** The fields that have a column to themselves. */
-function readFields(cursor: Cursor): ActivityValues & RatingValues {
-  const values = { ...BLANK_ACTIVITY, ...blankOf(RATING) };
-  for (const [name, { read }] of FIELD_COLUMNS) {
-    const value = valueOf(cursor, name, (cell) => read(cell, cursor.layout), 'understood');
-    if (value !== undefined) Object.assign(values, { [name]: value });
+/** Fills in the fields that have a column to themselves, and the rating. */
+function readFields(cursor: Cursor, activity: ImportedActivity): void {
+  const { layout, aside } = cursor;
+  const rating = { ...BLANK_RATING, note: textOf(cursor, 'ratingNote') };
+  for (const [name, { read }] of layout.fields) {
+    const value = valueOf(cursor, name, read, 'value');
+    if (value !== undefined) Reflect.set(name in RATING ? rating : activity, name, value);
   }
-  return values;
-}
-
-function readRating(cursor: Cursor, values: RatingValues): RatingValues | null {
-  const scores = STAR_FIELDS.map((field) => readStars(cursor, field));
-  const [overall, chemistry = null, satisfaction = null] = scores.map(({ stars }) => stars);
-  const { seeAgain } = values;
-  const note = joinLines([...textsOf(cursor, 'ratingNote'), ...scores.map(({ written }) => written)]);
-  if (overall) return { ...pickFields(RATING, values), overall, chemistry, satisfaction, note };
-  const rest = ratingInWords({ chemistry, satisfaction, seeAgain, note });
-  if (rest) keepInNotes(cursor.aside, rest, 'This rating has no overall score');
-  return null;
+  const named = activity.protection === 'yes' ? methodsNamedIn(cellOf(cursor, 'protection')) : [];
+  if (named.length > 0) activity.methods = [...new Set([...named, ...activity.methods])];
+  for (const field of STAR_FIELDS) readStars(cursor, field, rating);
+  if (rating.overall) activity.rating = rating;
+  else {
+    const rest = ratingInWords(rating, layout.words);
+    if (rest) keepInNotes(aside, rest, { code: 'ratingLacksOverall' });
+  }
 }
 
 /** A value apart from how a spreadsheet shows it, which changes when it is saved again: `$45.00` is 45. */
-function withoutFormat(cell: string, { dateOrder }: Layout): string {
+function withoutFormat(cell: string, { dateOrder, dateIn }: Layout): string {
   const number = readNumber(cell.replace(/^[$€£] ?| ?[$€£]$/, ''));
-  const date = readDate(cell);
-  if (number === undefined && date?.days[dateOrder]) return `${date.days[dateOrder]} ${date.clock}`;
-  return String(number ?? cell.toLowerCase());
+  const date = number === undefined && cell.length <= 80 ? dateIn(cell) : undefined;
+  return date?.days[dateOrder]
+    ? `${date.days[dateOrder]} ${date.clock}`
+    : String(number ?? cell.toLowerCase());
 }
 
-/** The activity in a row. Throws a Refusal when the row cannot be one. */
-export function readRow(row: Row, layout: Layout): ImportedActivity {
-  const cursor: Cursor = { row, layout, aside: { notes: '', remarks: [] } };
-  const { startAt, day, time, minutes } = readStart(cursor);
-  const kind = readType(cursor);
-  const durationMin =
-    valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.durationUnit), 'a duration') ?? minutes;
-  const values = readFields(cursor);
-  const rating = readRating(cursor, values);
-  const others = (layout.columns.other ?? []).filter(({ index }) => row.cells[index]);
-  const notesWith = (write: (cell: string) => string): string =>
-    joinLines([
-      ...textsOf(cursor, 'notes'),
-      cursor.aside.notes,
-      ...others.map(({ heading, index }) => `${heading}: ${write(row.cells[index]!)}`),
-    ]);
-  const activity: ImportedActivity = {
-    ...pickFields(ACTIVITY, values),
+function sourceOf({ cells }: Row, { headings }: Layout): string {
+  let source = '';
+  for (let at = 0; at < cells.length; at++) if (cells[at]) source += `${headings[at]}\0${cells[at]}\0`;
+  return source;
+}
+
+function finished(activity: ImportedActivity, notes = activity.notes): ImportedActivity {
+  activity.meaning = meaningOf(activity, notes);
+  activity.anchor = `${activity.day} ${activity.time} ${activity.kind} ${keysOf(namesIn(activity.people))}`;
+  return activity;
+}
+
+/** An activity with all that any date of its row has. */
+function started(cursor: Cursor, column: Column): ImportedActivity {
+  const { row, layout, aside } = cursor;
+  const { startAt, day, time, minutes } = readStart(cursor, column);
+  const activity = { ...BLANK_ROW };
+  return Object.assign(activity, {
     startAt,
     day,
     time,
-    kind,
-    durationMin,
-    rating,
-    place: textsOf(cursor, 'place')[0] ?? '',
-    notes: notesWith((cell) => cell),
+    durationMin: minutes,
     people: layout.peopleIn(row),
-    tags: layout.tagsIn(row),
     line: row.line,
-    source: row.cells.map((cell, index) => cell && `${layout.headings[index]}\0${cell}\0`).join(''),
-    meaning: '',
-    remarks: cursor.aside.remarks,
-  };
-  const notes = notesWith((cell) => withoutFormat(cell, layout));
-  activity.meaning = meaningOf({ ...activity, notes }, activity.people, activity.tags);
-  return activity;
+    source: sourceOf(row, layout),
+    remarks: aside.remarks,
+  });
+}
+
+/** The activity of one of a row's further dates. Throws a Refusal when the cell is none. */
+export function readLaterDate(row: Row, layout: Layout, column: Column): ImportedActivity {
+  const aside = { notes: '', remarks: [] };
+  const { are } = layout.rule;
+  const activity = started({ row, layout, aside }, column);
+  return finished({
+    ...activity,
+    kind: are === 'typed' || are === 'people' ? 'date' : are,
+    notes: aside.notes,
+  });
+}
+
+/** The activities of a row's date, with `others` in their notes. Throws a Refusal when the row cannot be one. */
+export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
+  const { row, layout, aside } = cursor;
+  const activity = started(cursor, layout.columns.date![0]!);
+  const { kind, times, hadSex } = readKindAndTimes(cursor);
+  activity.kind = kind;
+  activity.durationMin =
+    valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.mostHours), 'duration') ??
+    activity.durationMin;
+  readFields(cursor, activity);
+  activity.solo ||= isSolo(cursor);
+  activity.place = textOf(cursor, 'place');
+  activity.identity = layout.identityIn(row);
+  const { only } = layout.rule;
+  activity.tags = only
+    ? layout.tagsIn(row).filter((tag) => !only.values.has(nameKey(tag)) || !readKind(tag))
+    : layout.tagsIn(row);
+
+  const notes = joinLines([textOf(cursor, 'notes', '\n'), aside.notes]);
+  const filled = others.length > 0 ? others.filter(({ index }) => row.cells[index]) : others;
+  const notesWith = (write: (cell: string) => string): string =>
+    filled.length > 0
+      ? joinLines([notes, ...filled.map(({ heading, index }) => `${heading}: ${write(row.cells[index]!)}`)])
+      : notes;
+  activity.notes = notesWith((cell) => cell);
+  const plainNotes = notesWith((cell) => withoutFormat(cell, layout));
+
+  const isTwo = layout.soloIsApart && activity.solo && hadSex;
+  if (isTwo) activity.solo = false;
+  const activities = [finished(activity, plainNotes)];
+  const another = (values: Partial<ImportedActivity>): number =>
+    activities.push(
+      finished({ ...activity, identity: undefined, remarks: [...activity.remarks], ...values }, plainNotes),
+    );
+  while (activities.length < times) another({});
+  if (isTwo) another({ solo: true, protection: null, methods: [] });
+  return activities;
 }

@@ -135,7 +135,7 @@ describe('cells', () => {
       { durationMin: 90 },
     ]),
     ['Duration (hours)', '1.5', { durationMin: 90 }],
-    ['Duration', '2000', { durationMin: null, remarks: [expect.stringContaining('2000 minutes')] }],
+    ['Duration', '2000', { durationMin: null, remarks: [expect.stringContaining('2,000 minutes')] }],
     ...['Ana, Ben', 'Ana & Ben', 'Ana and Ben', 'Ana; Ben', 'Ana|Ben', 'Ana, Ben, ana'].map((cell) => [
       'Who',
       cell,
@@ -151,7 +151,11 @@ describe('cells', () => {
     ['Type', 'Date with sex', { kind: 'both' }],
     ['Type', 'Hook-up', { kind: 'sex' }],
     ['Activity', 'Coffee', { kind: 'date', notes: 'Activity: Coffee' }],
-    ['Sex?', 'Y', { kind: 'both' }],
+    ['Sex?', 'Y', { kind: 'sex' }],
+    ['Type', 'Solo', { kind: 'sex', solo: true }],
+    ['Protection', 'Pill', { kind: 'sex', protection: 'yes', methods: ['pill'] }],
+    ['Time', '19:00-10', { time: '19:00', durationMin: 180 }],
+    ['Time', '22:00-08:00', { time: '22:00', durationMin: 600 }],
     ['Sex', 'F', { kind: 'date', notes: 'Sex: F' }],
     [
       'Date rating',
@@ -191,14 +195,17 @@ describe('cells', () => {
     expect((await activitiesIn(file)).map(({ rating }) => rating.overall)).toEqual([4, 4]);
   });
 
-  test('7:30 is asked about, unless the column has 24 hours', async () => {
+  test('7:30 is asked about, unless many times show a 24-hour clock', async () => {
     const timesIn = async (cells, answers) =>
       (await activitiesIn(`Date,Time${cells.map((cell) => `\n2024-01-31,${cell}`).join('')}`, answers)).map(
         ({ time }) => time,
       );
     expect(await timesIn(['7:30', '9am'], {})).toEqual([]);
     expect(await timesIn(['7:30', '9am'], { 'half-of-day': 'pm' })).toEqual(['19:30', '09:00']);
-    expect(await timesIn(['7:30', '19:00'], {})).toEqual(['07:30', '19:00']);
+    expect(await timesIn(['7:30', '19:00'], {})).toEqual([]);
+    expect(await timesIn(['10:30'], {})).toEqual([]);
+    expect(await timesIn(['10:30', '07:30'], {})).toEqual(['10:30', '07:30']);
+    expect((await timesIn(['7:30', ...Array(20).fill('19:00')], {}))[0]).toBe('07:30');
   });
 
   test('1h30 under Time is asked about', async () => {

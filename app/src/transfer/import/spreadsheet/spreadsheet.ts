@@ -1,93 +1,110 @@
 import { Refusal } from '@/domain/failure';
-import { splitNames } from '@/transfer/csvCells';
+import type { ImportedActivity } from '@/domain/imported';
+import { nameKey } from '@/domain/text';
 import { admitActivity } from '../admit';
-import { forEachWithProgress, isSettled, oneOf, type Job } from '../reading';
-import { matchColumns } from './columns';
-import { settleConventions } from './conventions';
-import { readDate } from './dates';
-import type { Column, Row, Sheet } from './fields';
-import { typedPeople, typedTags, usualSpelling } from './names';
-import { readRow, type Layout } from './row';
-import { tableIn, type Table } from './table';
-import { isNothing } from './words';
+import { admitContact } from '../contactDetails';
+import { isSettled, oneOf } from '../questions';
+import { forEachWithProgress, skip, stepOf, type FilePass } from '../reading';
+import { findDates, matchColumns, settleTimeOrLength } from './columns';
+import type { Column } from './fields';
+import { layoutOf, type Cursor, type Layout } from './layout';
+import { readLaterDate, readRow } from './row';
+import { isNoActivity } from './rowKind';
+import { isOnlyAName } from './rowNames';
+import { filledIn, readPerson } from './rowPerson';
+import { settleRows } from './rowRule';
+import { tableIn, type Row, type Sheet, type Table } from './table';
+import { holdsTests, readTests } from './tests';
 
-function nameReader(
-  table: Table,
-  columns: Column[],
-  typed: (cell: string) => string[],
-  surnames?: Column,
-): (row: Row) => string[] {
-  const known = new Map<string, string[]>();
-  const namesIn = (row: Row): string[] =>
-    columns.flatMap(({ index }, position) => {
-      const surname = surnames && position === 0 ? (row.cells[surnames.index] ?? '') : '';
-      const cell = isNothing(surname) ? (row.cells[index] ?? '') : `${row.cells[index] ?? ''} ${surname}`;
-      if (!known.has(cell))
-        known.set(cell, table.isExport ? splitNames(cell).filter((name) => name.trim()) : typed(cell));
-      return known.get(cell)!;
-    });
-  if (table.isExport) return namesIn;
-  const spell = usualSpelling(table.rows.flatMap(namesIn));
-  return (row) => [...new Set(namesIn(row).map(spell))];
+/** Admits what `read` gives, or reports the Refusal that it throws. */
+function admit(pass: FilePass, line: number, read: () => ImportedActivity[], contactLine?: number): void {
+  let activities: ImportedActivity[] = [];
+  try {
+    activities = read();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    skip(pass, line, error.problem);
+  }
+  for (const activity of activities)
+    admitActivity(pass, contactLine ? { ...activity, contactLine } : activity);
 }
 
-function layoutOf(job: Job, table: Table, matched: Column[]): Layout {
-  const columns: Layout['columns'] = {};
-  for (const column of matched) (columns[column.field] ??= []).push(column);
-  // Totals and notes under the table say nothing about how its rows are written.
-  const dates = columns.date![0]!.index;
-  const dated = table.rows.filter(
-    ({ cells }) => cells.length <= table.headings.length && readDate(cells[dates] ?? ''),
-  );
-  return {
-    ...settleConventions(job, { ...table, rows: dated }, matched),
-    headings: table.headings,
-    isExport: table.isExport,
-    columns,
-    peopleIn: columns.people
-      ? nameReader(table, columns.people, typedPeople, columns.surname?.[0])
-      : nameReader(table, columns.surname ?? [], typedPeople),
-    tagsIn: nameReader(table, columns.tags ?? [], typedTags),
+function personRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
+  const dates = [...(layout.columns.date ?? []), ...(layout.columns.laterDate ?? [])];
+  return (row) => {
+    const contact = readPerson(row, layout, layout.peopleIn(row)[0]?.name ?? '', pass.now);
+    if (!contact.name) return skip(pass, row.line, { code: 'rowHasNoName' });
+    if (!admitContact(pass, contact)) return;
+    const people = [{ name: contact.name }];
+    for (const column of filledIn(row, dates))
+      admit(pass, row.line, () => [{ ...readLaterDate(row, layout, column), people }], row.line);
   };
 }
 
-export async function readSpreadsheet(job: Job, sheets: Sheet[]): Promise<void> {
-  const { reading } = job;
-  const tables = sheets.flatMap((sheet) => tableIn(sheet) ?? []);
+function activityRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
+  const { personal, columns } = layout;
+  const { other = [], laterDate = [] } = columns;
+  const dates = columns.date![0]!.index;
+  const firstRows = new Map<string, Row>();
+
+  /** The first row that tells of its one person makes their contact. What else a row says of people goes into its notes. */
+  function unusedDetails(row: Row): Column[] {
+    const filled = filledIn(row, personal);
+    const [person, second] = layout.peopleIn(row);
+    if (!person || second || filled.length === 0) return filled;
+    const first = firstRows.get(nameKey(person.name));
+    if (first) return filled.filter(({ index }) => first.cells[index] !== row.cells[index]);
+    firstRows.set(nameKey(person.name), row);
+    return admitContact(pass, readPerson(row, layout, person.name, pass.now)) ? [] : filled;
+  }
+
+  return (row) => {
+    const cursor: Cursor = { row, layout, aside: { notes: '', remarks: [] } };
+    const isTitle = pass.answers['empty-name'] === 'above' && isOnlyAName(row) && !row.cells[dates];
+    if (isTitle || isNoActivity(cursor)) return void pass.reading.passedOver++;
+    const others =
+      personal.length > 0 ? [...other, ...unusedDetails(row)].sort((a, b) => a.index - b.index) : other;
+    admit(pass, row.line, () => readRow(cursor, others));
+    for (const column of laterDate.length > 0 ? filledIn(row, laterDate) : laterDate)
+      admit(pass, row.line, () => [readLaterDate(row, layout, column)]);
+  };
+}
+
+async function chooseTable(pass: FilePass, sheets: Sheet[]): Promise<Table | undefined> {
+  const tables: Table[] = [];
+  for (const sheet of sheets) tables.push(...[(await tableIn(pass, sheet)) ?? []].flat());
   const filled = tables.filter(({ rows }) => rows.length > 0);
-  if (tables.length === 0)
-    throw new Refusal('No dates were found in this file. It needs a column of dates, such as 2024-01-31.');
-  if (filled.length === 0) throw new Refusal('This spreadsheet has column names, but no rows under them.');
-  const table = oneOf(
-    job,
-    { id: 'sheet', text: 'This workbook has several sheets. Which one do you want to add now?' },
-    filled,
-  );
+  if (filled.length === 0) throw new Refusal({ code: tables.length > 0 ? 'noRows' : 'noDates' });
+  return oneOf(pass, 'sheet', filled);
+}
+
+export async function readSpreadsheet(pass: FilePass, sheets: Sheet[]): Promise<void> {
+  const { reading } = pass;
+  const table = await chooseTable(stepOf(pass, 0, 0.15), sheets);
   if (!table) return;
-  reading.columns = matchColumns(job, table);
+  if (holdsTests(table)) return readTests(pass, table);
+  const columns = (reading.columns = matchColumns(pass, table));
+  const rule = settleRows(pass, table, columns);
+  if (!rule) return;
+  if (rule.are !== 'people') {
+    findDates(pass, table, columns);
+    settleTimeOrLength(pass, columns);
+  }
   if (!isSettled(reading)) return;
-  const layout = layoutOf(job, table, reading.columns);
+  await pass.onProgress(0.2);
+  const layout = layoutOf(pass, table, columns, rule);
   if (!isSettled(reading)) return;
 
-  const dates = layout.columns.date![0]!.index;
+  const dates = layout.columns.date?.[0]?.index ?? -1;
   for (const { line, cells } of table.above) {
-    const isRow = cells.filter((cell) => cell.trim()).length > 2 && readDate(cells[dates]?.trim() ?? '');
-    if (isRow) reading.skipped.push({ line, reason: 'This row is above the column names.' });
+    const isRow = cells.filter((cell) => cell.trim()).length > 2 && layout.dateIn(cells[dates]?.trim() ?? '');
+    if (isRow) skip(pass, line, { code: 'rowAboveHeader' });
   }
-  await forEachWithProgress(job, table.rows, (row) => {
-    let activity;
-    try {
-      if (row.cells.length > table.headings.length) {
-        throw new Refusal(
-          'This row has more cells than there are columns. Put quotes around a text that holds the separator.',
-        );
-      }
-      activity = readRow(row, layout);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      reading.skipped.push({ line: row.line, reason: error.problem });
-      return;
-    }
-    admitActivity(job, activity);
-  });
+  const read = (layout.isRowAPerson ? personRowReader : activityRowReader)(pass, layout);
+  await forEachWithProgress(
+    stepOf(pass, 0.3, 1),
+    table.rows,
+    (_, at) => at / table.rows.length,
+    (row) => (row.width > table.headings.length ? skip(pass, row.line, { code: 'rowTooWide' }) : read(row)),
+  );
 }

@@ -1,64 +1,69 @@
-import { Refusal } from '@/domain/failure';
 import { fold } from '@/domain/text';
 import { unescapeCell } from '@/transfer/csvCells';
 import { FIRST_HEADINGS } from '@/transfer/csvColumns';
+import { IDENTITY_HEADINGS } from '@/transfer/identity';
+import { refuseIfMore, refuseIfWider } from '../limits';
+import { composed, forEachWithProgress, type FilePass } from '../reading';
 import { readDate } from './dates';
-import { fieldsNamedIn, matchesOf, MOST_COLUMNS, type Row, type Sheet } from './fields';
+import { headerIndex } from './header';
 
-export interface Table {
+export interface Row {
+  line: number;
+  /** Up to the last that is not empty. */
+  cells: string[];
+  /** How many cells it has, with the empty ones at its end. */
+  width: number;
+}
+
+export interface Sheet {
   name: string;
+  rows: Row[];
+}
+
+export interface Table extends Sheet {
   headings: string[];
   /** Titles and the like above the header. */
   above: Row[];
-  rows: Row[];
   /** Export wrote it, so every cell is taken to the letter. */
   isExport: boolean;
+  /** It has the journal's own columns, though a person may have filled them in. */
+  hasOwnColumns: boolean;
 }
 
-const ROWS_TO_SEARCH = 50;
+/** One of the different cells of a column. */
+export interface Distinct {
+  cell: string;
+  /** Where it is first. */
+  line: number;
+  count: number;
+}
+
+/** A column's cells, but for the empty ones. Most columns repeat a few values, so this is a short list. */
+export function distinctIn(rows: readonly Row[], column: { index: number } | undefined): Distinct[] {
+  const found = new Map<string, Distinct>();
+  for (const { line, cells } of column ? rows : []) {
+    const cell = cells[column!.index];
+    if (!cell) continue;
+    const known = found.get(cell);
+    if (known) known.count++;
+    else found.set(cell, { cell: cell.trim(), line, count: 1 });
+  }
+  return [...found.values()];
+}
+
+export const countOf = (cells: readonly Pick<Distinct, 'count'>[]): number =>
+  cells.reduce((sum, { count }) => sum + count, 0);
+
+/** The journal's spreadsheet had these before Export did. */
+const OWN_HEADINGS = FIRST_HEADINGS.slice(0, 13).map((heading) => heading.toLowerCase());
 
 const tidy = (cell: string): string =>
   /^[!-&(-~]([ -~]*[!-~])?$|^$/.test(cell)
     ? cell
-    : unescapeCell(cell.trim())
-        .normalize('NFC')
+    : composed(unescapeCell(cell.trim()))
         .replace(/\r\n?/g, '\n')
         .replace(/[\u00a0\u202f]/g, ' ')
         .replace(/[\u200b\ufeff]/g, '');
-
-const hasDate = ({ cells }: Row): boolean =>
-  cells.slice(0, MOST_COLUMNS).some((cell) => readDate(cell.trim()));
-
-const filledIn = (row: Row | undefined): number => row?.cells.filter((cell) => cell.trim()).length ?? 0;
-
-/** The index of the header, -1 when the rows start without one, or undefined when this is no table of dates. */
-function headerIndex(rows: Row[]): number | undefined {
-  const top = rows.slice(0, ROWS_TO_SEARCH);
-  const dated = top.map(hasDate);
-  const widest = Math.max(0, ...top.map(filledIn));
-  const first = top.findIndex((row, index) => dated[index] && filledIn(row) > Math.min(widest / 2, 2));
-  const namingDates = top.map(({ cells }) => cells.some((cell) => matchesOf(cell)[0]?.field === 'date'));
-  // `Last updated, 2024-05-01` above a narrow table looks like a row of values, but stands alone.
-  const isFirstHeader = (index: number): boolean =>
-    namingDates[index]! &&
-    fieldsNamedIn(top[index]!.cells) === filledIn(top[index]) &&
-    !namingDates.slice(0, first).includes(true);
-  // Below the first full row of values, a row that lacks its date is no header, whatever words it holds.
-  const scores = top.map((row, index) => {
-    const isLate = first >= 0 && index > first && !(isFirstHeader(index) && dated[index + 1]);
-    return dated[index] ? 0 : fieldsNamedIn(row.cells) * (isLate ? 0.4 : 1);
-  });
-  const best = Math.max(0, ...scores);
-  if (best > 1) return scores.lastIndexOf(best, Math.max(first, scores.indexOf(best)));
-  const start = first >= 0 ? first : dated.indexOf(true);
-  if (start < 0) {
-    const named = namingDates.indexOf(true);
-    return named < 0 ? undefined : named;
-  }
-  const named = scores.lastIndexOf(1, start);
-  if (named >= 0 && filledIn(top[named]) >= filledIn(top[start - 1])) return named;
-  return start > 0 && !dated[start - 1] && filledIn(top[start - 1]) >= Math.min(2, widest) ? start - 1 : -1;
-}
 
 const YEAR = /^(year|yr|jahr|annee|ano|anno|jaar)$/;
 const MONTH = /^(month|monat|mois|mes|mese|maand)$/;
@@ -86,34 +91,42 @@ function gatherDates(headings: string[], rows: Row[]): void {
   });
 }
 
-export function tableIn({ name, rows }: Sheet): Table | undefined {
+/** Tidies the sheet's own cells, since a copy would double its memory. */
+export async function tableIn(pass: FilePass, { name, rows }: Sheet): Promise<Table | undefined> {
   const index = headerIndex(rows);
   if (index === undefined) return undefined;
   const header = rows[index]?.cells ?? [];
-  const isExport = FIRST_HEADINGS.every((column) => header.includes(column));
-  const body = rows
-    .slice(index + 1)
-    .map(({ line, cells }) => ({ line, cells: cells.map(isExport ? unescapeCell : tidy) }));
-  const widths = body.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  const isExport =
+    header.includes(IDENTITY_HEADINGS.id) || FIRST_HEADINGS.every((heading) => header.includes(heading));
+  const body = rows.slice(index + 1);
+  const widths = Int32Array.from(body, (row) => row.width).sort();
   const width = Math.max(
-    header.length,
+    rows[index]?.width ?? 0,
     widths[index < 0 ? widths.length >> 1 : (widths.length - 1) >> 2] ?? 0,
   );
-  if (width > MOST_COLUMNS)
-    throw new Refusal(`A spreadsheet can have up to ${MOST_COLUMNS} columns. Delete some.`);
+  refuseIfWider(width);
   const headings = Array.from({ length: width }, (_, column) =>
     tidy(header[column] ?? '').replace(/\s+/g, ' '),
   );
+
   const isHeaderAgain = ({ cells }: Row): boolean =>
     index >= 0 && headings.every((heading, column) => heading === (cells[column] ?? ''));
   const isRuledLine = ({ cells }: Row): boolean => cells.every((cell) => /^[\s`:=_-]*$/.test(cell));
-  const values = body.filter((row) => !isHeaderAgain(row) && !isRuledLine(row));
+  const clean = isExport ? unescapeCell : tidy;
+  const values: Row[] = [];
+  await forEachWithProgress(
+    pass,
+    body,
+    (_, at) => at / body.length,
+    (row) => {
+      const { cells } = row;
+      for (let at = 0; at < cells.length; at++) if (cells[at]) cells[at] = clean(cells[at]!);
+      if (!isHeaderAgain(row) && !isRuledLine(row)) values.push(row);
+    },
+  );
+  refuseIfMore(values.length, 'rows');
   gatherDates(headings, values);
-  return {
-    name,
-    headings,
-    above: rows.slice(0, Math.max(index, 0)),
-    rows: values,
-    isExport,
-  };
+  const lower = headings.map((heading) => heading.toLowerCase());
+  const hasOwnColumns = isExport || OWN_HEADINGS.every((heading) => lower.includes(heading));
+  return { name, headings, above: rows.slice(0, Math.max(index, 0)), rows: values, isExport, hasOwnColumns };
 }

@@ -37,51 +37,82 @@ export function readOffset(cell: string): number | undefined {
   return sign && sign !== '+' ? -offset : offset;
 }
 
-/** A time in any usual spelling, perhaps with an end or an offset. */
-export function readTime(cell: string): WrittenTime | undefined {
-  if (isTimeOfDay(cell)) return { time: cell };
+/** Those that Google Forms writes, in hours. */
+const ZONE_NAMES: Record<string, number> = {
+  est: -5,
+  edt: -4,
+  cst: -6,
+  cdt: -5,
+  mst: -7,
+  mdt: -6,
+  pst: -8,
+  pdt: -7,
+  cet: 1,
+  cest: 2,
+  bst: 1,
+  eet: 2,
+  eest: 3,
+};
+const ZONE = new RegExp(
+  `^(.*?) ?\\(?(z|(?:utc|gmt)(?:[+-][\\d:]+)?|\\+[\\d:]+|${Object.keys(ZONE_NAMES).join('|')})\\)?$`,
+);
+
+const minutesOf = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const minutesBetween = (start: TimeOfDay, end: TimeOfDay): number =>
+  (minutesOf(end) - minutesOf(start) + 1440) % 1440;
+
+/** An end with no am or pm is whichever comes sooner after the start: past midnight, or on the same half of the clock. */
+export function readEnd(cell: string, start: TimeOfDay): TimeOfDay | undefined {
+  if (!/^([1-9]|1[0-2])([:.][0-5]\d)?$/.test(cell)) return clockIn(fold(cell));
+  const [am, pm] = [clockIn(`${cell}am`)!, clockIn(`${cell}pm`)!];
+  const wait = (end: TimeOfDay): number => minutesBetween(start, end) || 1440;
+  return wait(am) < wait(pm) ? am : pm;
+}
+
+/** `7:30` or `7.30–9`, with no am or pm. */
+export const lacksHalfOfDay = (cell: string): boolean =>
+  /^([1-9]|1[01])[:.][0-5]\d( ?([-–—→]|to) ?([1-9]|1[0-2])([:.][0-5]\d)?)?$/.test(cell);
+
+function rangeIn(text: string, isEvening: boolean): WrittenTime | undefined {
+  const [from = '', to, extra] = text.split(/ ?(?:[-–—→]|\bto\b|\bbis\b) ?/);
+  // In `7–9pm` the start takes the end's half of the day, unless that would put it after the end.
+  const half = /[ap]\.?m/.test(from) ? undefined : /[ap]\.?m/.exec(to ?? '')?.[0];
+  const shared = half && clockIn(from + half);
+  let time = clockIn(isEvening && lacksHalfOfDay(text) ? `${from}pm` : from);
+  if (shared)
+    time = shared <= (clockIn(to!) ?? '') ? shared : clockIn(from + (half.startsWith('a') ? 'pm' : 'am'));
+  if (!time || to === undefined) return time ? { time } : undefined;
+  const end = extra === undefined ? readEnd(to, time) : undefined;
+  return end ? { time, end } : undefined;
+}
+
+/** A time in any usual spelling, perhaps with an end or an offset. `isEvening` settles one such as `7:30`. */
+export function readTime(cell: string, isEvening = false): WrittenTime | undefined {
+  if (!isEvening && isTimeOfDay(cell)) return { time: cell };
   if (cell.length > 60) return undefined;
   // A time that went through a spreadsheet may have gained its day zero.
   const text = fold(cell)
     .trim()
     .replace(/^(1899-12-3[01]|1900-01-0[01])[ t]/, '');
-  const [, clock = '', zone = ''] =
-    /^(.*?) ?(z|(?:utc|gmt)(?:[+-].*)?|\+[\d:]+)$/.exec(text) ??
-    /^(\d\d:\d\d:[\d.]+) ?(-[\d:]{2,5})$/.exec(text) ??
-    [];
-  if (zone) {
-    const [time, offset] = [clockIn(clock), readOffset(zone)];
-    return time && offset !== undefined ? { time, offset, isUtc: !/\d/.test(zone) } : undefined;
-  }
-  const [from = '', to, extra] = text.split(/ ?(?:[-–—]|\bto\b|\bbis\b) ?/);
-  const end = to === undefined ? undefined : clockIn(to);
-  if (extra !== undefined || (to !== undefined && !end)) return undefined;
-  // In `7–9pm` the start takes the end's half of the day, unless that would put it after the end.
-  const half = /[ap]\.?m/.test(from) ? undefined : /[ap]\.?m/.exec(to ?? '')?.[0];
-  const shared = half && clockIn(from + half);
-  const other = half && clockIn(from + (half.startsWith('a') ? 'pm' : 'am'));
-  const hourOf = (time: TimeOfDay): number => Number(time.replace(':', '.'));
-  const time = shared && end ? (hourOf(shared) <= hourOf(end) ? shared : other) : clockIn(from);
-  return time ? { time, end } : undefined;
-}
-
-/** `7:30` or `7.30–9:00`, with no am or pm. */
-export const lacksHalfOfDay = (cell: string): boolean =>
-  /^([1-9]|1[01])[:.][0-5]\d( ?[-–—] ?([1-9]|1[01])[:.][0-5]\d)?$/.test(cell);
-
-export function minutesBetween(start: TimeOfDay, end: TimeOfDay): number {
-  const minutesOf = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return (minutesOf(end) - minutesOf(start) + 1440) % 1440;
+  const [, clock = text, zone] = ZONE.exec(text) ?? /^(\d\d:\d\d:[\d.]+) ?(-[\d:]{2,5})$/.exec(text) ?? [];
+  const time = rangeIn(clock, isEvening);
+  if (!time || !zone) return time;
+  const offset = zone in ZONE_NAMES ? ZONE_NAMES[zone]! * 60 : readOffset(zone);
+  // In brackets it is the writer's own zone, where a bare Z or UTC is a program's stamp.
+  return offset === undefined
+    ? undefined
+    : { ...time, offset, isUtc: /^(z|utc|gmt)$/.test(zone) && !text.endsWith(')') };
 }
 
 /** `90`, `1,5` or `9e1`. `1,440` is a thousand and more. */
 export function readNumber(cell: string): number | undefined {
   if (/^\d{1,9}$/.test(cell)) return Number(cell);
-  const text = cell
-    .normalize('NFKC')
+  if (cell.length > 30) return undefined;
+  const text = fold(cell)
     .replace(/^([1-9]\d?),(\d{3})$/, '$1$2')
     .replace(',', '.');
-  return text.length < 30 && /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
+  return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
 }
 
 /** A spreadsheet's own form of a time. Alone, 0.25 could as well be 00:25, so the whole column decides. */
@@ -90,10 +121,10 @@ export function readFractionOfDay(cell: string): TimeOfDay | undefined {
   return days >= 0 && days < 0.9999 ? clockOfSerial(days) : undefined;
 }
 
-/** A duration in minutes. A bare number counts in `unit` minutes. */
-export function readDuration(cell: string, unit = 1): number | undefined {
+/** A duration in minutes. A bare number up to `mostHours` is hours, and any other minutes. */
+export function readDuration(cell: string, mostHours = 0): number | undefined {
   const number = readNumber(cell);
-  if (number !== undefined) return Math.round(number * unit);
+  if (number !== undefined) return Math.round(number <= mostHours ? number * 60 : number);
   if (cell.length > 40) return undefined;
   const text = fold(cell)
     .replace(',', '.')

@@ -29,7 +29,7 @@ const UNSURE = 'unsure, unknown, maybe, perhaps, not sure, undecided, ?, viellei
 /** What people type to say that a cell has no value. */
 export const isNothing = (cell: string): boolean => /^(|[-–—?]+|n\/?a|none|null)$/i.test(cell);
 
-export const readYesOrNo = vocabulary({ yes: YES, no: NO });
+const readYesOrNo = vocabulary({ yes: YES, no: NO });
 
 function ticks(yes: string): (cell: string) => boolean | undefined {
   const read = vocabulary({ yes, no: NO });
@@ -42,17 +42,25 @@ export const readCancelled = ticks(`${YES}, cancelled, canceled`);
 
 export const readSeeAgain = vocabulary<SeeAgain>({ yes: YES, no: NO, unsure: UNSURE });
 
-export const readProtection = vocabulary<Protection>({
+export const readProtectionWord = vocabulary<Protection>({
   yes: `${YES}, protected, condom, condoms, used`,
-  no: `${NO}, unprotected, none, not used`,
+  no: `${NO}, unprotected, none, not used, no condom, without, without condom, no protection`,
   unknown: UNSURE,
 });
 
 export const readKind = vocabulary<Kind>({
   date: 'date, dates, cita, rendez vous, treffen, свидание',
-  sex: 'sex, hookup, hook up, intercourse, intimacy, intimate, one night stand, sexual activity, sexo, sexe, sesso, seks, секс',
+  sex: 'sex, hookup, hook up, intercourse, intimacy, intimate, one night stand, solo, masturbation, sexual activity, sexo, sexe, sesso, seks, секс',
   both: 'both, date with sex, date and sex, sex and date, beides, ambos, les deux',
 });
+
+export const isSoloWord = (cell: string): boolean => /^(solo|masturbation)$/i.test(cell);
+
+/** `2`, or yes for once and no for never. */
+export function readTimes(cell: string): number | undefined {
+  if (/^\d{1,9}([.,]0+)?$/.test(cell)) return Number.parseInt(cell);
+  return readYesOrNo(cell) && Number(readYesOrNo(cell) === 'yes');
+}
 
 export interface Score {
   value: number;

@@ -1,11 +1,10 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { SaxesParser } from 'saxes';
 import { Refusal } from '@/domain/failure';
 import type { Content } from '../content';
-import { refuseIfLarger, refuseIfMore } from '../limits';
-import type { Job } from '../reading';
-import { MOST_COLUMNS, type Row, type Sheet } from './fields';
-import { BUILT_IN_FORMATS, shownAs } from './xlsxNumbers';
+import { refuseIfLarger, refuseIfWider, rowCounter } from '../limits';
+import type { FilePass } from '../reading';
+import type { Row, Sheet } from './table';
+import { BUILT_IN_FORMATS, shownAs, withoutLiterals } from './xlsxNumbers';
+import { libraries } from '../libraries';
 
 type Attributes = Record<string, string | undefined>;
 
@@ -31,14 +30,14 @@ const unescapeControls = (text: string): string =>
     .replace(/_x([0-9A-F]{4})_/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)))
     .replaceAll('\0', '');
 
-async function visit(job: Job, part: Content | undefined, { open, close }: Visitor): Promise<void> {
+async function visit(pass: FilePass, part: Content | undefined, { open, close }: Visitor): Promise<void> {
   if (!part) return;
-  const parser = new SaxesParser();
-  const decoder = new TextDecoder();
+  const parser = new libraries.SaxesParser();
+  const decoder = new libraries.encoding.TextDecoder();
   let text = '';
   let done = 0;
   parser.on('error', () => {
-    throw new Refusal('This workbook is damaged. Open it and save it again.');
+    throw new Refusal({ code: 'damagedWorkbook' });
   });
   parser.on('text', (more) => (text += more));
   parser.on('cdata', (more) => (text += more));
@@ -49,7 +48,7 @@ async function visit(job: Job, part: Content | undefined, { open, close }: Visit
   parser.on('closetag', ({ name }) => close?.(unprefixed(name), text));
   for await (const chunk of part.chunks()) {
     parser.write(decoder.decode(chunk, { stream: true }));
-    await job.onProgress((done += chunk.length) / part.size);
+    await pass.onProgress((done += chunk.length) / part.size);
   }
   parser.close();
 }
@@ -66,22 +65,22 @@ function richText(): { close: NonNullable<Visitor['close']>; take: () => string 
   };
 }
 
-async function readStrings(job: Job, part: Content | undefined): Promise<string[]> {
+async function readStrings(pass: FilePass, part: Content | undefined): Promise<string[]> {
   const strings: string[] = [];
   const rich = richText();
-  await visit(job, part, {
+  await visit(pass, part, {
     close: (name, text) => (name === 'si' ? strings.push(rich.take()) : rich.close(name, text)),
   });
   return strings;
 }
 
-async function readFormats(job: Job, part: Content | undefined): Promise<string[]> {
+async function readFormats(pass: FilePass, part: Content | undefined): Promise<string[]> {
   const codes = new Map(BUILT_IN_FORMATS);
   const formats: string[] = [];
   let inCellStyles = false;
-  await visit(job, part, {
+  await visit(pass, part, {
     open(name, { numFmtId, formatCode = '' }) {
-      if (name === 'numFmt') codes.set(Number(numFmtId), formatCode);
+      if (name === 'numFmt') codes.set(Number(numFmtId), withoutLiterals(formatCode));
       else if (name === 'cellXfs') inCellStyles = true;
       else if (name === 'xf' && inCellStyles) formats.push(codes.get(Number(numFmtId)) ?? '');
     },
@@ -97,20 +96,22 @@ const columnOf = (reference: string): number =>
     0,
   ) - 1;
 
-async function readRows(job: Job, part: Content | undefined, workbook: Workbook): Promise<Row[]> {
+async function readRows(pass: FilePass, part: Content | undefined, workbook: Workbook): Promise<Row[]> {
   const rows = new Map<number, Row>();
   const rich = richText();
+  const count = rowCounter();
   let [line, column] = [0, -1];
   let cell: Attributes = {};
 
   function put(text: string): void {
-    if (!text.trim()) return;
-    if (column >= MOST_COLUMNS)
-      throw new Refusal(`A spreadsheet can have up to ${MOST_COLUMNS} columns. Delete some.`);
-    const row = rows.get(line) ?? { line, cells: [] };
+    if (column < 0 || !text.trim()) return;
+    refuseIfWider(column + 1);
+    const isNew = !rows.has(line);
+    const row = rows.get(line) ?? { line, cells: [], width: 0 };
+    count(isNew ? 1 : 0, Math.max(0, column + 1 - row.cells.length));
     while (row.cells.length < column) row.cells.push('');
     row.cells[column] = text;
-    refuseIfMore(rows.set(line, row).size, 'rows');
+    rows.set(line, row);
   }
   function valueOf(text: string): string {
     if (cell.t === 's') return workbook.strings[Number(text)] ?? '';
@@ -129,7 +130,7 @@ async function readRows(job: Job, part: Content | undefined, workbook: Workbook)
       if (rows.has(line)) put(text);
   }
 
-  await visit(job, part, {
+  await visit(pass, part, {
     open(name, attributes) {
       if (name === 'row') [line, column] = [Number(attributes.r) || line + 1, -1];
       else if (name === 'c')
@@ -144,14 +145,14 @@ async function readRows(job: Job, part: Content | undefined, workbook: Workbook)
   });
   // A sheet leaves out the empty cells at the end of a row, where a text file's rows are all as wide.
   const width = [...rows.values()].reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
-  for (const { cells } of rows.values()) while (cells.length < width) cells.push('');
+  for (const row of rows.values()) row.width = width;
   return [...rows.values()];
 }
 
 export const isWorkbook = (entries: Content[]): boolean => entries.some(({ name }) => WORKBOOK.test(name));
 
 /** The visible sheets, with each cell as the text that a person would have typed. */
-export async function workbookSheets(job: Job, entries: Content[]): Promise<Sheet[]> {
+export async function workbookSheets(pass: FilePass, entries: Content[]): Promise<Sheet[]> {
   const parts = entries.filter(({ name }) => /\.(xml|rels)$/i.test(name));
   refuseIfLarger(
     parts.reduce((size, part) => size + part.size, 0),
@@ -159,16 +160,16 @@ export async function workbookSheets(job: Job, entries: Content[]): Promise<Shee
   );
   const partLike = (pattern: RegExp): Content | undefined => parts.find(({ name }) => pattern.test(name));
   const workbook = {
-    strings: await readStrings(job, partLike(/xl\/sharedStrings\.xml$/i)),
-    formats: await readFormats(job, partLike(/xl\/styles\.xml$/i)),
+    strings: await readStrings(pass, partLike(/xl\/sharedStrings\.xml$/i)),
+    formats: await readFormats(pass, partLike(/xl\/styles\.xml$/i)),
     countsFrom1904: false,
   };
   const targets = new Map<string | undefined, string>();
-  await visit(job, partLike(/xl\/_rels\/workbook\d*\.xml\.rels$/i), {
+  await visit(pass, partLike(/xl\/_rels\/workbook\d*\.xml\.rels$/i), {
     open: (_, { Id, Target = '' }) => targets.set(Id, Target.replace(/^\/?(xl\/)?/, 'xl/')),
   });
   const names = new Map<string | undefined, string>();
-  await visit(job, partLike(WORKBOOK), {
+  await visit(pass, partLike(WORKBOOK), {
     open(name, attributes) {
       if (name === 'workbookPr') workbook.countsFrom1904 = /^(1|true)$/.test(attributes.date1904 ?? '');
       if (name !== 'sheet' || /hidden/i.test(attributes.state ?? '')) return;
@@ -181,7 +182,7 @@ export async function workbookSheets(job: Job, entries: Content[]): Promise<Shee
     sheets.push({
       name,
       rows: await readRows(
-        job,
+        pass,
         parts.find((part) => part.name === path),
         workbook,
       ),

@@ -30,9 +30,15 @@ export function dateOfSerial(days: number): string {
   return `${stamp.slice(0, 10)} ${stamp.slice(11, 16)}`.replace(' 00:00', '');
 }
 
+/** Excel allows no longer a format. */
+const LONGEST_FORMAT = 255;
+
+/** A number format without its words, colours and region. */
+export const withoutLiterals = (format: string): string =>
+  format.slice(0, LONGEST_FORMAT).replace(/"[^"]*"|\\.|\[(?![hms]+\])[^[\]]*\]|General/gi, '');
+
 /** A workbook stores dates and times as plain numbers. Only the cell's format tells them apart. */
-export function shownAs(value: number, format: string, countsFrom1904: boolean): string {
-  const code = format.replace(/"[^"]*"|\\.|\[(?![hms]+\])[^\]]*\]|General/gi, '');
+export function shownAs(value: number, code: string, countsFrom1904: boolean): string {
   if (value >= 0 && value < 1_000_000) {
     const isTime = /[hs]/i.test(code);
     const isDate = /[yd]/i.test(code) || (isTime && value > 366);

@@ -1,0 +1,153 @@
+import { differences } from '@/domain/fields';
+import type { ActivityContent, Named, OnProgress } from '@/domain/imported';
+import { RATING } from '@/domain/records';
+import { randomId } from '@/platform/crypto/random';
+import { ROWS_AT_ONCE } from '../batches';
+import { isAsImported } from '../merge/changes';
+import { activityColumns, ratingColumns } from '../rows';
+import type { Rows } from '../tables';
+import { ensureTags } from '../tagsByName';
+import type { ActivityChange } from './activityChange';
+import { changeRecord, stampFor } from './changes';
+import type { Batch } from './changes';
+import { hasOwnId, marked } from './fingerprints';
+import type { ActivityMatch } from './matchActivities';
+
+interface Links {
+  contactIdsOf(activity: ActivityContent): string[];
+  tagIdsOf(activity: ActivityContent): string[];
+}
+
+const distinct = (ids: (string | undefined)[]): string[] =>
+  (ids.length > 1 ? [...new Set(ids)] : ids).filter((id) => id !== undefined);
+
+async function create(
+  { writer, importId, now }: Batch,
+  activities: ActivityMatch[],
+  links: Links,
+): Promise<void> {
+  const rows: Rows['activities'][] = [];
+  const ratings: Rows['ratings'][] = [];
+  const people: Rows['activityPeople'][] = [];
+  const tags: Rows['activityTags'][] = [];
+  for (const activity of activities) {
+    const { identity, rating, kind, startAt } = activity;
+    const id = identity?.id ?? randomId();
+    const stamp = identity?.changedAt ?? now;
+    const fingerprint = marked(activity.fingerprint, Boolean(identity));
+    rows.push(
+      Object.assign(activityColumns(activity, now), {
+        id,
+        createdAt: stamp,
+        updatedAt: stamp,
+        importId,
+        fingerprint,
+      }),
+    );
+    if (rating)
+      ratings.push(
+        Object.assign(ratingColumns(rating, { id, kind, startAt }, now), { id: randomId(), ratedAt: stamp }),
+      );
+    for (const contactId of links.contactIdsOf(activity))
+      people.push({ id: randomId(), activityId: id, contactId });
+    for (const tagId of links.tagIdsOf(activity)) tags.push({ id: randomId(), activityId: id, tagId });
+  }
+  await writer.create('activities', rows);
+  await writer.create('ratings', ratings);
+  await writer.create('activityPeople', people);
+  await writer.create('activityTags', tags);
+}
+
+async function change(
+  batch: Batch,
+  record: ActivityMatch,
+  { id, before, after }: ActivityChange,
+  links: Links,
+): Promise<void> {
+  const { writer, now } = batch;
+  const ofActivity = { activityId: id };
+  const [row] = await writer.select('activities', { id });
+  if (!row) return;
+  const [rating] = await writer.select('ratings', ofActivity);
+  const changedAt = Math.max(row.updatedAt, rating?.ratedAt ?? 0);
+  const stamp = stampFor(row, record.identity, now, changedAt);
+  const staysImported = isAsImported(row) && changedAt === row.updatedAt;
+
+  const isSameRating =
+    before.rating && after.rating && differences(RATING, before.rating, after.rating).length === 0;
+  const keepsRating = isSameRating && !staysImported && before.kind === after.kind;
+  const ratings = keepsRating ? undefined : await writer.destroy('ratings', ofActivity);
+
+  const [contactIds, tagIds] = [links.contactIdsOf(after), links.tagIdsOf(after)];
+  const [people, tags] = [
+    await writer.select('activityPeople', ofActivity),
+    await writer.select('activityTags', ofActivity),
+  ];
+  const added = {
+    activityPeople: contactIds
+      .filter((each) => !people.some(({ contactId }) => contactId === each))
+      .map((contactId) => ({ id: randomId(), activityId: id, contactId })),
+    activityTags: tagIds
+      .filter((each) => !tags.some(({ tagId }) => tagId === each))
+      .map((tagId) => ({ id: randomId(), activityId: id, tagId })),
+  };
+  const removedLinks = {
+    activityPeople: people.filter(({ contactId }) => !contactIds.includes(contactId)),
+    activityTags: tags.filter(({ tagId }) => !tagIds.includes(tagId)),
+  };
+  const idsOf = (rows: { id: string }[]): string[] => rows.map((each) => each.id);
+  for (const table of ['activityPeople', 'activityTags'] as const) {
+    if (removedLinks[table].length > 0) await writer.destroy(table, { id: idsOf(removedLinks[table]) });
+    await writer.create(table, added[table]);
+  }
+
+  const fingerprint = marked(record.fingerprint, hasOwnId(row.fingerprint) || record.identity?.id === id);
+  await changeRecord(
+    batch,
+    'activities',
+    row,
+    { ...activityColumns(after, now), updatedAt: stamp, fingerprint },
+    {
+      ratings,
+      ratedAt: keepsRating ? rating?.ratedAt : after.rating ? stamp : undefined,
+      addedLinks: { activityPeople: idsOf(added.activityPeople), activityTags: idsOf(added.activityTags) },
+      removedLinks,
+    },
+    staysImported,
+  );
+  if (after.rating && !keepsRating) {
+    const columns = ratingColumns(after.rating, { ...after, id }, now);
+    await writer.create('ratings', [{ ...columns, id: rating?.id ?? randomId(), ratedAt: stamp }]);
+  }
+}
+
+export async function addActivities(
+  batch: Batch,
+  activities: ActivityMatch[],
+  contactIdOf: (person: Named) => string | undefined,
+  onProgress: OnProgress,
+): Promise<void> {
+  const tagNames = new Set<string>();
+  for (const activity of activities)
+    for (const name of (activity.change?.after ?? activity).tags) tagNames.add(name);
+  const tagIdOf = await ensureTags(batch.writer, tagNames, batch.now, batch.importId);
+  const tagIds = new Map([...tagNames].map((name) => [name, tagIdOf(name)]));
+  const links: Links = {
+    contactIdsOf: ({ people }) => distinct(people.map(contactIdOf)),
+    tagIdsOf: ({ tags }) => distinct(tags.map((name) => tagIds.get(name))),
+  };
+  for (let from = 0; from < activities.length; from += ROWS_AT_ONCE) {
+    await onProgress(from / activities.length);
+    const some = activities.slice(from, from + ROWS_AT_ONCE);
+    await create(
+      batch,
+      some.filter((activity) => !activity.change),
+      links,
+    );
+    for (const activity of some) {
+      if (!activity.change) continue;
+      await onProgress(from / activities.length);
+      await change(batch, activity, activity.change, links);
+    }
+  }
+}

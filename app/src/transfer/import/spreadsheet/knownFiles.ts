@@ -1,0 +1,71 @@
+import type { Field } from './fields';
+
+/** What another app's export means, where its headings alone would mislead. */
+export interface KnownFile {
+  /** It is known by having all of these. */
+  headings: string[];
+  /** By heading: the field, and for a column of ticks what a tick says. */
+  columns?: Record<string, [field: Field, tickedAs?: string]>;
+  /** Columns that say nothing about a date or a person. */
+  omitted: RegExp;
+  /** What its rows are. */
+  rows: 'typed' | 'people' | 'only';
+  /** The heading of the column that says which rows count. */
+  only?: string;
+  /** A row with both Solo and Sex ticked is two activities. */
+  soloIsApart?: boolean;
+}
+
+const DAYLIO: KnownFile = {
+  headings: ['full_date', 'mood', 'activities'],
+  columns: { full_date: ['date'], activities: ['tags'], note_title: ['notes'] },
+  omitted: /^(date|weekday)$/,
+  rows: 'only',
+  only: 'activities',
+};
+
+const DRIP: KnownFile = {
+  headings: ['date', 'sex.solo', 'sex.partner'],
+  columns: {
+    date: ['date'],
+    'sex.partner': ['sex'],
+    'sex.solo': ['solo'],
+    'sex.note': ['notes'],
+    'sex.none': ['protection', 'no'],
+    'sex.condom': ['protection', 'condom'],
+    'sex.pill': ['methods', 'pill'],
+    'sex.iud': ['methods', 'IUD'],
+    'sex.patch': ['methods', 'ring or patch'],
+    'sex.ring': ['methods', 'ring or patch'],
+    'sex.implant': ['methods', 'implant or injection'],
+    'sex.diaphragm': ['methods', 'diaphragm'],
+    'sex.other': ['methods', 'other'],
+  },
+  omitted: /./,
+  rows: 'typed',
+  soloIsApart: true,
+};
+
+const GOOGLE_CONTACTS: KnownFile = {
+  headings: ['Birthday', 'Phone 1 - Value'],
+  omitted: /- (Label|Type)$|^(Labels|Group Membership|Photo|File As)$|Yomi|Phonetic/,
+  rows: 'people',
+};
+
+/** Before 2024 it had the whole name beside its parts. */
+const OLDER_GOOGLE_CONTACTS: KnownFile = {
+  ...GOOGLE_CONTACTS,
+  headings: ['Name', 'Given Name', 'Family Name'],
+  omitted: new RegExp(`${GOOGLE_CONTACTS.omitted.source}|^(Given|Additional|Family) Name$`),
+};
+
+const OUTLOOK: KnownFile = {
+  headings: ['Mobile Phone', 'E-mail Address'],
+  omitted: /^(Gender|Priority|Private|Sensitivity|Initials|Title)$|^E-mail.* (Type|Display Name)$/,
+  rows: 'people',
+};
+
+const KNOWN_FILES = [DAYLIO, DRIP, OLDER_GOOGLE_CONTACTS, GOOGLE_CONTACTS, OUTLOOK];
+
+export const knownFileOf = (headings: string[]): KnownFile | undefined =>
+  KNOWN_FILES.find((known) => known.headings.every((heading) => headings.includes(heading)));
