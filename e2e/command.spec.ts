@@ -23,7 +23,7 @@ test('the package holds the built app, its command and server, and nothing else'
       'bin/diary.mjs',
       'dist/index.html',
       'dist/service-worker.js',
-      'dist/canvaskit.wasm',
+      'dist/mc-wa-sqlite.wasm',
     ]),
   );
   expect(

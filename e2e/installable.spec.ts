@@ -12,7 +12,7 @@ const offlineReady = (page: Page) => page.waitForFunction(() => navigator.servic
 async function expectTrends(page: Page) {
   await page.getByRole('tab', { name: 'Trends' }).click();
   await expect(page.getByRole('list', { name: 'Compatibility' })).toContainText('Oluwaseun');
-  await expect(page.locator('canvas').first()).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Dates chart' }).locator('svg')).toBeVisible();
 }
 
 /** Turns a build into the next release: no script keeps its name, and the page is marked. */
@@ -96,7 +96,6 @@ test('the Lock screen loads no chart, import or backup code', async ({ installed
     .filter((script) => loaded.includes(script))
     .map((script) => script.replace(/.*\/|-\w+\.js$/g, ''));
   expect(names).toEqual(['__common', '__expo-metro-runtime', 'entry', 'worker']);
-  expect(loaded).not.toContain('/canvaskit.wasm');
   for (const mark of [
     'CanvasKit',
     'UndetectableDelimiter',

@@ -15,10 +15,7 @@ const INPUTS = [
 const STAMP = 'dist/.built-from';
 
 // Metro does not bundle WebAssembly: the app asks for these by name.
-const WASM = [
-  'node_modules/@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm',
-  'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
-];
+const WASM = ['node_modules/@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm'];
 
 async function build(): Promise<void> {
   for (const file of WASM) copyFileSync(file, `app/public/${basename(file)}`);

@@ -22,7 +22,7 @@ test('every package that the Expo SDK has a version for is at that version', () 
   expect(covered.filter((name) => !satisfies(read(`${name}/package.json`).version, sdk[name]))).toEqual([]);
 });
 
-test('the CanvasKit that is served is the one that Skia was built for', () => {
+test('the CanvasKit that the tests draw with is the one that Skia was built for', () => {
   const wanted = read('@shopify/react-native-skia/package.json').dependencies['canvaskit-wasm'];
   expect(satisfies(read('canvaskit-wasm/package.json').version, wanted)).toBe(true);
 });

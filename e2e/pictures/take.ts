@@ -37,7 +37,7 @@ test('the README’s pictures', async ({ page }) => {
   await tab(page, 'Trends').click();
   await button(page, '2Y').click();
   await take('trends');
-  await button(page, 'A year at a glance').click();
+  await page.getByRole('button', { name: /^Your year/ }).click();
   await take('year');
   await button(page, 'Back').click();
   await button(page, 'Lock now').click();

@@ -39,12 +39,10 @@ export async function decodePng(page: Page, png: Buffer): Promise<Pixels> {
   return { ...size, data: Buffer.from(base64, 'base64') };
 }
 
-export async function drawnPixels(page: Page, title: 'Dates' | 'Sex') {
-  const url = await chart(page, title)
-    .locator('canvas')
-    .evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
-  return decodePng(page, Buffer.from(url.split(',')[1], 'base64'));
-}
+export const drawnPixels = async (page: Page, title: 'Dates' | 'Sex') =>
+  decodePng(page, await chart(page, title).screenshot());
+
+export const answers = (page: Page) => page.getByRole('list', { name: 'Answers' }).getByRole('listitem');
 
 /** Presses Share, and reads the draft that the browser is given. */
 export async function shareDraft(page: Page) {

@@ -18,34 +18,31 @@ export function matcher({ width, data }: Pixels, color: keyof typeof palettes.li
 
 const upTo = (end: number) => Array.from({ length: end }, (_, at) => at);
 
-/** Reads one chart as an eye would: it finds the grid, then looks in the middle of each bucket's column. */
-export function readChart(pixels: Pixels, buckets: number, chart = 0) {
+/** Each pane's first and last grid line, counted from the top of a picture that has both charts. */
+const PANES = { ratings: [0, 4], satisfaction: [5, 7], times: [8, 10] };
+
+/** Reads a pane as an eye would: it finds the grid, then looks in the middle of each bucket's column. */
+export function readPane(pixels: Pixels, buckets: number, pane: keyof typeof PANES) {
   const isGrid = matcher(pixels, 'line');
   const across = (y: number) => upTo(pixels.width).filter((x) => isGrid(x, y));
   const lines = upTo(pixels.height)
     .filter((y) => across(y).length > pixels.width / 3)
     .filter((y, at, rows) => rows[at + 1] !== y + 1);
-  const [top, bottom] = [lines[5 * chart], lines[5 * chart + 4]];
+  const [top, bottom] = PANES[pane].map((line) => lines[line]);
   if (bottom === undefined) return null;
-  const [left, right] = [across(top)[0], across(top).at(-1)! + 1];
-
-  /** The heights of a colour's pixels in each column, from 0 on the lowest grid line to 4 on the highest. */
-  const heights = (color: keyof typeof palettes.light) => {
-    const has = matcher(pixels, color);
-    return upTo(buckets).map((bucket) => {
-      const x = Math.floor(left + ((bucket + 0.5) * (right - left)) / buckets);
-      const rows = upTo(bottom + 10).filter((y) => y > top - 10 && has(x, y));
-      return rows.map((y) => (4 * (bottom - y - 0.5)) / (bottom - top));
-    });
-  };
+  const [left, right] = [across(bottom)[0], across(bottom).at(-1)! + 1];
+  const has = matcher(pixels, ({ ratings: 'date', satisfaction: 'muted', times: 'sex' } as const)[pane]);
   const toHalves = (value: number) => Math.round(value * 2) / 2;
-  return {
-    /** Each bucket's point, to the nearest half star, or null. */
-    stars: (color: 'date' | 'text') =>
-      heights(color).map((found) => (found.length ? toHalves(1 + (found[0] + found.at(-1)!) / 2) : null)),
-    /** Each bucket's bar, in grid lines. */
-    bars: () => heights('sex').map((found) => toHalves(found[0] ?? 0)),
-  };
+
+  return upTo(buckets).map((bucket) => {
+    const x = Math.floor(left + ((bucket + 0.5) * (right - left)) / buckets);
+    const heights = upTo(bottom + 10)
+      .filter((y) => y > top - 10 && has(x, y))
+      .map((y) => (bottom - y - 0.5) / (bottom - top));
+    // A bar in grid lines, or a point in stars.
+    if (pane === 'times') return toHalves(2 * (heights[0] ?? 0));
+    return heights.length ? toHalves(1 + 2 * (heights[0] + heights.at(-1)!)) : null;
+  });
 }
 
 /** One value for each of `length` buckets: those given by index, and `rest` elsewhere. */

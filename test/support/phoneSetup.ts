@@ -9,6 +9,21 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Skia's own mock draws nothing. Here a picture is really drawn, by CanvasKit, with Inter for the system's fonts.
+jest.mock('@shopify/react-native-skia', () => {
+  const mock = jest.requireActual('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit);
+  const { Skia } = mock;
+  const font = jest
+    .requireActual('node:fs')
+    .readFileSync('node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+  const fonts = Skia.TypefaceFontProvider.Make();
+  fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(font)), 'sans-serif');
+  const make = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
+  Skia.ParagraphBuilder.Make = (style = {}) => make(style, fonts);
+  const { drawAsPicture } = jest.requireActual('@shopify/react-native-skia/lib/module/renderer/Offscreen');
+  return { ...mock, drawAsPicture };
+});
+
 // @exodus/bytes takes a Buffer, which a phone lacks, to mean that TextDecoder knows more than UTF-8.
 const { Buffer: nodeBuffer } = globalThis;
 globalThis.Buffer = undefined;

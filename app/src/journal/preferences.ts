@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { LOOK_BACK, USUAL_LOOK_BACK } from '@/domain/clinic/lookBack';
 import { TEST_INTERVALS } from '@/domain/clinic/tests';
 import { PEOPLE_ORDERS } from '@/domain/people';
-import { CHARTS } from '@/domain/trends/trends';
+import { CHARTS } from '@/domain/trends/totals';
 import type { Journal } from './journal';
 import type { Reader, Writer } from './store/access';
 

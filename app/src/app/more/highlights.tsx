@@ -1,1 +1,1 @@
-export { StandoutsScreen as default } from '@/features/trends/StandoutsScreen';
+export { TraitsScreen as default } from '@/features/trends/pages/TraitsScreen';

@@ -1,1 +1,1 @@
-export { YearScreen as default } from '@/features/trends/YearScreen';
+export { YearScreen as default } from '@/features/trends/pages/YearScreen';

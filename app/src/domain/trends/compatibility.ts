@@ -1,9 +1,9 @@
-import type { Contact } from '../records';
+import type { Contact, SeeAgain } from '../records';
 import { fold } from '../text';
 import { TOLERANCE } from './figures';
 
 export const WEIGHTS = { overall: 0.5, chemistry: 0.3, satisfaction: 0.2 } as const;
-export const FEWEST_TO_RANK = 2;
+const FEWEST_TO_RANK = 2;
 
 export type Part = keyof typeof WEIGHTS;
 
@@ -11,7 +11,11 @@ export type Part = keyof typeof WEIGHTS;
 export type Parts = Record<Part, number | null>;
 
 export type RatedContact = Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'status'> &
-  Parts & { rated: number };
+  Parts & {
+    rated: number;
+    /** To "Would see again", of those that were given. */
+    lastAnswer: SeeAgain | null;
+  };
 
 export type RankedContact = RatedContact & { score: number };
 

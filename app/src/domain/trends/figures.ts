@@ -6,6 +6,5 @@ export const sumOf = <T>(items: readonly T[], value: (item: T) => number): numbe
 
 export const meanOf = (sum: number, count: number): number | null => (count ? sum / count : null);
 
-/** Halves round up, as on paper: `toFixed` alone gives 4.3 for 4.35. A missing figure is a dash. */
-export const figure = (value: number | null, decimals: number): string =>
-  value === null ? '–' : (value + TOLERANCE).toFixed(decimals);
+/** Halves round up, as on paper, whatever floating point made of them. */
+export const tenths = (value: number): number => Math.round((value + TOLERANCE) * 10) / 10;

@@ -2,14 +2,23 @@ import type { Day } from '../records';
 import { meanOf } from './figures';
 
 /** Sums over the activities that happened. Kind `both` is a date and sex. */
-export interface Totals {
+export interface Counts {
   dates: number;
   ratedDates: number;
   overallSum: number;
-  overallSquares: number;
   sex: number;
   ratedSex: number;
   satisfactionSum: number;
+}
+
+export interface Totals extends Counts {
+  overallSquares: number;
+  /** How many have a cost, and its sum in thousandths, which add up exactly. */
+  costed: number;
+  costMills: number;
+  /** How many have a length, and its sum. */
+  timed: number;
+  minutes: number;
 }
 
 export interface DayTotals extends Totals {
@@ -22,7 +31,12 @@ export interface Period {
   to: Day;
 }
 
-// One plain loop, since a filtered All passes every day of the journal through here several times.
+export const CHARTS = ['dates', 'sex'] as const;
+
+/** Dates are judged by their overall rating, and sex by its satisfaction. */
+export type Chart = (typeof CHARTS)[number];
+
+// Spelled out, since a phone has no JIT to make a loop over the names cheap.
 export function addUp(parts: readonly Totals[]): Totals {
   const sum = {
     dates: 0,
@@ -32,6 +46,10 @@ export function addUp(parts: readonly Totals[]): Totals {
     sex: 0,
     ratedSex: 0,
     satisfactionSum: 0,
+    costed: 0,
+    costMills: 0,
+    timed: 0,
+    minutes: 0,
   };
   for (const part of parts) {
     sum.dates += part.dates;
@@ -41,6 +59,10 @@ export function addUp(parts: readonly Totals[]): Totals {
     sum.sex += part.sex;
     sum.ratedSex += part.ratedSex;
     sum.satisfactionSum += part.satisfactionSum;
+    sum.costed += part.costed;
+    sum.costMills += part.costMills;
+    sum.timed += part.timed;
+    sum.minutes += part.minutes;
   }
   return sum;
 }
@@ -60,7 +82,9 @@ export function totalsPer<P extends Period>(
   });
 }
 
-export const meanOverall = (totals: Totals): number | null => meanOf(totals.overallSum, totals.ratedDates);
+export const meanOverall = (counts: Counts): number | null => meanOf(counts.overallSum, counts.ratedDates);
 
-export const meanSatisfaction = (totals: Totals): number | null =>
-  meanOf(totals.satisfactionSum, totals.ratedSex);
+export const meanSatisfaction = (counts: Counts): number | null =>
+  meanOf(counts.satisfactionSum, counts.ratedSex);
+
+export const costOf = ({ costMills }: Totals): number => costMills / 1000;

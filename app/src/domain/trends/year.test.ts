@@ -1,12 +1,13 @@
 import { dayWith } from '@test/support/dayTotals';
-import { monthsOf } from './year';
+import { monthsOf, twelveMonths } from './year';
 
-const months = (year, days, weekStartsOn = 1) => monthsOf(year, days, { today: '2026-11-18', weekStartsOn });
+const months = (year, days, weekStartsOn = 1) =>
+  monthsOf(twelveMonths(year, '2026-11-18'), days, { today: '2026-11-18', weekStartsOn });
 
-test('has a cell for each day', () => {
-  expect([2024, 2026].map((year) => months(year, []).flatMap(({ cells }) => cells).length)).toEqual([
-    366, 365,
-  ]);
+test('has a cell for each day so far', () => {
+  expect(
+    [2024, 2025, 2026, null].map((year) => months(year, []).flatMap(({ cells }) => cells).length),
+  ).toEqual([366, 365, 322, 353]);
 });
 
 test('lays a month out from the first day of the week, and marks its days by kind', () => {

@@ -1,70 +1,148 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { withoutEnded } from '@/domain/trends/compatibility';
-import type { RankedContact } from '@/domain/trends/compatibility';
+import { FEWEST_RANKED } from '@/domain/trends/bestMatch';
+import type { Finding } from '@/domain/trends/findings';
+import { CHARTS } from '@/domain/trends/totals';
+import type { Chart, Period } from '@/domain/trends/totals';
 import type { Trends } from '@/domain/trends/trends';
-import { Group } from '@/ui/Group';
+import type { ScopedTrends } from '@/journal/trends/charts';
+import type { Matches } from '@/journal/trends/ranking';
+import { KINDS_IN, ratedIn } from '@/journal/trends/scope';
+import { routes } from '@/toolkit/routes';
+import { usePreferences } from '@/toolkit/useJournal';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import type { IconShape } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
+import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { bestAnswer, frequencyAnswer, ratingAnswer } from './sentences';
-import type { Answer } from './sentences';
-
-const ICONS = { up: TrendingUp, down: TrendingDown, unclear: EqualApproximately, tooFew: Ellipsis };
+import { Touchable } from '@/ui/Touchable';
+import { frequencyAnswer, matchAnswer, ratingAnswer } from './answerWords';
+import type { Answer } from './answerWords';
+import { CHART_COLORS } from './figureWords';
+import { spanName } from './periodNames';
+import { useShowEntries } from './useShowEntries';
 
 interface RowProps extends Answer {
   icon: IconShape;
   color: 'date' | 'sex' | 'accent';
+  onPress: (() => void) | undefined;
 }
 
-function AnswerRow({ headline, figures, icon, color }: RowProps): ReactNode {
-  const colors = useColors();
-  return (
-    <View accessible style={styles.row}>
-      <View style={[styles.disc, { backgroundColor: colors[`${color}Tint`] }]}>
+function AnswerRow({ headline, figures, icon, color, onPress }: RowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Box style={[styles.disc, styles[color]]}>
         <Icon shape={icon} size={18} color={color} />
-      </View>
-      <View style={styles.texts}>
-        <Text variant="headline">{headline}</Text>
-        <Text variant="detail" color="muted">
-          {figures}
+      </Box>
+      <Box style={styles.texts}>
+        <Text variant="detail" strong>
+          {headline}
         </Text>
-      </View>
-    </View>
+        <Text variant="caption" color="muted">
+          {figures.join(' ')}
+        </Text>
+      </Box>
+    </>
   );
-}
-
-interface Props {
-  trends: Trends;
-  /** Undefined until it has been read. */
-  ranking: RankedContact[] | undefined;
-}
-
-export function Answers({ trends: { dates, sex, span }, ranking }: Props): ReactNode {
   return (
-    <Group>
-      <AnswerRow {...ratingAnswer(dates.change, span.to)} icon={ICONS[dates.change.verdict]} color="date" />
-      <AnswerRow {...frequencyAnswer(sex.change, span.to)} icon={ICONS[sex.change.verdict]} color="sex" />
-      {ranking && <AnswerRow {...bestAnswer(withoutEnded(ranking)[0])} icon={UserRound} color="accent" />}
-    </Group>
+    <Box role="listitem" accessible={!onPress} style={!onPress && styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({
+function iconOf(finding: Finding<unknown>): IconShape {
+  if (finding.verdict === 'changed') return finding.direction === 'up' ? TrendingUp : TrendingDown;
+  return finding.verdict === 'unchanged' ? EqualApproximately : Ellipsis;
+}
+
+/** The days whose entries an answer counts. After a stop there are none, so it is the time before. */
+function periodBehind(trends: Trends, chart: Chart): Period | null {
+  const { finding } = trends[chart];
+  if (finding.verdict === 'nothing') return null;
+  const change = finding.verdict === 'changed' ? finding : finding.verdict === 'unchanged' && finding.lean;
+  if (!change) return trends.recorded;
+  const { from, to } = change.later.count ? change.later : change.earlier;
+  return { from, to };
+}
+
+function ChartAnswer({ trends, chart }: { trends: ScopedTrends; chart: Chart }): ReactNode {
+  const showEntries = useShowEntries();
+  const period = periodBehind(trends, chart);
+  const scope = period === trends.recorded ? trends.scope : { ...trends.scope, ...period };
+  const entries = chart === 'dates' ? ratedIn(scope, chart) : { ...scope, kinds: KINDS_IN.sex };
+  return (
+    <AnswerRow
+      {...(chart === 'dates' ? ratingAnswer(trends) : frequencyAnswer(trends))}
+      icon={iconOf(trends[chart].finding)}
+      color={CHART_COLORS[chart]}
+      onPress={period ? () => showEntries(spanName(period), entries) : undefined}
+    />
+  );
+}
+
+const MatchAnswer = memo(function MatchAnswer({ matches }: { matches: Matches }) {
+  const [only, tied] = matches.best;
+  const open = only && !tied ? () => router.navigate(routes.contact(only.id)) : undefined;
+  return <AnswerRow {...matchAnswer(matches)} icon={UserRound} color="accent" onPress={open} />;
+});
+
+/** Until there is a chart, its empty state says what to do, and an answer would only say so again. */
+function isWorthSaying(trends: Trends, chart: Chart): boolean {
+  const [{ verdict }, lastDay] = [trends[chart].finding, trends.lastDays[chart]];
+  if (!lastDay) return false;
+  const hasChart = trends.dates.enough || trends.sex.enough;
+  return hasChart || verdict === 'changed' || verdict === 'unchanged' || lastDay < trends.span.from;
+}
+
+export function Answers({ trends, matches }: { trends: ScopedTrends; matches: Matches }): ReactNode {
+  const styles = useStyles();
+  const hasMatch = !usePreferences().hideRanking && matches.ranking.length >= FEWEST_RANKED;
+  const charts = CHARTS.filter((chart) => isWorthSaying(trends, chart));
+  if (charts.length === 0 && !hasMatch) return null;
+  return (
+    <Box role="list" aria-label={t`Answers`} style={styles.list}>
+      {charts.map((chart) => (
+        <ChartAnswer key={chart} trends={trends} chart={chart} />
+      ))}
+      {hasMatch && <MatchAnswer matches={matches} />}
+    </Box>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  list: {
+    marginBottom: -space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     gap: space.md,
-    padding: space.md,
-    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
   },
-  disc: { marginTop: 2, padding: 7, borderRadius: radius.full },
-  texts: { flex: 1, gap: 2 },
-});
+  disc: { padding: 7, borderRadius: radius.full },
+  date: { backgroundColor: colors.dateTint },
+  sex: { backgroundColor: colors.sexTint },
+  accent: { backgroundColor: colors.accentTint },
+  texts: { flex: 1 },
+}));

@@ -1,15 +1,15 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { countOf } from '@/domain/text';
-import { FEWEST_TO_RANK, weightsOf, withoutEnded } from '@/domain/trends/compatibility';
+import { FEWEST_RANKED } from '@/domain/trends/bestMatch';
+import { weightsOf, withoutEnded } from '@/domain/trends/compatibility';
 import type { RankedContact } from '@/domain/trends/compatibility';
-import { figure } from '@/domain/trends/figures';
 import { setPreference } from '@/journal/preferences';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Group, GroupItem } from '@/ui/Group';
-import { ChoiceRow, Row } from '@/ui/Row';
+import { ChoiceRow } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -19,55 +19,65 @@ import { joined } from '@/parts/activity/wording';
 import { routes } from '@/toolkit/routes';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal, usePreferences } from '@/toolkit/useJournal';
+import { scoreName } from '@/wording/activities';
+import { numberFormat } from '@/wording/numbers';
+import { apartFromNamesakes, formatMean } from './figureWords';
 
-const PART_NAMES = { overall: 'Overall', chemistry: 'Chemistry', satisfaction: 'Satisfaction' };
+function shareOfScore(weight: number): string {
+  const percent = numberFormat({ style: 'percent', maximumFractionDigits: 1 }).format(weight);
+  return t`${percent} of the score`;
+}
 
 function ScoreParts({ contact }: { contact: RankedContact }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.parts}>
+    <Box style={styles.parts}>
       {weightsOf(contact).map(({ part, mean, weight }) => (
-        <View key={part} accessible style={styles.part}>
-          <View style={styles.partLine}>
+        <Box key={part} accessible style={styles.part}>
+          <Box style={styles.partLine}>
             <Text variant="detail" style={styles.name}>
-              {PART_NAMES[part]}
+              {scoreName(part)}
               <Text variant="caption" color="muted">
-                {mean === null ? ' · not rated' : ` · ${Number(figure(weight * 100, 1))}% of the score`}
+                {` · ${mean === null ? t`Not rated` : shareOfScore(weight)}`}
               </Text>
             </Text>
             <Text variant="detail" strong>
-              {figure(mean, 2)}
+              {formatMean(mean)}
             </Text>
-          </View>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(mean ?? 0) * 20}%` }]} />
-          </View>
-        </View>
+          </Box>
+          <Box style={styles.track}>
+            <Box style={[styles.bar, { width: `${(mean ?? 0) * 20}%` }]} />
+          </Box>
+        </Box>
       ))}
-      <Button look="plain" label="Open profile" onPress={() => router.navigate(routes.contact(contact.id))} />
-    </View>
+      <Button
+        look="plain"
+        label={t`Open profile`}
+        onPress={() => router.navigate(routes.contact(contact.id))}
+      />
+    </Box>
   );
 }
 
-function Ranked({ contact, namesake }: { contact: RankedContact; namesake: boolean }): ReactNode {
+function Ranked({ contact, distinction }: { contact: RankedContact; distinction: string }): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const { name, nickname, howMet, status, rated, score } = contact;
+  const { name, status, rated, score } = contact;
   const ended = status === 'ended';
   return (
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
-        <View style={styles.name}>
+        <Box style={styles.name}>
           <Text color={ended ? 'muted' : 'text'}>{name}</Text>
           <Text variant="caption" color="muted">
-            {joined(countOf(rated, 'rating'), namesake && (nickname || howMet), ended && 'Ended')}
+            {joined(plural(rated, { one: '# rating', other: '# ratings' }), distinction, ended && t`Ended`)}
           </Text>
-        </View>
-        <View style={[styles.track, styles.scoreTrack]}>
-          <View style={[styles.bar, ended && styles.endedBar, { width: `${score * 20}%` }]} />
-        </View>
+        </Box>
+        <Box style={[styles.track, styles.scoreTrack]}>
+          <Box style={[styles.bar, ended && styles.endedBar, { width: `${score * 20}%` }]} />
+        </Box>
         <Text variant="headline" color={ended ? 'muted' : 'text'} style={styles.score}>
-          {figure(score, 1)}
+          {formatMean(score)}
         </Text>
       </Touchable>
       {open && <ScoreParts contact={contact} />}
@@ -75,45 +85,50 @@ function Ranked({ contact, namesake }: { contact: RankedContact; namesake: boole
   );
 }
 
-export function Compatibility({ ranking }: { ranking: RankedContact[] }): ReactNode {
+/** A ranking of one is none. */
+export const Compatibility = memo(function Compatibility({ ranking }: { ranking: RankedContact[] }) {
   const journal = useJournal();
   const attempt = useAttempt();
-  const { hideEnded } = usePreferences();
+  const preferences = usePreferences();
+  const { hideEnded, hideRanking } = preferences;
   const current = withoutEnded(ranking);
   const [shown, more] = useFirstFew(hideEnded ? current : ranking);
+  if (ranking.length < FEWEST_RANKED) return null;
+
+  const switchFor = (name: 'hideEnded' | 'hideRanking', title: string): ReactNode => (
+    <ChoiceRow
+      key={name}
+      role="switch"
+      title={title}
+      checked={preferences[name]}
+      onPress={() => void attempt(() => setPreference(journal, name, !preferences[name], Date.now()))}
+    />
+  );
+
   return (
     <Group
-      title="Compatibility"
-      footer="Scores take all of a person’s ratings, whatever the timeframe or filter."
+      title={t`Compatibility`}
+      footer={
+        hideRanking ? undefined : t`Scores take all of a person’s ratings, whatever the timeframe or filter.`
+      }
     >
-      {shown.length === 0 ? (
-        <Row title="Nobody to rank yet" detail={`A person needs ${FEWEST_TO_RANK} rated activities.`} />
-      ) : (
-        <View role="list" aria-label="Compatibility">
+      {!hideRanking && shown.length > 0 && (
+        <Box role="list" aria-label={t`Compatibility`}>
           {shown.map((contact, index) => (
-            <View key={contact.id} role="listitem">
+            <Box key={contact.id} role="listitem">
               <GroupItem first={index === 0} last={index === shown.length - 1}>
-                <Ranked
-                  contact={contact}
-                  namesake={ranking.some(({ id, name }) => name === contact.name && id !== contact.id)}
-                />
+                <Ranked contact={contact} distinction={apartFromNamesakes(contact, ranking)} />
               </GroupItem>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
-      {more}
-      {current.length < ranking.length && (
-        <ChoiceRow
-          role="switch"
-          title="Hide ended"
-          checked={hideEnded}
-          onPress={() => void attempt(() => setPreference(journal, 'hideEnded', !hideEnded, Date.now()))}
-        />
-      )}
+      {!hideRanking && more}
+      {!hideRanking && current.length < ranking.length && switchFor('hideEnded', t`Hide ended`)}
+      {switchFor('hideRanking', t`Hide ranking`)}
     </Group>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: {

@@ -1,13 +1,17 @@
+import { t } from '@lingui/core/macro';
 import type { Day } from '@/domain/records';
 import type { Unit } from '@/domain/trends/timeframes';
 import type { Period } from '@/domain/trends/totals';
 import { formatDay } from '@/ui/dates';
 
-const quarter = (day: Day): string => `Q${Math.ceil(Number(day.slice(5, 7)) / 3)} ${day.slice(0, 4)}`;
+function quarterName(day: Day): string {
+  const [quarter, year] = [String(Math.ceil(Number(day.slice(5, 7)) / 3)), day.slice(0, 4)];
+  return t({ message: `Q${quarter} ${year}`, comment: 'A quarter of a year, as short as can be' });
+}
 
 /** A bucket by its first day, for an axis or a list. */
 export function shortName(from: Day, unit: Unit): string {
-  if (unit === 'quarter') return quarter(from);
+  if (unit === 'quarter') return quarterName(from);
   return formatDay(from, unit === 'month' ? 'shortMonthAndYear' : 'short');
 }
 
@@ -16,11 +20,16 @@ export const datedName = (from: Day, unit: Unit): string =>
   unit === 'day' || unit === 'week' ? formatDay(from) : shortName(from, unit);
 
 /** A bucket that stands alone. */
-export const fullName = (from: Day, unit: Unit): string =>
-  unit === 'week' ? `Week of ${formatDay(from)}` : datedName(from, unit);
+export function fullName(from: Day, unit: Unit): string {
+  const day = datedName(from, unit);
+  return unit === 'week' ? t`Week of ${day}` : day;
+}
 
-/** Leaves the year out when it is that of `today`. */
-export const nearDay = (day: Day, today: Day): string =>
-  formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+export function spanName({ from, to }: Period): string {
+  const first = formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'medium');
+  const last = formatDay(to);
+  return t({ message: `${first} – ${last}`, comment: 'From one day to another' });
+}
 
-export const spanName = ({ from, to }: Period): string => `${nearDay(from, to)} – ${formatDay(to)}`;
+/** Any day in such a week serves to name its weekday. */
+export const weekdayName = (weekday: number): string => formatDay(`2023-01-0${weekday + 1}`, 'longWeekday');

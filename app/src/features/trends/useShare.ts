@@ -1,25 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { explain } from '@/wording/problems';
 import { canSharePicture, sharePicture } from '@/platform/sharing/sharePicture';
 import { useToast } from '@/ui/toast';
-import type { PictureContent } from './drawing/picture';
-import { loadDrawing } from './loadDrawing';
+import { explain } from '@/wording/problems';
+import { pngOf } from './drawing/png';
+import type { Scene } from './drawing/scene';
 
 interface Sharing {
-  hasMail: boolean;
+  /** By mail, or else by the share sheet. */
+  possible: boolean;
   busy: boolean;
-  share: (content: PictureContent) => Promise<void>;
+  share: (picture: Scene, subject: string) => Promise<void>;
 }
 
 export function useShare(): Sharing {
   const toast = useToast();
-  const [hasMail, setHasMail] = useState(true);
+  const [possible, setPossible] = useState(true);
   const [busy, setBusy] = useState(false);
   const onScreen = useRef(false);
 
   useEffect(() => {
-    const check = (): void => void canSharePicture().then(setHasMail);
+    const check = (): void => void canSharePicture().then(setPossible);
     check();
     onScreen.current = true;
     // The owner may have left to set an account up.
@@ -30,21 +32,21 @@ export function useShare(): Sharing {
     };
   }, []);
 
-  async function share(content: PictureContent): Promise<void> {
+  async function share(picture: Scene, subject: string): Promise<void> {
     setBusy(true);
     try {
-      const bytes = await (await loadDrawing()).png(content);
+      const bytes = await pngOf(picture);
       // The journal was locked in the meantime, and a draft would open over the lock.
       if (!onScreen.current) return;
-      const attachment = { name: 'chart.png', type: 'image/png', bytes };
-      if ((await sharePicture(attachment, 'My chart')) === 'downloaded')
-        toast({ message: 'A draft with the picture was downloaded. Open it in your mail app.' });
+      if ((await sharePicture({ name: 'chart.png', type: 'image/png', bytes }, subject)) === 'downloaded')
+        toast({ message: t`A draft with the picture was downloaded. Open it in your mail app.` });
     } catch (error) {
-      toast({ message: `No draft was opened. ${explain(error)}` });
+      const reason = explain(error);
+      toast({ message: t`The picture was not shared. ${reason}` });
     } finally {
       setBusy(false);
     }
   }
 
-  return { hasMail, busy, share };
+  return { possible, busy, share };
 }

@@ -12,6 +12,8 @@ export interface ActivityFilter {
   /** Only those with "Just me", or with false only the others. */
   solo?: boolean;
   tagId?: string;
+  /** A second tag that they must have too. */
+  alsoTagId?: string;
   kinds?: readonly Kind[];
   /** Any of these, exactly as written. */
   places?: readonly string[];
@@ -58,7 +60,9 @@ export function conditionsOf(filter: ActivityFilter): Sql[] {
     contactId &&
       sql`exists (select 1 from activityPeople where activityId = a.id and contactId = ${contactId})`,
     solo !== undefined && sql`a.solo = ${Number(solo)}`,
-    tagId && sql`exists (select 1 from activityTags where activityId = a.id and tagId = ${tagId})`,
+    ...[tagId, filter.alsoTagId].map(
+      (id) => id && sql`exists (select 1 from activityTags where activityId = a.id and tagId = ${id})`,
+    ),
     kinds && sql`a.kind in ${among(kinds)}`,
     places && sql`a.place in ${among(places)}`,
     from && sql`a.localStart >= ${from}`,

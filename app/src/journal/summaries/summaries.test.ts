@@ -10,8 +10,9 @@ import { listEveryone } from '../contacts/list';
 import { deleteContact } from '../contacts/write';
 import { undoImport } from '../imports/undo';
 import { deleteTag, mergeTags } from '../tags';
-import { readDayTotals } from '../trends/days';
-import { readRanking } from '../trends/ratings';
+import { readMatches } from '../trends/ranking';
+import { scopeOf } from '../trends/scope';
+import { BY_DAY, readTotals } from '../trends/totals';
 import { inBulk } from './triggers';
 
 const DAY_MS = 86_400_000;
@@ -20,6 +21,13 @@ const TOGETHER = `from contacts c left join (
     select contactId, day, r.* from activityPeople p join activities a on a.id = p.activityId
     left join ratings r on r.activityId = a.id where ${HAPPENED}
   ) on contactId = c.id group by c.id`;
+
+const RATED = `(select *, kind in ('date', 'both') isDate, kind in ('sex', 'both') isSex from activities) a
+  left join ratings r on r.activityId = a.id`;
+const COUNT_NAMES = 'dates, ratedDates, overallSum, sex, ratedSex, satisfactionSum';
+const COUNTS = `count(*) filter (where isDate) dates, count(overall) filter (where isDate) ratedDates,
+  total(overall) filter (where isDate) overallSum, count(*) filter (where isSex) sex,
+  count(satisfaction) filter (where isSex) ratedSex, total(satisfaction) filter (where isSex) satisfactionSum`;
 
 const byId = (rows) => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 
@@ -31,27 +39,41 @@ async function expectRecount(journal, now) {
       [now],
     ),
   );
-  expect(byId(await readRanking(journal, now))).toMatchObject(
+  expect(byId((await readMatches(journal, now)).ranking)).toMatchObject(
     await journal.all(
       `select c.id, count(overall) rated, avg(overall) overall, avg(chemistry) chemistry,
          avg(satisfaction) satisfaction ${TOGETHER} having rated >= 2 order by 1`,
       [now],
     ),
   );
-  expect(await readDayTotals(journal, {}, now)).toEqual(
+  const ever = scopeOf({}, { from: '2000-01-01', to: '2100-12-31' }, now);
+  expect(await readTotals(journal, ever, BY_DAY)).toEqual(
     await journal.all(
-      `select day, count(*) filter (where isDate) dates, count(overall) filter (where isDate) ratedDates,
-         total(overall) filter (where isDate) overallSum, total(overall * overall) filter (where isDate) overallSquares,
-         count(*) filter (where isSex) sex, count(satisfaction) filter (where isSex) ratedSex,
-         total(satisfaction) filter (where isSex) satisfactionSum
-       from (select *, kind in ('date', 'both') isDate, kind in ('sex', 'both') isSex from activities) a
-       left join ratings r on r.activityId = a.id where ${HAPPENED} group by day order by day`,
+      `select day, ${COUNTS}, total(overall * overall) filter (where isDate) overallSquares,
+         count(cost) costed, total(round(cost * 1000)) costMills, count(durationMin) timed, total(durationMin) minutes
+       from ${RATED} where ${HAPPENED} and not solo group by day order by day`,
       [now],
     ),
   );
   // No row may outlast what it was made from.
   for (const [kept, recounted] of [
-    ['day from daySums', 'distinct day from activities where not cancelled'],
+    [
+      `ownerId, day, ${COUNT_NAMES} from daySums`,
+      `ownerId, day, ${COUNTS} from ${RATED} join (
+         select id activityId, iif(solo, '-', '') ownerId from activities
+         union all select activityId, contactId from activityPeople
+         union all select activityId, tagId from activityTags
+       ) owners on owners.activityId = a.id where not cancelled group by 1, 2`,
+    ],
+    [
+      `trait, month, value, ${COUNT_NAMES} from traitSums`,
+      `trait, substr(day, 1, 7) month, value, ${COUNTS} from ${RATED} join (
+         select id activityId, 'place' trait, place value from activities where place <> ''
+         union all select id, 'hour', 0 + substr(time, 1, 2) from activities where time is not null
+         union all select id, 'length', iif(durationMin = 45, 30, 120) from activities where durationMin
+         union all select activityId, 'tag', tagId from activityTags
+       ) traits on traits.activityId = a.id where not cancelled group by 1, 2, 3`,
+    ],
     [
       'contactId from contactSums',
       'distinct contactId from activityPeople join activities a on a.id = activityId where not cancelled',
@@ -117,6 +139,9 @@ const step = fc.record({
     kind: fc.constantFrom('date', 'sex', 'both'),
     people: fc.subarray(['Ana', 'Ben', 'Cy']),
     tags: fc.subarray(['walk', 'gig']),
+    place: fc.constantFrom('', 'Park', '12'),
+    durationMin: fc.constantFrom(null, 45, 120),
+    cost: fc.constantFrom(null, 0, 0.1, 12.35),
     rating: fc.option(rating),
   }),
 });

@@ -2,38 +2,62 @@ import sql from 'sql-template-tag';
 import type { Sql as Query } from 'sql-template-tag';
 import type { Sql } from '@/platform/database/driver';
 import { columnsOf as tableColumnsOf } from '../tables';
-import { columnsOf, CONTACT_SUMS, DAY_SUMS } from './sums';
-import type { Sums } from './sums';
+import { columnsOf, CONTACT_SUMS, DAY_SUMS, linkJoin, LINKS, RATING_JOIN, TRAIT_SUMS } from './sums';
+import type { Feed, Sums } from './sums';
 
 // What no index can give, since it spans tables. Triggers keep it, so no write can forget to: a row's share is
 // taken out before it changes or goes, and put in after it changes or arrives. `insert or replace` would skip them.
 
-const ALIASES = { activities: 'a', ratings: 'r', activityPeople: 'p', activityTags: 't' } as const;
+const ALIASES = { activities: 'a', ratings: 'r', ...LINKS } as const;
 
 type Source = keyof typeof ALIASES;
+type Change = 'add' | 'remove';
 
-/** Something kept from activities and the tables joined to them. `rows` is the from and where of those that changed. */
+/** Something kept from activities and the tables joined to them. */
 interface Upkeep {
-  joins: Source[];
-  add: (rows: string) => string;
-  remove: (rows: string) => string;
+  sources: Source[];
+  /** For the one row of a source that meets the condition. */
+  change: (change: Change, source: Source, where: string) => string;
+  /** For every row, into an empty table. */
+  fill: string;
 }
 
-function summing({ table, key, counted }: Sums, terms: Record<string, string>, joins: Source[]): Upkeep {
-  const names = Object.keys(terms);
-  const by = (sign: string) => (rows: string) =>
-    `insert into ${table} (${key}, ${names.join()})
-     select ${key}, ${Object.values(terms).map((term) => `${sign}coalesce(${term}, 0)`)} ${rows} and ${counted}
-     on conflict do update set ${names.map((name) => `${name} = ${name} + excluded.${name}`)}`;
-  return { joins, add: by(''), remove: by('-') };
+const join = (table: Source | undefined): string =>
+  table ? `join ${table} ${ALIASES[table]} on ${ALIASES[table]}.activityId = a.id` : '';
+
+function summing({ table, keys, terms }: Sums, { keys: values, link, counted }: Feed): Upkeep {
+  const all = Object.keys(terms);
+  return {
+    sources: ['activities', 'ratings', ...(link ? [link] : [])],
+    change(change, source, where) {
+      const ofRating = source === 'ratings';
+      const names = ofRating ? all.filter((name) => /\br\./.test(terms[name]!)) : all;
+      const signed = names.map((name) => `${change === 'add' ? '' : '-'}coalesce(${terms[name]}, 0)`);
+      // An inner join, which SQLite is free to start from the row that changed.
+      return `insert into ${table} (${keys}, ${names}) select ${values}, ${signed}
+        from activities a ${join(link)} ${ofRating ? join('ratings') : RATING_JOIN} where ${where} and ${counted}
+        on conflict do update set ${names.map((name) => `${name} = ${name} + excluded.${name}`)}`;
+    },
+    fill: `insert into ${table} (${keys}, ${all}) select ${values}, ${all.map((name) => `total(${terms[name]})`)}
+      from activities a ${linkJoin(link)} ${RATING_JOIN} where ${counted} group by ${keys.map((_, at) => at + 1)}`,
+  };
 }
 
-const ordering = (table: string, link: Source, owner: string): Upkeep => ({
-  joins: [link],
-  add: (rows) => `insert into ${table} select ${owner}, a.localStart, a.id ${rows}`,
-  remove: (rows) =>
-    `delete from ${table} where (ownerId, localStart, activityId) in (select ${owner}, a.localStart, a.id ${rows})`,
-});
+/** Kept from activities and these tables. Each statement is given the from and where of the rows that changed. */
+function following(joins: Source[], statements: Record<Change, (rows: string) => string>): Upkeep {
+  const change: Upkeep['change'] = (change, _, where) =>
+    statements[change](`from activities a ${joins.map(join).join(' ')} where ${where}`);
+  return { sources: ['activities', ...joins], change, fill: change('add', 'activities', 'true') };
+}
+
+const takeOut = (table: string, owner: string) => (rows: string) =>
+  `delete from ${table} where (ownerId, localStart, activityId) in (select ${owner}, a.localStart, a.id ${rows})`;
+
+const ordering = (table: string, link: Source, owner: string): Upkeep =>
+  following([link], {
+    add: (rows) => `insert into ${table} select ${owner}, a.localStart, a.id ${rows}`,
+    remove: takeOut(table, owner),
+  });
 
 /** The day of a contact's latest activity `a` that meets the condition. */
 export const latestDayOf = (contactId: Query, where: Query): Query =>
@@ -46,37 +70,24 @@ const findLastDay = (rows: string): string =>
 
 const ANSWERED = 'r.seeAgain is not null and not a.cancelled';
 
-const ANSWERS: Upkeep = {
-  joins: ['activityPeople', 'ratings'],
-  add: (rows) =>
-    `insert into answersByTime select p.contactId, a.localStart, a.id, r.seeAgain ${rows} and ${ANSWERED}`,
-  remove: (rows) => ordering('answersByTime', 'activityPeople', 'p.contactId').remove(rows),
-};
-
 const findLastAnswer = (rows: string): string =>
   `update contactSums set lastAnswer = (select answer from answersByTime
      where ownerId = contactSums.contactId order by localStart desc, activityId desc limit 1)
    where contactId in (select p.contactId ${rows} and ${ANSWERED})`;
 
 const UPKEEP: Upkeep[] = [
-  summing(DAY_SUMS, DAY_SUMS.ofActivity, []),
-  summing(DAY_SUMS, DAY_SUMS.ofRating, ['ratings']),
-  summing(CONTACT_SUMS, CONTACT_SUMS.ofActivity, ['activityPeople']),
-  summing(CONTACT_SUMS, CONTACT_SUMS.ofRating, ['activityPeople', 'ratings']),
+  ...[DAY_SUMS, TRAIT_SUMS, CONTACT_SUMS].flatMap((sums) => sums.feeds.map((feed) => summing(sums, feed))),
   ordering('tagsByTime', 'activityTags', 't.tagId'),
   ordering('peopleByTime', 'activityPeople', 'p.contactId'),
-  ANSWERS,
+  following(['activityPeople', 'ratings'], {
+    add: (rows) =>
+      `insert into answersByTime select p.contactId, a.localStart, a.id, r.seeAgain ${rows} and ${ANSWERED}`,
+    remove: takeOut('answersByTime', 'p.contactId'),
+  }),
   // Last, since they read the orders.
-  { joins: ['activityPeople'], add: findLastDay, remove: findLastDay },
-  { joins: ANSWERS.joins, add: findLastAnswer, remove: findLastAnswer },
+  following(['activityPeople'], { add: findLastDay, remove: findLastDay }),
+  following(['activityPeople', 'ratings'], { add: findLastAnswer, remove: findLastAnswer }),
 ];
-
-function rowsOf({ joins }: Upkeep, where: string): string {
-  const joined = joins.map(
-    (table) => `join ${table} ${ALIASES[table]} on ${ALIASES[table]}.activityId = a.id`,
-  );
-  return `from activities a ${joined.join(' ')} where ${where}`;
-}
 
 const tidy = (statement: string): string => statement.replace(/\s+/g, ' ');
 
@@ -92,8 +103,8 @@ const TRIGGERS = (Object.keys(ALIASES) as Source[]).flatMap((source) =>
     const [change, row] = moment.startsWith('before')
       ? (['remove', 'old'] as const)
       : (['add', 'new'] as const);
-    const body = UPKEEP.filter(({ joins }) => source === 'activities' || joins.includes(source))
-      .map((upkeep) => `${upkeep[change](rowsOf(upkeep, `${ALIASES[source]}.rowid = ${row}.rowid`))};`)
+    const body = UPKEEP.filter(({ sources }) => sources.includes(source))
+      .map((upkeep) => `${upkeep.change(change, source, `${ALIASES[source]}.rowid = ${row}.rowid`)};`)
       .join(' ');
     const event = moment.endsWith('update') ? `${moment} of ${columnsRead(source, body)}` : moment;
     return { name, create: tidy(`create trigger ${name} ${event} on ${source} begin ${body} end`) };
@@ -101,16 +112,17 @@ const TRIGGERS = (Object.keys(ALIASES) as Source[]).flatMap((source) =>
 );
 
 function sumsTable(sums: Sums, ...alsoColumns: string[]): string[] {
-  const { table, key } = sums;
+  const { table, keys } = sums;
   const columns = columnsOf(sums);
+  const isOneKey = keys.length === 1;
   return [
-    `create table ${table} (${key} text primary key,
-       ${[...columns.map((name) => `${name} integer not null default 0`), ...alsoColumns]}) without rowid`,
-    // A row of zeros would still tell of a day or a person that was deleted.
+    `create table ${table} (${isOneKey ? `${keys} text primary key` : keys},
+       ${[...columns.map((name) => `${name} integer not null default 0`), ...alsoColumns]}${isOneKey ? '' : `, primary key (${keys})`}) without rowid`,
+    // A row of zeros would still tell of a day, a place or a person that was deleted.
     ...['insert', 'update'].map(
       (event) => `create trigger ${table}_emptied_by_${event} after ${event} on ${table}
         when ${columns.map((name) => `new.${name} = 0`).join(' and ')}
-        begin delete from ${table} where ${key} = new.${key}; end`,
+        begin delete from ${table} where ${keys.map((key) => `${key} = new.${key}`).join(' and ')}; end`,
     ),
   ];
 }
@@ -121,8 +133,11 @@ const orderTable = (table: string): string =>
   `create table ${table} (ownerId text, localStart text, activityId text,
      primary key (ownerId, localStart, activityId)) without rowid`;
 
+/** No index or record rests on these, so a recount makes them anew, in today's shape. */
+const REMADE = [DAY_SUMS, TRAIT_SUMS];
+
 export const SUMMARIES = [
-  ...sumsTable(DAY_SUMS),
+  ...REMADE.flatMap((sums) => sumsTable(sums)),
   ...sumsTable(CONTACT_SUMS, 'lastDay text'),
   ...ORDER_TABLES.map(orderTable),
   ...TRIGGERS.map(({ create }) => create),
@@ -152,10 +167,9 @@ export async function recounting<T>(writer: Pick<Sql, 'run'>, work: () => Promis
   await run(TRIGGERS.map(({ name }) => `drop trigger ${name}`));
   const result = await work();
   await run([
-    ...[DAY_SUMS.table, CONTACT_SUMS.table, ...ORDER_TABLES, 'answersByTime'].map(
-      (table) => `delete from ${table}`,
-    ),
-    ...UPKEEP.map((upkeep) => upkeep.add(rowsOf(upkeep, 'true'))),
+    ...REMADE.flatMap((sums) => [`drop table if exists ${sums.table}`, ...sumsTable(sums).map(tidy)]),
+    ...[CONTACT_SUMS.table, ...ORDER_TABLES, 'answersByTime'].map((table) => `delete from ${table}`),
+    ...UPKEEP.map(({ fill }) => fill),
     ...TRIGGERS.map(({ create }) => create),
   ]);
   return result;

@@ -1,0 +1,1 @@
+export { SpendingScreen as default } from '@/features/trends/pages/OutlayScreens';

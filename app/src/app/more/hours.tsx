@@ -1,0 +1,1 @@
+export { TimeTogetherScreen as default } from '@/features/trends/pages/OutlayScreens';

@@ -1,0 +1,1 @@
+export { RhythmScreen as default } from '@/features/trends/pages/RhythmScreen';

@@ -1,2 +1,0 @@
-/** On a phone Skia is part of the app. */
-export async function loadSkia(): Promise<void> {}
