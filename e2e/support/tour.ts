@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { PASSPHRASE } from '@test/support/defaults';
 import { activityRow, radio } from './activities';
+import { tourHealth } from './healthTour';
 import { addToJournal, chooseFile, importFile } from './importing';
 import { provePin } from './lock';
 import { textbox } from './people';
@@ -34,7 +35,7 @@ export async function tour(page: Page, look: (screen: string) => Promise<unknown
     await at(`Trends, ${state}`, 'Compatibility');
     await visit('What goes with your best dates', `Best dates, ${state}`, /Nothing stands out|than usual/);
     await visit('A year at a glance', `Year, ${state}`, '2026');
-    await visit('For a clinic visit', `Clinic, ${state}`, /last test/i);
+    await visit('Health', `Health, ${state}`, 'For a clinic visit');
   }
 
   await page.goto('/');
@@ -102,6 +103,7 @@ export async function tour(page: Page, look: (screen: string) => Promise<unknown
   await visit('Edit', 'Contact Editor', 'Nickname');
   await press('Back');
   await trends('full');
+  await tourHealth(page, at);
   await press('Show as table');
   await at('Trends, as tables', 'Show as chart');
 

@@ -1,3 +1,4 @@
+import type { Identified } from '../people';
 import type { ActivityValues, Contact, Day } from '../records';
 import { coverOf, COVERS, isBarrier } from './cover';
 import type { Cover } from './cover';
@@ -9,7 +10,7 @@ export interface Encounter extends Pick<ActivityValues, 'day' | 'protection' | '
   partnerIds: string[];
 }
 
-export type PartnerContact = Pick<Contact, 'id' | 'name' | 'nickname' | 'howMet' | 'phone' | 'email'>;
+export type PartnerContact = Identified & Pick<Contact, 'phone' | 'email'>;
 
 /** Some activities, latest first. */
 export interface Times {

@@ -10,7 +10,7 @@ import { useShowEntries } from './useShowEntries';
 export function PartnerList({ history: { partners, unnamed } }: { history: SexHistory }): ReactNode {
   const showEntries = useShowEntries();
   const rows = [
-    ...partners.map((partner) => ({ ...partner, name: partnerName(partner.contact, partners) })),
+    ...partners.map((partner) => ({ ...partner, name: partnerName(partner.contact) })),
     ...[true, false].map((someoneElse) => ({
       id: String(someoneElse),
       contact: null,

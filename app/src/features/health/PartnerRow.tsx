@@ -9,21 +9,13 @@ import { Row } from '@/ui/Row';
 import { makeStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { Avatar } from '@/parts/person/Avatar';
+import { distinctName } from '@/parts/person/distinction';
 import { useDiscreet } from '@/toolkit/useJournal';
 
 const AVATAR = 36;
 
-/** With what tells them from another of the same name. */
-export function partnerName(
-  contact: PartnerContact | null,
-  everyone: { contact: PartnerContact | null }[],
-): string {
-  if (!contact) return t`A deleted contact`;
-  const { id, name, nickname, howMet } = contact;
-  const isShared = everyone.some((other) => other.contact?.name === name && other.contact.id !== id);
-  const distinction = nickname || (isShared && howMet);
-  return distinction ? `${name} (${distinction})` : name;
-}
+export const partnerName = (contact: PartnerContact | null): string =>
+  contact ? distinctName(contact) : t`A deleted contact`;
 
 export const unnamedName = (someoneElse: boolean): string =>
   someoneElse ? t`Someone else` : t`Nobody recorded`;

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import { BLANK_CONTACT } from '@/domain/records';
 import { shiftDay } from '@/domain/time';
 import { mergePeople } from '@test/support/contacts';
 import { activitiesOf, addActivity, emptyJournal, NOW } from '@test/support/journal';
 import { readTimeline } from '../activities/timeline';
 import { deleteActivity } from '../activities/write';
-import { deleteContact } from '../contacts/write';
+import { deleteContact, saveContact } from '../contacts/write';
 import { readHealth, readSexHistory, readWhoToTell } from './history';
 import { saveTest } from './write';
 
@@ -26,6 +27,16 @@ test('a test today empties no look-back, and who to tell runs from before a test
   expect(namesIn(await readWhoToTell(journal, '2026-08-01', 3, NOW))).toEqual(['Cat', 'Ben', 'Ana']);
   expect(namesIn(await readWhoToTell(journal, '2026-11-18', 'lastTest', NOW))).toEqual(['Cat', 'Ben']);
   expect(await readWhoToTell(journal, 'gone', 3, NOW)).toBeNull();
+});
+
+test('two partners of one name come with what tells them apart', async () => {
+  const journal = await emptyJournal();
+  for (const [id, howMet] of Object.entries({ one: 'Hinge', two: 'At work' }))
+    await saveContact(journal, { ...BLANK_CONTACT, id, name: 'Alex', howMet, photoIds: [] }, NOW);
+  await sex(journal, '2026-11-01', ['one']);
+  await sex(journal, '2026-11-02', ['two']);
+  const { partners } = await readSexHistory(journal, '2026-08-01', NOW);
+  expect(partners.map(({ contact }) => contact.distinction.value)).toEqual(['At work', 'Hinge']);
 });
 
 test.each([

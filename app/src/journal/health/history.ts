@@ -5,6 +5,7 @@ import { periodOf } from '@/domain/clinic/lookBack';
 import type { LookBack, Period } from '@/domain/clinic/lookBack';
 import type { Day, Test } from '@/domain/records';
 import { dayOf } from '@/domain/time';
+import { DISTINCTION, withDistinction } from '../contacts/distinction';
 import { among } from '../sqlParts';
 import type { Reader } from '../store/access';
 import { counted } from '../trends/scope';
@@ -51,11 +52,11 @@ export async function readSexHistory(reader: Reader, from: Day, now: number): Pr
   const ids = [...new Set(encounters.flatMap(({ partnerIds }) => partnerIds))];
   const [contacts, earlierIds] = await Promise.all([
     reader.query<PartnerContact>(
-      sql`select id, name, nickname, howMet, phone, email from contacts where id in ${among(ids)}`,
+      sql`select id, name, nickname, howMet, phone, email, ${DISTINCTION} from contacts c where id in ${among(ids)}`,
     ),
     readEarlierIds(reader, ids, from, now),
   ]);
-  return historyOf(encounters, contacts, earlierIds);
+  return historyOf(encounters, contacts.map(withDistinction), earlierIds);
 }
 
 export interface Health {

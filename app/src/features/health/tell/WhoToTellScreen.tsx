@@ -29,7 +29,7 @@ const everyoneIn = ({ partners, unnamed }: WhoToTell['history']): ToTell[] => [
   ...partners.map(({ id, contact, times }) => ({
     id,
     contact,
-    name: partnerName(contact, partners),
+    name: partnerName(contact),
     when: describeTimes(times),
     activityIds: times.ids,
   })),
