@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LANGUAGES } from '@/domain/languages';
 import { LOOK_BACK, USUAL_LOOK_BACK } from '@/domain/clinic/lookBack';
 import { TEST_INTERVALS } from '@/domain/clinic/tests';
 import { PEOPLE_ORDERS } from '@/domain/people';
@@ -29,6 +30,8 @@ const PREFERENCES = {
   weekStartsOn: travelling(v.nullable(v.picklist([0, 1, 2, 3, 4, 5, 6])), null),
   /** Of every amount. Null follows the device's region, until the first is entered. */
   currency: travelling(v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))), null),
+  /** Null follows the device. */
+  language: travelling(v.nullable(v.picklist(LANGUAGES)), null),
   appearance: travelling(v.picklist(['system', 'light', 'dark']), 'system'),
   foldedCharts: travelling(v.array(v.picklist(CHARTS)), []),
   /** In the compatibility ranking. */

@@ -13,6 +13,7 @@ import { useJournal, usePreferences } from '@/toolkit/useJournal';
 import { useIsExample } from '@/toolkit/useLock';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
+import { Reworded } from '@/toolkit/InLanguage';
 
 // A browser's Back to a page from before the unlock mounts this layout again, and so does recovering from an error.
 const resumed = new WeakSet<Journal>();
@@ -59,6 +60,7 @@ function Resume(): ReactNode {
 function Screens(): ReactNode {
   return (
     <Stack
+      screenLayout={({ children }) => <Reworded>{children}</Reworded>}
       screenOptions={{
         headerShown: false,
         // From iOS 26 a drag across a chart would else go back, as one from the edge does.

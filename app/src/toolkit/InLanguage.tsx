@@ -20,7 +20,7 @@ interface Props {
 export function InLanguage({ choice, children }: Props): ReactNode {
   const { locale, languages } = useSyncExternalStore(watchRegion, region);
   const language = choice ?? languageAmong(languages);
-  const [isSet, setIsSet] = useState(false);
+  const [isSet, setIsSet] = useState(i18n.locale === language);
 
   useEffect(() => {
     let isWanted = true;
@@ -41,7 +41,10 @@ export function InLanguage({ choice, children }: Props): ReactNode {
 
 const watchLanguage = (listener: () => void): (() => void) => i18n.on('change', listener);
 
+/** The caller is drawn again when it changes. */
+export const useLanguage = (): string => useSyncExternalStore(watchLanguage, () => i18n.locale);
+
 /** Draws its children afresh when the language changes, since a message is looked up as it is drawn. */
 export function Reworded({ children }: { children: ReactNode }): ReactNode {
-  return <Fragment key={useSyncExternalStore(watchLanguage, () => i18n.locale)}>{children}</Fragment>;
+  return <Fragment key={useLanguage()}>{children}</Fragment>;
 }

@@ -10,6 +10,7 @@ import type { Option } from '@/ui/Segmented';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal, usePreferences, useWeekStart } from '@/toolkit/useJournal';
 import { CurrencySetting } from './CurrencySetting';
+import { LanguageSetting } from './LanguageSetting';
 
 const appearances = (): Option<Preferences['appearance']>[] => [
   { value: 'system', label: t({ message: 'System', context: 'appearance' }) },
@@ -45,6 +46,7 @@ export function DisplaySettings(): ReactNode {
           onChange={(value) => attempt(() => setPreference(journal, 'weekStartsOn', value, Date.now()))}
         />
       </Field>
+      <LanguageSetting />
       <CurrencySetting />
     </Group>
   );

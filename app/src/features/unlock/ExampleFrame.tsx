@@ -8,10 +8,12 @@ import { HeaderButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { COLUMN, space } from '@/ui/tokens';
+import { useLanguage } from '@/toolkit/InLanguage';
 
 /** Marks every screen of the example journal, and holds the way out. */
 export function ExampleFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  useLanguage();
   const { lockNow } = useLock();
   const insets = useSafeAreaInsets();
   const beneathBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { Journal } from '@/journal/journal';
@@ -16,6 +16,7 @@ import { PassphraseScreen } from './PassphraseScreen';
 import { StrandedScreen } from './StrandedScreen';
 import { usePresence } from './usePresence';
 import { useStageToShow } from './useStageToShow';
+import { InLanguage, Reworded } from '@/toolkit/InLanguage';
 
 interface Props {
   /** At each touch or key. */
@@ -33,11 +34,17 @@ const SCREENS: Record<Exclude<Stage<Journal>['name'], 'open'>, ComponentType> = 
   passphrase: PassphraseScreen,
 };
 
+const never = (): (() => void) => () => undefined;
+
 /** Shows the open journal, or the screen that stands in front of it. */
 export function LockGate({ onUse, children }: Props): ReactNode {
   const lock = useLock();
   const name = useStageToShow();
   const journal = useLockState(openJournalOf);
+  const language = useSyncExternalStore(
+    journal?.subscribe ?? never,
+    () => journal?.preferences().language ?? null,
+  );
   const active = usePresence();
   const Screen = name !== 'open' && SCREENS[name];
   const noteUse = useCallback(() => {
@@ -46,13 +53,19 @@ export function LockGate({ onUse, children }: Props): ReactNode {
   }, [lock, onUse]);
   useEffect(() => (journal ? undefined : keepAddressAtHome()), [journal]);
 
-  // These screens follow the system's theme: a journal's own choice would tell which was last open.
+  // These screens follow the system's theme and language: a journal's own choice would tell which was last open.
   return (
     <UseDetector onUse={noteUse}>
       <UiProvider>
         <ErrorBoundary key={name} FallbackComponent={CrashScreen}>
-          {journal && children(journal)}
-          {Screen && <Screen />}
+          <InLanguage choice={language}>
+            {journal && children(journal)}
+            {Screen && (
+              <Reworded>
+                <Screen />
+              </Reworded>
+            )}
+          </InLanguage>
         </ErrorBoundary>
         {!active && <Cover />}
       </UiProvider>
