@@ -75,7 +75,7 @@ test('Acceptance 9: Call and text buttons; then a namesake is entered and merged
     await textbox(page, 'The other entry').fill('sa');
     await expectAccessible(page);
     await personRow(page, 'Sam').click();
-    await expect(heading(page, 'Merge Sam (+44 (0)20 7946-0000) into sam (Climber)?')).toBeVisible();
+    await expect(page.getByText('Merge Sam (+44 (0)20 7946-0000) into sam (Climber)?')).toBeVisible();
     await button(page, 'Merge').click();
     await expect(page.getByRole('alert')).toHaveText('Choose a status.');
     await page.getByRole('dialog').getByRole('radio', { name: 'Ended' }).click();

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { ListedPerson, Together } from '@/domain/people';
 import type { Day } from '@/domain/records';
 import { Avatar } from '@/parts/person/Avatar';
-import { distinction } from '@/parts/person/distinction';
+import { asideOf } from '@/parts/person/distinction';
 import { FlagMark } from '@/parts/person/flags';
 import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
@@ -71,17 +71,20 @@ interface Props {
 }
 
 export const PersonRow = memo(function PersonRow({ person, today, discreet, onPress }: Props): ReactNode {
-  const { name, nickname, status, averageRating, nextDay } = person;
-  const aside = distinction(person) ?? nickname;
+  const { name, status, averageRating, nextDay } = person;
+  const aside = asideOf(person);
   const history = historyOf(person, today);
   return (
     <Touchable onPress={() => onPress(person)} style={styles.row}>
       <Avatar person={person} size={48} photo={!discreet} />
       <Box style={styles.texts}>
-        <Text variant="headline" numberOfLines={2}>
-          {aside ? <Text variant="headline">{name}</Text> : name}
-          {aside ? <Text variant="detail" color="muted">{` · ${aside}`}</Text> : null}
-        </Text>
+        <Box style={styles.top}>
+          <Text variant="headline" style={styles.name}>
+            {aside ? <Text variant="headline">{name}</Text> : name}
+            {aside ? <Text variant="detail" color="muted">{` · ${aside}`}</Text> : null}
+          </Text>
+          {averageRating ? <AverageRating value={averageRating} /> : null}
+        </Box>
         {nextDay ? (
           <Text variant="detail" color="accent" strong>
             {planOf(nextDay, today)}
@@ -92,7 +95,6 @@ export const PersonRow = memo(function PersonRow({ person, today, discreet, onPr
           {status === 'active' ? history : `${statusName(status)} · ${history}`}
         </Text>
       </Box>
-      {averageRating ? <AverageRating value={averageRating} /> : null}
     </Touchable>
   );
 });
@@ -100,6 +102,8 @@ export const PersonRow = memo(function PersonRow({ person, today, discreet, onPr
 const styles = StyleSheet.create({
   row: ROW,
   texts: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  name: { maxWidth: '100%' },
   flagged: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   cue: { flexShrink: 1 },
   rating: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -11,7 +11,7 @@ import { fold } from '@/domain/text';
 import type { FoundPerson } from '@/journal/search';
 import { ActivityRow } from '@/parts/activity/ActivityRow';
 import { Avatar } from '@/parts/person/Avatar';
-import { distinction } from '@/parts/person/distinction';
+import { asideOf } from '@/parts/person/distinction';
 import { routes } from '@/toolkit/routes';
 import { useDiscreet } from '@/toolkit/useJournal';
 import { formatDay } from '@/ui/dates';
@@ -62,7 +62,7 @@ export const PersonResult = memo(function PersonResult({
   number = '',
 }: Pick<Sought, 'terms' | 'number'> & { person: FoundPerson }): ReactNode {
   const { id, name, nickname, howMet, phone, email, notes, quickNotes } = person;
-  const aside = distinction(person) ?? nickname;
+  const aside = asideOf(person);
   const unshown = beyond(`${name} ${aside}`, terms);
   const inPhone = highlightDigits(phone, [number, ...unshown]);
   const texts = [nickname, howMet, notes, ...quickNotes, inPhone ? '' : phone, email];

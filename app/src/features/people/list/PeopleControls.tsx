@@ -63,7 +63,7 @@ export const PeopleControls = memo(function PeopleControls({
           <Chip label={t`Tidy up`} detail={formatNumber(quiet)} onPress={() => setTidying(true)} />
         )}
       </Chips>
-      {tidying && <TidySheet onClose={() => setTidying(false)} />}
+      {tidying && <TidySheet count={quiet} onClose={() => setTidying(false)} />}
     </Box>
   );
 });

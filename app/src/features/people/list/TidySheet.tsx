@@ -22,6 +22,9 @@ import { space } from '@/ui/tokens';
 import { useFirstFew } from '@/ui/useFirstFew';
 import { historyOf } from '../PersonRow';
 
+/** So many fit in a sheet of their own height. */
+const FEW = 5;
+
 type Tidied = 'paused' | 'ended';
 
 interface ChecklistProps {
@@ -73,7 +76,7 @@ const doneWords = (status: Tidied, count: number): string =>
     : plural(count, { one: '# person marked paused', other: '# people marked paused' });
 
 /** Ends or pauses several of those who have not been seen for three months. */
-export function TidySheet({ onClose }: { onClose: () => void }): ReactNode {
+export function TidySheet({ count, onClose }: { count: number; onClose: () => void }): ReactNode {
   const journal = useJournal();
   const undoable = useUndoable();
   const query = useJournalQuery(listQuiet, []);
@@ -97,7 +100,7 @@ export function TidySheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet
       title={t`Tidy up`}
-      tall
+      tall={count > FEW}
       onClose={onClose}
       footer={
         <Box style={styles.actions}>

@@ -71,10 +71,10 @@ function NoteEditor({ route, note, name, isNew }: Start & { route: EditorRoute }
   return (
     <EditorPage
       editor={editor}
-      title={t`Note on ${name}`}
+      title={isNew ? t`New note` : t`Edit note`}
       actions={!isNew && <IconButton label={t`Delete`} icon={Trash} onPress={remove} />}
     >
-      <Group padded>
+      <Group title={name} padded>
         <DraftText
           editor={editor}
           name="text"

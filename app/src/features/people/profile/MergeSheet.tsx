@@ -91,7 +91,8 @@ function Question({ kept, other, onClose }: Props & { other: ListedPerson }): Re
   }
 
   return (
-    <Sheet title={t`Merge ${otherName} into ${keptName}?`} onClose={onClose}>
+    <Sheet title={t`Merge two contacts`} onClose={onClose}>
+      <Text strong>{t`Merge ${otherName} into ${keptName}?`}</Text>
       <Text color="muted">
         {t`They become one contact, with the activities, photos and notes of both. Where a detail differs, this profile’s stays and the other goes into the notes.`}
       </Text>
