@@ -21,6 +21,15 @@ export const ROW = {
   borderRadius: radius.md,
 } as const;
 
+/** A row's first line: its title, and a mark at the far end that moves under it when there is no room. */
+export const TITLE_LINE = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: space.sm,
+} as const;
+
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.18)';
 
 const type = (size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({

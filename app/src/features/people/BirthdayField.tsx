@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { partsOf } from '@/domain/birthdayParts';
 import type { BirthdayParts } from '@/domain/birthdayParts';
@@ -33,6 +33,14 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
   const wrong = Boolean(problem);
   const chosenMonth = value.month && monthName(value.month);
 
+  const digits = (part: 'day' | 'year'): Partial<ComponentProps<typeof Input>> => ({
+    inputMode: 'numeric',
+    wrong,
+    value: value[part],
+    onChangeText: (text) => onChange({ ...value, [part]: text }),
+    style: styles.part,
+  });
+
   function choose(changes: Partial<BirthdayParts>): void {
     setChoosing(false);
     onChange({ ...value, ...changes });
@@ -41,16 +49,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
   return (
     <Field label={t`Birthday`} problem={problem} hint={t`The year is optional.`}>
       <View style={styles.row}>
-        <Input
-          label={t`Day of birth`}
-          placeholder={t`Day`}
-          inputMode="numeric"
-          maxLength={2}
-          wrong={wrong}
-          value={value.day}
-          onChangeText={(day) => onChange({ ...value, day })}
-          style={styles.part}
-        />
+        <Input label={t`Day of birth`} placeholder={t`Day`} maxLength={2} {...digits('day')} />
         <Touchable
           aria-label={chosenMonth ? t`Month of birth: ${chosenMonth}` : t`Month of birth`}
           onPress={() => setChoosing(true)}
@@ -59,16 +58,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
           <Text color={value.month ? 'text' : 'muted'}>{chosenMonth || t`Month`}</Text>
           <Icon shape={ChevronDown} size={16} color="muted" />
         </Touchable>
-        <Input
-          label={t`Year of birth`}
-          placeholder={t`Year`}
-          inputMode="numeric"
-          maxLength={4}
-          wrong={wrong}
-          value={value.year}
-          onChangeText={(year) => onChange({ ...value, year })}
-          style={styles.part}
-        />
+        <Input label={t`Year of birth`} placeholder={t`Year`} maxLength={4} {...digits('year')} />
       </View>
       {choosing && (
         <Sheet title={t`Month`} onClose={() => setChoosing(false)}>

@@ -11,7 +11,7 @@ import { FlagMark } from '@/parts/person/flags';
 import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { ROW, space } from '@/ui/tokens';
+import { ROW, space, TITLE_LINE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { daysAgo } from '@/wording/ago';
 import { formatNumber } from '@/wording/numbers';
@@ -102,7 +102,7 @@ export const PersonRow = memo(function PersonRow({ person, today, discreet, onPr
 const styles = StyleSheet.create({
   row: ROW,
   texts: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  top: TITLE_LINE,
   name: { maxWidth: '100%' },
   flagged: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   cue: { flexShrink: 1 },

@@ -12,7 +12,7 @@ import { Box } from '@/ui/elements';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { radius, ROW, space } from '@/ui/tokens';
+import { radius, ROW, space, TITLE_LINE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { whoOf } from '@/wording/activities';
 import { Portrait } from './Portrait';
@@ -111,13 +111,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, excerpt, mark }
 const useStyles = makeStyles((colors) => ({
   row: { ...ROW, alignItems: 'flex-start' },
   texts: { flex: 1, gap: 2 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  top: TITLE_LINE,
   line: { flexDirection: 'row', flexWrap: 'wrap' },
   names: { maxWidth: '100%' },
   // It takes what the day leaves, or a line of its own when that is too little.

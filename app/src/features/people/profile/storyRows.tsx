@@ -19,7 +19,7 @@ import { Icon } from '@/ui/Icon';
 import type { IconShape } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { radius, ROW, space } from '@/ui/tokens';
+import { radius, ROW, TITLE_LINE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { whoOf } from '@/wording/activities';
 
@@ -113,13 +113,7 @@ export const NoteRow = memo(function NoteRow({
 const useStyles = makeStyles((colors) => ({
   row: { ...ROW, alignItems: 'flex-start' },
   texts: { flex: 1, gap: 2, alignSelf: 'center' },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  top: TITLE_LINE,
   when: { maxWidth: '100%' },
   badge: {
     width: BADGE,
