@@ -70,7 +70,8 @@ test('search from People groups its results, reads further pages, and follows a 
 });
 
 test('tags are renamed, recoloured, merged, deleted and brought back', async ({ page }) => {
-  const content = 'date,tags\n2026-11-01,Été | walk\n2026-11-02,summer | Été\n2026-11-03,summer';
+  const content =
+    'date,type,tags\n2026-11-01,date,Été | walk\n2026-11-02,date,summer | Été\n2026-11-03,date,summer';
   await importFile(page, { name: 'tags.csv', content });
   await button(page, 'Settings').click();
   await button(page, 'Tags').click();
