@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Sql } from 'sql-template-tag';
+import { link } from '../links';
+import { readMergedContacts } from '../merge/absorbed';
 import { among } from '../sqlParts';
 import type { Writer } from '../store/access';
 
@@ -24,3 +26,19 @@ export const removeDeletedPerson = (
   writer.execute(
     sql`update activities set deletedPeople = ${othersThan(contactId)} where id in ${among(activityIds)}`,
   );
+
+/** Gives their activities back to the deleted people who are contacts again, as after importing an export. */
+export async function relinkDeletedPeople(writer: Writer): Promise<void> {
+  const deleted = await writer.query<{ id: string; isBack: number; activityIds: string }>(
+    sql`select value id, value in (select id from contacts) isBack, json_group_array(a.id) activityIds
+        from activities a, json_each(deletedPeople) where deletedPeople <> '[]' group by value`,
+  );
+  if (deleted.length === 0) return;
+  const merged = await readMergedContacts(writer);
+  for (const { id, isBack, activityIds } of deleted) {
+    const contactId = isBack ? id : merged.byId.get(id);
+    if (!contactId) continue;
+    await removeDeletedPerson(writer, id, JSON.parse(activityIds));
+    await link(writer, 'activityPeople', contactId, JSON.parse(activityIds));
+  }
+}

@@ -1,5 +1,6 @@
 import type { Identity, OnProgress } from '@/domain/imported';
 import type { Photo } from '@/domain/photos';
+import { relinkDeletedPeople } from '../contacts/deletedPeople';
 import type { Journal } from '../journal';
 import { noteColumns, testColumns } from '../rows';
 import { inBulk } from '../summaries/triggers';
@@ -78,6 +79,7 @@ export function addImport(
       'tests',
       tests.map((test) => ({ identity: test.identity, columns: testColumns(test, now) })),
     );
+    await relinkDeletedPeople(writer);
     await writer.create('imports', [{ id: importId, createdAt: now, filled: '[]' }]);
   });
 }

@@ -34,12 +34,9 @@ export async function noteAbsorbed(
 
 /**
  * Records that were merged, on either side and through any number of steps, are one. For each such id, this gives the
- * id that stays: the first of `present` that was never merged away, or else the first of them.
+ * id that stays: the first of `present` that was never merged away, or else the one edited last.
  */
-export function keptIdsOf(
-  present: readonly { id: string }[],
-  merges: readonly Absorbed[],
-): Map<string, string> {
+export function keptIdsOf(present: readonly Merged[], merges: readonly Absorbed[]): Map<string, string> {
   const groups = new Map<string, Set<string>>();
   for (const { id, intoId } of merges) {
     const group = groups.get(intoId) ?? new Set([intoId]);
@@ -48,8 +45,10 @@ export function keptIdsOf(
   }
   const mergedAway = new Set(merges.map(({ id }) => id));
   const keptIds = new Map<string, string>();
-  for (const { id } of [...present.filter((row) => !mergedAway.has(row.id)), ...present]) {
-    if (!keptIds.has(id)) groups.get(id)?.forEach((each) => keptIds.set(each, id));
+  const grouped = present.filter(({ id }) => groups.has(id));
+  const byLastEdit = [...grouped].sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1));
+  for (const { id } of [...grouped.filter((row) => !mergedAway.has(row.id)), ...byLastEdit]) {
+    if (!keptIds.has(id)) groups.get(id)!.forEach((each) => keptIds.set(each, id));
   }
   return keptIds;
 }
@@ -62,7 +61,7 @@ export async function readMergedContacts(
   reader: Reader,
 ): Promise<Record<'byId' | 'byFingerprint', Map<string, string>>> {
   const merges = await readAbsorbed(reader);
-  const contacts = await reader.all<{ id: string }>('select id from contacts');
+  const contacts = await reader.all<Merged>('select id, updatedAt from contacts');
   const byId = keptIdsOf(contacts, merges);
   for (const { id } of contacts) byId.delete(id);
   const byFingerprint = new Map<string, string>();

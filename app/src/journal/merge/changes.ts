@@ -1,4 +1,5 @@
 import type { ImportMarks, Stamps } from '../tables';
+import type { Absorbed } from './absorbed';
 import { valueFieldsOf } from './contents';
 import type { RecordTable } from './contents';
 import { byId } from './grouping';
@@ -29,6 +30,8 @@ export interface Union<Row> {
   rows: Map<string, Row>;
   /** What an id of either side has become. One that neither side has stays as it is. */
   idOf: (id: string) => string;
+  /** Those of either side that became one with another. */
+  merges: Absorbed[];
 }
 
 export type Versioned = { id: string } & Stamps & Pick<ImportMarks, 'importId'>;

@@ -16,11 +16,6 @@ type ContactRow = Rows['contacts'];
 
 export type LineFor = MergeChoices['lineFor'];
 
-export interface ContactUnion extends Union<ContactRow> {
-  /** Those of either side who became one with another. */
-  merges: Absorbed[];
-}
-
 function combined(kept: ContactRow, other: ContactRow, lineFor: LineFor): ContactRow {
   // The default status may be no more than what an import assumed.
   const { status } = other.updatedAt > kept.updatedAt && other.status !== BLANK_CONTACT.status ? other : kept;
@@ -39,7 +34,7 @@ export function uniteContacts(
   theirs: Contents,
   sameActivities: Map<string, string>,
   lineFor: LineFor,
-): ContactUnion {
+): Union<ContactRow> {
   const everyone = [...ours.contacts, ...theirs.contacts];
   const made = [...ours.absorbed, ...theirs.absorbed];
   const copies = findCopiedContacts(ours, theirs, keptIdsOf(everyone, made), sameActivities);

@@ -1,10 +1,9 @@
 import { changesTo, isFromCard } from './changes';
-import type { Changes } from './changes';
-import type { ContactUnion } from './contacts';
+import type { Changes, Union } from './changes';
 import type { Contents, PhotoEntry } from './contents';
 import { byId, groupBy } from './grouping';
 
-const albumsOf = (photos: PhotoEntry[], { idOf }: ContactUnion): Map<string, PhotoEntry[]> => {
+const albumsOf = (photos: PhotoEntry[], { idOf }: Union<{ id: string }>): Map<string, PhotoEntry[]> => {
   // A contact's own come before those of anyone merged into them.
   const isMoved = ({ contactId }: PhotoEntry): number => Number(idOf(contactId) !== contactId);
   const inOrder = [...photos].sort((a, b) => isMoved(a) - isMoved(b) || a.sortOrder - b.sortOrder);
@@ -41,11 +40,15 @@ function withoutCopies(
  * Both sides' photos stay, even past the number that an editor allows, but for the copy that a card held. The side
  * that edited the contact later gives the order.
  */
-export function mergePhotos(ours: Contents, theirs: Contents, contacts: ContactUnion): Changes<PhotoEntry> {
+export function mergePhotos(
+  ours: Contents,
+  theirs: Contents,
+  contacts: Union<{ id: string }>,
+): Changes<PhotoEntry> {
   const [albumsHere, albumsThere] = [albumsOf(ours.photos, contacts), albumsOf(theirs.photos, contacts)];
   const [importedHere, importedThere] = [importedPhotosOf(ours, theirs), importedPhotosOf(theirs, ours)];
   const [here, there] = [byId(ours.photos), byId(theirs.photos)];
-  const backedUp = new Set(theirs.contacts);
+  const backedUp = new Set<object>(theirs.contacts);
 
   const merged = [...contacts.rows.values()].flatMap((contact) => {
     const [own, album] = [albumsHere.get(contact.id) ?? [], albumsThere.get(contact.id) ?? []];

@@ -43,7 +43,7 @@ export function planMerge(ours: Contents, theirs: Contents, lineFor: LineFor): P
     activityTags: mergeLinks('activityTags', sides, tags, activities),
     photos: mergePhotos(ours, theirs, contacts),
     preferences: theirs.preferences.filter(({ name, updatedAt }) => updatedAt > (setAt.get(name) ?? -1)),
-    absorbed: newMerges(ours.absorbed, [...theirs.absorbed, ...contacts.merges]),
+    absorbed: newMerges(ours.absorbed, [...theirs.absorbed, ...contacts.merges, ...tags.merges]),
     idOf,
   };
 }

@@ -9,7 +9,7 @@ import { deleteContact, saveContact } from '../contacts/write';
 import { saveTest, setTold } from '../health/write';
 import { saveNote } from '../notes/write';
 import { photoIdsOf, storePhoto } from '../photos';
-import { mergeTags } from '../tags';
+import { mergeTags, saveTag } from '../tags';
 import { readMergedContacts } from './absorbed';
 import { changesNothing } from './summary';
 
@@ -115,6 +115,21 @@ describe.each([
     });
     expect((await dumpOf(journal)).contacts).toMatchObject([{ phone: '0123456' }]);
     expect(await peopleOn(journal)).toEqual(await peopleOn(journal, 'b'));
+  });
+
+  test('a tag that both sides made is one from then on, through a rename or a merge', async () => {
+    const [one, other] = order(await twoDevices());
+    await addActivity(one, { id: 'c', tags: ['gig'], now: T1 });
+    await addActivity(other, { id: 'd', tags: ['gig'], now: T1 });
+    await merge(one, other);
+    const [gig] = await other.select('tags', { nameKey: 'gig' });
+    await saveTag(other, { ...gig, name: 'concert' }, T2);
+    await merge(one, other);
+    expect(await column(one, 'select name from tags order by 1')).toEqual(['concert', 'drinks', 'pub']);
+    const [concert, drinks] = await column(one, 'select id from tags order by name');
+    await mergeTags(one, drinks, concert);
+    await merge(other, one);
+    expect(await column(other, 'select name from tags order by 1')).toEqual(['drinks', 'pub']);
   });
 
   test('a test takes its later results, and the ticks of both sides', async () => {
