@@ -1,6 +1,8 @@
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
+import { createServer } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { test as base } from './test';
 
@@ -11,6 +13,14 @@ interface Installed {
   /** Starts the command, and gives its first line. */
   start(): Promise<string>;
   stop(): Promise<void>;
+}
+
+async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
 }
 
 /** Tests of the package as a user gets it, each with a copy and a server of its own. */
@@ -25,11 +35,7 @@ export const test = base.extend<{ installed: Installed }, { packedFiles: string[
     { scope: 'worker' },
   ],
 
-  baseURL: async ({}, provide, { project, parallelIndex }) => {
-    const url = new URL(project.use.baseURL!);
-    url.port = String(Number(url.port) + 1 + parallelIndex);
-    await provide(url.origin);
-  },
+  baseURL: async ({}, provide) => provide(`http://127.0.0.1:${await freePort()}`),
 
   installed: async ({ packedFiles, baseURL }, provide, testInfo) => {
     const folder = testInfo.outputPath('package');

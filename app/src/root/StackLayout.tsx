@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWaitingBackup } from '@/features/backup/chosenBackup';
@@ -36,18 +36,22 @@ function WaitingBackup(): ReactNode {
 function Resume(): ReactNode {
   const journal = useJournal();
   const isExample = useIsExample();
+  const navigation = useNavigationContainerRef();
   const [isHome, setIsHome] = useState(false);
   useEffect(() => {
     if (resumed.has(journal)) return;
     // Work that ended after the last lock may have left a step in the router's queue, meant for another journal.
-    // This step of its own also gives the browser's first history entry a whole state, which Back can return to.
     router.dismissTo(routes.home);
-    const timer = setTimeout(() => {
-      resumed.add(journal);
-      setIsHome(true);
+    let timer = setTimeout(() => {
+      // A browser's first history entry has no route keys until the state is set. Back to it would mount all anew.
+      navigation.resetRoot(navigation.getRootState());
+      timer = setTimeout(() => {
+        resumed.add(journal);
+        setIsHome(true);
+      });
     });
     return () => clearTimeout(timer);
-  }, [journal]);
+  }, [journal, navigation]);
   if (!isHome || isExample) return null;
   return (
     <>

@@ -41,7 +41,7 @@ export function LockSettings(): ReactNode {
 
   return (
     <>
-      <Group title={t({ message: t`Lock`, context: 'heading of the PIN settings' })}>
+      <Group title={t({ message: 'Lock', context: 'heading of the PIN settings' })}>
         <Row title={t`Change PIN`} icon={Ellipsis} onPress={actions.changePin} />
         {SECRET_LIES_BESIDE_JOURNAL && (
           <Row

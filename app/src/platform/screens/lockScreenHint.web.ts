@@ -3,9 +3,9 @@ import type { LockScreenHint } from './lockScreenHint';
 const NAME = 'locked';
 
 /** A browser that blocks storage throws at any use of it, and the lock then says so. */
-function inStorage<T>(use: (storage: Storage) => T): T | undefined {
+function inStorage<T>(act: (storage: Storage) => T): T | undefined {
   try {
-    return use(localStorage);
+    return act(localStorage);
   } catch {
     return undefined;
   }
