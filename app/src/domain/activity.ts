@@ -3,8 +3,6 @@ import { dayAtWall, timeAtWall, wallOf } from './time';
 
 export type ActivityState = 'planned' | 'unrated' | 'rated' | 'cancelled';
 
-export const KIND_NAMES: Record<Kind, string> = { date: 'Date', sex: 'Sex', both: 'Date with sex' };
-
 /** The fields with a place of their own on screen. */
 type Placed =
   | keyof Start

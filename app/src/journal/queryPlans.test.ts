@@ -67,6 +67,7 @@ test('a page comes from an index in order, and is never sorted out of all that m
 test.each([
   ['People: by last seen', 'contacts_by_last_day'],
   ['People: by rating', 'contacts_by_rating'],
+  ['List: of just me', 'solo_by_local_start'],
   ['People: who is next', 'contacts_by_answer'],
 ])('%s takes its first few from %s', async (name, index) => {
   const journal = await journalOf(100, 10);

@@ -75,9 +75,13 @@ const IMPORT_CHANGES = `
     )
     .join('')}`;
 
+// SQLite uses it only for a query that says `solo` with no comparison, as activities/filter.ts does.
+const SOLO_ORDER = `
+  create index solo_by_local_start on activities (localStart) where solo;`;
+
 /** What each version of the journal's format brought beside its declared tables and fields. A new journal runs it all. */
 export const SQL_BY_VERSION: Record<number, string> = {
   1: PLAIN_TABLES + INDEXES,
   2: PEOPLE_ORDERS,
-  3: NOTES_AND_TESTS + WHO_IS_NEXT + FIRST_TEST + MERGED_CARDS + LAST_CHANGES + IMPORT_CHANGES,
+  3: NOTES_AND_TESTS + WHO_IS_NEXT + FIRST_TEST + MERGED_CARDS + LAST_CHANGES + IMPORT_CHANGES + SOLO_ORDER,
 };

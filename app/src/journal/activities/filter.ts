@@ -59,7 +59,7 @@ export function conditionsOf(filter: ActivityFilter): Sql[] {
   return [
     contactId &&
       sql`exists (select 1 from activityPeople where activityId = a.id and contactId = ${contactId})`,
-    solo !== undefined && sql`a.solo = ${Number(solo)}`,
+    solo !== undefined && (solo ? sql`a.solo` : sql`not a.solo`),
     ...[tagId, filter.alsoTagId].map(
       (id) => id && sql`exists (select 1 from activityTags where activityId = a.id and tagId = ${id})`,
     ),

@@ -21,10 +21,12 @@ export function LeaveGuard({ editor }: { editor: Guarded }): null {
   const mayDiscard = useMayDiscard(editor);
 
   usePreventRemove(useStore(editor.form.store, editor.isUnsaved), async ({ data }) => {
-    if (await mayDiscard()) editor.leave(() => navigation.dispatch(data.action));
+    // A browser's Back and Forward have changed its address already, and staying would leave its history a step out.
+    if (data.action.type === 'RESET') navigation.dispatch(data.action);
+    else if (await mayDiscard()) editor.leave(() => navigation.dispatch(data.action));
   });
 
-  // A browser's Back and Forward get past that guard, so the question follows them. The draft is still stored.
+  // So the question follows them, with the draft still stored.
   // At a lock the dialog's host goes too, so nothing is asked and the draft waits for the next unlock.
   const askOnceGone = useEffectEvent(async () => {
     if (!editor.isUnsaved()) return;
