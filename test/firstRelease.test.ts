@@ -109,3 +109,11 @@ test('its exports, which hold no ids, double nobody and nothing when the backup 
       expect(changesNothing(await restoreTo(journal))).toBe(true);
     }
   }));
+
+test('its exports add nothing to the journal that they were made from', async () => {
+  const journal = await releasedJournal();
+  const before = await dumpOf(journal);
+  for (const name of ['export.vcf', 'export.csv']) await importExport(journal, name, NOW);
+  expect(await dumpOf(journal)).toEqual(before);
+  await journal.close();
+});

@@ -6,6 +6,7 @@ import { tourHealth } from './healthTour';
 import { addToJournal, chooseFile, importFile } from './importing';
 import { provePin } from './lock';
 import { textbox } from './people';
+import { openBackup } from './backups';
 import { button, field, personRow, setPin, tab, unlock } from './steps';
 
 const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorff'.padEnd(60, 'w');
@@ -127,6 +128,8 @@ export async function tour(page: Page, look: (screen: string) => Promise<unknown
   await chooser.setFiles('test/fixtures/backup-1.bak');
   await expect(field(page, 'Passphrase')).toBeVisible();
   await at('Restore', 'Passphrase');
+  await openBackup(page);
+  await at('Restore, its preview', 'To add');
   await press('Back');
   await press('Back');
   await press('Lock now');

@@ -18,9 +18,9 @@ import { useKeptThroughLock } from './useKeptThroughLock';
 export function BackUpScreen(): ReactNode {
   const journal = useJournal();
   const job = useJob(t`The backup was stopped. No file was made.`);
-  const [draft, change] = useKeptThroughLock(routes.data('backup'), BACK_UP_DRAFT);
-  const [made, setMade] = useState<MadeBackup>();
   const [isKept, setIsKept] = useState(false);
+  const [draft, change] = useKeptThroughLock(routes.data('backup'), BACK_UP_DRAFT, { isOver: isKept });
+  const [made, setMade] = useState<MadeBackup>();
   const { unconfirmed } = draft;
 
   async function count(madeAt: number): Promise<void> {

@@ -34,9 +34,9 @@ const letGo = (backup: Backup | undefined): void => void backup?.close().catch((
 export function RestoreScreen(): ReactNode {
   const journal = useJournal();
   const job = useJob();
-  const [{ passphrase }, change] = useKeptThroughLock(routes.data('restore'), DRAFT, () =>
-    setChosenBackup(journal, undefined),
-  );
+  const [{ passphrase }, change] = useKeptThroughLock(routes.data('restore'), DRAFT, {
+    onLeft: () => setChosenBackup(journal, undefined),
+  });
   // There is none after the app was ended, which a chosen file does not outlive.
   const [file, setFile] = useState(() => chosenBackup(journal));
   const [shown, setShown] = useState(false);

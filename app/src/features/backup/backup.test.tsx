@@ -76,6 +76,8 @@ test('a journal moves to a new phone, whose copy came without its key', async ()
   await screen.findByText(HOLDINGS);
   const [{ name, bytes }] = savedFiles();
   expect(name).toBe('diary-2026-11-18.bak');
+  await visitPasswordManager();
+  await screen.findByRole('button', { name: 'Add activity' });
 
   device.keychain.clear();
   await restartApp();
