@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useCallback, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PAGE_SIZE } from '@/journal/activities/read';
 import { readStory } from '@/journal/contacts/story';
 import type { Story } from '@/journal/contacts/story';
 import type { Reader } from '@/journal/store/access';
@@ -19,8 +20,11 @@ import { storyItems } from './storyItems';
 import type { StoryItem } from './storyItems';
 import { NoteRow, TogetherRow } from './storyRows';
 
+// Past the first page the whole order is read, a number and a day a row, so that the scrollbar reaches the start.
+const ALL = 1e9;
+
 const readOutline = (reader: Reader, contactId: string, { count }: Listing): Promise<Story> =>
-  readStory(reader, contactId, count, Date.now());
+  readStory(reader, contactId, count > PAGE_SIZE ? ALL : count, Date.now());
 
 type FollowedStory = ReturnType<typeof useLongList<[string], Story>>;
 
