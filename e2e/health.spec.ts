@@ -111,8 +111,6 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
     await expect(field(page, 'Something else')).toHaveValue('Mpox');
     await button(page, 'Save').click();
     await expect(field(page, 'Day')).toBeHidden();
-    await page.goto('/');
-    await unlock(page);
     await openHealth(page);
     await expect(
       button(page, '12 Nov 2026 Positive: Chlamydia Waiting: Mpox Negative: HIV and Syphilis'),
@@ -154,6 +152,20 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
     await button(page, 'Who to tell').click();
     await expect(text(page, 'Everyone has been told')).toBeVisible();
     await expect(ticks(page)).toHaveCount(5);
+  });
+
+  await test.step('a tick follows a merge', async () => {
+    await page.getByRole('checkbox', { name: 'Told: Ben' }).click();
+    await expect(text(page, '4 of 5 told')).toBeVisible();
+    await row(page, /^Ben Once/).click();
+    await button(page, 'Merge a duplicate').click();
+    await field(page, 'The other entry').fill('Max');
+    await personRow(page, 'Max').click();
+    await button(page, 'Merge').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await back(page);
+    await expect(text(page, 'Everyone has been told')).toBeVisible();
+    await expect(ticks(page)).toHaveCount(4);
   });
 
   expect(addresses.join()).not.toMatch(/test|health|clinic|tell|chlamydia|2026-/i);

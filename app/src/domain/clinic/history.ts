@@ -18,7 +18,7 @@ export interface Times {
   lastDay: Day | null;
 }
 
-export interface Partner {
+interface Partner {
   id: string;
   /** Null for one who was deleted. */
   contact: PartnerContact | null;
