@@ -56,9 +56,3 @@ export const fold = (text: string): string =>
 
 /** Counts an emoji or a rare Chinese character as one, which `length` does not. */
 export const characterCount = (text: string): number => [...text].length;
-
-// toLocaleString would make a formatter at each call, and a list makes many.
-const COUNTS = new Intl.NumberFormat('en');
-
-export const countOf = (count: number, one: string, many = `${one}s`): string =>
-  `${COUNTS.format(count)} ${count === 1 ? one : many}`;
