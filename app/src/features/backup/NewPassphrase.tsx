@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { checkPassphrase, SHORTEST_PASSPHRASE, suggestPassphrase } from '@/transfer/backup/passphrase';
 import { Button } from '@/ui/Button';
+import { ShowTyping } from '@/parts/pin/ShowTyping';
 import { Group } from '@/ui/Group';
 import { ChoiceRow } from '@/ui/Row';
 import { say } from '@/wording/problems';
@@ -52,12 +53,7 @@ export function NewPassphrase({ draft, onChange, tried, busy, onSubmit }: Props)
         <Button label={t`Suggest a strong one`} look="secondary" disabled={busy} onPress={suggest} />
       </Group>
       <Group>
-        <ChoiceRow
-          role="switch"
-          title={t`Show what I type`}
-          checked={shown}
-          onPress={() => setShown(!shown)}
-        />
+        <ShowTyping shown={shown} onChange={setShown} />
         <ChoiceRow
           role="switch"
           title={t`Keep the passphrase in this journal`}

@@ -11,8 +11,9 @@ import { checkLooks, openBackup } from '@/transfer/backup/open';
 import type { Backup } from '@/transfer/backup/read';
 import { previewRestore } from '@/transfer/backup/restore';
 import { Button } from '@/ui/Button';
+import { ShowTyping } from '@/parts/pin/ShowTyping';
 import { Group } from '@/ui/Group';
-import { ChoiceRow, Row } from '@/ui/Row';
+import { Row } from '@/ui/Row';
 import { explain } from '@/wording/problems';
 import { Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
@@ -111,12 +112,7 @@ export function RestoreScreen(): ReactNode {
         />
       </Group>
       <Group>
-        <ChoiceRow
-          role="switch"
-          title={t`Show what I type`}
-          checked={shown}
-          onPress={() => setShown(!shown)}
-        />
+        <ShowTyping shown={shown} onChange={setShown} />
       </Group>
     </Page>
   );

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { ShowTyping } from '@/parts/pin/ShowTyping';
 import { WaitNotice } from '@/parts/pin/WaitNotice';
 import { useJob } from '@/toolkit/useJob';
 import { useLock } from '@/toolkit/useLock';
@@ -9,7 +10,6 @@ import { Group } from '@/ui/Group';
 import { Screen } from '@/ui/Screen';
 import { PassphraseField } from '../backup/PassphraseField';
 import { ForgottenKey } from './ForgottenKey';
-import { ShowTyping } from './ShowTyping';
 import { Welcome } from './Welcome';
 
 /** Follows a right PIN, the first time that its journal is opened after a launch. */
@@ -48,7 +48,9 @@ export function PassphraseScreen(): ReactNode {
           onSubmitEditing={open}
         />
       </Group>
-      <ShowTyping shown={shown} onChange={setShown} />
+      <Group>
+        <ShowTyping shown={shown} onChange={setShown} />
+      </Group>
       <ForgottenKey
         label={t`Forgot passphrase?`}
         why={t`Your passphrase is a key to your journal, so nobody can reset it.`}

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Owner } from '@/lock/owner';
+import { ShowTyping } from '@/parts/pin/ShowTyping';
 import { useOwner } from '@/parts/pin/usePinCheck';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { useJob } from '@/toolkit/useJob';
@@ -15,7 +16,6 @@ import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/toast';
 import { say } from '@/wording/problems';
 import { PassphraseField } from '../backup/PassphraseField';
-import { ShowTyping } from './ShowTyping';
 
 function PassphraseForm({ save }: { save: (passphrase: string) => Promise<void> }): ReactNode {
   const { run, busy, failure } = useJob();

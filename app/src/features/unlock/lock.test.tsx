@@ -243,7 +243,7 @@ test('when auto-lock is immediate, choosing a photo keeps both the draft and the
   await act(async () => choose([jpegFrame(800, 600)]));
   await screen.findByRole('button', { name: 'Photo 1' });
 
-  // With the trip over, leaving locks at once.
+  // With the picker closed, leaving locks at once.
   await becomes('background');
   await lockScreen();
   await becomes('active');

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { Group } from '@/ui/Group';
 import { ChoiceRow } from '@/ui/Row';
 
+/** A row of a Group, which uncovers a passphrase as it is typed. */
 export function ShowTyping({
   shown,
   onChange,
@@ -11,8 +11,6 @@ export function ShowTyping({
   onChange: (shown: boolean) => void;
 }): ReactNode {
   return (
-    <Group>
-      <ChoiceRow role="switch" title={t`Show what I type`} checked={shown} onPress={() => onChange(!shown)} />
-    </Group>
+    <ChoiceRow role="switch" title={t`Show what I type`} checked={shown} onPress={() => onChange(!shown)} />
   );
 }
