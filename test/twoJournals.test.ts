@@ -100,3 +100,44 @@ test(
     ),
   600000,
 );
+
+test('a backup and the three exports, in any order, give the journal that they were made from', async () => {
+  const [original, history] = [await emptyJournal(), newHistory()];
+  const picks = fc.sample(fc.array(fc.nat(59), { minLength: 4, maxLength: 4 }), { seed: 3, numRuns: 99 });
+  const some = (action, count) => Array(count).fill(action);
+  const story = [
+    ...some('addPerson', 8),
+    ...some('addActivity', 9),
+    ...some('rate', 4),
+    ...some('addNote', 4),
+  ];
+  for (const action of [
+    ...story,
+    'addTest',
+    'tell',
+    'mergePeople',
+    'mergeTags',
+    'deletePerson',
+    'editPerson',
+  ])
+    await EDITS[action](original, history, picks.pop());
+  const { bytes, files, dump } = await copyOf(original);
+  const colours = ({ tags }) => tags.map(({ name, color }) => name + color).sort();
+
+  const orders = [0, 1, 2, 3].reduce(
+    (shorter, next) =>
+      shorter.flatMap((order) => [...order, next].map((_, at) => order.toSpliced(at, 0, next))),
+    [[]],
+  );
+  for (const order of orders) {
+    const journal = await emptyJournal();
+    for (const index of order)
+      await (files[index]
+        ? importFile(journal, files[index].name, files[index].bytes, history.tick())
+        : restoreInto(journal, bytes));
+    const after = await dumpOf(journal);
+    expect([order, shownIn(after), colours(after)]).toEqual([order, shownIn(dump), colours(dump)]);
+    for (const table of ['contacts', 'activities', 'notes', 'tests'])
+      expect(after[table]).toEqual(dump[table]);
+  }
+});

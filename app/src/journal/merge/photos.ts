@@ -1,4 +1,4 @@
-import { changesTo, isFromCard } from './changes';
+import { changesTo, isFromCard, keptItsId } from './changes';
 import type { Changes, Union } from './changes';
 import type { Contents, PhotoEntry } from './contents';
 import { byId, groupBy } from './grouping';
@@ -10,14 +10,14 @@ const albumsOf = (photos: PhotoEntry[], { idOf }: Union<{ id: string }>): Map<st
   return groupBy(inOrder, ({ contactId }) => idOf(contactId));
 };
 
-/** The photos that came with a contact's card, unless the other side has that very contact from the same import. */
+/** The photos that may be copies: those from an export's card, or from a card that each side imported by itself. */
 function importedPhotosOf(side: Contents, other: Contents): Set<PhotoEntry> {
   const [contacts, others] = [byId(side.contacts), byId(other.contacts)];
   return new Set(
     side.photos.filter(({ contactId, createdAt }) => {
       const contact = contacts.get(contactId);
-      if (!contact?.importId || contact.importId === others.get(contactId)?.importId) return false;
-      return isFromCard(createdAt, contact);
+      if (!contact?.importId || !isFromCard(createdAt, contact)) return false;
+      return keptItsId(contact) || contact.importId !== others.get(contactId)?.importId;
     }),
   );
 }

@@ -9,6 +9,7 @@ import { deleteContact, saveContact } from '../contacts/write';
 import { saveTest, setTold } from '../health/write';
 import { saveNote } from '../notes/write';
 import { photoIdsOf, storePhoto } from '../photos';
+import { contactColumns, newRow } from '../rows';
 import { mergeTags, saveTag } from '../tags';
 import { readMergedContacts } from './absorbed';
 import { changesNothing } from './summary';
@@ -214,4 +215,35 @@ test('the preview lists what was edited here since, and the owner may take the b
   // It is an edit like any other, so it also undoes the mistake on a device that has it by now.
   await merge(third, here);
   expect(await dumpOf(third)).toEqual(await dumpOf(here));
+});
+
+describe('a contact who came from an export', () => {
+  /** As Import leaves them: under their own id, stamped with the file's time, with a small copy of their photo. */
+  async function exported(journal, notes, time) {
+    await journal.write(async (writer) => {
+      const columns = contactColumns({ ...BLANK_CONTACT, name: 'Sam', notes }, time);
+      await writer.create('contacts', [
+        { ...newRow(time, 'sam'), ...columns, importId: 'x', fingerprint: 'id:x' },
+      ]);
+      await storePhoto(writer, 'sam', PHOTO, time);
+    });
+  }
+
+  test.each([
+    ['gives way to the backup of the same moment', T1, 'Backed up'],
+    ['stays when the backup is older', T2, 'Exported'],
+  ])('%s, and their small photo gives way to the whole one', async (_, time, notes) => {
+    for (const order of [(pair) => pair, ([one, other]) => [other, one]]) {
+      const [original, copy] = [await emptyJournal(), await emptyJournal()];
+      await edit(original, 'sam', { name: 'Sam', notes: 'Backed up' }, T1);
+      const whole = await original.write((writer) =>
+        storePhoto(writer, 'sam', { ...PHOTO, image: new Uint8Array(9) }, T1),
+      );
+      await exported(copy, 'Exported', time);
+      const [here, there] = order([original, copy]);
+      await merge(here, there);
+      expect(await column(here, 'select notes from contacts')).toEqual([notes]);
+      expect(await column(here, 'select id from photos')).toEqual([whole]);
+    }
+  });
 });
