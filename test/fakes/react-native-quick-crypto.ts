@@ -1,4 +1,8 @@
-import { webcrypto } from 'node:crypto';
+import { createHash, webcrypto } from 'node:crypto';
 
 /** The library implements Node's crypto module, so Node's own stands in for it. */
-export default { subtle: webcrypto.subtle, getRandomValues: webcrypto.getRandomValues.bind(webcrypto) };
+export default {
+  createHash,
+  subtle: webcrypto.subtle,
+  getRandomValues: webcrypto.getRandomValues.bind(webcrypto),
+};

@@ -111,9 +111,18 @@ export type OnProgress = (fraction: number) => Promise<void> | void;
 
 export const namesIn = (people: readonly Named[]): string[] => people.map(({ name }) => name);
 
+// Rows that name the same people or tags share one list.
+const keysByList = new WeakMap<object, string[]>();
+
 /** Names without their case, order or repeats. */
-export const keysOf = (names: readonly string[]): string[] =>
-  names.length < 2 ? names.map(nameKey) : [...new Set(names.map(nameKey))].sort();
+export function keysOf(names: readonly (string | Named)[]): string[] {
+  let keys = keysByList.get(names);
+  if (!keys) {
+    keys = [...new Set(names.map((each) => nameKey(typeof each === 'string' ? each : each.name)))].sort();
+    keysByList.set(names, keys);
+  }
+  return keys;
+}
 
 export const isBlank = (value: unknown, { blank }: Field<unknown>): boolean =>
   value === undefined || value === null || value === blank || (Array.isArray(value) && value.length === 0);
@@ -141,7 +150,7 @@ export function meaningOf(activity: ActivityContent, notes = activity.notes): st
     rating.seeAgain ?? 'unsure',
     rating.note.trim(),
   ];
-  const names = [keysOf(namesIn(activity.people)), keysOf(activity.tags)];
+  const names = [keysOf(activity.people), keysOf(activity.tags)];
   const meaning: unknown[] = [
     day,
     time,

@@ -129,6 +129,8 @@ const REMARK_WORDS: Words<keyof Remarks> = {
   satisfactionOfDate: () => t`A plain date takes no satisfaction, so it is kept in the notes.`,
   protectionOfDate: () => t`A plain date takes no protection, so it is kept in the notes.`,
   soloWithPeople: () => t`It is marked as solo but names someone, so it is added with them.`,
+  otherCurrency: ({ cell }) =>
+    t`“${cell}” is not in your journal’s currency. The amount is added as it is, and the notes keep its sign.`,
   lastsSeveralDays: () => t`It lasts several days, and is put on the first.`,
   photoIsALink: () => t`The photo is only a link, so it is kept in the notes.`,
   photoIsDamaged: () => t`A photo is damaged, so it is left out.`,

@@ -8,12 +8,14 @@ import type { PickedFile } from '@/platform/files/pickedFile';
 import { previewImport, type Preview } from '@/transfer/import/preview';
 import type { Answers } from '@/transfer/import/questions';
 import { NOTE_WORDS } from '@/wording/importNames';
+import { formatMoney } from '@/wording/money';
 import { explain } from '@/wording/problems';
 import { Button } from '@/ui/Button';
 import { EmptyState, Progress } from '@/ui/states';
 import { space } from '@/ui/tokens';
 import { Page } from '@/toolkit/Page';
 import { tellAfterUnlock } from '@/toolkit/stoppedByLock';
+import { useCurrency } from '@/toolkit/useCurrency';
 import { useJournal } from '@/toolkit/useJournal';
 import { useLock } from '@/toolkit/useLock';
 import { chosenFile, useChooseFile, useTellIfLocked } from './chosenFile';
@@ -28,6 +30,8 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
   const journal = useJournal();
   const { name } = file;
   const lock = useLock();
+  const code = useCurrency();
+  const currency = `${code} ${formatMoney(0, code)}`;
   const tellIfLocked = useTellIfLocked();
   const isAdded = useRef(false);
   const [share, setShare] = useState<number | null>(0);
@@ -42,7 +46,7 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
       lock.noteUse();
       setShare(done);
     });
-    previewImport(journal, file, { now: Date.now(), answers, words: NOTE_WORDS, onProgress })
+    previewImport(journal, file, { now: Date.now(), answers, words: NOTE_WORDS, currency, onProgress })
       .then(
         (preview) => ({ preview }),
         (error) => ({ failure: explain(error) }),
@@ -53,7 +57,7 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
         setShare(null);
       });
     return () => void (isWanted = false);
-  }, [journal, lock, file, answers]);
+  }, [journal, lock, file, answers, currency]);
 
   useEffect(
     () => () => {

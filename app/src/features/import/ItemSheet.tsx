@@ -48,12 +48,16 @@ export function ItemSheet({ item: original, settled, onEdit, onAskWho, onClose }
   const item = isActivity(original) ? withEdit(original, edit) : original;
   const mention = isCard(item) && mentionOf(preview, choices, item);
   const remarks = remarksOn(item).slice(0, 20).join('\n');
-  // The field below shows an activity's people, unless a change replaces some.
+  const { title } = rowWords(settled, item);
+  // The title and the field of people say these already, unless a change replaces them.
   const facts = factsOf(settled, item).filter(
-    ({ label, was }) => !isActivity(item) || item.solo || was !== undefined || label !== fieldName('people'),
+    ({ label, value, was }) =>
+      was !== undefined ||
+      (value !== title &&
+        (!isActivity(item) || item.solo || item.someoneElse || label !== fieldName('people'))),
   );
   return (
-    <Sheet title={rowWords(settled, item).title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {remarks ? <Notice>{remarks}</Notice> : null}
       {isActivity(original) && original.change && !original.identity && (
         <Choices

@@ -18,13 +18,17 @@ interface Links {
   tagIdsOf(activity: ActivityContent): string[];
 }
 
-const distinct = (ids: (string | undefined)[]): string[] =>
-  (ids.length > 1 ? [...new Set(ids)] : ids).filter((id) => id !== undefined);
+/** Random ids in rising order, which SQLite adds at the end of an index and not all over it. */
+function risingIds(count: number): () => string {
+  const ids = Array.from({ length: count }, randomId).sort().reverse();
+  return () => ids.pop() ?? randomId();
+}
 
 async function create(
   { writer, importId, now }: Batch,
   activities: ActivityMatch[],
   links: Links,
+  nextId: () => string,
 ): Promise<void> {
   const rows: Rows['activities'][] = [];
   const ratings: Rows['ratings'][] = [];
@@ -32,7 +36,9 @@ async function create(
   const tags: Rows['activityTags'][] = [];
   for (const activity of activities) {
     const { identity, rating, kind, startAt } = activity;
-    const id = identity?.id ?? randomId();
+    // Each table has its own ids, so one serves for the activity, its rating and, with a number, its links.
+    const fresh = nextId();
+    const id = identity?.id ?? fresh;
     const stamp = identity?.changedAt ?? now;
     const fingerprint = marked(activity.fingerprint, Boolean(identity));
     rows.push(
@@ -46,11 +52,12 @@ async function create(
     );
     if (rating)
       ratings.push(
-        Object.assign(ratingColumns(rating, { id, kind, startAt }, now), { id: randomId(), ratedAt: stamp }),
+        Object.assign(ratingColumns(rating, { id, kind, startAt }, now), { id: fresh, ratedAt: stamp }),
       );
-    for (const contactId of links.contactIdsOf(activity))
-      people.push({ id: randomId(), activityId: id, contactId });
-    for (const tagId of links.tagIdsOf(activity)) tags.push({ id: randomId(), activityId: id, tagId });
+    links
+      .contactIdsOf(activity)
+      .forEach((contactId, at) => people.push({ id: fresh + at, activityId: id, contactId }));
+    links.tagIdsOf(activity).forEach((tagId, at) => tags.push({ id: fresh + at, activityId: id, tagId }));
   }
   await writer.create('activities', rows);
   await writer.create('ratings', ratings);
@@ -132,10 +139,15 @@ export async function addActivities(
     for (const name of (activity.change?.after ?? activity).tags) tagNames.add(name);
   const tagIdOf = await ensureTags(batch.writer, tagNames, batch.now, batch.importId);
   const tagIds = new Map([...tagNames].map((name) => [name, tagIdOf(name)]));
+  // Rows that name the same people or tags share one list.
+  const found = new Map<unknown[], string[]>();
+  const idsFor = <T>(list: T[], idOf: (item: T) => string | undefined): string[] =>
+    found.get(list) ?? found.set(list, [...new Set(list.flatMap((item) => idOf(item) ?? []))]).get(list)!;
   const links: Links = {
-    contactIdsOf: ({ people }) => distinct(people.map(contactIdOf)),
-    tagIdsOf: ({ tags }) => distinct(tags.map((name) => tagIds.get(name))),
+    contactIdsOf: ({ people }) => idsFor(people, contactIdOf),
+    tagIdsOf: ({ tags }) => idsFor(tags, (name) => tagIds.get(name)),
   };
+  const nextId = risingIds(activities.length);
   for (let from = 0; from < activities.length; from += ROWS_AT_ONCE) {
     await onProgress(from / activities.length);
     const some = activities.slice(from, from + ROWS_AT_ONCE);
@@ -143,6 +155,7 @@ export async function addActivities(
       batch,
       some.filter((activity) => !activity.change),
       links,
+      nextId,
     );
     for (const activity of some) {
       if (!activity.change) continue;

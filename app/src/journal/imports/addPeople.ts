@@ -75,9 +75,5 @@ export async function addPeople(
     await changeRecord(batch, 'contacts', row, columns, { addedPhotos });
   }
 
-  const byNamed = new WeakMap<Named, string | undefined>();
-  return (person) => {
-    if (!byNamed.has(person)) byNamed.set(person, ids.get(personKey(person)));
-    return byNamed.get(person);
-  };
+  return (person) => ids.get(personKey(person));
 }

@@ -1,10 +1,10 @@
-import { keysOf, namesIn } from '@/domain/imported';
+import { keysOf } from '@/domain/imported';
 import type { ImportedActivity } from '@/domain/imported';
 import type { StoredActivity } from './activityChange';
 
 /** Whether a row may be an activity of its day, told with more or fewer columns. Nothing that both give may differ. */
 export function mayBeSame(row: ImportedActivity, stored: StoredActivity): boolean {
-  const [rowNames, storedNames] = [row, stored].map(({ people }) => keysOf(namesIn(people)).join('\n'));
+  const [rowNames, storedNames] = [row, stored].map(({ people }) => keysOf(people).join('\n'));
   if (row.time && stored.time && row.time !== stored.time) return false;
   if ((rowNames && storedNames && rowNames !== storedNames) || row.solo !== stored.solo) return false;
   const samePeople = rowNames !== '' && rowNames === storedNames;

@@ -26,6 +26,7 @@ export async function previewImport(
   const { activities, contacts, notes, tests, ...reading } = await readImport(file, {
     ...given,
     answers,
+    currency: options.currency,
     onProgress: (share) => onProgress(share * READING_SHARE),
   });
   const matches = await matchImport(

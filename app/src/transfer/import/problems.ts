@@ -59,7 +59,7 @@ export interface Remarks
       'ratingOfPlan' | 'ratingLacksOverall' | 'satisfactionOfDate' | 'protectionOfDate' | 'soloWithPeople'
     >,
     With<'lastsSeveralDays' | 'photoIsALink' | 'photoIsDamaged'>,
-    With<'unknownZone' | 'zoneByOffset', Cell> {
+    With<'unknownZone' | 'zoneByOffset' | 'otherCurrency', Cell> {
   cellUnread: HeadedCell & { expected: Expected };
   detailUnfit: Cell & { label: NoteLabel };
   durationOutOfRange: { minutes: number };

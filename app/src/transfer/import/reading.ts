@@ -27,6 +27,8 @@ export interface ReadingOptions {
   /** The contacts that the file's names may mean. */
   directory: Directory;
   words: NoteWords;
+  /** The code and the sign of the journal's currency, in any one text. */
+  currency?: string;
   onProgress: OnProgress;
 }
 

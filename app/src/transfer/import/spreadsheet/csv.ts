@@ -12,40 +12,44 @@ const SAMPLE_LENGTH = 30_000;
 const MOST_CELLS_IN_A_ROW = 10_000;
 const LINE_END = /\r\n?|\n/g;
 
+/** Where a character next is, or the end. It is looked for again only once that place is passed. */
+function finderOf(text: string, character: string): (from: number) => number {
+  let next = -1;
+  return (from) => {
+    if (next < from) next = text.indexOf(character, from);
+    return (next = next < 0 ? text.length : next);
+  };
+}
+
 /** The rows that hold anything, each with how far into the text it ends. */
 function* rowsIn(text: string, separator: string): Iterable<[row: Row, end: number]> {
-  const unquoted = /[^"\r\n]*/y;
-  const blank = new RegExp(`[ ${separator}]*(?:\\r\\n?|\\n|$)`, 'y');
-  const cell = new RegExp(
-    ` *"([^"]*(?:""[^"]*)*)" *(?=[${separator}\\r\\n]|$)| *("[^${separator}\\r\\n]*)|[^${separator}\\r\\n]*`,
-    'y',
-  );
+  const [nextSeparator, nextQuote] = [finderOf(text, separator), finderOf(text, '"')];
+  const [nextFeed, nextReturn] = [finderOf(text, '\n'), finderOf(text, '\r')];
+  const quotedCell = new RegExp(` *"([^"]*(?:""[^"]*)*)" *(?=[${separator}\\r\\n]|$)`, 'y');
   for (let at = 0, line = 1; at < text.length; line++) {
-    blank.lastIndex = unquoted.lastIndex = at;
-    if (blank.test(text)) {
-      at = blank.lastIndex;
-      continue;
-    }
     const first = line;
-    unquoted.test(text);
-    let cells: string[] = [];
-    if (text[unquoted.lastIndex] !== '"') {
-      cells = text.slice(at, unquoted.lastIndex).split(separator, MOST_CELLS_IN_A_ROW);
-      at = unquoted.lastIndex;
-    } else {
-      do {
-        cell.lastIndex = cells.length > 0 ? at + 1 : at;
-        const [plain, quoted, stray] = cell.exec(text)!;
-        if (cells.length < MOST_CELLS_IN_A_ROW) cells.push(quoted?.replaceAll('""', '"') ?? stray ?? plain);
-        if (quoted) line += quoted.match(LINE_END)?.length ?? 0;
-        at = cell.lastIndex;
-      } while (text[at] === separator);
+    let end = Math.min(nextFeed(at), nextReturn(at));
+    const cells = nextQuote(at) < end ? [] : text.slice(at, end).split(separator, MOST_CELLS_IN_A_ROW);
+    for (let more = cells.length === 0; more; at++) {
+      const stop = Math.min(nextSeparator(at), end);
+      quotedCell.lastIndex = at;
+      const quoted = nextQuote(at) < stop ? quotedCell.exec(text)?.[1] : undefined;
+      const cell =
+        quoted?.replaceAll('""', '"') ??
+        (nextQuote(at) < stop ? text.slice(at, stop).replace(/^ +(?=")/, '') : text.slice(at, stop));
+      if (cells.length < MOST_CELLS_IN_A_ROW) cells.push(cell);
+      at = quoted === undefined ? stop : quotedCell.lastIndex;
+      if (at > end) {
+        line += cell.match(LINE_END)!.length;
+        end = Math.min(nextFeed(at), nextReturn(at));
+      }
+      more = at < end;
     }
-    at += text.startsWith('\r\n', at) ? 2 : 1;
+    at = end + (text.startsWith('\r\n', end) ? 2 : 1);
     const width = cells.length;
     let kept = width;
     while (kept > 0 && !cells[kept - 1]) kept--;
-    if (cells.some((each) => each.trim()))
+    if (kept > 0 && cells.some((cell) => cell.trim()))
       yield [{ line: first, cells: kept < width ? cells.slice(0, kept) : cells, width }, at];
   }
 }

@@ -17,7 +17,8 @@ import { isNothing, readTick } from './words';
 export type ColumnsByField = Partial<Record<Field, Column[]>>;
 
 /** All that is settled about a table before its rows are read. */
-export interface Layout extends Conventions, Pick<Table, 'headings' | 'isExport'> {
+export interface Layout
+  extends Conventions, Pick<Table, 'headings' | 'isExport'>, Pick<FilePass, 'currency'> {
   rule: RowRule;
   /** The columns that tell of activities. */
   columns: ColumnsByField;
@@ -28,6 +29,8 @@ export interface Layout extends Conventions, Pick<Table, 'headings' | 'isExport'
   soloIsApart: boolean;
   /** Those of the journal's fields that have a column to themselves here. */
   fields: typeof FIELD_COLUMNS;
+  /** What each different cell was read as. An end depends on its start, and is not kept. */
+  values: Partial<Record<Field, Map<string, unknown>>>;
   words: NoteWords;
   dateIn(cell: string): WrittenDate | undefined;
   peopleIn(row: Row): Named[];
@@ -84,7 +87,9 @@ export function layoutOf(pass: FilePass, table: Table, matched: Column[], rule: 
     isRowAPerson,
     soloIsApart: knownFileOf(table.headings)?.soloIsApart ?? false,
     fields: FIELD_COLUMNS.filter(([name]) => columns[name]),
+    values: {},
     words: pass.words,
+    currency: pass.currency,
     dateIn,
     peopleIn: peopleReader(pass, table, columns, isRowAPerson),
     tagsIn: tagReader(table, columns.tags),
@@ -130,7 +135,12 @@ export function valueOf<Value>(
 ): Value | undefined {
   const cell = cursor.layout.columns[field] && cellOf(cursor, field);
   if (!cell) return undefined;
-  const value = read(cell, cursor.layout);
+  const known = (cursor.layout.values[field] ??= new Map());
+  let value = known.get(cell) as Value | undefined;
+  if (value === undefined) {
+    value = read(cell, cursor.layout);
+    if (field !== 'end') known.set(cell, value);
+  }
   if (value === undefined && !isNothing(cell)) {
     const heading = headingOf(cursor, field);
     keepInNotes(cursor.aside, `${heading}: ${cell}`, {

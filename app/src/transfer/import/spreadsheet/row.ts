@@ -1,11 +1,11 @@
 import { Refusal } from '@/domain/failure';
 import { blankOf } from '@/domain/fields';
-import { keysOf, meaningOf, namesIn } from '@/domain/imported';
+import { keysOf, meaningOf } from '@/domain/imported';
 import type { ImportedActivity } from '@/domain/imported';
 import { RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { BLANK_CONTENT, keepInNotes, ratingInWords } from '../admit';
+import { addToNotes, BLANK_CONTENT, keepInNotes, ratingInWords } from '../admit';
 import { excerpt, joinLines } from '../reading';
 import type { Column } from './fields';
 import { cellOf, headingOf, textOf, valueOf, type Cursor, type Layout } from './layout';
@@ -24,6 +24,7 @@ const BLANK_ROW: ImportedActivity = {
   source: '',
   meaning: '',
   anchor: '',
+  identity: undefined,
   remarks: [],
 };
 
@@ -59,6 +60,17 @@ function readFields(cursor: Cursor, activity: ImportedActivity): void {
   }
 }
 
+/** The journal has one currency and converts nothing, so an amount in another keeps its sign in the notes. */
+function noteOtherCurrency(cursor: Cursor, activity: ImportedActivity): void {
+  const cell = cellOf(cursor, 'cost');
+  const sign = /\p{Sc}|\b[A-Z]{3}\b/u.exec(cell)?.[0];
+  if (!sign || (cursor.layout.currency?.includes(sign) ?? true)) return;
+  keepInNotes(activity, `${headingOf(cursor, 'cost')}: ${cell}`, {
+    code: 'otherCurrency',
+    cell: excerpt(cell),
+  });
+}
+
 /** A value apart from how a spreadsheet shows it, which changes when it is saved again: `$45.00` is 45. */
 function withoutFormat(cell: string, { dateOrder, dateIn }: Layout): string {
   const number = readNumber(cell.replace(/^[$€£] ?| ?[$€£]$/, ''));
@@ -76,7 +88,7 @@ function sourceOf({ cells }: Row, { headings }: Layout): string {
 
 function finished(activity: ImportedActivity, notes = activity.notes): ImportedActivity {
   activity.meaning = meaningOf(activity, notes);
-  activity.anchor = `${activity.day} ${activity.time} ${activity.kind} ${keysOf(namesIn(activity.people))}`;
+  activity.anchor = `${activity.day} ${activity.time} ${activity.kind} ${keysOf(activity.people)}`;
   return activity;
 }
 
@@ -85,16 +97,15 @@ function started(cursor: Cursor, column: Column): ImportedActivity {
   const { row, layout, aside } = cursor;
   const { startAt, day, time, minutes } = readStart(cursor, column);
   const activity = { ...BLANK_ROW };
-  return Object.assign(activity, {
-    startAt,
-    day,
-    time,
-    durationMin: minutes,
-    people: layout.peopleIn(row),
-    line: row.line,
-    source: sourceOf(row, layout),
-    remarks: aside.remarks,
-  });
+  activity.startAt = startAt;
+  activity.day = day;
+  activity.time = time;
+  activity.durationMin = minutes;
+  activity.people = layout.peopleIn(row);
+  activity.line = row.line;
+  activity.source = sourceOf(row, layout);
+  activity.remarks = aside.remarks;
+  return activity;
 }
 
 /** The activity of one of a row's further dates. Throws a Refusal when the cell is none. */
@@ -127,21 +138,23 @@ export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
     ? layout.tagsIn(row).filter((tag) => !only.values.has(nameKey(tag)) || !readKind(tag))
     : layout.tagsIn(row);
 
-  const notes = joinLines([textOf(cursor, 'notes', '\n'), aside.notes]);
-  const filled = others.length > 0 ? others.filter(({ index }) => row.cells[index]) : others;
-  const notesWith = (write: (cell: string) => string): string =>
-    filled.length > 0
-      ? joinLines([notes, ...filled.map(({ heading, index }) => `${heading}: ${write(row.cells[index]!)}`)])
-      : notes;
-  activity.notes = notesWith((cell) => cell);
-  const plainNotes = notesWith((cell) => withoutFormat(cell, layout));
+  activity.notes = textOf(cursor, 'notes', '\n');
+  if (aside.notes) addToNotes(activity, aside.notes);
+  const plain = { notes: activity.notes };
+  for (const { heading, index } of others) {
+    const cell = row.cells[index];
+    if (!cell) continue;
+    addToNotes(activity, `${heading}: ${cell}`);
+    addToNotes(plain, `${heading}: ${withoutFormat(cell, layout)}`);
+  }
+  if (activity.cost !== null) noteOtherCurrency(cursor, activity);
 
   const isTwo = layout.soloIsApart && activity.solo && hadSex;
   if (isTwo) activity.solo = false;
-  const activities = [finished(activity, plainNotes)];
+  const activities = [finished(activity, plain.notes)];
   const another = (values: Partial<ImportedActivity>): number =>
     activities.push(
-      finished({ ...activity, identity: undefined, remarks: [...activity.remarks], ...values }, plainNotes),
+      finished({ ...activity, identity: undefined, remarks: [...activity.remarks], ...values }, plain.notes),
     );
   while (activities.length < times) another({});
   if (isTwo) another({ solo: true, protection: null, methods: [] });
