@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -95,7 +95,7 @@ export const TestResult = memo(function TestResult({ test, terms }: Searched & {
       route={routes.test(test.id)}
       picture={
         <Box style={styles.picture}>
-          <Icon shape={ClipboardList} color="muted" />
+          <Icon shape={TestTube} color="muted" />
         </Box>
       }
       title={t({ message: `Test on ${day}`, context: 'medical' })}
