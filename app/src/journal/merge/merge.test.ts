@@ -6,6 +6,7 @@ import { mergePeople } from '@test/support/contacts';
 import { backupOf, restoreInto } from '@test/support/backups';
 import { dumpOf } from '@test/support/dump';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { column, describeBothWays, merge } from '@test/support/merging';
 import { importFile, importSample } from '@test/support/sampleJournal';
 import { findActivity } from '../activities/read';
 import { deleteActivity, rateActivity } from '../activities/write';
@@ -20,7 +21,6 @@ const RATING = { overall: 4, chemistry: 3, satisfaction: 5, seeAgain: 'yes', not
 const PHOTO = { image: new Uint8Array([1]), thumbnail: new Uint8Array([2]) };
 const [T1, T2, T3] = [NOW + 1, NOW + 2, NOW + 3];
 
-const column = async (journal, query) => Array.from(await journal.all(query), (row) => Object.values(row)[0]);
 const tagNames = (journal) => column(journal, 'select name from tags order by name');
 
 const editContact = (journal, id, values, now) =>
@@ -55,33 +55,12 @@ async function twoDevices() {
   return [here, there];
 }
 
-/** Restores, and checks that doing so again changes nothing. */
-async function merge(here, there) {
-  const bytes = await backupOf(there, { now: NOW + 1000 });
-  const summary = await restoreInto(here, bytes);
-  const once = await dumpOf(here);
-  expect(changesNothing(await restoreInto(here, bytes))).toBe(true);
-  expect(await dumpOf(here)).toEqual(once);
-  return summary;
-}
-
 async function activityIn(journal, id = 'a') {
   const { people, tags, ...rest } = await findActivity(journal, id);
   return { ...rest, people: people.map(({ name }) => name), tags: tags.map(({ name }) => name) };
 }
 
-// Each of these must come out the same whichever side is the backup.
-describe.each([
-  ['here', (pair) => pair],
-  ['in the backup', ([here, there]) => [there, here]],
-])('when the first side is %s', (_, order) => {
-  async function merged(change) {
-    const [here, there] = await twoDevices();
-    await change(...order([here, there]));
-    await merge(here, there);
-    return here;
-  }
-
+describeBothWays(twoDevices, (order, merged) => {
   test('the later edit stays, with its own people and tags', async () => {
     const journal = await merged(async (one, other) => {
       await addActivity(other, { id: 'a', notes: 'earlier', people: ['Sam', 'Ana'], tags: ['gig'], now: T1 });

@@ -3,6 +3,7 @@ import { backupOf, previewOf, restoreInto } from '@test/support/backups';
 import { mergePeople } from '@test/support/contacts';
 import { dumpOf } from '@test/support/dump';
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { column, describeBothWays, merge } from '@test/support/merging';
 import { findActivity } from '../activities/read';
 import { rateActivity } from '../activities/write';
 import { deleteContact, saveContact } from '../contacts/write';
@@ -24,7 +25,6 @@ const note = (journal, id, contactId, text, now) =>
   saveNote(journal, { id, contactId, day: '2026-11-11', flag: 'red', text }, now);
 const peopleOn = async (journal, id = 'a') =>
   (await findActivity(journal, id)).people.map(({ name }) => name);
-const column = async (journal, query) => Array.from(await journal.all(query), (row) => Object.values(row)[0]);
 
 /** Both hold activity a with Sammy, activity b with Sam, a note on Sammy and a test. */
 async function twoDevices() {
@@ -42,16 +42,6 @@ async function twoDevices() {
   return [here, there];
 }
 
-/** Restores, and checks that doing so again changes nothing. */
-async function merge(here, there, options = {}) {
-  const bytes = await backupOf(there);
-  const summary = await restoreInto(here, bytes, options);
-  const once = await dumpOf(here);
-  expect(changesNothing(await restoreInto(here, bytes))).toBe(true);
-  expect(await dumpOf(here)).toEqual(once);
-  return summary;
-}
-
 test('a merge made on one device is carried out on the other, which is told of it', async () => {
   const [here, there] = await twoDevices();
   await mergePeople(there, 'sam', 'sammy', T1);
@@ -66,18 +56,7 @@ test('a merge made on one device is carried out on the other, which is told of i
   expect((await readMergedContacts(here)).byId).toEqual(new Map([['sammy', 'sam']]));
 });
 
-// Each of these must come out the same whichever side is the backup.
-describe.each([
-  ['here', (pair) => pair],
-  ['in the backup', ([here, there]) => [there, here]],
-])('when the first side is %s', (_, order) => {
-  async function merged(change) {
-    const [here, there] = await twoDevices();
-    await change(...order([here, there]));
-    await merge(here, there);
-    return here;
-  }
-
+describeBothWays(twoDevices, (order, merged) => {
   test('all that the other side gave the merged person since follows them', async () => {
     const journal = await merged(async (one, other) => {
       await mergePeople(one, 'sam', 'sammy', T1);
