@@ -2,7 +2,7 @@ import type { Contact, SeeAgain } from '../records';
 import { fold } from '../text';
 import { TOLERANCE } from './figures';
 
-export const WEIGHTS = { overall: 0.5, chemistry: 0.3, satisfaction: 0.2 } as const;
+const WEIGHTS = { overall: 0.5, chemistry: 0.3, satisfaction: 0.2 } as const;
 const FEWEST_TO_RANK = 2;
 
 export type Part = keyof typeof WEIGHTS;

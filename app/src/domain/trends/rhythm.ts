@@ -7,7 +7,7 @@ import type { Frame } from './frame';
 import type { Chart, Counts, Period } from './totals';
 
 /** Each from its first hour to before the next one's. */
-export const PARTS_OF_DAY = [
+const PARTS_OF_DAY = [
   { part: 'morning', from: 5, before: 12 },
   { part: 'afternoon', from: 12, before: 17 },
   { part: 'evening', from: 17, before: 22 },

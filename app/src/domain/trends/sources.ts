@@ -12,8 +12,11 @@ export interface FirstDate {
   followedUp: boolean;
 }
 
-/** An activity with several people, which each of their totals holds. */
-export type SharedTotals = Totals & { contactIds: string[] };
+/** An activity with several `people` of one group, which each of their totals holds. */
+export type SharedTotals = Totals & { group: number; people: number };
+
+export const byHowMet = (people: readonly PersonTotals[]): PersonTotals[][] =>
+  bySpelling(people, ({ howMet }) => howMet);
 
 /** Everyone who was met in one way. */
 export interface Source extends Totals {
@@ -33,17 +36,14 @@ function without(whole: Totals, part: Totals): Totals {
 
 /** The busiest first, and the unrecorded last. An activity counts once for a source, however many of its people came. */
 export function sourcesOf(
-  people: readonly PersonTotals[],
+  groups: readonly PersonTotals[][],
   firstDates: readonly FirstDate[],
   shared: readonly SharedTotals[],
 ): Source[] {
-  const sources = bySpelling(people, ({ howMet }) => howMet).map((group): Source => {
+  const sources = groups.map((group, index): Source => {
     const ids = new Set(group.map(({ id }) => id));
     const repeats = shared.flatMap((activity) =>
-      activity.contactIds
-        .filter((id) => ids.has(id))
-        .slice(1)
-        .map(() => activity),
+      activity.group === index ? new Array<Totals>(activity.people - 1).fill(activity) : [],
     );
     const firsts = firstDates.filter(({ contactId }) => ids.has(contactId));
     const activitiesOf = (dates: FirstDate[]): string[] => [...new Set(dates.map((date) => date.activityId))];

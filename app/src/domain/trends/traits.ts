@@ -40,7 +40,7 @@ export interface TraitCounts {
   lengths: CountsBy<number>;
 }
 
-export const FEWEST_TO_GO_BY = 5;
+const FEWEST_TO_GO_BY = 5;
 /** In standard errors, taking ratings to spread by one star. */
 const CLEAR = 2.5;
 

@@ -7,7 +7,7 @@ import { readTrends } from '@/journal/trends/charts';
 import type { ScopedTrends } from '@/journal/trends/charts';
 import { readMatches } from '@/journal/trends/ranking';
 import type { Matches } from '@/journal/trends/ranking';
-import { isNarrowed } from '@/journal/trends/scope';
+import { isNarrowed, readEnds } from '@/journal/trends/scope';
 import { Loaded } from '@/toolkit/Loaded';
 import { routes } from '@/toolkit/routes';
 import { TabPage } from '@/toolkit/TabPage';
@@ -23,7 +23,9 @@ import { FurtherPages } from './FurtherPages';
 import { NotEnoughData } from './NotEnoughData';
 
 function NothingYet({ filtered }: { filtered: boolean }): ReactNode {
+  const solo = useJournalQuery(readEnds, [{ solo: true }]).data?.lastDays.sex;
   if (filtered) return <NotEnoughData message={t`Nothing that has happened matches these filters.`} />;
+  if (solo) return <NotEnoughData message={t`To see your solo entries, choose Just me under Person.`} />;
   return (
     <NotEnoughData
       message={t`Log and rate a few dates. This page will show whether they are improving, how often you have sex, and who is a good match.`}

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { becomes } from '@test/support/appState';
 import { byBucket, matcher, readPane } from '@test/support/chartPixels';
 import { device } from '@test/support/device';
+import { drawnBy } from '@test/support/drawing';
 import { addActivity } from '@test/support/journal';
 import { mailApp } from '@test/support/mailApp';
 import { press, renderApp, setPin } from '@test/support/renderApp';
@@ -76,6 +77,18 @@ test('Acceptance 7: Compatibility ranking', async () => {
   const [first, second] = within(screen.getByLabelText('Compatibility')).getAllByRole('button');
   expect(first).toHaveTextContent('A2 ratings5.0');
   expect(second).toHaveTextContent('B2 ratings3.0');
+});
+
+test('a timeframe draws the results once, and leaves the rest alone', async () => {
+  await openTrendsWith([...THREE_WEEKS, both('2026-11-01', 'Ana', 3), both('2026-11-02', 'Ana', 4)]);
+  await drawnBy(in3M);
+  const drawn = await drawnBy(() => press('1Y').then(() => screen.findAllByText(/four full months/)));
+
+  expect(['Answers', 'Charts', 'Compatibility', 'TabPage', 'Filters'].map(drawn.times)).toEqual([
+    1, 1, 0, 0, 0,
+  ]);
+  expect(drawn.commits).toBeLessThanOrEqual(3);
+  expect(drawn.renders).toBeLessThanOrEqual(280);
 });
 
 test('Acceptance 10: Share chart', async () => {

@@ -64,16 +64,19 @@ export const latestDayOf = (contactId: Query, where: Query): Query =>
   sql`(select a.day from peopleByTime o cross join activities a on a.id = o.activityId
     where o.ownerId = ${contactId} and ${where} order by o.localStart desc limit 1)`;
 
-const findLastDay = (rows: string): string =>
-  `update contactSums set lastDay = ${latestDayOf(sql`contactSums.contactId`, sql`not a.cancelled`).sql}
-   where contactId in (select p.contactId ${rows})`;
-
 const ANSWERED = 'r.seeAgain is not null and not a.cancelled';
 
-const findLastAnswer = (rows: string): string =>
-  `update contactSums set lastAnswer = (select answer from answersByTime
-     where ownerId = contactSums.contactId order by localStart desc, activityId desc limit 1)
-   where contactId in (select p.contactId ${rows} and ${ANSWERED})`;
+/** A column of `contactSums` that is looked up again for the people whose rows changed and meet the condition. */
+function lookingUp(assignment: string, joins: Source[], condition: string): Upkeep {
+  const fill = `update contactSums set ${assignment}`;
+  const again = (rows: string): string =>
+    `${fill} where contactId in (select p.contactId ${rows} and ${condition})`;
+  return { ...following(joins, { add: again, remove: again }), fill };
+}
+
+const LAST_DAY = `lastDay = ${latestDayOf(sql`contactSums.contactId`, sql`not a.cancelled`).sql}`;
+const LAST_ANSWER = `lastAnswer = (select answer from answersByTime
+  where ownerId = contactSums.contactId order by localStart desc, activityId desc limit 1)`;
 
 const UPKEEP: Upkeep[] = [
   ...[DAY_SUMS, TRAIT_SUMS, CONTACT_SUMS].flatMap((sums) => sums.feeds.map((feed) => summing(sums, feed))),
@@ -85,8 +88,8 @@ const UPKEEP: Upkeep[] = [
     remove: takeOut('answersByTime', 'p.contactId'),
   }),
   // Last, since they read the orders.
-  following(['activityPeople'], { add: findLastDay, remove: findLastDay }),
-  following(['activityPeople', 'ratings'], { add: findLastAnswer, remove: findLastAnswer }),
+  lookingUp(LAST_DAY, ['activityPeople'], 'true'),
+  lookingUp(LAST_ANSWER, ['activityPeople', 'ratings'], ANSWERED),
 ];
 
 const tidy = (statement: string): string => statement.replace(/\s+/g, ' ');

@@ -21,8 +21,9 @@ import { ExploredChart } from './ExploredChart';
 import { noteSentence } from './noteWords';
 
 /** What to do for a chart that has fewer than two points. */
-export function howToFill({ unit, firstDay, span }: Trends, chart: Chart): string {
-  if (firstDay < span.from) return t`Try a longer timeframe.`;
+export function howToFill({ unit, firstDay, span, total }: Trends, chart: Chart): string {
+  const hasUnrated = chart === 'dates' && total.dates > total.ratedDates;
+  if (firstDay < span.from && !hasUnrated) return t`Try a longer timeframe.`;
   return chart === 'dates'
     ? select(unit, {
         day: 'Rate dates on two different days, and a chart starts here.',

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { FontWeight, Paragraph, Path, Skia } from '@shopify/react-native-skia';
 import type { SkParagraph } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
@@ -13,6 +14,8 @@ function paragraphOf({ text, size, color, bold }: Label): SkParagraph {
   const paragraph = Skia.ParagraphBuilder.Make()
     .pushStyle({
       fontSize: size,
+      // Japanese and Chinese write some shared characters differently.
+      locale: i18n.locale,
       color: Skia.Color(color),
       fontStyle: { weight: bold ? FontWeight.Bold : FontWeight.Normal },
     })

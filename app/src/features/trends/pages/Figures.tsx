@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActivityFilter } from '@/journal/activities/filter';
 import { Box } from '@/ui/elements';
+import { joined } from '@/parts/activity/wording';
 import type { ColorName } from '@/ui/palettes';
 import { Text } from '@/ui/Text';
 import { radius, space } from '@/ui/tokens';
@@ -17,8 +18,8 @@ export interface Figure {
   entries: ActivityFilter | null;
 }
 
-/** Large figures side by side, each of which opens its entries. */
-export function Figures({ figures }: { figures: Figure[] }): ReactNode {
+/** Large figures side by side, each of which opens its entries. `of` goes before its name in their title. */
+export function Figures({ figures, of }: { figures: Figure[]; of: string }): ReactNode {
   const showEntries = useShowEntries();
   return (
     <Box style={styles.figures}>
@@ -39,7 +40,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
           </>
         );
         return entries ? (
-          <Touchable key={name} onPress={() => showEntries(name, entries)} style={styles.figure}>
+          <Touchable key={name} onPress={() => showEntries(joined(of, name), entries)} style={styles.figure}>
             {texts}
           </Touchable>
         ) : (

@@ -20,7 +20,13 @@ import { ScopedPage } from './ScopedPage';
 
 const activities = (count: number): string => plural(count, { one: '# activity', other: '# activities' });
 
-function Breakdown({ outlay, format }: { outlay: Outlay; format: (amount: number) => string }): ReactNode {
+interface Props {
+  title: string;
+  outlay: Outlay;
+  format: (amount: number) => string;
+}
+
+function Breakdown({ title, outlay, format }: Props): ReactNode {
   const { entries, months, people } = outlay;
   const bar = ({ count, amount }: Amount, most: number, filter: ActivityFilter): Omit<Bar, 'name'> => ({
     value: count ? format(amount) : NO_FIGURE,
@@ -33,6 +39,7 @@ function Breakdown({ outlay, format }: { outlay: Outlay; format: (amount: number
     <>
       <Group>
         <Figures
+          of={title}
           figures={[
             { name: t`Total`, value: format(outlay.amount), color: 'accent', entries },
             { name: t`Average`, value: format(outlay.amount / outlay.count), entries },
@@ -77,7 +84,7 @@ export function SpendingScreen(): ReactNode {
     <ScopedPage title={t`Spending`} read={readSpending}>
       {(outlay) =>
         outlay.count ? (
-          <Breakdown outlay={outlay} format={(amount) => formatMoney(amount, currency)} />
+          <Breakdown title={t`Spending`} outlay={outlay} format={(amount) => formatMoney(amount, currency)} />
         ) : (
           <EmptyState
             icon={Wallet}
@@ -95,7 +102,7 @@ export function TimeTogetherScreen(): ReactNode {
     <ScopedPage title={t`Time together`} read={readTimeTogether}>
       {(outlay) =>
         outlay.count ? (
-          <Breakdown outlay={outlay} format={formatLength} />
+          <Breakdown title={t`Time together`} outlay={outlay} format={formatLength} />
         ) : (
           <EmptyState
             icon={Clock}

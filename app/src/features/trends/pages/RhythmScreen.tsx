@@ -33,7 +33,7 @@ function figuresOf(
   const entries = { ...scope, kinds: KINDS_IN[chart] };
   const since: Figure = {
     name: t({ message: 'Since the last', comment: 'Days since the last date, or the last sex' }),
-    value: inDays(daysSince),
+    value: daysSince ? inDays(daysSince) : t`Today`,
     detail: formatDay(lastDay, daysSince < 300 ? 'short' : 'medium'),
     color: CHART_COLORS[chart],
     entries: { ...entries, from: lastDay, to: lastDay },
@@ -75,12 +75,12 @@ function Habits({ rhythm, chart, scope }: { rhythm: Rhythm; chart: Chart; scope:
   return (
     <>
       <Bars
-        title={t`Usual days`}
+        title={chart === 'dates' ? t`Usual days for dates` : t`Usual days for sex`}
         items={[...weekdays.slice(weekStart), ...weekdays.slice(0, weekStart)]}
         barOf={({ weekday, count }) => ({ name: weekdayName(weekday), ...bar(count, weekdays, { weekday }) })}
       />
       <Bars
-        title={t`Usual hours`}
+        title={chart === 'dates' ? t`Usual hours for dates` : t`Usual hours for sex`}
         items={partsOfDay.some(({ count }) => count) ? partsOfDay : []}
         barOf={(part) => ({
           name: partName(part),
@@ -102,7 +102,7 @@ export function RhythmScreen(): ReactNode {
           )}
           {CHARTS.filter((chart) => rhythms[chart]).map((chart) => (
             <Group key={chart} title={chartName(chart)}>
-              <Figures figures={figuresOf(rhythms[chart]!, chart, scope)} />
+              <Figures of={chartName(chart)} figures={figuresOf(rhythms[chart]!, chart, scope)} />
             </Group>
           ))}
           <DatesOrSex of={rhythms}>{(rhythm, chart) => <Habits {...{ rhythm, chart, scope }} />}</DatesOrSex>

@@ -68,7 +68,7 @@ function SourceGroups({ sources, scope }: Sources): ReactNode {
             source.name ? undefined : t`Add how you met to a person’s profile, and they are counted there.`
           }
         >
-          <Figures figures={figuresOf(source, scope, currency)} />
+          <Figures of={source.name} figures={figuresOf(source, scope, currency)} />
         </Group>
       ))}
       {more}

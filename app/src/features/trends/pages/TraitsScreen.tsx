@@ -82,6 +82,7 @@ function Breakdown({ traits, chart, scope }: { traits: Traits; chart: Chart; sco
         footer={t`Grey bars have too few ratings to go by. What goes with a good time need not be its cause.`}
       >
         <Figures
+          of={chartName(chart)}
           figures={[
             {
               name: chart === 'dates' ? t`Average rating` : t`Average satisfaction`,

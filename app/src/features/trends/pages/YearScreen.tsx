@@ -61,7 +61,7 @@ const YearShown = memo(function YearShown({ year, onChoose }: Props) {
       </Box>
       {figures.length > 0 && (
         <Group>
-          <Figures figures={figures} />
+          <Figures of={yearName(year)} figures={figures} />
         </Group>
       )}
       <YearGrid year={year} />
