@@ -11,10 +11,10 @@ import { button, field, personRow, setPin, tab, unlock } from './steps';
 
 const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorff'.padEnd(60, 'w');
 const TAGS = Array.from({ length: 12 }, (_, at) => `tag${at}`.padEnd(at % 3 ? 8 : 24, 'm')).join(' | ');
-const EXTREMES = `Date,Time,Type,People,Place,Tags,Notes,Overall,Chemistry,Satisfaction
-2026-11-19,19:00,date,${LONG_NAME},The long table at the back of the old bell,${TAGS},Bring flowers,,,
-2026-11-17,20:00,both,${LONG_NAME},,${TAGS},${'word '.repeat(40)},5,5,5
-2026-11-17,10:00,sex,${LONG_NAME},,,,5,5,5`;
+const EXTREMES = `Date,Time,Type,People,Place,Tags,Notes,Overall,Chemistry,Satisfaction,Cost
+2026-11-19,19:00,date,${LONG_NAME},The long table at the back of the old bell,${TAGS},Bring flowers,,,,
+2026-11-17,20:00,both,${LONG_NAME},,${TAGS},${'word '.repeat(40)},5,5,5,1234.56
+2026-11-17,10:00,sex,${LONG_NAME},,,,5,5,5,`;
 const CARD = `BEGIN:VCARD\r\nVERSION:3.0\r\nFN:${LONG_NAME}\r\nTEL:+44 20 7946 0000\r\nEMAIL:${'w'.repeat(40)}@example.com\r\nBDAY:1994-11-24\r\nEND:VCARD\r\n`;
 
 /** Shows every screen, empty and then full, with a 60-letter name and twelve tags, and calls `look` at each. */
@@ -31,11 +31,17 @@ export async function tour(page: Page, look: (screen: string) => Promise<unknown
     await at(screen, sign);
     await press(closer);
   }
-  async function trends(state: string) {
+  async function trends(state: 'empty' | 'full') {
     await tab(page, 'Trends').click();
-    await at(`Trends, ${state}`, 'Compatibility');
-    await visit('What goes with your best dates', `Best dates, ${state}`, /Nothing stands out|than usual/);
-    await visit('A year at a glance', `Year, ${state}`, '2026');
+    await at(`Trends, ${state}`, state === 'empty' ? 'Not enough data' : 'Compatibility');
+    if (state === 'full') {
+      await visit(/^Rhythm/, 'Rhythm', 'Usual days');
+      await visit(/^What goes with it/, 'What goes with it', 'Day of the week');
+      await visit(/^Where you met/, 'Where you met', 'Date rating');
+      await visit(/^Spending/, 'Spending', 'By month');
+      await visit(/^Time together/, 'Time together', 'By month');
+      await visit(/^Your year/, 'Your year', 'The last 12 months');
+    }
     await visit('Health', `Health, ${state}`, 'For a clinic visit');
   }
 
