@@ -33,7 +33,7 @@ export const justMe = (): string => t({ message: 'Just me', comment: 'Who an act
 export const someoneElse = (): string =>
   t({ message: 'Someone else', comment: 'A partner who is not named' });
 
-export type Company = Partial<Pick<Activity, 'solo' | 'someoneElse'>> & {
+type Company = Partial<Pick<Activity, 'solo' | 'someoneElse'>> & {
   people: readonly Pick<Person, 'name'>[];
 };
 
