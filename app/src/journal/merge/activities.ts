@@ -17,7 +17,7 @@ interface Version {
 }
 
 /** Whose edit an activity keeps, and so whose people and tags. It is both's when neither edited it. */
-export type Winner = 'ours' | 'theirs' | 'both';
+type Winner = 'ours' | 'theirs' | 'both';
 
 export interface MergedActivities {
   rows: Map<string, ActivityRow>;

@@ -11,11 +11,9 @@ export interface Changes<Row> {
   removedIds: string[];
 }
 
-export const noChanges = <Row>(): Changes<Row> => ({ added: [], updated: [], removedIds: [] });
-
 /** What turns our rows into the merged ones. A row that stays as it is must be the very same object. */
 export function changesTo<Row extends { id: string }>(ours: Row[], merged: Iterable<Row>): Changes<Row> {
-  const changes = noChanges<Row>();
+  const changes: Changes<Row> = { added: [], updated: [], removedIds: [] };
   const left = byId(ours);
   for (const row of merged) {
     const before = left.get(row.id);
@@ -34,7 +32,7 @@ export interface Union<Row> {
   merges: Absorbed[];
 }
 
-export type Versioned = { id: string } & Stamps & Pick<ImportMarks, 'importId'>;
+type Versioned = { id: string } & Stamps & Pick<ImportMarks, 'importId'>;
 
 /** Whether a record is still just as an import made it, and so holds nothing that its file does not. */
 export const isAsImported = (row: Versioned): boolean =>
@@ -53,7 +51,7 @@ export const isExportedCopy = (row: Versioned, other: Versioned): boolean =>
   isAsImported(row) && row.importId !== other.importId;
 
 /** The later edit. Of two equally late, an exported copy gives way, since a file keeps less than a backup. */
-export function laterOf<Row extends Versioned>(ours: Row | undefined, theirs: Row): Row {
+function laterOf<Row extends Versioned>(ours: Row | undefined, theirs: Row): Row {
   if (!ours || theirs.updatedAt > ours.updatedAt) return theirs;
   const givesWay = isExportedCopy(ours, theirs) && !isExportedCopy(theirs, ours);
   return givesWay && theirs.updatedAt === ours.updatedAt ? theirs : ours;

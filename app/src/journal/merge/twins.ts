@@ -45,7 +45,7 @@ function likenessOn(side: Contents): (activity: ActivityRow) => string {
 
 const mayBeCopy = (activity: ActivityRow): boolean => isAsImported(activity) && !keptItsId(activity);
 
-export interface Twins {
+interface Twins {
   here: ActivityRow;
   there: ActivityRow;
   /** Which of the two only repeats the other. */

@@ -39,7 +39,7 @@ const PLAIN_TABLES: Record<PlainTable, { since: number; columns: Record<string, 
   },
 };
 
-export const isDeclared = (table: BackupTable): table is DeclaredTable => !(table in PLAIN_TABLES);
+const isDeclared = (table: BackupTable): table is DeclaredTable => !(table in PLAIN_TABLES);
 
 /** A row refers only to tables before its own. */
 export const BACKUP_TABLES = [
