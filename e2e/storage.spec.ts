@@ -55,22 +55,39 @@ test("the browser's storage", async ({ page }) => {
   }
 });
 
-test("a second tab is refused until the first has closed, and a reload waits for the last page's work to end", async ({
-  page,
-  context,
-}) => {
+test('a second tab is refused until the first has closed, and a reload is not', async ({ page, context }) => {
   const database = await connect(await storageIn(page), 'one', KEY);
   await database.exec("create table notes (body); insert into notes values ('kept')");
-  // The reload comes in the middle of a statement, whose worker holds the file for a while yet.
-  const endless = 'with recursive up(n) as (select 1 union all select n + 1 from up) select count(*) from up';
-  database.exec(endless).catch(() => undefined);
-  await page.waitForTimeout(200);
   await connect(await storageIn(page), 'one', KEY);
 
   const second = await storageIn(await context.newPage());
   await expect(second.exists('one')).rejects.toThrow(/Refusal.*openInAnotherTab/);
   await page.close();
   expect(await (await connect(second, 'one', KEY)).all('select body from notes')).toEqual([{ body: 'kept' }]);
+});
+
+test('opening waits for a file that the page before a reload has not yet let go of', async ({ page }) => {
+  const storage = await storageIn(page);
+  const database = await connect(storage, 'one', KEY);
+  await database.exec("create table notes (body); insert into notes values ('kept')");
+  await database.close();
+  // As the last page's worker does while a long write is flushed, with its locks already gone.
+  const holdLog = async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('one');
+    const held = await (
+      await folder.getFileHandle('data.db-wal', { create: true })
+    )['createSyncAccessHandle']();
+    postMessage('held');
+    setTimeout(() => held.close(), 1500);
+  };
+  await page.evaluate(
+    (code) =>
+      new Promise((held) => (new Worker(URL.createObjectURL(new Blob([code]))).onmessage = () => held(null))),
+    `(${holdLog})()`,
+  );
+  expect(await (await connect(storage, 'one', KEY)).all('select body from notes')).toEqual([
+    { body: 'kept' },
+  ]);
 });
 
 test('a browser closed in the middle of a write keeps what was committed, encrypted', async ({ profile }) => {
