@@ -12,18 +12,41 @@ const fakes = Object.fromEntries(
     ]),
 );
 
-const common = { roots: ['<rootDir>/app/src', '<rootDir>/test'], moduleNameMapper: { ...aliases, ...fakes } };
+const common = {
+  roots: ['<rootDir>/app/src', '<rootDir>/test'],
+  moduleNameMapper: { ...aliases, ...fakes },
+  globalSetup: '<rootDir>/test/sqlcipher/compile.js',
+};
 
 const unit = {
   ...common,
   displayName: 'unit',
   testMatch: ['**/*.test.ts'],
+  moduleNameMapper: {
+    ...common.moduleNameMapper,
+    '^react-native-web/dist/(exports/.*)': 'react-native-web/dist/cjs/$1',
+  },
   testEnvironment: '<rootDir>/test/support/unitEnvironment.js',
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
   transformIgnorePatterns: ['/node_modules/(?!@exodus|country-to-currency|sql-template-tag)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/wording.ts'],
+};
+
+// Files, formats and query plans once more, on the phone's SQLCipher, which is an older SQLite than Node's.
+const sqlcipher = {
+  ...unit,
+  displayName: 'sqlcipher',
+  testMatch: [
+    '**/journal/{formats,queryPlans}.test.ts',
+    '**/lock/keyringFile.test.ts',
+    '**/backup/backup.test.ts',
+  ],
+  moduleNameMapper: {
+    ...unit.moduleNameMapper,
+    '^better-sqlite3-multiple-ciphers$': '<rootDir>/test/sqlcipher/Database.ts',
+  },
 };
 
 // These ship code that Node cannot run as it is.
@@ -60,4 +83,4 @@ const phone = (platform) => ({
   },
 });
 
-module.exports = { projects: [unit, phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = { projects: [unit, sqlcipher, phone('ios'), phone('android')], testTimeout: 120_000 };

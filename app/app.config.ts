@@ -50,8 +50,9 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0B0C0E' },
       },
     ],
-    // An app that Xcode 27 builds without scenes is stopped at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // An app that Xcode 27 builds without scenes is stopped at launch. A precompiled Expo would lack the
+    // mend that withScenePickers makes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, usePrecompiledModules: false } }],
     // The app is in English. Mirrored, a chart's highlight and the photo pager would point at the wrong place.
     ['expo-localization', { supportsRTL: false }],
     ['expo-sqlite', { useSQLCipher: true }],
@@ -76,6 +77,7 @@ const config: ExpoConfig = {
       { faceIDPermission: 'Diary can unlock with Face ID.', configureAndroidBackup: false },
     ],
     './plugins/withPrivacy',
+    './plugins/withScenePickers',
   ],
 };
 

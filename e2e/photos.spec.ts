@@ -105,4 +105,15 @@ test('photos are added, refused, reordered, removed and viewed, and a draft keep
   await expectAccessible(page);
   await page.keyboard.press('Escape');
   await expect(viewed).toBeHidden();
+
+  await test.step('a long name wraps in a dialog', async () => {
+    await button(page, 'Edit').click();
+    await textbox(page, 'Name').fill('W'.repeat(60));
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeHidden();
+    await button(page, 'Delete').click();
+    const dialog = page.getByRole('dialog');
+    for (const part of [dialog.getByRole('heading'), dialog.getByRole('button', { name: 'Close' })])
+      await expect(part).toBeInViewport({ ratio: 1 });
+  });
 });

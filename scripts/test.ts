@@ -64,6 +64,7 @@ const STAGES: Stage[] = [
   },
   { name: 'Screen tests, iOS', ...jest('ios') },
   { name: 'Unit tests', quick: true, ...jest('unit') },
+  { name: "Formats and query plans, on the phone's SQLCipher", ...jest('sqlcipher') },
   { name: 'Screen tests, where Android differs', ...jest('android', '--testNamePattern "[[]platform]"') },
   {
     name: 'Bundles, iOS and Android',

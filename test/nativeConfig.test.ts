@@ -7,7 +7,10 @@ import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { palettes } from '@/ui/palettes';
 import { version } from '../package.json';
 
-const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const root = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const project = join(root, 'app');
+const CORE = 'node_modules/expo-modules-core';
+const PRESENTER = `${CORE}/ios/Utilities/Utilities.swift`;
 const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const node = (cwd: string, script: string, command: string) =>
@@ -44,11 +47,13 @@ beforeAll(() => {
   for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
     cpSync(join('app', name), join(project, name), { recursive: true });
   }
-  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  symlinkSync(resolve('node_modules'), join(root, 'node_modules'), 'junction');
+  // A copy to be mended, which leaves the installed package alone.
+  for (const file of [`${CORE}/package.json`, PRESENTER]) cpSync(file, join(project, file));
   node(project, 'expo/bin/cli', 'prebuild --no-install');
 });
 
-afterAll(() => rmSync(project, { recursive: true }));
+afterAll(() => rmSync(root, { recursive: true }));
 
 describe('Android', () => {
   test('a release build, with all that its libraries ask for, has no network and no microphone', async () => {
@@ -142,6 +147,18 @@ describe('iOS', () => {
     const delegate = IOSConfig.Paths.getAppDelegate(project).contents;
     expect(delegate).toContain('ExpoReactNativeFactoryProvider');
     expect(delegate).not.toContain('startReactNative');
+  });
+
+  test("pickers are presented from the scene's window, by code that is compiled from the mended source", () => {
+    const presenter = readFileSync(join(project, PRESENTER), 'utf8');
+    expect(presenter).toContain('SceneGeometry.keyWindow()?.rootViewController');
+    expect(presenter).not.toContain('UIApplication.shared.keyWindow');
+    expect(readFileSync(`${CORE}/ios/Utilities/SceneGeometry.swift`, 'utf8')).toContain(
+      'static func keyWindow(for view: UIView? = nil) -> UIWindow?',
+    );
+    expect(JSON.parse(read('Podfile.properties.json'))).toMatchObject({
+      EXPO_USE_PRECOMPILED_MODULES: 'false',
+    });
   });
 
   test('its databases are marked as not for backup, and its SQLite can encrypt', () => {

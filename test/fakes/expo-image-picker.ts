@@ -4,12 +4,22 @@ export const requestCameraPermissionsAsync = async () => ({ granted: photoApps()
 
 export const requestMediaLibraryPermissionsAsync = async () => ({ granted: photoApps().allowed.library });
 
+/** On Android a pick that never settles leaves the picker "open", and each later one is cancelled unseen. */
+async function launch(most: number) {
+  const apps = photoApps();
+  if (apps.isOpen && process.env.EXPO_OS === 'android') return pickResult([]);
+  apps.isOpen = true;
+  const picks = await apps.picks;
+  apps.isOpen = false;
+  return pickResult(picks.slice(0, most));
+}
+
 // Android's older chooser ignores selectionLimit, and so does this.
-export const launchImageLibraryAsync = async () => pickResult(await photoApps().picks);
+export const launchImageLibraryAsync = () => launch(Infinity);
 
 export async function launchCameraAsync() {
   if (!photoApps().allowed.camera) throw new Error('Missing camera or camera roll permission');
-  return pickResult((await photoApps().picks).slice(0, 1));
+  return launch(1);
 }
 
 export async function getPendingResultAsync() {

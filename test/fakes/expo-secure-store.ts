@@ -2,15 +2,17 @@ import { device } from '../support/device';
 
 export const WHEN_UNLOCKED_THIS_DEVICE_ONLY = 6;
 
-function checked(key: string) {
+/** An item is found only under the service that it was written to. */
+function checked(key: string, { keychainService = 'app' }: { keychainService?: string }) {
   if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
-  return key;
+  if (device.keychainLocked) throw new Error('User interaction is not allowed.');
+  return keychainService === key ? key : `${keychainService}/${key}`;
 }
 
 export const canUseBiometricAuthentication = () => device.biometrics !== 'none';
 
-export async function getItemAsync(key: string) {
-  const item = device.keychain.get(checked(key));
+export async function getItemAsync(key: string, options = {}) {
+  const item = device.keychain.get(checked(key, options));
   if (item?.options.requireAuthentication) {
     if (device.biometrics === 'cancelled') throw new Error('User canceled the operation.');
     if (device.biometrics !== 'recognised') return null;
@@ -20,9 +22,10 @@ export async function getItemAsync(key: string) {
 
 /** As on iOS, a later write changes the value and keeps the first one's options. */
 export async function setItemAsync(key: string, value: string, options = {}) {
-  device.keychain.set(checked(key), { value, options: device.keychain.get(key)?.options ?? options });
+  const name = checked(key, options);
+  device.keychain.set(name, { value, options: device.keychain.get(name)?.options ?? options });
 }
 
-export async function deleteItemAsync(key: string) {
-  device.keychain.delete(checked(key));
+export async function deleteItemAsync(key: string, options = {}) {
+  device.keychain.delete(checked(key, options));
 }

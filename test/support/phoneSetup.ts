@@ -24,6 +24,16 @@ jest.mock('@shopify/react-native-skia', () => {
   return { ...mock, drawAsPicture };
 });
 
+// The preset's own mock would take the fake's place.
+jest.unmock('expo-file-system/legacy');
+
+// The router's test library puts this mock in Reanimated's place, and it lacks one part that the app uses.
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated/mock'),
+  LayoutAnimationConfig: ({ children }) => children,
+}));
+
 // @exodus/bytes takes a Buffer, which a phone lacks, to mean that TextDecoder knows more than UTF-8.
 const { Buffer: nodeBuffer } = globalThis;
 globalThis.Buffer = undefined;

@@ -6,7 +6,8 @@ interface PhotoApps {
   allowed: { library: boolean; camera: boolean };
   /** The files that the owner picks next. None is backing out. */
   picks: Uint8Array[] | Promise<Uint8Array[]>;
-  /** What Android kept of a pick during which it ended the app. */
+  isOpen?: boolean;
+  /** What Android kept of a pick during which it destroyed the app's window. A kill keeps nothing. */
   pending: ReturnType<typeof pickResult> | null;
 }
 

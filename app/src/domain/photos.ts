@@ -1,5 +1,15 @@
 import type { MaybeProblem } from './failure';
 
+export interface PhotoProblems {
+  notAPicture: object;
+  photoTooLarge: { megabytes: number };
+  photosLeftOut: { most: number };
+}
+
+declare module './failure' {
+  interface ProblemValues extends PhotoProblems {}
+}
+
 /** Two JPEGs, upright and without metadata. */
 export interface Photo {
   image: Uint8Array;
@@ -12,16 +22,14 @@ export interface Size {
 }
 
 export const MOST_PHOTOS = 10;
-const MOST_BYTES = 50 * 1024 * 1024;
+const MOST_MEGABYTES = 50;
 
 /** The longer side of each, in pixels. */
 const PHOTO_SIDES: Record<keyof Photo, number> = { image: 1600, thumbnail: 320 };
 export const JPEG_QUALITY = 0.8;
 
-export const NOT_A_PICTURE = 'This file is not a picture that can be read here. Choose a JPEG or a PNG.';
-
 export const checkPhotoSize = (bytes: number): MaybeProblem =>
-  bytes > MOST_BYTES ? 'This file is over 50 MB. Choose a smaller picture.' : undefined;
+  bytes > MOST_MEGABYTES * 2 ** 20 ? { code: 'photoTooLarge', megabytes: MOST_MEGABYTES } : undefined;
 
 /** The same shape with no side over `most`. A small picture is never enlarged. */
 export function fitWithin({ width, height }: Size, most: number): Size {

@@ -1,5 +1,8 @@
 export interface DeviceProblems {
+  cannotEncrypt: object;
   calendarDenied: object;
+  photoLost: object;
+  pickerStuck: object;
 }
 
 declare module '@/domain/failure' {

@@ -10,10 +10,13 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { FULL_BLEED } from './fullBleed.web';
 import type { ListProps } from './List';
+import { ReachedForEndContext } from './reachForEnd';
 import { useScroller } from './topOfTab';
+import { useReachForEnd } from './useReachForEnd.web';
 
 /** A guess for a row that was never drawn. It is low, so that the first rows fill the screen. */
 const ROW_HEIGHT = 64;
+const HEADER_HEIGHT = 120;
 /** Rows drawn beyond each edge of the screen. */
 const AHEAD = 14;
 const NONE: VirtualItem[] = [];
@@ -25,6 +28,18 @@ const rowsOf = (range: Range, kept: number[]): number[] =>
   [...new Set([...kept, ...defaultRangeExtractor(range)])]
     .filter((row) => row >= 0 && row < range.count)
     .sort((a, b) => a - b);
+
+let heights: Map<Element, number> | undefined;
+
+/** Rows that were drawn together are measured together: placing one makes the browser lay the page out for the next. */
+function heightOf(row: HTMLElement): number {
+  if (!heights?.has(row)) {
+    const rows = [...row.parentElement!.children] as HTMLElement[];
+    heights = new Map(rows.map((each) => [each, each.offsetHeight]));
+    queueMicrotask(() => (heights = undefined));
+  }
+  return heights.get(row)!;
+}
 
 type CellProps<T> = Pick<ListProps<T>, 'renderItem'> & { item: T; index: number };
 
@@ -38,7 +53,9 @@ const Cell = memo(function Cell<T>({ renderItem, ...row }: CellProps<T>): ReactN
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
  */
 export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
-  const scroller = useScroller();
+  // A glide to the top would be cut short by the rows that are measured on the way.
+  const scroller = useScroller(undefined, false);
+  const reached = useReachForEnd(scroller);
   const [kept, keep] = useState([0]);
 
   // Row 0 is the header.
@@ -48,17 +65,17 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     getItemKey: useCallback((row: number) => (row ? keyExtractor(data[row - 1]!) : 0), [data, keyExtractor]),
     rangeExtractor: useCallback((range: Range) => rowsOf(range, kept), [kept]),
     overscan: AHEAD,
-    // No row is drawn until it is known how much room the header leaves.
-    estimateSize: (row) => (row ? ROW_HEIGHT : window.innerHeight),
+    // So the first rows are in the first frame.
+    initialRect: { width: 0, height: window.innerHeight },
+    estimateSize: (row) => (row ? ROW_HEIGHT : HEADER_HEIGHT),
     getScrollElement: () => scroller.current?.getScrollableNode(),
     // React Native Web puts a scrollTo of its own on the element, which would take this for "to the top".
     scrollToFn: (offset, { adjustments = 0 }, list) => list.scrollElement?.scroll(0, offset + adjustments),
     // Under another screen everything measures nothing, and the list must not believe it.
     observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
     measureElement: (element, entry, list) =>
-      element.offsetParent
-        ? measureElement(element, entry, list)
-        : (list.measurementsCache[list.indexFromElement(element)]?.size ?? 0),
+      (entry ? measureElement(element, entry, list) : heightOf(element)) ||
+      (element.offsetParent ? 0 : (list.measurementsCache[list.indexFromElement(element)]?.size ?? 0)),
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
   });
@@ -77,24 +94,26 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
   return (
     <ScrollView ref={scroller} style={FULL_BLEED} contentContainerStyle={props.contentContainerStyle}>
       <div ref={rows.containerRef} style={CONTAINER}>
-        {drawn.map(({ index, key }) => (
-          <div
-            key={key}
-            ref={rows.measureElement}
-            data-index={index}
-            onFocus={() => index > 0 && keep(keptRows(index))}
-            style={ROW}
-          >
-            {index > 0 ? (
-              <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
-            ) : (
-              <>
-                {props.ListHeaderComponent}
-                {data.length === 0 && props.ListEmptyComponent}
-              </>
-            )}
-          </div>
-        ))}
+        <ReachedForEndContext value={reached}>
+          {drawn.map(({ index, key }) => (
+            <div
+              key={key}
+              ref={rows.measureElement}
+              data-index={index}
+              onFocus={() => index > 0 && keep(keptRows(index))}
+              style={ROW}
+            >
+              {index > 0 ? (
+                <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
+              ) : (
+                <>
+                  {props.ListHeaderComponent}
+                  {data.length === 0 && props.ListEmptyComponent}
+                </>
+              )}
+            </div>
+          ))}
+        </ReachedForEndContext>
       </div>
     </ScrollView>
   );

@@ -2,6 +2,8 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { createContext, use, useEffect, useId, useState } from 'react';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 export interface OverlayProps {
   label: string;
@@ -17,11 +19,16 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const open = useState<string[]>([]);
   return (
     <OpenContext value={open}>
-      <PortalProvider>
-        <View aria-hidden={open[0].length > 0} collapsable={false} style={{ flex: 1 }}>
-          {children}
+      {/* At a lock all of this goes, and a sheet must not linger to slide out over the Lock screen. */}
+      <LayoutAnimationConfig skipExiting>
+        <View collapsable={false} style={styles.fill}>
+          <PortalProvider>
+            <View aria-hidden={open[0].length > 0} collapsable={false} style={styles.fill}>
+              {children}
+            </View>
+          </PortalProvider>
         </View>
-      </PortalProvider>
+      </LayoutAnimationConfig>
     </OpenContext>
   );
 }
@@ -57,8 +64,10 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
       </View>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

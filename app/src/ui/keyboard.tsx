@@ -31,10 +31,10 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
   return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
 }
 
-/** Fills the window, less the keyboard. */
+/** Fills the window, less the keyboard. A touch on nothing in it goes to what lies beneath. */
 export function ClearOfKeyboard({ children }: { children: ReactNode }): ReactNode {
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, pointerEvents: 'box-none' }}>
       {children}
     </KeyboardAvoidingView>
   );

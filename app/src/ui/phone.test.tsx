@@ -1,7 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { pick } from '@test/fakes/@react-native-community/datetimepicker';
+import { cancelPicker, pick } from '@test/fakes/@react-native-community/datetimepicker';
+import { device } from '@test/support/device';
 import { Button } from './Button';
+import { Chip } from './Chip';
+import * as elements from './elements';
+import { Segmented } from './Segmented';
+import { StarsField } from './Stars';
 import { Sheet } from './Sheet';
 import { Notice } from './states';
 import { TextField } from './TextField';
@@ -71,4 +76,59 @@ test('a date picker goes with its screen, as at a lock', async () => {
   fireEvent.press(screen.getByLabelText('Day'));
   screen.rerender(<></>);
   await expect(pick('date', new Date())).rejects.toThrow(/date picker/);
+});
+
+test('[platform] a picked day is the one that the phone showed, after travel too, and backing out changes nothing', async () => {
+  device.timeZone = 'Pacific/Auckland';
+  const onChange = jest.fn();
+  show(<WhenInput mode="date" label="Day" value="2026-11-18" onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText('Day'));
+  await cancelPicker();
+  expect(onChange).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByLabelText('Day'));
+  await pick('date', new Date('2026-11-20T12:00+13:00'));
+  for (const done of screen.queryAllByRole('button', { name: 'Done' })) fireEvent.press(done);
+  expect(onChange.mock.calls).toEqual([['2026-11-20']]);
+});
+
+test('a sheet closes when it is dragged away, and a screen reader reaches each of its parts', () => {
+  const onClose = jest.fn();
+  show(
+    <Sheet title="Tidy up" onClose={onClose} footer={<Button label="Go" onPress={jest.fn()} />}>
+      <Button label="Inside" onPress={jest.fn()} />
+    </Sheet>,
+  );
+  for (const name of ['Close', 'Inside', 'Go']) {
+    let view = screen.getByRole('button', { name }).parent;
+    while (view && !(typeof view.type === 'string' && view.props.accessible)) view = view.parent;
+    expect(view).toBeNull();
+  }
+  fireEvent(screen.getByTestId('sheet'), 'dragAway');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a star, a chip or a segment is drawn again only when it changes, and still calls its latest handler', () => {
+  const heard = [];
+  const form = (value) => (
+    <>
+      <StarsField label="Overall" value={value} onChange={() => heard.push(value)} />
+      {[1, 2, 3, 4].map((each) => (
+        <Chip key={each} label={`Chip ${each}`} pressed={each === value} onPress={() => heard.push(value)} />
+      ))}
+      <Segmented
+        label="Size"
+        options={[1, 2, 3, 4].map((each) => ({ value: each, label: `Size ${each}` }))}
+        value={value}
+        onChange={() => heard.push(value)}
+      />
+    </>
+  );
+  show(form(2));
+  const drawn = jest.spyOn(elements, 'useTouchable');
+  screen.rerender(form(3));
+  expect(drawn.mock.calls.map(([props]) => props['aria-label'])).toEqual(
+    ['Overall', 'Chip', 'Size'].flatMap((name) => [`${name} 2`, `${name} 3`]),
+  );
+  for (const name of ['Overall 1', 'Chip 1', 'Size 1']) fireEvent.press(screen.getByLabelText(name));
+  expect(heard).toEqual([3, 3, 3]);
 });

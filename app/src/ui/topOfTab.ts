@@ -16,9 +16,9 @@ export function useTopOfTab(scrollToTop: () => void): void {
 }
 
 /** A ref for a ScrollView that returns to the top with its tab. `outer` gets the view too. */
-export function useScroller(outer?: Ref<ScrollView>): RefObject<ScrollView | null> {
+export function useScroller(outer?: Ref<ScrollView>, animated = true): RefObject<ScrollView | null> {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(outer, () => scroller.current!, []);
-  useTopOfTab(() => scroller.current?.scrollTo({ y: 0 }));
+  useTopOfTab(() => scroller.current?.scrollTo({ y: 0, animated }));
   return scroller;
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
 
 let dialog;
@@ -13,6 +13,14 @@ export const DateTimePickerAndroid = {
   open: (props) => void (dialog = props),
   dismiss: async (mode) => void (dialog?.mode === mode && (dialog = undefined)),
 };
+
+/** Backs out of the picker that is showing. */
+export async function cancelPicker() {
+  if (Platform.OS === 'ios') return fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  const { onDismiss } = dialog;
+  dialog = undefined;
+  await act(async () => onDismiss?.());
+}
 
 /** Answers the picker that is showing. */
 export async function pick(mode: 'date' | 'time' | 'datetime', date: Date) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { Overlay } from '@/ui/Overlay';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { PhotoPager } from './PhotoPager';
+import { PhotoViewer } from './PhotoViewer';
 
 /** A profile's photos. Pressing one shows it over the whole screen. */
 export function PhotoCarousel({ ids }: { ids: readonly string[] }): ReactNode {
@@ -18,10 +20,16 @@ export function PhotoCarousel({ ids }: { ids: readonly string[] }): ReactNode {
     <View style={styles.frame}>
       <PhotoPager key={ids.join()} ids={ids} onOpen={view} />
       {viewed !== null && (
-        <Overlay label="Photos" onClose={() => view(null)}>
+        <Overlay label={t`Photos`} onClose={() => view(null)}>
           <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom + space.sm }]}>
-            <IconButton label="Close" icon={X} color="text" onPress={() => view(null)} style={styles.close} />
-            <PhotoPager ids={ids} startAt={viewed} />
+            <IconButton
+              label={t`Close`}
+              icon={X}
+              color="text"
+              onPress={() => view(null)}
+              style={styles.close}
+            />
+            <PhotoViewer ids={ids} startAt={viewed} />
           </View>
         </Overlay>
       )}

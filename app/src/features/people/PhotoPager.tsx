@@ -1,14 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { IconButton } from '@/ui/Button';
-import { Text } from '@/ui/Text';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable } from '@/ui/Touchable';
 import { StoredPhoto } from '@/parts/person/StoredPhoto';
+import { PhotoControls, photoName } from './PhotoControls';
 
 interface Props {
   ids: readonly string[];
@@ -19,7 +14,6 @@ interface Props {
 
 /** Fills its parent with photos that turn by a swipe or by buttons. Only those at hand are read in full. */
 export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
-  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [current, setCurrent] = useState(startAt);
@@ -28,8 +22,6 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
     setCurrent(at);
     scroller.current?.scrollTo({ x: at * size.width, animated: false });
   }
-
-  const turnBy = (step: number): void => turnTo((current + step + ids.length) % ids.length);
 
   return (
     <View
@@ -49,7 +41,7 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
         }
       >
         {ids.map((id, at) => {
-          const label = `Photo ${at + 1} of ${ids.length}`;
+          const label = photoName(at, ids.length);
           const photo = (
             <StoredPhoto id={id} sharp={Math.abs(at - current) <= 1} fit={onOpen ? 'cover' : 'contain'} />
           );
@@ -64,26 +56,9 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
           );
         })}
       </ScrollView>
-      {ids.length > 1 && (
-        <View style={styles.controls}>
-          <IconButton label="Previous photo" icon={ChevronLeft} color="text" onPress={() => turnBy(-1)} />
-          <Text variant="caption" strong aria-live="polite">{`${current + 1} / ${ids.length}`}</Text>
-          <IconButton label="Next photo" icon={ChevronRight} color="text" onPress={() => turnBy(1)} />
-        </View>
-      )}
+      <PhotoControls current={current} count={ids.length} turnTo={turnTo} />
     </View>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  fill: { flex: 1 },
-  controls: {
-    position: 'absolute',
-    bottom: space.sm,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.full,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ fill: { flex: 1 } });

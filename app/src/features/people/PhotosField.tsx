@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,6 +18,7 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { StoredPhoto } from '@/parts/person/StoredPhoto';
+import { photoName } from './PhotoControls';
 import type { PhotoPicking } from './usePhotoPicking';
 
 interface Props {
@@ -24,7 +26,14 @@ interface Props {
   onChange: (ids: string[]) => void;
 }
 
-const DENIALS = { library: 'see your photos', camera: 'use the camera' };
+const DENIALS = {
+  library: () =>
+    t`Diary is not allowed to see your photos. Allow it in the system’s settings, or save without photos.`,
+  camera: () =>
+    t`Diary is not allowed to use the camera. Allow it in the system’s settings, or save without photos.`,
+};
+
+const tileName = (number: number): string => t`Photo ${number}`;
 
 function PhotoActions({
   ids,
@@ -37,24 +46,25 @@ function PhotoActions({
   const others = ids.filter((other) => other !== id);
   const moveTo = (place: number) => () => onChange([...others.slice(0, place), id, ...others.slice(place)]);
   return (
-    <Sheet title={`Photo ${at + 1} of ${ids.length}`} onClose={onClose}>
+    <Sheet title={photoName(at, ids.length)} onClose={onClose}>
       <View style={styles.preview}>
         <StoredPhoto id={id} sharp fit="contain" />
       </View>
-      {at > 1 && <Button label="Make it the first" look="neutral" icon={CircleUser} onPress={moveTo(0)} />}
-      {at > 0 && <Button label="Move earlier" look="neutral" icon={ArrowLeft} onPress={moveTo(at - 1)} />}
+      {at > 1 && <Button label={t`Make it the first`} look="neutral" icon={CircleUser} onPress={moveTo(0)} />}
+      {at > 0 && <Button label={t`Move earlier`} look="neutral" icon={ArrowLeft} onPress={moveTo(at - 1)} />}
       {at < others.length && (
-        <Button label="Move later" look="neutral" icon={ArrowRight} onPress={moveTo(at + 1)} />
+        <Button label={t`Move later`} look="neutral" icon={ArrowRight} onPress={moveTo(at + 1)} />
       )}
-      <Button label="Remove photo" look="danger" onPress={() => onChange(others)} />
+      <Button label={t`Remove photo`} look="danger" onPress={() => onChange(others)} />
     </Sheet>
   );
 }
 
 function hintFor(count: number): string {
-  if (count === 0) return `Up to ${MOST_PHOTOS}. They are kept inside the journal, without their location.`;
-  if (count >= MOST_PHOTOS) return `A contact can have up to ${MOST_PHOTOS}. Tap one to move or remove it.`;
-  return 'The first shows in lists. Tap one to move or remove it.';
+  const most = MOST_PHOTOS;
+  if (count === 0) return t`Up to ${most}. They are kept inside the journal, without their location.`;
+  if (count >= most) return t`A contact can have up to ${most}. Tap one to move or remove it.`;
+  return t`The first shows in lists. Tap one to move or remove it.`;
 }
 
 export function PhotosField({ ids, onChange, picking }: Props & { picking: PhotoPicking }): ReactNode {
@@ -65,11 +75,11 @@ export function PhotosField({ ids, onChange, picking }: Props & { picking: Photo
   const source = { look: 'secondary', style: styles.source, busy: preparing } as const;
 
   return (
-    <Field label="Photos" problem={problem} hint={hintFor(ids.length)}>
+    <Field label={t`Photos`} problem={problem} hint={hintFor(ids.length)}>
       {ids.length > 0 && (
         <View style={styles.wrap}>
           {ids.map((id, at) => (
-            <Touchable key={id} aria-label={`Photo ${at + 1}`} onPress={() => choose(at)} style={styles.tile}>
+            <Touchable key={id} aria-label={tileName(at + 1)} onPress={() => choose(at)} style={styles.tile}>
               <StoredPhoto id={id} />
             </Touchable>
           ))}
@@ -77,15 +87,17 @@ export function PhotosField({ ids, onChange, picking }: Props & { picking: Photo
       )}
       {ids.length < MOST_PHOTOS && (
         <View style={styles.wrap}>
-          <Button {...source} label="Add photos" icon={ImagePlus} onPress={() => pick('library')} />
-          {hasCamera() && <Button {...source} label="Camera" icon={Camera} onPress={() => pick('camera')} />}
+          <Button {...source} label={t`Add photos`} icon={ImagePlus} onPress={() => pick('library')} />
+          {hasCamera() && (
+            <Button {...source} label={t`Camera`} icon={Camera} onPress={() => pick('camera')} />
+          )}
         </View>
       )}
       {denied && (
         <>
-          <Notice>{`Diary is not allowed to ${DENIALS[denied]}. Allow it in the system’s settings, or save without photos.`}</Notice>
+          <Notice>{DENIALS[denied]()}</Notice>
           <Button
-            label="Open system settings"
+            label={t`Open system settings`}
             look="plain"
             onPress={() => attempt(() => Linking.openSettings())}
           />

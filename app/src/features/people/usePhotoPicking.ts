@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { explain, say } from '@/wording/problems';
 import { MOST_PHOTOS } from '@/domain/photos';
 import { storeDraftPhotos, sweepDraftPhotos } from '@/journal/photos';
 import { randomId } from '@/platform/crypto/random';
-import { claimPick, holdPick } from '@/platform/photos/picked';
+import { heldPick, holdPick, releasePick } from '@/platform/photos/picked';
 import type { Picked, PhotoSource } from '@/platform/photos/picked';
 import { pickPhotos } from '@/platform/photos/pickPhotos';
 import type { Editor } from '@/toolkit/editor/useEditor';
@@ -19,6 +20,8 @@ export interface PhotoPicking {
 }
 
 type Outcome = Partial<Pick<PhotoPicking, 'problem' | 'denied'>>;
+
+const LOST: Picked = { photos: [], problems: [{ code: 'photoLost' }] };
 
 /** Brings picked photos into a contact's draft, also when a lock or the system closed the editor meanwhile. */
 export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoPicking {
@@ -37,18 +40,25 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
     });
   }
 
-  const receive = (ticket: string, picking: Promise<Picked | undefined>): Promise<void> =>
-    picking
-      .then((picked) => picked && (open.current ? add(picked) : holdPick(ticket, picked)))
-      .catch((error: unknown) => setOutcome({ problem: `No photo was added. ${explain(error)}` }))
+  function receive(ticket: string, picking: Promise<Picked>): Promise<void> {
+    return picking
+      .then((picked) => (open.current ? add(picked) : undefined))
+      .catch((error: unknown) => {
+        const why = explain(error);
+        setOutcome({ problem: t`No photo was added. ${why}` });
+      })
       .finally(() => {
-        change({ ticket: null });
+        // The pick stays held for the editor that opens this draft next.
+        if (!open.current) return;
+        releasePick(ticket);
+        if (draft().ticket === ticket) change({ ticket: null });
         setPreparing(false);
       });
+  }
 
   const resume = useEffectEvent(() => {
     const { ticket } = draft();
-    if (ticket) void receive(ticket, Promise.resolve(claimPick(ticket)));
+    if (ticket) void receive(ticket, heldPick(ticket) ?? Promise.resolve(LOST));
   });
 
   useEffect(() => {
@@ -68,7 +78,9 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
     change({ ticket });
     // At once, because Android stops timers while its picker is open, and may end the app.
     void journal.drafts.flush();
-    void receive(ticket, pickPhotos({ source, room, ticket, onChosen: () => setPreparing(true) }));
+    const picking = pickPhotos({ source, room, ticket, onChosen: () => setPreparing(true) });
+    holdPick(ticket, picking);
+    void receive(ticket, picking);
   }
 
   return { pick, preparing, problem, denied };

@@ -30,6 +30,11 @@ describe.each([
 
 test('a phone build without SQLCipher opens nothing', async () => {
   device.hasSqlCipher = false;
-  await expect(phoneStorage.open('one', KEY)).rejects.toThrow('cannot encrypt');
+  await expect(phoneStorage.open('one', KEY)).rejects.toRefuse('cannot encrypt');
   expect(device.openDatabases.size).toBe(0);
+});
+
+test("the phone's storage is tested on SQLCipher itself", async () => {
+  const driver = await phoneStorage.open('one', KEY);
+  expect(await driver.all('pragma cipher_provider')).toEqual([{ cipher_provider: 'openssl' }]);
 });

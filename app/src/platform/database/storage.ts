@@ -34,7 +34,7 @@ export async function openPhoneDriver(directory: Directory, name: string, key: D
     await driver.exec(keyPragma(key));
     // Plain SQLite ignores the key without a word.
     if ((await driver.all('pragma cipher_version')).length === 0) {
-      throw new Refusal('This build of the app cannot encrypt, so it opens nothing. Install a full build.');
+      throw new Refusal({ code: 'cannotEncrypt' });
     }
     // On iOS an ordinary sync stops at the drive's cache.
     await driver.exec('pragma fullfsync = on');

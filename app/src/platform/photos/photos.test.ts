@@ -4,8 +4,9 @@ import { File, Paths } from 'expo-file-system';
 import { device, discardDevice, newDevice } from '@test/support/device';
 import { photoApps, pickResult } from '@test/support/photoApps';
 import { jpegFrame, LOCATION, shownSize, takenSideways } from '@test/support/pictures';
+import { say } from '@/wording/problems';
 import { sweepCache } from '../cache/cache';
-import { claimPick } from './picked';
+import { heldPick } from './picked';
 import { pickPhotos } from './pickPhotos';
 import { preparePhoto } from './preparePhoto';
 
@@ -15,8 +16,8 @@ afterAll(discardDevice);
 const pick = (room = 10, ticket = 'one') => pickPhotos({ source: 'library', room, ticket });
 
 const picturesInCache = () =>
-  readdirSync(join(device.folder, 'cache'), { recursive: true, withFileTypes: true }).filter(
-    (entry) => entry.isFile() && entry.name !== 'ticket',
+  readdirSync(join(device.folder, 'cache'), { recursive: true, withFileTypes: true }).filter((entry) =>
+    entry.isFile(),
   );
 
 test('a picked photo is encoded again, smaller and without its location, and no plain copy stays', async () => {
@@ -32,7 +33,7 @@ test('a picked photo is encoded again, smaller and without its location, and no 
 
 test('bytes are prepared like a file, and a small picture is not enlarged', async () => {
   expect(shownSize((await preparePhoto(jpegFrame(90, 60))).image)).toEqual({ width: 90, height: 60 });
-  await expect(preparePhoto(Buffer.from('hello'))).rejects.toThrow('not a picture');
+  await expect(preparePhoto(Buffer.from('hello'))).rejects.toRefuse('not a picture');
   expect(picturesInCache()).toEqual([]);
 });
 
@@ -41,7 +42,9 @@ test('each file that is left out has its cause, and the others are kept', async 
   photoApps().picks = [Buffer.from('hello'), good, Buffer.alloc(50 * 2 ** 20 + 1), good, good];
   const { photos, problems } = await pick(2);
   expect(photos).toHaveLength(2);
-  expect(problems.join(' ')).toMatch(/not a picture.*over 50 MB.*up to 10 photos/);
+  expect(problems.map((problem) => say(problem)).join(' ')).toMatch(
+    /not a picture.*over 50 MB.*up to 10 photos/,
+  );
   expect(picturesInCache()).toEqual([]);
 });
 
@@ -54,12 +57,10 @@ test('a sweep spares a pick that is under way, and nothing else', async () => {
 });
 
 test('a pick that outlived the app survives the sweep, and goes only to the draft that asked last', async () => {
-  await pick(10, 'earlier');
-  await pick(10, 'last');
+  new File(Paths.cache, 'ticket').write('last');
   photoApps().pending = pickResult([jpegFrame(8, 8)]);
   await sweepCache();
   expect(readdirSync(join(device.folder, 'cache'))).toEqual([]);
-  expect(claimPick('earlier')).toBeUndefined();
-  expect(claimPick('last').photos).toHaveLength(1);
-  expect(claimPick('last')).toBeUndefined();
+  expect(heldPick('earlier')).toBeUndefined();
+  expect((await heldPick('last')).photos).toHaveLength(1);
 });

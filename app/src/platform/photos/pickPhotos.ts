@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
 import { MOST_PHOTOS } from '@/domain/photos';
 import { duringSystemScreen } from '../systemScreens/systemScreens';
+import { awaitPicker, pendingResult } from './awaitPicker';
 import { holdPick, prepareEach } from './picked';
 import type { Picked, PickRequest } from './picked';
 import { preparePhoto } from './preparePhoto';
@@ -15,12 +16,19 @@ const WORKING_ENTRIES = ['ticket', 'ImagePicker', 'ImageManipulator'];
 
 let underWay = 0;
 
+/** Spares the picker's files from sweeps for as long as the work takes, and then deletes them itself. */
 async function whileSpared<T>(work: () => Promise<T>): Promise<T> {
   underWay++;
-  return work().finally(() => underWay--);
+  try {
+    return await work();
+  } finally {
+    if (--underWay === 0)
+      for (const entry of [ticketFile(), new Directory(Paths.cache, 'ImagePicker')])
+        if (entry.exists) entry.delete();
+  }
 }
 
-/** A long trip to the camera ends in a lock, whose sweep must not take the photo. The pick deletes its own files. */
+/** A long trip to the camera ends in a lock, whose sweep must not take the photo. */
 export const isNeededByPick = (cacheEntry: string): boolean =>
   underWay > 0 && WORKING_ENTRIES.includes(cacheEntry);
 
@@ -38,13 +46,15 @@ async function launch({ source, room }: PickRequest): Promise<Picker.ImagePicker
   if (!(await ask()).granted) return null;
   if (!camera) {
     const many = { allowsMultipleSelection: room > 1, selectionLimit: room, orderedSelection: true };
-    return Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...many });
+    return awaitPicker(() => Picker.launchImageLibraryAsync({ mediaTypes: 'images', ...many }));
   }
-  return Picker.launchCameraAsync({ mediaTypes: 'images' }).catch((error: { code?: string }) => {
-    // Before Android 10 the camera also asks for storage, as it opens.
-    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
-    throw error;
-  });
+  return awaitPicker(() => Picker.launchCameraAsync({ mediaTypes: 'images' })).catch(
+    (error: { code?: string }) => {
+      // Before Android 10 the camera also asks for storage, as it opens.
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+      throw error;
+    },
+  );
 }
 
 /** Opens the library or the camera, and prepares what the owner picks. */
@@ -60,12 +70,12 @@ export const pickPhotos = (request: PickRequest): Promise<Picked> =>
 /** Takes into memory a pick that outlived the app, before the sweep of the cache deletes the camera's file. */
 export async function rescueInterruptedPick(): Promise<void> {
   try {
-    if (!ticketFile().exists) return;
+    if (underWay > 0 || !ticketFile().exists) return;
     const ticket = await ticketFile().text();
-    const result = await Picker.getPendingResultAsync();
-    const assets = result && 'assets' in result && result.assets;
-    if (assets) holdPick(ticket, await whileSpared(() => prepareAssets(assets, MOST_PHOTOS)));
+    const assets = (await pendingResult())?.assets;
+    if (assets)
+      holdPick(ticket, Promise.resolve(await whileSpared(() => prepareAssets(assets, MOST_PHOTOS))));
   } catch {
-    // The photo can be picked again, and the sweep must go on.
+    // The draft says that its photo was lost, and the sweep must go on.
   }
 }

@@ -1,5 +1,4 @@
 import { problemOf } from '@/domain/failure';
-import type { Problem } from '@/domain/failure';
 import { MOST_PHOTOS } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 
@@ -18,7 +17,7 @@ export interface PickRequest {
 export interface Picked {
   photos: Photo[];
   /** Why any file was left out. */
-  problems: (Problem | string)[];
+  problems: ReturnType<typeof problemOf>[];
   /** What the owner refused access to. */
   denied?: PhotoSource;
 }
@@ -30,31 +29,32 @@ export async function prepareEach<T>(
   prepare: (file: T) => Promise<Photo>,
 ): Promise<Picked> {
   const photos: Photo[] = [];
-  const problems = new Set<Problem | string>();
+  const problems: Picked['problems'] = [];
   for (const file of files) {
     if (photos.length === room) {
-      problems.add(`A contact can have up to ${MOST_PHOTOS} photos, so the rest were left out.`);
+      problems.push({ code: 'photosLeftOut', most: MOST_PHOTOS });
       break;
     }
     try {
       photos.push(await prepare(file));
     } catch (error) {
-      problems.add(problemOf(error));
+      problems.push(problemOf(error));
     }
   }
-  return { photos, problems: [...problems] };
+  return { photos, problems };
 }
 
-let interrupted: { ticket: string; picked: Picked } | undefined;
+let held: { ticket: string; picking: Promise<Picked> } | undefined;
 
-/** Keeps a pick whose editor was closed meanwhile, by a lock or by the system. */
-export function holdPick(ticket: string, picked: Picked): void {
-  interrupted = { ticket, picked };
+/** Keeps the latest pick until its draft has it, since a lock or the system may close the editor meanwhile. */
+export function holdPick(ticket: string, picking: Promise<Picked>): void {
+  held = { ticket, picking };
 }
 
-export function claimPick(ticket: string): Picked | undefined {
-  if (interrupted?.ticket !== ticket) return undefined;
-  const { picked } = interrupted;
-  interrupted = undefined;
-  return picked;
+/** Undefined when the pick ended with the app. */
+export const heldPick = (ticket: string): Promise<Picked> | undefined =>
+  held?.ticket === ticket ? held.picking : undefined;
+
+export function releasePick(ticket: string): void {
+  if (held?.ticket === ticket) held = undefined;
 }

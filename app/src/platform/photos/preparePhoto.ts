@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageRef } from 'expo-image-manipulator';
 import { refuseIf, Refusal } from '@/domain/failure';
-import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY, NOT_A_PICTURE } from '@/domain/photos';
+import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 import { randomId } from '@/platform/crypto/random';
 
@@ -33,7 +33,7 @@ async function jpegOf(original: ImageRef, side: number): Promise<Uint8Array> {
 async function photoOf(file: File): Promise<Photo> {
   refuseIf(checkPhotoSize(file.size));
   const original = await render(file.uri).catch(() => {
-    throw new Refusal(NOT_A_PICTURE);
+    throw new Refusal({ code: 'notAPicture' });
   });
   try {
     return await inBothSizes((side) => jpegOf(original, side));

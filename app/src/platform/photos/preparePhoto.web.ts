@@ -1,5 +1,5 @@
 import { refuseIf, Refusal } from '@/domain/failure';
-import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY, NOT_A_PICTURE } from '@/domain/photos';
+import { checkPhotoSize, fitWithin, inBothSizes, JPEG_QUALITY } from '@/domain/photos';
 import type { Photo } from '@/domain/photos';
 
 async function jpegOf(original: ImageBitmap, side: number): Promise<Uint8Array> {
@@ -20,7 +20,7 @@ export async function preparePhoto(source: Uint8Array<ArrayBuffer> | Blob): Prom
   const file = source instanceof Blob ? source : new Blob([source]);
   refuseIf(checkPhotoSize(file.size));
   const original = await createImageBitmap(file).catch(() => {
-    throw new Refusal(NOT_A_PICTURE);
+    throw new Refusal({ code: 'notAPicture' });
   });
   try {
     return await inBothSizes((side) => jpegOf(original, side));

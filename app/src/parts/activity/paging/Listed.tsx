@@ -1,13 +1,16 @@
 import { createContext, use, useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Activity } from '@/domain/records';
 import type { Entry } from '@/journal/activities/read';
+import { Box } from '@/ui/elements';
+import { ReachedForEndContext } from '@/ui/reachForEnd';
 import type { NoteDrawn } from './readRange';
 
 export interface Pages {
   activities: Record<number, Activity> | undefined;
   noteDrawn: NoteDrawn;
+  listAll: () => void;
 }
 
 /** Around a list, with the `pages` of its `useLongList`. */
@@ -24,10 +27,12 @@ export function Listed({
   place: ListPlace;
   children: (activity: Activity) => ReactNode;
 }): ReactNode {
-  const { activities, noteDrawn } = use(PagesContext)!;
+  const { activities, noteDrawn, listAll } = use(PagesContext)!;
+  const reachedForEnd = use(ReachedForEndContext);
+  useEffect(() => void (reachedForEnd && listAll()), [reachedForEnd, listAll]);
   useEffect(() => noteDrawn(index), [noteDrawn, index]);
   const activity = activities?.[position];
-  return activity ? children(activity) : <View style={styles.blank} />;
+  return activity ? children(activity) : <Box style={styles.blank} />;
 }
 
 const styles = StyleSheet.create({ blank: { height: 80 } });

@@ -10,6 +10,9 @@ export interface ReadRange {
 
 export const FIRST_RANGE: ReadRange = { count: PAGE_SIZE, pages: [0] };
 
+/** A count that lists everything. */
+export const ALL = 1_000_000_000;
+
 /** Rows this near to a drawn one are read, so that they are there before they are needed. */
 const AHEAD = 8;
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { Activity } from '@/domain/records';
 import { readActivitiesAt } from '@/journal/activities/read';
 import type { Entry } from '@/journal/activities/read';
@@ -8,11 +8,11 @@ import { useIsFollowing } from '@/toolkit/catchingUp';
 import type { ReadWith } from '@/toolkit/queryKeys';
 import { useJournal } from '@/toolkit/useJournal';
 import type { Pages } from './Listed';
-import { FIRST_RANGE, followRows, withinRange } from './readRange';
+import { ALL, FIRST_RANGE, followRows, withinRange } from './readRange';
 import { liveKey } from '@/toolkit/queryKeys';
 
 /** The order of a list's first activities, with whatever else belongs to that reading of it. */
-interface Outline {
+interface ListOrder {
   entries: Entry[];
 }
 
@@ -35,15 +35,18 @@ const asItIs = <T>(list: T): T => list;
  * A list of activities that follows the journal. Its outline is as long as the owner has scrolled, but only the
  * activities around the drawn rows are read, so neither memory nor the wait after a save grows by much.
  */
-export function useLongList<Args extends unknown[], T extends Outline>(
+export function useLongList<Args extends unknown[], T extends ListOrder>(
   readOutline: ReadWith<Args, [Listing], T>,
   args: [...Args],
 ): { query: UseQueryResult<LongList<T>>; pages: Pages } {
   const journal = useJournal();
   const cache = useQueryClient();
   const key = liveKey(readOutline, args);
-  const [range, setRange] = useState(FIRST_RANGE);
-  const [noteDrawn] = useState(() => followRows(setRange));
+  const [near, setNear] = useState(FIRST_RANGE);
+  const [whole, setWhole] = useState(false);
+  const listAll = useCallback(() => setWhole(true), []);
+  const range = whole ? { ...near, count: ALL } : near;
+  const [noteDrawn] = useState(() => followRows(setNear));
 
   async function currentOutline(signal: AbortSignal): Promise<T> {
     const { count } = range;
@@ -68,5 +71,8 @@ export function useLongList<Args extends unknown[], T extends Outline>(
     subscribed: useIsFollowing(),
   });
   const activities = query.data?.activities;
-  return { query, pages: useMemo(() => ({ activities, noteDrawn }), [activities, noteDrawn]) };
+  return {
+    query,
+    pages: useMemo(() => ({ activities, noteDrawn, listAll }), [activities, noteDrawn, listAll]),
+  };
 }
