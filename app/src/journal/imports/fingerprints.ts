@@ -49,10 +49,14 @@ export async function withMarks<T extends FromFile>(
       const place = (onLine.get(record.line) ?? 0) + 1;
       seen.set(source, number);
       onLine.set(record.line, place);
-      const anchor = record.anchor ? ` ${digestOf(record.anchor)}` : '';
-      record.fingerprint = `${source}-${number}${record.meaning ? ` ${meanings[index]}${anchor}` : ''}`;
-      record.key = `${type} ${record.line} ${place}`;
+      const later = record.meaning
+        ? [meanings[index], ...(record.anchor ? [digestOf(record.anchor)] : [])]
+        : [];
+      // Joined and not added, since an engine keeps the pieces of a sum.
+      record.fingerprint = [`${source}-${number}`, ...later].join(' ');
+      record.key = [type, record.line, place].join(' ');
       record.source = record.meaning = '';
+      record.anchor &&= '';
     });
   }
   return records as (T & Marks)[];

@@ -2,13 +2,32 @@ import { includesSex, isPlanned } from '@/domain/activity';
 import { checkDuration, checkName, checkText, checkTypedTagName } from '@/domain/checks';
 import type { Problem } from '@/domain/failure';
 import { checkFields } from '@/domain/fields';
-import type { ActivityContent, ImportedActivity, NoteWords } from '@/domain/imported';
+import type { ImportedActivity, NoteWords } from '@/domain/imported';
 import { BLANK_ACTIVITY, checkActivity, RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
+import type { Marks } from '@/journal/imports/fingerprints';
 import { refuseIfMore } from './limits';
 import { excerpt, joinLines, skip, type FilePass } from './reading';
 
-export const BLANK_CONTENT: ActivityContent = { ...BLANK_ACTIVITY, people: [], tags: [], rating: null };
+// Every key is here from the start: an object that gains many later is kept as a table, at three times the size.
+const BLANK: ImportedActivity & Marks = {
+  ...BLANK_ACTIVITY,
+  people: [],
+  tags: [],
+  rating: null,
+  line: 0,
+  source: '',
+  meaning: undefined,
+  anchor: undefined,
+  identity: undefined,
+  event: undefined,
+  remarks: [],
+  fingerprint: '',
+  key: '',
+};
+
+export const newActivity = (...values: Partial<ImportedActivity>[]): ImportedActivity =>
+  Object.assign({ ...BLANK }, ...values);
 
 export interface Noted {
   notes: string;

@@ -1,5 +1,6 @@
 import { composed } from './reading';
 import { libraries } from './libraries';
+import type { Text } from './text';
 
 // The line syntax that vCard and iCalendar share. The libraries for them give no line numbers, and throw
 // away the whole file for one bad value or for vCard 2.1.
@@ -79,28 +80,31 @@ function propertyOf(text: string): Property | undefined {
 export interface Block {
   name: string;
   line: number;
-  /** Where it starts in the file's text. */
-  at: number;
+  /** About how much of the file is before it. */
+  share: number;
   text: string;
 }
 
-/** One at a time, so that a large file is never held as properties. */
-export function* blocksOf(text: string): Iterable<Block> {
-  const beginnings =
-    /(?:^\s*|[\r\n])(BEGIN: ?(?!STANDARD|DAYLIGHT|VALARM|VLOCATION|VRESOURCE|PARTICIPANT)([\w-]+))/gi;
-  let block: Block = { name: '', line: 1, at: 0, text: '' };
-  for (let match = beginnings.exec(text); match; match = beginnings.exec(text)) {
-    const at = beginnings.lastIndex - match[1]!.length;
-    const before = text.slice(block.at, at);
-    if (block.name) yield { ...block, text: before };
-    block = {
-      name: match[2]!.toUpperCase(),
-      line: block.line + (before.match(/\r{0,2}\n|\r/g)?.length ?? 0),
-      at,
-      text: '',
-    };
+const BEGINNING =
+  /(?:^\s*|[\r\n])(BEGIN: ?(?!STANDARD|DAYLIGHT|VALARM|VLOCATION|VRESOURCE|PARTICIPANT)([\w-]+))(?=[^\w-])/gi;
+
+/** One at a time, so that a large file is never held whole, as text or as properties. */
+export function* blocksOf(text: Text): Iterable<Block> {
+  let [name, line, rest] = ['', 1, ''];
+  for (const [piece, share] of text) {
+    rest += piece;
+    let from = 0;
+    for (const match of rest.matchAll(BEGINNING)) {
+      const at = match.index + match[0].length - match[1]!.length;
+      const before = rest.slice(from, at);
+      // The block that the last piece left open is found again at the start.
+      if (name && at > 0) yield { name, line, share, text: before };
+      line += before.match(/\r{0,2}\n|\r/g)?.length ?? 0;
+      [name, from] = [match[2]!.toUpperCase(), at];
+    }
+    rest = rest.slice(from);
   }
-  if (block.name) yield { ...block, text: text.slice(block.at) };
+  if (name) yield { name, line, share: 1, text: rest };
 }
 
 export function componentIn({ name, line, text }: Block): Component {
@@ -131,9 +135,12 @@ export const allOf = ({ properties }: Component, name: string): Property[] =>
 export const firstOf = ({ properties }: Component, name: string): Property | undefined =>
   properties.find((property) => property.name === name);
 
+/** V8 keeps all of a text for as long as any slice of it. */
+const copyOf = (slice: string): string => (slice.length > 12 ? JSON.parse(JSON.stringify(slice)) : slice);
+
 /** To the letter, as Export wrote it. */
 export const exactText = (value: string): string =>
-  value
+  copyOf(value)
     .replace(/\\([nN\\,;:"])/g, (_, letter: string) => (letter.toLowerCase() === 'n' ? '\n' : letter))
     .replace(/\r\n?/g, '\n')
     .replaceAll('\0', '');

@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/failure';
 import type { Problem } from '@/domain/failure';
 import type { Protection } from '@/domain/records';
 import { isDay, wallOf } from '@/domain/time';
-import { admitActivity, BLANK_CONTENT } from './admit';
+import { admitActivity, newActivity } from './admit';
 import { bytesOf, type Content } from './content';
 import { excerpt, skip, type FilePass } from './reading';
 import { readOffset, readTime } from './spreadsheet/times';
@@ -48,19 +48,21 @@ function readRecord(pass: FilePass, xml: string, line: number): void {
   const { startAt, day, time } = readStamp(startDate);
   const endAt = readStamp(endDate).startAt;
   if (Number.isNaN(startAt)) return skip(pass, line, { code: 'notAStart', cell: excerpt(startDate) });
-  admitActivity(pass, {
-    ...BLANK_CONTENT,
-    line,
-    // Health writes every record in the zone that the phone was in when it exported, so only instants are stable.
-    source: `health ${startAt} ${endAt}`,
-    remarks: [],
-    kind: 'sex',
-    startAt,
-    day,
-    time,
-    durationMin: Math.round((endAt - startAt) / 60_000) || null,
-    protection: PROTECTION[Number.parseInt(used)] ?? 'unknown',
-  });
+  admitActivity(
+    pass,
+    newActivity({
+      line,
+      // Health writes every record in the zone that the phone was in when it exported, so only instants are stable.
+      source: `health ${startAt} ${endAt}`,
+      remarks: [],
+      kind: 'sex',
+      startAt,
+      day,
+      time,
+      durationMin: Math.round((endAt - startAt) / 60_000) || null,
+      protection: PROTECTION[Number.parseInt(used)] ?? 'unknown',
+    }),
+  );
 }
 
 /** The record that `bytes` start with, or as much of it as there is. */

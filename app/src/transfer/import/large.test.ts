@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { bytesAsFile } from '@test/support/files';
-import { workbookOf, zipOf } from '@test/support/importFiles';
+import { calendarOf, eventOf, workbookOf, zipOf } from '@test/support/importFiles';
 import { readFile, readingOptions } from '@test/support/importing';
 import { refuseIfMore, rowCounter } from './limits';
 import { readImport } from './readImport';
@@ -41,6 +41,20 @@ test('a stray cell in column IV costs only its own row', async () => {
     ),
   );
   expect((await readFile(file)).activities).toMatchObject([{ notes: '' }, { notes: 'Column IV: 7' }]);
+});
+
+test('no event, letter or line is lost where one piece of a file ends', async () => {
+  const text = calendarOf(
+    ...['One', 'Zwölf 🙂'].map((title) => eventOf('DTSTART:20240131', `SUMMARY:${title}`)),
+  );
+  const [second, end] = [text.lastIndexOf('BEGIN') - 2, Buffer.byteLength(text)];
+  for (let cut = second; cut < end; cut += 3) {
+    const padded = text.replace('VERSION:2.0', 'VERSION:2.0'.padEnd(256 * 1024 - cut + 11, '0'));
+    expect((await readFile(padded)).activities).toMatchObject([
+      { line: 3, notes: 'One' },
+      { line: 7, notes: 'Zwölf 🙂' },
+    ]);
+  }
 });
 
 test('exactly 200,000 rows under a header are allowed, and one more is not', () => {

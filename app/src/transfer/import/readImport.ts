@@ -42,10 +42,10 @@ async function readContent(pass: FilePass, content: Content): Promise<void> {
   refuseIfLarger(content.size, format);
   pass.reading.format = format;
   if (format === 'health') return readHealth(pass, content);
-  const text = textOf(pass, await bytesOf(content)).replaceAll('\0', '');
+  const text = textOf(pass, await bytesOf(content));
   if (format === 'contacts') return readCards(pass, text);
   if (format === 'calendar') return readCalendar(pass, text);
-  const rows = await csvRows(stepOf(pass, 0, CELLS_SHARE), text);
+  const rows = await csvRows(stepOf(pass, 0, CELLS_SHARE), Array.from(text, ([piece]) => piece).join(''));
   return readSpreadsheet(stepOf(pass, CELLS_SHARE, 1), [{ name: content.name, rows }]);
 }
 

@@ -52,12 +52,35 @@ function askEncoding(pass: FilePass, bytes: Uint8Array): string | undefined {
   });
 }
 
-export function textOf(pass: FilePass, bytes: Uint8Array): string {
-  const { getBOMEncoding, legacyHookDecode, TextDecoder } = libraries.encoding;
-  if (getBOMEncoding(bytes)) return legacyHookDecode(bytes);
+/** A file's text a piece at a time, each with the share of the file before it. It can be gone through again. */
+export type Text = Iterable<[piece: string, share: number]>;
+
+const PIECE_BYTES = 256 * 1024;
+
+const decoded = (bytes: Uint8Array, encoding: string, fatal = false): Text => ({
+  *[Symbol.iterator]() {
+    const decoder = new libraries.encoding.TextDecoder(encoding, { fatal });
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      const piece = decoder.decode(bytes.subarray(at, at + PIECE_BYTES), {
+        stream: at + PIECE_BYTES < bytes.length,
+      });
+      yield [piece.replaceAll('\0', ''), at / bytes.length];
+    }
+  },
+});
+
+function isUtf8(bytes: Uint8Array): boolean {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    // Each piece is let go as soon as it is known to decode.
+    Array.from(decoded(bytes, 'utf-8', true), () => undefined);
+    return true;
   } catch {
-    return legacyHookDecode(bytes, askEncoding(pass, bytes));
+    return false;
   }
 }
+
+export const textOf = (pass: FilePass, bytes: Uint8Array): Text =>
+  decoded(
+    bytes,
+    libraries.encoding.getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : askEncoding(pass, bytes)!),
+  );

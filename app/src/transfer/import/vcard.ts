@@ -18,6 +18,7 @@ import {
 } from './contentLines';
 import type { Component, Property } from './contentLines';
 import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from './reading';
+import type { Text } from './text';
 
 /** What a contact has no field for, and its label in the notes. */
 const OTHER_DETAILS: Record<string, NoteLabel> = {
@@ -128,7 +129,7 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
   return contact;
 }
 
-export function readCards(pass: FilePass, text: string): Promise<void> {
+export function readCards(pass: FilePass, text: Text): Promise<void> {
   const [identityOf, noteIdentityOf] = [identityReader(), identityReader()];
 
   function readNotes(card: Component, { line, name }: ImportedContact, contactId: string): void {
@@ -145,7 +146,7 @@ export function readCards(pass: FilePass, text: string): Promise<void> {
   return forEachWithProgress(
     pass,
     blocksOf(text),
-    ({ at }) => at / text.length,
+    ({ share }) => share,
     (block) => {
       if (block.name !== 'VCARD') return;
       const card = componentIn(block);

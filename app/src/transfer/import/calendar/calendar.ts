@@ -7,7 +7,7 @@ import type { Kind, Start } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { dayAtWall, dayOf, shiftMonths, startOn, timeAtWall, wallOf } from '@/domain/time';
 import { DAY_MS, deviceZone } from '@/domain/zones';
-import { admitActivity, BLANK_CONTENT } from '../admit';
+import { admitActivity, newActivity } from '../admit';
 import {
   allOf,
   anchorOf,
@@ -20,6 +20,7 @@ import {
 } from '../contentLines';
 import { ask, optionsOf } from '../questions';
 import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from '../reading';
+import type { Text } from '../text';
 import { companionReader } from './companions';
 import { minutesOf, momentAt, momentOf, occurrenceKey, startsOf, type Calendar, type Moment } from './events';
 import { withoutMarkup } from './markup';
@@ -44,7 +45,7 @@ function startOf(calendar: Calendar, { wall, zone, instant, isAllDay }: Moment):
 
 const guestsOf = (event: Component): string =>
   allOf(event, 'ATTENDEE')
-    .map(({ parameters }) => parameters.CN ?? '')
+    .map(({ parameters }) => unescapeText(parameters.CN ?? ''))
     .filter((name) => name && !name.includes('@'))
     .join(', ');
 
@@ -74,7 +75,6 @@ function adderFor(
   if (first.isAllDay && (minutes ?? 0) > 1500) remarks.push({ code: 'lastsSeveralDays' });
   const text = joinLines([title, withoutMarkup(textIn(event, 'DESCRIPTION'))]);
   const values = {
-    ...BLANK_CONTENT,
     line: event.line,
     kind,
     durationMin: first.isAllDay ? null : minutes,
@@ -90,14 +90,15 @@ function adderFor(
   );
   const anchor = anchorOf(uid, title);
   return (start, key, ordinal) =>
-    admitActivity(pass, {
-      ...values,
-      ...startOf(calendar, start),
-      source: `${values.event.series} ${key}`,
-      meaning: `${content} ${sourceKey(start)}`,
-      anchor: anchor && ordinal !== undefined ? `${anchor} ${ordinal}` : undefined,
-      remarks: [...remarks],
-    });
+    admitActivity(
+      pass,
+      newActivity(values, startOf(calendar, start), {
+        source: `${values.event.series} ${key}`,
+        meaning: `${content} ${sourceKey(start)}`,
+        anchor: anchor && ordinal !== undefined ? `${anchor} ${ordinal}` : undefined,
+        remarks: [...remarks],
+      }),
+    );
 }
 
 /** A time with no zone is another instant on another device, so it is known by its clock. */
@@ -133,13 +134,13 @@ function readEvent(reader: CalendarPass, event: Component, series: Series | unde
 /** The share of the reading that goes on finding the zones, and the events that change others. */
 const SURVEY_SHARE = 0.1;
 
-export async function readCalendar(pass: FilePass, text: string): Promise<void> {
+export async function readCalendar(pass: FilePass, text: Text): Promise<void> {
   const surveyed: Component[] = [];
   let hasEvents = false;
   await forEachWithProgress(
     pass,
     blocksOf(text),
-    ({ at }) => (at / text.length) * SURVEY_SHARE,
+    ({ share }) => share * SURVEY_SHARE,
     (block) => {
       hasEvents ||= block.name === 'VEVENT';
       if (/^(VCALENDAR|VTIMEZONE)$/.test(block.name) || /RECURRENCE-ID/i.test(block.text))
@@ -169,7 +170,7 @@ export async function readCalendar(pass: FilePass, text: string): Promise<void> 
   await forEachWithProgress(
     pass,
     blocksOf(text),
-    ({ at }) => SURVEY_SHARE + (at / text.length) * (1 - SURVEY_SHARE),
+    ({ share }) => SURVEY_SHARE + share * (1 - SURVEY_SHARE),
     (block) => {
       const event = block.name === 'VEVENT' && componentIn(block);
       if (event) readEvent(reader, event, series.get(textIn(event, 'UID')));

@@ -80,14 +80,20 @@ function namesIn(title: string, directory: Directory): string[] {
   return [...names].filter((name) => !checkTypedName(name));
 }
 
+/** Titles that name the same people share one list. */
 export function companionReader(directory: Directory): (title: string) => Named[] {
-  const found = new Map<string, Named[]>();
+  const lists = new Map<string, Named[]>();
   return (title) => {
-    if (!found.has(title))
-      found.set(
-        title,
-        namesIn(title.slice(0, LONGEST_TITLE), directory).map((name) => ({ name })),
-      );
-    return found.get(title)!;
+    const names = namesIn(title.slice(0, LONGEST_TITLE), directory);
+    const key = names.join('\n');
+    return (
+      lists.get(key) ??
+      lists
+        .set(
+          key,
+          names.map((name) => ({ name })),
+        )
+        .get(key)!
+    );
   };
 }

@@ -5,7 +5,7 @@ import { ask, optionsOf } from '../questions';
 import { excerpt, type FilePass } from '../reading';
 import { readDate } from './dates';
 import { FIELDS, isNumberedDate, matchesOf, type Column, type Field } from './fields';
-import { knownFileOf } from './knownFiles';
+import { knownFileOf, plainHeading } from './knownFiles';
 import type { Table } from './table';
 import { readDuration, readFractionOfDay, readOffset, readTime } from './times';
 import { isNothing, readScore, readTimes } from './words';
@@ -107,10 +107,11 @@ export function matchColumns(pass: FilePass, table: Table): SampledColumn[] {
   const known = knownFileOf(table.headings);
   for (const column of columns) {
     const { heading, example } = column;
+    const plain = plainHeading(heading);
     const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(heading) && /^\d+$/.test(example);
-    if (known?.columns && Object.hasOwn(known.columns, heading))
-      [column.field, column.tickedAs] = known.columns[heading]!;
-    else if (isRowNumber || known?.omitted.test(heading)) column.field = 'omitted';
+    if (known?.columns && Object.hasOwn(known.columns, plain))
+      [column.field, column.tickedAs] = known.columns[plain]!;
+    else if (isRowNumber || known?.omitted.test(plain)) column.field = 'omitted';
     else if (isNumberedDate(heading) && column.sample.some(readDate)) column.field = 'laterDate';
   }
   matchByHeading(table, columns);

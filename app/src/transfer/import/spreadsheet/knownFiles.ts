@@ -17,29 +17,29 @@ export interface KnownFile {
 }
 
 const DAYLIO: KnownFile = {
-  headings: ['full_date', 'mood', 'activities'],
-  columns: { full_date: ['date'], activities: ['tags'], note_title: ['notes'] },
+  headings: ['full date', 'mood', 'activities'],
+  columns: { 'full date': ['date'], activities: ['tags'], 'note title': ['notes'] },
   omitted: /^(date|weekday)$/,
   rows: 'only',
   only: 'activities',
 };
 
 const DRIP: KnownFile = {
-  headings: ['date', 'sex.solo', 'sex.partner'],
+  headings: ['date', 'sex solo', 'sex partner'],
   columns: {
     date: ['date'],
-    'sex.partner': ['sex'],
-    'sex.solo': ['solo'],
-    'sex.note': ['notes'],
-    'sex.none': ['protection', 'no'],
-    'sex.condom': ['protection', 'condom'],
-    'sex.pill': ['methods', 'pill'],
-    'sex.iud': ['methods', 'IUD'],
-    'sex.patch': ['methods', 'ring or patch'],
-    'sex.ring': ['methods', 'ring or patch'],
-    'sex.implant': ['methods', 'implant or injection'],
-    'sex.diaphragm': ['methods', 'diaphragm'],
-    'sex.other': ['methods', 'other'],
+    'sex partner': ['sex'],
+    'sex solo': ['solo'],
+    'sex note': ['notes'],
+    'sex none': ['protection', 'no'],
+    'sex condom': ['protection', 'condom'],
+    'sex pill': ['methods', 'pill'],
+    'sex iud': ['methods', 'IUD'],
+    'sex patch': ['methods', 'ring or patch'],
+    'sex ring': ['methods', 'ring or patch'],
+    'sex implant': ['methods', 'implant or injection'],
+    'sex diaphragm': ['methods', 'diaphragm'],
+    'sex other': ['methods', 'other'],
   },
   omitted: /./,
   rows: 'typed',
@@ -47,25 +47,34 @@ const DRIP: KnownFile = {
 };
 
 const GOOGLE_CONTACTS: KnownFile = {
-  headings: ['Birthday', 'Phone 1 - Value'],
-  omitted: /- (Label|Type)$|^(Labels|Group Membership|Photo|File As)$|Yomi|Phonetic/,
+  headings: ['birthday', 'phone 1 value'],
+  omitted: /\d (label|type)$|^(labels|group membership|photo|file as)$|yomi|phonetic/,
   rows: 'people',
 };
 
 /** Before 2024 it had the whole name beside its parts. */
 const OLDER_GOOGLE_CONTACTS: KnownFile = {
   ...GOOGLE_CONTACTS,
-  headings: ['Name', 'Given Name', 'Family Name'],
-  omitted: new RegExp(`${GOOGLE_CONTACTS.omitted.source}|^(Given|Additional|Family) Name$`),
+  headings: ['name', 'given name', 'family name'],
+  omitted: new RegExp(`${GOOGLE_CONTACTS.omitted.source}|^(given|additional|family) name$`),
 };
 
 const OUTLOOK: KnownFile = {
-  headings: ['Mobile Phone', 'E-mail Address'],
-  omitted: /^(Gender|Priority|Private|Sensitivity|Initials|Title)$|^E-mail.* (Type|Display Name)$/,
+  headings: ['mobile phone', 'e mail address'],
+  omitted: /^(gender|priority|private|sensitivity|initials|title)$|^e mail.* (type|display name)$/,
   rows: 'people',
 };
 
 const KNOWN_FILES = [DAYLIO, DRIP, OLDER_GOOGLE_CONTACTS, GOOGLE_CONTACTS, OUTLOOK];
 
-export const knownFileOf = (headings: string[]): KnownFile | undefined =>
-  KNOWN_FILES.find((known) => known.headings.every((heading) => headings.includes(heading)));
+/** A heading as these tables spell it: in lower case, with a space for any punctuation. */
+export const plainHeading = (heading: string): string =>
+  heading
+    .toLowerCase()
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim();
+
+export function knownFileOf(headings: string[]): KnownFile | undefined {
+  const plain = headings.map(plainHeading);
+  return KNOWN_FILES.find((known) => known.headings.every((heading) => plain.includes(heading)));
+}

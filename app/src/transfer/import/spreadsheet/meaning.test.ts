@@ -75,6 +75,10 @@ describe('address books', () => {
       'First Name,Last Name,Home Phone,Mobile Phone,Anniversary,Birthday,E-mail Address,Gender\nKim,Lee,+44 7700 900123,07700 900123,0/0/00,4/17/65,,Unspecified',
     ],
     [
+      'Google in capitals',
+      'FIRST NAME,LAST NAME,BIRTHDAY,LABELS,PHONE 1 - VALUE\nKim,Lee,1965-04-17,* myContacts,07700 900123',
+    ],
+    [
       'German Outlook',
       'Vorname;Nachname;Mobiltelefon;Geburtstag;Jahrestag\nKim;Lee;07700 900123;17.4.1965;0.0.00',
     ],

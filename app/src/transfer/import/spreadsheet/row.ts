@@ -5,7 +5,7 @@ import type { ImportedActivity } from '@/domain/imported';
 import { RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
 import { nameKey } from '@/domain/text';
-import { addToNotes, BLANK_CONTENT, keepInNotes, ratingInWords } from '../admit';
+import { addToNotes, keepInNotes, newActivity, ratingInWords } from '../admit';
 import { excerpt, joinLines } from '../reading';
 import type { Column } from './fields';
 import { cellOf, headingOf, textOf, valueOf, type Cursor, type Layout } from './layout';
@@ -18,15 +18,6 @@ import { readDuration, readNumber } from './times';
 import { readKind, readScore } from './words';
 
 const BLANK_RATING = blankOf(RATING);
-const BLANK_ROW: ImportedActivity = {
-  ...BLANK_CONTENT,
-  line: 0,
-  source: '',
-  meaning: '',
-  anchor: '',
-  identity: undefined,
-  remarks: [],
-};
 
 /** Sets whole stars out of 5, and keeps the score as it was written where that is something else. */
 function readStars(cursor: Cursor, field: StarField, rating: RatingValues): void {
@@ -96,7 +87,7 @@ function finished(activity: ImportedActivity, notes = activity.notes): ImportedA
 function started(cursor: Cursor, column: Column): ImportedActivity {
   const { row, layout, aside } = cursor;
   const { startAt, day, time, minutes } = readStart(cursor, column);
-  const activity = { ...BLANK_ROW };
+  const activity = newActivity();
   activity.startAt = startAt;
   activity.day = day;
   activity.time = time;

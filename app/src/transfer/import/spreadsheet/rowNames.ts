@@ -93,7 +93,7 @@ function settleEmptyNames(
   let named: Row | undefined;
   let [repeats, hasTitles] = [false, false];
   table.rows.forEach((row, at) => {
-    if (!hasName(row)) return named && row.cells[dates] && above.set(row, named);
+    if (!hasName(row)) return named && /\d/.test(row.cells[dates] ?? '') && above.set(row, named);
     repeats ||= named === table.rows[at - 1] && named !== undefined && nameOf(named) === nameOf(row);
     hasTitles ||= isOnlyAName(row);
     named = row;

@@ -8,7 +8,7 @@ import type { FilePass } from '../reading';
 import { holdsDates } from './columns';
 import type { SampledColumn } from './columns';
 import type { Column, Field } from './fields';
-import { knownFileOf } from './knownFiles';
+import { knownFileOf, plainHeading } from './knownFiles';
 import { typedTags } from './names';
 import { countOf, distinctIn } from './table';
 import type { Table } from './table';
@@ -84,7 +84,7 @@ function settleOnly(
     id: 'only-column',
     topic: 'onlyColumn',
     options: columns.map((column) => ({ value: column.id, text: column.heading })),
-    answer: columns.find(({ heading }) => heading === knownFileOf(table.headings)?.only)?.id,
+    answer: columns.find(({ heading }) => plainHeading(heading) === knownFileOf(table.headings)?.only)?.id,
   });
   const column = columns.find((each) => each.id === id);
   if (!column) return undefined;
