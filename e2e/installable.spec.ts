@@ -96,7 +96,7 @@ test('the Lock screen loads no chart, import or backup code', async ({ installed
     .filter((script) => loaded.includes(script))
     .map((script) => script.replace(/.*\/|-\w+\.js$/g, ''));
   expect(names).toEqual(['__common', '__expo-metro-runtime', 'entry', 'worker']);
-  for (const mark of ['UndetectableDelimiter', 'VTIMEZONE', 'Add to journal', 'WatermelonDB', 'ZETETIC']) {
+  for (const mark of ['Show as table', 'VTIMEZONE', 'Add to journal', 'WatermelonDB', 'ZETETIC']) {
     const holders = scripts.filter((script) => readFileSync(dist + script, 'utf8').includes(mark));
     expect(holders, `${mark} is in the app`).not.toEqual([]);
     expect(
