@@ -25,9 +25,11 @@ export function fullName(from: Day, unit: Unit): string {
   return unit === 'week' ? t`Week of ${day}` : day;
 }
 
+/** Days within a year, and months across years, so that it stays on one line. */
 export function spanName({ from, to }: Period): string {
-  const first = formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'medium');
-  const last = formatDay(to);
+  const oneYear = from.slice(0, 4) === to.slice(0, 4);
+  const first = formatDay(from, oneYear ? 'short' : 'shortMonthAndYear');
+  const last = formatDay(to, oneYear ? 'medium' : 'shortMonthAndYear');
   return t({ message: `${first} – ${last}`, comment: 'From one day to another' });
 }
 

@@ -20,7 +20,10 @@ export interface Bar {
   entries: ActivityFilter | null;
 }
 
-function BarRow({ name, detail, value, share, color, entries }: Bar): ReactNode {
+/** In characters. A longer value, such as a sum of money, takes room from the bars. */
+const SHORT_VALUE = 5;
+
+function BarRow({ name, detail, value, share, color, entries, wide }: Bar & { wide: boolean }): ReactNode {
   const styles = useStyles();
   const showEntries = useShowEntries();
   const content = (
@@ -33,10 +36,15 @@ function BarRow({ name, detail, value, share, color, entries }: Bar): ReactNode 
           </Text>
         ) : null}
       </Box>
-      <Box style={styles.track}>
+      <Box style={[styles.track, wide && styles.shortTrack]}>
         <Box style={[styles.bar, styles[color], { width: `${100 * share}%` }]} />
       </Box>
-      <Text variant="detail" strong color={entries ? 'text' : 'muted'} style={styles.value}>
+      <Text
+        variant="detail"
+        strong
+        color={entries ? 'text' : 'muted'}
+        style={[styles.value, wide && styles.wideValue]}
+      >
         {value}
       </Text>
     </>
@@ -66,11 +74,13 @@ export function Bars<T>({ title, footer, items, barOf, atFirst = 8 }: Props<T>):
   const styles = useStyles();
   const [shown, more] = useFirstFew(items, atFirst);
   if (items.length === 0) return null;
+  const bars = shown.map(barOf);
+  const wide = bars.some(({ value }) => value.length > SHORT_VALUE);
   return (
     <Group title={title} footer={footer}>
       <Box style={styles.rows}>
-        {shown.map((item, index) => (
-          <BarRow key={index} {...barOf(item)} />
+        {bars.map((bar, index) => (
+          <BarRow key={index} {...bar} wide={wide} />
         ))}
       </Box>
       {more}
@@ -96,6 +106,8 @@ const useStyles = makeStyles((colors) => ({
   track: { width: '30%', borderRadius: radius.full, backgroundColor: colors.fill },
   bar: { height: 8, borderRadius: radius.full },
   value: { minWidth: '16%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  shortTrack: { width: '20%' },
+  wideValue: { minWidth: '26%' },
   date: { backgroundColor: colors.date },
   sex: { backgroundColor: colors.sex },
   accent: { backgroundColor: colors.accent },
