@@ -96,10 +96,10 @@ export function exampleLife(): Life {
         spells: [
           {
             from: 90,
-            to: 2,
-            datesAWeek: [1.4, 2],
+            to: 1,
+            datesAWeek: [1.5, 2.6],
             sexAWeek: [1.6, 2.6],
-            stars: [4, 4.6],
+            stars: [4.1, 4.7],
             methods: ['condom'],
           },
         ],
@@ -114,7 +114,7 @@ export function exampleLife(): Life {
       {
         contact: { name: 'Noor', howMet: friends, phone: '+44 7700 900871' },
         dates: [
-          [58, 4],
+          [58, 3],
           [37, 4],
         ],
         seeAgain: 'yes',
