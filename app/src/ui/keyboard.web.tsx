@@ -5,7 +5,7 @@ import { FULL_BLEED } from './fullBleed.web';
 import { useScroller } from './topOfTab';
 
 // A browser keeps the field in use clear of its keyboard by itself.
-export { Fragment as AboveKeyboard, Fragment as KeyboardProvider } from 'react';
+export { Fragment as AboveKeyboard, Fragment as ClearOfKeyboard, Fragment as KeyboardProvider } from 'react';
 
 export function FormScrollView({
   ref,
