@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { becomes } from '@test/support/appState';
 import { device } from '@test/support/device';
-import { press, renderApp, setPin } from '@test/support/renderApp';
+import { press, renderApp, restartApp, setPin, unlock } from '@test/support/renderApp';
 
 beforeEach(async () => {
   await renderApp({ now: '2026-11-18T20:00Z' });
@@ -30,4 +30,15 @@ test('pressing the current tab returns to its top, and going to another tab does
   await press('Activities', 'tab');
   await act(() => jest.advanceTimersByTimeAsync(50));
   expect(scrollTo.mock.calls).toEqual([[expect.objectContaining({ y: 0 })]]);
+});
+
+test('a keychain that is still locked is not taken for a lost key, and the journal opens once it is not', async () => {
+  device.keychainLocked = true;
+  await restartApp();
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByRole('button', { name: /Set PIN|Erase/ })).toBeNull();
+  device.keychainLocked = false;
+  await press('Try again');
+  await unlock();
+  expect(await screen.findByRole('tab', { name: 'Activities' })).toBeOnTheScreen();
 });
