@@ -6,7 +6,7 @@ import { Refusal } from '@/domain/failure';
 import type { ContactValues } from '@/domain/records';
 import type { Who } from '@/journal/imports/directory';
 import type { PickedFile } from '@/platform/files/pickedFile';
-import { chosenFrom, NO_CHOICES } from '@/transfer/import/chosen';
+import { chosenFrom, NO_DECISIONS } from '@/transfer/import/chosen';
 import type { Chosen, Mention } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
 import type { Preview } from '@/transfer/import/preview';
@@ -75,11 +75,11 @@ async function read(path: string, answers: Answers, contacts: ContactValues[]): 
 
   const ticks = new Map(preview.activities.map(({ key }) => [key, true]));
   const people = new Map<string, Who>();
-  for (const mention of chosenFrom(preview, { ...NO_CHOICES, ticks }).people) {
+  for (const mention of chosenFrom(preview, { ...NO_DECISIONS, ticks }).people) {
     const answer = answers[`who-${mention.name}`];
     if (answer) people.set(mention.key, whoIn(answer, mention, preview));
   }
-  const chosen = chosenFrom(preview, { ...NO_CHOICES, ticks, people });
+  const chosen = chosenFrom(preview, { ...NO_DECISIONS, ticks, people });
   const unsettled = chosen.people.filter(({ who }) => !who);
   if (unsettled.length > 0) throw new Error(unsettled.map(mentionAsText).join('\n'));
   return [preview, chosen];

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { addImport } from '@/journal/imports/add';
 import type { Journal } from '@/journal/journal';
-import { chosenFrom, NO_CHOICES } from '@/transfer/import/chosen';
-import type { Choices } from '@/transfer/import/chosen';
+import { chosenFrom, NO_DECISIONS } from '@/transfer/import/chosen';
+import type { Decisions } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
 import type { Preview } from '@/transfer/import/preview';
 import { isSettled } from '@/transfer/import/questions';
@@ -12,10 +12,10 @@ import { bytesAsFile } from './files';
 const TODAY = new Date(NOW).getTime();
 
 /** Adds what a preview starts with ticked, and a calendar's events too, without photos. Returns the import's id. */
-export async function addPreview(journal: Journal, preview: Preview, choices: Partial<Choices> = {}) {
+export async function addPreview(journal: Journal, preview: Preview, decisions: Partial<Decisions> = {}) {
   if (!isSettled(preview)) throw new Error(`Unanswered: ${preview.questions.map(({ id }) => id)}`);
   const ticks = new Map(preview.activities.filter(({ change }) => !change).map(({ key }) => [key, true]));
-  const chosen = chosenFrom(preview, { ...NO_CHOICES, ticks, ...choices });
+  const chosen = chosenFrom(preview, { ...NO_DECISIONS, ticks, ...decisions });
   const people = chosen.people.map((person) => ({
     ...person,
     card: person.card && { ...person.card, photos: [] },

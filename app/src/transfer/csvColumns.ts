@@ -13,7 +13,7 @@ interface Headed {
 }
 
 /** A column that holds one field, whatever the rest of the file says. */
-export interface FieldColumn<T> extends Headed {
+interface FieldColumn<T> extends Headed {
   /** Not called for null, which is an empty cell. */
   write(value: T): string;
   /** Not called for an empty cell. A cell for which it gives undefined goes into the notes. */

@@ -43,10 +43,10 @@ function FactLines({ fact: { label, value, was } }: { fact: Fact }): ReactNode {
 
 /** All that one row, card or event would store. */
 export function ItemSheet({ item: original, settled, onEdit, onAskWho, onClose }: Props): ReactNode {
-  const { preview, choices } = settled;
-  const edit = choices.edits.get(original.key);
+  const { preview, decisions } = settled;
+  const edit = decisions.edits.get(original.key);
   const item = isActivity(original) ? withEdit(original, edit) : original;
-  const mention = isCard(item) && mentionOf(preview, choices, item);
+  const mention = isCard(item) && mentionOf(preview, decisions, item);
   const remarks = remarksOn(item).slice(0, 20).join('\n');
   const { title } = rowWords(settled, item);
   // The title and the field of people say these already, unless a change replaces them.

@@ -24,7 +24,7 @@ import { ListHeading } from './ListHeading';
 import { PeopleInFile } from './PeopleInFile';
 import { ReadingOptions } from './ReadingOptions';
 import { SkippedRows, Summary } from './Summary';
-import { useChoices } from './useChoices';
+import { useDecisions } from './useDecisions';
 import { WhoChoices, WhoSheet } from './WhoIs';
 
 interface Props {
@@ -40,8 +40,8 @@ interface Props {
 const NAMES_AT_ONCE = 3;
 
 export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Props): ReactNode {
-  const { choices, tick, edit, setWho } = useChoices(preview);
-  const settled = { preview, choices, currency: useCurrency() };
+  const { decisions, tick, edit, setWho } = useDecisions(preview);
+  const settled = { preview, decisions, currency: useCurrency() };
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Item | 'names'>();
   const [asked, setAsked] = useState<Mention>();
@@ -49,7 +49,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
   const items = useMemo(() => itemsOf(preview), [preview]);
   const typed = useDeferredValue(query);
   const shown = useMemo(() => itemsMatching(items, typed), [items, typed]);
-  const chosen = useMemo(() => chosenFrom(preview, choices), [preview, choices]);
+  const chosen = useMemo(() => chosenFrom(preview, decisions), [preview, decisions]);
   const tally = tallyInWords(chosen.tally);
   const unsettled = chosen.people.filter(({ who }) => !who);
   const names = chosen.people.filter(({ count, card }) => count > 0 && !card);
@@ -93,7 +93,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
         <ListHeading
           items={items}
           shown={shown}
-          areAllTicked={shown.every((item) => isTicked(item, choices))}
+          areAllTicked={shown.every((item) => isTicked(item, decisions))}
           query={query}
           onQuery={setQuery}
           onTick={tick}
@@ -119,7 +119,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
     >
       <FlatList
         data={shown}
-        extraData={choices}
+        extraData={decisions}
         keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="none"
@@ -130,8 +130,8 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
         renderItem={({ item, index }) => (
           <ItemRow
             item={item}
-            {...rowWords(settled, isActivity(item) ? withEdit(item, choices.edits.get(item.key)) : item)}
-            checked={isTicked(item, choices)}
+            {...rowWords(settled, isActivity(item) ? withEdit(item, decisions.edits.get(item.key)) : item)}
+            checked={isTicked(item, decisions)}
             first={index === 0}
             last={index === shown.length - 1}
             onTick={tick}

@@ -5,7 +5,7 @@ import type { ActivityMatch } from '@/journal/imports/matchActivities';
 import type { CardMatch } from '@/journal/imports/matchCards';
 import { FIELD_COLUMNS } from '@/transfer/csvColumns';
 import { mentionOf, valuesAfter } from '@/transfer/import/chosen';
-import type { Choices, Item } from '@/transfer/import/chosen';
+import type { Decisions, Item } from '@/transfer/import/chosen';
 import type { Preview } from '@/transfer/import/preview';
 import type { Field } from '@/transfer/import/spreadsheet/fields';
 import { answerName, durationOf, kindName, whoOf } from '@/wording/activities';
@@ -21,7 +21,7 @@ import { isActivity, isCard, isNote } from './items';
 /** What the parts of a preview are shown against. */
 export interface Settled {
   preview: Preview;
-  choices: Choices;
+  decisions: Decisions;
   currency: string;
 }
 
@@ -41,9 +41,9 @@ export const whenIn = ({ day, time }: Pick<Start, 'day' | 'time'>): string =>
 export const starsInWords = (stars: number): string => plural(stars, { one: '# star', other: '# stars' });
 
 /** People by the names that they will have in the journal. */
-export function storedNames({ preview, choices }: Settled, people: Named[]): Named[] {
+export function storedNames({ preview, decisions }: Settled, people: Named[]): Named[] {
   return people.flatMap((person) => {
-    const { who } = mentionOf(preview, choices, person);
+    const { who } = mentionOf(preview, decisions, person);
     if (who?.is === 'nobody') return [];
     return (who?.is === 'contact' ? preview.directory.byId.get(who.id) : who) ?? person;
   });
@@ -109,8 +109,8 @@ const activityFacts = (settled: Settled, { change, ...activity }: ActivityMatch)
     change && activityValues(settled, change.before),
   );
 
-function cardFacts({ preview, choices }: Settled, card: CardMatch): Fact[] {
-  const { who } = mentionOf(preview, choices, card);
+function cardFacts({ preview, decisions }: Settled, card: CardMatch): Fact[] {
+  const { who } = mentionOf(preview, decisions, card);
   const contact = who?.is === 'contact' ? preview.directory.byId.get(who.id) : undefined;
   const after = { ...valuesAfter(preview, card, contact), ...(who?.is === 'new' && { name: who.name }) };
   const facts = factsIn(contactValues(after), contact && contactValues(contact), (field) =>

@@ -14,7 +14,7 @@ import { factsOf, starsInWords, storedNames, whenIn } from './facts';
 import type { Settled } from './facts';
 import { isActivity, isCard, isNote } from './items';
 
-type Summary = [title: string, parts: (string | false | null | undefined)[]];
+type RowText = [title: string, parts: (string | false | null | undefined)[]];
 
 const firstLine = (text: string): string => {
   const line = text.slice(0, 81).split('\n')[0]!;
@@ -35,7 +35,7 @@ export function verdictOn({ directory }: Preview, { who, name, likely }: Mention
   return suggested ? t`New contact, or is this ${suggested}?` : t`New contact`;
 }
 
-function activitySummary(settled: Settled, item: ActivityMatch): Summary {
+function activitySummary(settled: Settled, item: ActivityMatch): RowText {
   const activity = item.change?.after ?? item;
   const { kind, place, rating, cancelled, protection, solo } = activity;
   const people = solo ? justMe() : namesIn(storedNames(settled, activity.people)).join(', ');
@@ -45,9 +45,9 @@ function activitySummary(settled: Settled, item: ActivityMatch): Summary {
   return [whenIn(activity), [kindName(kind), ...shared, isProtected, rating && starsInWords(rating.overall)]];
 }
 
-function cardSummary({ preview, choices }: Settled, card: CardMatch): Summary {
+function cardSummary({ preview, decisions }: Settled, card: CardMatch): RowText {
   const { name, nickname, phone, email, birthday, howMet, photos } = card;
-  const mention = mentionOf(preview, choices, card);
+  const mention = mentionOf(preview, decisions, card);
   const isPlainlyNew = mention.who?.is === 'new' && mention.who.name === name && mention.likely.length === 0;
   const pictures = photos.length > 0 && plural(photos.length, { one: '# photo', other: '# photos' });
   return [
@@ -64,7 +64,7 @@ function cardSummary({ preview, choices }: Settled, card: CardMatch): Summary {
   ];
 }
 
-function summaryOf(settled: Settled, item: Item): Summary {
+function summaryOf(settled: Settled, item: Item): RowText {
   if (isActivity(item)) return activitySummary(settled, item);
   if (isCard(item)) return cardSummary(settled, item);
   const day = formatDay(item.day);

@@ -9,7 +9,7 @@ import type { Preview } from '@/transfer/import/preview';
 export const isActivity = (item: Item): item is ActivityMatch => 'startAt' in item;
 export const isCard = (item: Item): item is CardMatch => 'photos' in item;
 export const isNote = (item: Item): item is NoteMatch => 'contactName' in item;
-export const isTest = (item: Item): item is TestMatch => 'results' in item;
+const isTest = (item: Item): item is TestMatch => 'results' in item;
 
 /** Changes come first. A calendar is searched from today back, ahead of its years of repeats to come. */
 export function itemsOf({ activities, cards, notes, tests, format, now }: Preview): Item[] {

@@ -8,14 +8,7 @@ import type { Activity, Start } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import type { Directory } from './directory';
 import { hasOwnId } from './fingerprints';
-
-export interface StoredActivity extends Activity {
-  fingerprint: string | null;
-  importId: string | null;
-  changedAt: number;
-  /** Neither it nor its rating was touched since a file brought it. */
-  isAsImported: boolean;
-}
+import type { StoredActivity } from './storedActivities';
 
 /** What a record in a file would do to the activity that it is a version of. */
 export interface ActivityChange {

@@ -18,7 +18,7 @@ export interface Batch {
 }
 
 /** What goes with a record's own columns. */
-export interface Belongings {
+interface Belongings {
   /** Present when the rating was replaced. */
   ratings?: Rows['ratings'][];
   /** When the activity's rating was last changed, as the import left it. */

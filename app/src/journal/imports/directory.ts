@@ -1,6 +1,7 @@
 import type { Named } from '@/domain/imported';
 import { fold, nameKey } from '@/domain/text';
 import { readMergedContacts } from '../merge/absorbed';
+import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 import type { Rows } from '../tables';
 import { sourcePart } from './fingerprints';
@@ -21,15 +22,6 @@ export interface Directory {
 
 const wordsOf = (name: string): string[] => fold(name).match(/[^\s.,]+/g) ?? [];
 
-export function indexBy<T>(items: Iterable<T>, keyOf: (item: T) => string | undefined): Map<string, T[]> {
-  const index = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (key) (index.get(key) ?? index.set(key, []).get(key)!).push(item);
-  }
-  return index;
-}
-
 export async function readDirectory(reader: Reader): Promise<Directory> {
   const everyone = await reader.select('contacts');
   const merged = await readMergedContacts(reader);
@@ -39,9 +31,12 @@ export async function readDirectory(reader: Reader): Promise<Directory> {
     everyone,
     byId,
     byMergedCard: new Map([...merged.byFingerprint].map(([card, id]) => [sourcePart(card), byId.get(id)!])),
-    byName: indexBy(everyone, (contact) => contact.nameKey),
-    byNickname: indexBy(everyone, ({ nickname }) => nameKey(nickname)),
-    byFirstWord: indexBy(everyone, ({ name }) => wordsOf(name)[0]),
+    byName: groupBy(everyone, (contact) => contact.nameKey),
+    byNickname: groupBy(
+      everyone.filter(({ nickname }) => nickname),
+      ({ nickname }) => nameKey(nickname),
+    ),
+    byFirstWord: groupBy(everyone, ({ name }) => wordsOf(name)[0] ?? name),
   };
 }
 
@@ -54,7 +49,7 @@ export const calledBackwards = ({ byName }: Directory, name: string): ContactRow
   (name.includes(',') && byName.get(nameKey(name.split(',').reverse().join(' ')))) || [];
 
 /** Those of whose name this is the start, or the other way round: Kim Lee for `Kim` or `Kim L.`, and Zoë for `Zoe`. */
-export function calledAlike(directory: Directory, name: string): ContactRow[] {
+function calledAlike(directory: Directory, name: string): ContactRow[] {
   const words = wordsOf(name);
   const agree = (a: string, b = a): boolean => a === b || a === b[0] || a[0] === b;
   return (directory.byFirstWord.get(words[0] ?? '') ?? []).filter((contact) =>

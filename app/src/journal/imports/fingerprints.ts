@@ -2,6 +2,7 @@ import { digestOf } from '@/domain/imported';
 import type { FromFile, OnProgress } from '@/domain/imported';
 import { hashesOf } from '@/platform/crypto/hashes';
 import { rowsOf } from '../batches';
+import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 
 // A fingerprint is the hash of a record's source with its number among identical ones, then the hash of its meaning,
@@ -17,6 +18,16 @@ export const sourcePart = (fingerprint: string): string => fingerprint.split(' '
 export const meaningPart = (fingerprint: string): string | undefined => fingerprint.split(' ')[1];
 
 export const anchorPart = (fingerprint: string): string | undefined => fingerprint.split(' ')[2];
+
+/** Records by one part of their fingerprints, without those that lack it. */
+export function byPart<T extends { fingerprint: string | null }>(
+  rows: readonly T[],
+  partOf: (fingerprint: string) => string | undefined,
+): Map<string, T[]> {
+  const groups = groupBy(rows, ({ fingerprint }) => partOf(fingerprint ?? '') ?? '');
+  groups.delete('');
+  return groups;
+}
 
 export const hasOwnId = (fingerprint: string | null): boolean => fingerprint?.startsWith(OWN_ID) ?? false;
 

@@ -1,6 +1,6 @@
 import { keysOf } from '@/domain/imported';
 import type { ImportedActivity } from '@/domain/imported';
-import type { StoredActivity } from './activityChange';
+import type { StoredActivity } from './storedActivities';
 
 /** Whether a row may be an activity of its day, told with more or fewer columns. Nothing that both give may differ. */
 export function mayBeSame(row: ImportedActivity, stored: StoredActivity): boolean {

@@ -123,8 +123,8 @@ export async function matchImport(
       records.tests.map((test) => ({ ...test, told: [...new Set(test.told.map(keptId))] })),
     ),
   };
-  const countOf = (lists: unknown[][]): number => lists.reduce((count, { length }) => count + length, 0);
+  const lengthOf = (lists: unknown[][]): number => lists.reduce((count, { length }) => count + length, 0);
   const known =
-    countOf([records.activities, cards, records.notes, records.tests]) - countOf(Object.values(matches));
+    lengthOf([records.activities, cards, records.notes, records.tests]) - lengthOf(Object.values(matches));
   return { ...matches, known, pictured };
 }

@@ -4,10 +4,11 @@ import { CONTACT } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { randomId } from '@/platform/crypto/random';
 import { isAsImported, keptItsId } from '../merge/changes';
+import { groupBy } from '../merge/grouping';
 import { disagreements, filledIn, rewritten, shareAnAddress } from './details';
-import { calledBackwards, calledBy, indexBy } from './directory';
+import { calledBackwards, calledBy } from './directory';
 import type { ContactRow, Directory } from './directory';
-import { anchorPart, meaningPart, sourcePart } from './fingerprints';
+import { anchorPart, byPart, meaningPart, sourcePart } from './fingerprints';
 import type { Marks } from './fingerprints';
 
 export interface CardMatch extends ImportedContact, Marks {
@@ -30,11 +31,10 @@ const isNameOnly = (contact: ContactRow): boolean =>
 
 /** Finds the contact that a card was imported as before, or was exported from. */
 function ownContactFinder(directory: Directory): (card: Card) => ContactRow | undefined {
-  const indexOf = (partOf: (fingerprint: string) => string | undefined): Map<string, ContactRow[]> =>
-    indexBy(directory.everyone, ({ fingerprint }) =>
-      fingerprint === null ? undefined : partOf(fingerprint),
-    );
-  const [bySource, byAnchor] = [indexOf(sourcePart), indexOf(anchorPart)];
+  const [bySource, byAnchor] = [
+    byPart(directory.everyone, sourcePart),
+    byPart(directory.everyone, anchorPart),
+  ];
   return ({ identity, fingerprint }) => {
     const same = bySource.get(sourcePart(fingerprint))?.[0];
     if (identity)
@@ -59,7 +59,7 @@ interface Options {
 export function matchCards(cards: Card[], { directory, pictured, words, byNameAlone }: Options): CardMatch[] {
   const owners = cards.map(ownContactFinder(directory));
   const taken = new Set(owners);
-  const inFile = indexBy(cards, ({ name }) => nameKey(name));
+  const inFile = groupBy(cards, ({ name }) => nameKey(name));
 
   const changes = (contact: ContactRow, card: Card, change = filledIn): boolean =>
     differences(CONTACT, contact, change(contact, card, words)).length > 0 ||

@@ -1,6 +1,7 @@
 import { BLANK_CONTACT } from '@/domain/records';
-import { chosenFrom, NO_CHOICES } from '@/transfer/import/chosen';
+import { chosenFrom, NO_DECISIONS } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
+import { backupOf, restoreInto } from '@test/support/backups';
 import { mergePeople } from '@test/support/contacts';
 import { dumpOf } from '@test/support/dump';
 import { bytesAsFile } from '@test/support/files';
@@ -150,6 +151,34 @@ describe('events', () => {
   });
 });
 
+test('a file that this version imported and a backup of what version 1.0.0 made of it are the same records', async () => {
+  const files = [
+    cardOf('FN:Kim', 'TEL:07700 900123'),
+    calendarOf(eventOf('UID:walk-0001', 'SUMMARY:Walk', 'DTSTART:20240131')),
+  ];
+  const older = await emptyJournal();
+  for (const file of files) await Promise.all([add(file), importFile(older, 'file', file)]);
+  await older.write((writer) =>
+    writer.run(
+      ['activities', 'contacts'].map((table) => [
+        `update ${table} set fingerprint = substr(fingerprint, 1, 18)`,
+        [[]],
+      ]),
+    ),
+  );
+  await addActivity(older, {
+    id: (await older.select('activities'))[0].id,
+    people: [],
+    notes: 'Edited',
+    now: LATER,
+  });
+  await restoreInto(journal, await backupOf(older));
+  expect([await activities(), await journal.select('contacts')]).toMatchObject([
+    [{ notes: 'Edited' }],
+    [{ name: 'Kim' }],
+  ]);
+});
+
 describe('cards', () => {
   const contacts = () => journal.select('contacts');
 
@@ -195,7 +224,7 @@ describe('cards', () => {
       { who: { is: 'new' }, likely: [{ id: 'kim' }] },
     ]);
     const backwards = await preview(cardOf('FN:Lee\\, Kim', 'TEL:07700 900123'));
-    const [mention] = chosenFrom(backwards, NO_CHOICES).people;
+    const [mention] = chosenFrom(backwards, NO_DECISIONS).people;
     expect(mention).toMatchObject({ who: undefined, likely: [{ id: 'kim' }] });
     await addPreview(journal, backwards, { people: new Map([[mention.key, { is: 'contact', id: 'kim' }]]) });
     expect(await contacts()).toMatchObject([{ name: 'Kim Lee', phone: '07700 900123' }]);

@@ -12,7 +12,7 @@ import { undoChanges } from './changes';
 /** How many records an import adds, and how many that were there already it changes. */
 export type Tally = Record<'activities' | 'contacts' | 'notes' | 'tests' | 'changes', number>;
 
-export interface PastImport extends Tally {
+interface PastImport extends Tally {
   id: string;
   createdAt: number;
 }

@@ -1,8 +1,9 @@
 import { includesSex, isPlanned } from '@/domain/activity';
+import { byPart, sourcePart } from '../imports/fingerprints';
 import type { Rows } from '../tables';
 import { isAsImported, isExportedCopy } from './changes';
 import type { Contents } from './contents';
-import { byId, groupBy, indexBy } from './grouping';
+import { byId, indexBy } from './grouping';
 import { findTwins } from './twins';
 
 type ActivityRow = Rows['activities'];
@@ -91,12 +92,13 @@ export function mergeActivities(ours: Contents, theirs: Contents): MergedActivit
   const [winners, pairs] = [new Map<string, Winner>(), new Map<string, string>()];
   const there = byId(theirs.activities);
   const onlyHere = new Set(ours.activities.filter(({ id }) => !there.has(id)));
-  const bySourceRow = groupBy([...onlyHere], ({ fingerprint }) => fingerprint ?? '');
+  const bySourceRow = byPart([...onlyHere], sourcePart);
   const onlyThere: ActivityRow[] = [];
 
   for (const activity of theirs.activities) {
     const { fingerprint } = activity;
-    const same = rows.get(activity.id) ?? (fingerprint ? bySourceRow.get(fingerprint)?.shift() : undefined);
+    const same =
+      rows.get(activity.id) ?? (fingerprint ? bySourceRow.get(sourcePart(fingerprint))?.shift() : undefined);
     if (!same) {
       onlyThere.push(activity);
       continue;

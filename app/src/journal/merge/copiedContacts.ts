@@ -1,5 +1,6 @@
 import { blankOf } from '@/domain/fields';
 import { CONTACT } from '@/domain/records';
+import { byPart, sourcePart } from '../imports/fingerprints';
 import { toStored } from '../tables';
 import type { Rows } from '../tables';
 import { absorbedInto } from './absorbed';
@@ -34,7 +35,7 @@ function copiesOn(
     (row) => row.importId !== null && !keptItsId(row) && (isAsImported(row) || row.fingerprint !== null),
   );
   if (imported.length === 0 || others.length === 0) return [];
-  const byCard = groupBy(others, ({ fingerprint }) => fingerprint ?? '');
+  const byCard = byPart(others, sourcePart);
   const byName = groupBy(others, ({ nameKey }) => nameKey);
   const albums = groupBy(side.photos, ({ contactId }) => contactId);
   const histories = groupBy(side.activityPeople, ({ contactId }) => contactId);
@@ -42,7 +43,8 @@ function copiesOn(
 
   return imported.flatMap((copy): Absorbed[] => {
     if (albums.get(copy.id)?.some(({ createdAt }) => !isFromCard(createdAt, copy))) return [];
-    const sameCard = (isAsImported(copy) && copy.fingerprint !== null && byCard.get(copy.fingerprint)) || [];
+    const sameCard =
+      (isAsImported(copy) && copy.fingerprint !== null && byCard.get(sourcePart(copy.fingerprint))) || [];
     if (sameCard.length === 1) return [absorbedInto(sameCard[0]!.id, copy)];
 
     const namesakes = byName.get(copy.nameKey) ?? [];

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { ContactValues, NoteValues } from '@/domain/records';
 import { dayOf } from '@/domain/time';
-import { indexBy } from '@/journal/imports/directory';
+import { groupBy } from '@/journal/merge/grouping';
 import { readCovers } from '@/journal/photos';
 import type { Reader } from '@/journal/store/access';
 import type { Rows } from '@/journal/tables';
@@ -63,7 +63,7 @@ function cardOf(contact: Rows['contacts'], notes: Rows['notes'][], photo: Uint8A
 /** Every contact as a vCard 3.0, with the notes on them and the one small picture that an address book shows. */
 export async function exportPeople(reader: Reader, now: number): Promise<FileToSave> {
   const contacts = (await reader.select('contacts')).sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1));
-  const notes = indexBy(await reader.select('notes'), ({ contactId }) => contactId);
+  const notes = groupBy(await reader.select('notes'), ({ contactId }) => contactId);
   const cards: string[] = [];
   for (let from = 0; from < contacts.length; from += PEOPLE_AT_ONCE) {
     const some = contacts.slice(from, from + PEOPLE_AT_ONCE);

@@ -1,10 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { Refusal } from '@/domain/failure';
 import { selectActivities } from '@/journal/activities/read';
 import { personKey } from '@/journal/imports/directory';
+import { undoImport } from '@/journal/imports/undo';
 import { bytesAsFile } from '@test/support/files';
 import { emptyJournal, NOW } from '@test/support/journal';
 import { addPreview } from '@test/support/sampleJournal';
-import { chosenFrom, NO_CHOICES } from './chosen';
+import { chosenFrom, NO_DECISIONS } from './chosen';
 import { previewImport } from './preview';
 
 // Files in the shapes that owners really keep, each added to a journal and read back.
@@ -199,7 +202,7 @@ test('a title’s name matches only a whole name or nickname, and two that it ma
 
   const events = await preview('titles.ics');
   const ticks = new Map(events.activities.map(({ key }) => [key, true]));
-  const unsettled = chosenFrom(events, { ...NO_CHOICES, ticks }).people.filter(({ who }) => !who);
+  const unsettled = chosenFrom(events, { ...NO_DECISIONS, ticks }).people.filter(({ who }) => !who);
   expect(unsettled).toMatchObject([{ name: 'Jo', likely: [{ name: 'Jo Smith' }, { name: 'Jo Park' }] }]);
 
   await addPreview(journal, events, {
@@ -217,4 +220,48 @@ test('a title’s name matches only a whole name or nickname, and two that it ma
   ]);
   expect(activities[0]).toMatchObject({ time: '19:00', startAt: Date.parse('2026-07-01T23:00Z') });
   expect(await journal.select('contacts')).toHaveLength(10);
+});
+
+test('whatever a damaged file’s preview offers, under any answers, can be added and then is known', () => {
+  const edit = fc.tuple(
+    fc.noBias(fc.nat(2000)),
+    fc.nat(6),
+    fc.constantFrom(...'09,;:"\n -/|(→é', '', '2026-01-02', 'true'),
+  );
+  return fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...readdirSync('samples/awkward')),
+      fc.array(edit, { maxLength: 4 }),
+      fc.nat(),
+      async (name, edits, pick) => {
+        const text = edits.reduce(
+          (before, [at, length, piece]) =>
+            before.slice(0, at % before.length) + piece + before.slice((at % before.length) + length),
+          readFileSync(`samples/awkward/${name}`, 'utf8'),
+        );
+        const answers = {};
+        const read = () => previewImport(journal, bytesAsFile(name, text), { now: NOW, answers });
+        let found = await read().catch((error) =>
+          error instanceof Refusal ? undefined : Promise.reject(error),
+        );
+        for (
+          let open;
+          (open = found?.questions.find(({ answer, options }) => !answer && options.length > 0));
+          found = await read()
+        )
+          answers[open.id] = open.options[pick % open.options.length].value;
+        if (!found || openIn(found).length > 0) return;
+        const ticks = new Map([...found.activities, ...found.cards].map(({ key }) => [key, true]));
+        const unsettled = chosenFrom(found, { ...NO_DECISIONS, ticks }).people.filter(({ who }) => !who);
+        const id = await addPreview(journal, found, {
+          ticks,
+          people: new Map(unsettled.map(({ key, name }) => [key, { is: 'new', name }])),
+        });
+        expect((await read()).activities).toEqual([]);
+        if (pick % 2 && (await journal.select('imports', { id })).length > 0)
+          expect(await undoImport(journal, id)).toBe(0);
+      },
+    ),
+    { seed: 18, numRuns: Number(process.env.FUZZ_RUNS ?? 60) },
+  );
 });

@@ -23,7 +23,7 @@ export interface ActivityEdit {
 }
 
 /** What the owner has settled in a preview. */
-export interface Choices {
+export interface Decisions {
   /** By an item's key. */
   ticks: ReadonlyMap<string, boolean>;
   edits: ReadonlyMap<string, ActivityEdit>;
@@ -31,7 +31,7 @@ export interface Choices {
   people: ReadonlyMap<string, Who>;
 }
 
-export const NO_CHOICES: Choices = { ticks: new Map(), edits: new Map(), people: new Map() };
+export const NO_DECISIONS: Decisions = { ticks: new Map(), edits: new Map(), people: new Map() };
 
 export interface Mention extends PersonToAdd<Uint8Array> {
   key: string;
@@ -46,7 +46,7 @@ export interface Chosen extends Additions<Uint8Array> {
 }
 
 /** A calendar's new events start unticked, and so does a change that would undo the owner's own. */
-export function isTicked(item: Item, { ticks }: Pick<Choices, 'ticks'>): boolean {
+export function isTicked(item: Item, { ticks }: Pick<Decisions, 'ticks'>): boolean {
   return ticks.get(item.key) ?? ('isSafe' in item ? item.isSafe : (item.change?.isSafe ?? !item.event));
 }
 
@@ -61,7 +61,7 @@ export function withEdit(activity: ActivityMatch, edit: ActivityEdit | undefined
 /** Who a name is, as the owner said or else as far as the journal can tell. */
 export function mentionOf(
   preview: Preview,
-  choices: Pick<Choices, 'people'>,
+  decisions: Pick<Decisions, 'people'>,
   person: Named | CardMatch,
 ): Mention {
   const { name, id } = person;
@@ -75,7 +75,7 @@ export function mentionOf(
     count: 0,
     likely,
     isExported: false,
-    who: choices.people.get(key) ?? (isOpen ? undefined : who),
+    who: decisions.people.get(key) ?? (isOpen ? undefined : who),
   };
 }
 
@@ -90,10 +90,10 @@ export const valuesAfter = (
     : pickFields(CONTACT, card);
 
 /** All that Add to journal would store. */
-export function chosenFrom(preview: Preview, choices = NO_CHOICES): Chosen {
-  const ticked = <T extends Item>(items: T[]): T[] => items.filter((item) => isTicked(item, choices));
+export function chosenFrom(preview: Preview, decisions = NO_DECISIONS): Chosen {
+  const ticked = <T extends Item>(items: T[]): T[] => items.filter((item) => isTicked(item, decisions));
   const activities = ticked(preview.activities).map((activity) =>
-    withEdit(activity, choices.edits.get(activity.key)),
+    withEdit(activity, decisions.edits.get(activity.key)),
   );
   const [notes, tests] = [ticked(preview.notes), ticked(preview.tests)];
   const cardsById = new Map(preview.cards.map((card) => [card.id, card]));
@@ -103,7 +103,7 @@ export function chosenFrom(preview: Preview, choices = NO_CHOICES): Chosen {
   const met = new Map<Named, Mention>();
   function mention(person: Named, isExported: boolean): Mention {
     let found = met.get(person) ?? mentions.get(personKey(person));
-    found ??= { ...mentionOf(preview, choices, cardsById.get(person.id ?? '') ?? person), isExported };
+    found ??= { ...mentionOf(preview, decisions, cardsById.get(person.id ?? '') ?? person), isExported };
     mentions.set(found.key, found);
     met.set(person, found);
     return found;

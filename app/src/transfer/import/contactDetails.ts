@@ -21,7 +21,7 @@ export const blankContact = (line: number, notes = ''): ImportedContact => ({
   notes,
 });
 
-export const keepUnfit = (contact: ImportedContact, words: NoteWords, label: NoteLabel, text: string): void =>
+const keepUnfit = (contact: ImportedContact, words: NoteWords, label: NoteLabel, text: string): void =>
   keepInNotes(contact, words.line(label, text), { code: 'detailUnfit', label, cell: excerpt(text) });
 
 /** A detail that fails its check goes into the notes. */

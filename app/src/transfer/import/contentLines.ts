@@ -77,7 +77,7 @@ function propertyOf(text: string): Property | undefined {
 }
 
 /** The text from the BEGIN of one card, calendar, zone or event to that of the next. */
-export interface Block {
+interface Block {
   name: string;
   line: number;
   /** About how much of the file is before it. */

@@ -43,7 +43,7 @@ export const stepOf = (pass: FilePass, from: number, to: number): FilePass => ({
   onProgress: (share) => pass.onProgress(from + share * (to - from)),
 });
 
-export const ITEMS_BETWEEN_REPORTS = 250;
+const ITEMS_BETWEEN_REPORTS = 250;
 
 export async function forEachWithProgress<Item>(
   pass: FilePass,

@@ -5,7 +5,7 @@ import { settleDateOrder, type DatedCell } from './dateOrder';
 import type { DateOrder, WrittenDate } from './dates';
 import type { Column, Field } from './fields';
 import { settleScales, type Scales } from './scales';
-import { countOf, distinctIn, type Distinct, type Table } from './table';
+import { rowsWith, distinctIn, type Distinct, type Table } from './table';
 import { lacksHalfOfDay, readFractionOfDay, readNumber, readTime } from './times';
 
 // What a single cell cannot say is settled by its whole column, or else asked.
@@ -37,7 +37,7 @@ function settleHours(pass: FilePass, table: Table, column: Column | undefined): 
   const small = bare.filter(({ cell }) => readNumber(cell)! <= 12);
   if (small.length === 0) return 0;
   const areRare =
-    countOf(small) * 2 < countOf(bare) &&
+    rowsWith(small) * 2 < rowsWith(bare) &&
     small.every(({ cell }) => Number.isInteger(readNumber(cell)) && readNumber(cell)! >= 5);
   const answer = ask(pass, {
     id: 'duration-unit',
@@ -56,7 +56,7 @@ const ENOUGH_LATE_TIMES = 20;
 function settleHalfOfDay(pass: FilePass, table: Table, times: Distinct[]): boolean {
   const unclear = times.filter(({ cell }) => lacksHalfOfDay(cell));
   const unpadded = unclear.find(({ cell }) => /^\d\D/.test(cell));
-  const late = countOf(times.filter(({ cell }) => /^(1[3-9]|2[0-3])\D/.test(cell)));
+  const late = rowsWith(times.filter(({ cell }) => /^(1[3-9]|2[0-3])\D/.test(cell)));
   const isPadded = times.some(({ cell }) => /^0\d[:.]/.test(cell));
   if (unclear.length === 0 || (!unpadded && (isPadded || table.hasOwnColumns))) return false;
   const answer = ask(pass, {
@@ -64,7 +64,7 @@ function settleHalfOfDay(pass: FilePass, table: Table, times: Distinct[]): boole
     topic: 'halfOfDay',
     example: exampleOf('', unpadded ?? unclear[0]!),
     options: optionsOf('pm', 'am'),
-    answer: late >= Math.max(unpadded ? ENOUGH_LATE_TIMES : 1, countOf(unclear)) ? 'am' : undefined,
+    answer: late >= Math.max(unpadded ? ENOUGH_LATE_TIMES : 1, rowsWith(unclear)) ? 'am' : undefined,
   });
   return answer === 'pm';
 }
@@ -96,7 +96,7 @@ export function settleConventions(
   return {
     dateOrder: settleDateOrder(pass, dated[0]?.heading ?? '', dates, columnsOf('date').length > 0),
     hasTimesInDates: clocks.some(({ cell }) => readTime(cell)?.time !== '00:00'),
-    hasFractionTimes: countOf(times.filter(({ cell }) => readFractionOfDay(cell))) > countOf(times) / 2,
+    hasFractionTimes: rowsWith(times.filter(({ cell }) => readFractionOfDay(cell))) > rowsWith(times) / 2,
     hasEveningTimes: settleHalfOfDay(pass, table, times.length > 0 ? times : clocks),
     scales: settleScales(pass, table, columns),
     mostHours: settleHours(pass, table, columnsOf('duration')[0]),

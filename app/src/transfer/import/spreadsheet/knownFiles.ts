@@ -1,7 +1,7 @@
 import type { Field } from './fields';
 
 /** What another app's export means, where its headings alone would mislead. */
-export interface KnownFile {
+interface KnownFile {
   /** It is known by having all of these. */
   headings: string[];
   /** By heading: the field, and for a column of ticks what a tick says. */

@@ -30,13 +30,13 @@ const valuesIn = (row: Row, columns: Column[]): string[] =>
     .flatMap(({ column }) => row.cells[column.index]!.split(':::').map((value) => value.trim()))
     .filter(Boolean);
 
-export const filledIn = (row: Row, columns: Column[]): Column[] =>
+export const nonEmptyIn = (row: Row, columns: Column[]): Column[] =>
   columns.filter(({ index }) => !isEmpty(row.cells[index] ?? ''));
 
 /** The contact that a row tells of. A column that is none of a contact's fields goes into their notes. */
 export function readPerson(row: Row, layout: Layout, name: string, now: number): ImportedContact {
   const { words } = layout;
-  const columns = filledIn(row, layout.personal);
+  const columns = nonEmptyIn(row, layout.personal);
   const under = (wanted: Column['field']): Column[] => columns.filter(({ field }) => field === wanted);
   const contact = blankContact(
     row.line,

@@ -10,7 +10,7 @@ import type { SampledColumn } from './columns';
 import type { Column, Field } from './fields';
 import { knownFileOf, plainHeading } from './knownFiles';
 import { typedTags } from './names';
-import { countOf, distinctIn } from './table';
+import { rowsWith, distinctIn } from './table';
 import type { Table } from './table';
 import { isNothing, readKind } from './words';
 
@@ -40,10 +40,10 @@ function survey(
     table.rows,
     columns.find(({ field }) => field === 'kind'),
   );
-  const unknown = countOf(types.filter(({ cell }) => !readKind(cell)));
-  const hasFreeTypes = unknown > Math.min(countOf(types) / 2, Math.max(1, countOf(types) / 10));
+  const unknown = rowsWith(types.filter(({ cell }) => !readKind(cell)));
+  const hasFreeTypes = unknown > Math.min(rowsWith(types) / 2, Math.max(1, rowsWith(types) / 10));
   const sexual = columns.filter(({ field }) => SEXUAL_FIELDS.includes(field));
-  const isTyped = has('sex', 'solo') || unknown < countOf(types);
+  const isTyped = has('sex', 'solo') || unknown < rowsWith(types);
   const isDatingLog = has('people', 'surname', 'seeAgain', 'chemistry') || (has('place') && has('overall'));
 
   function suggestion(): string | undefined {

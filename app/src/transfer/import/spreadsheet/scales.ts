@@ -1,7 +1,7 @@
 import { ask, optionsOf } from '../questions';
 import { excerpt, type FilePass } from '../reading';
 import type { Column, Field } from './fields';
-import { countOf, distinctIn, type Table } from './table';
+import { rowsWith, distinctIn, type Table } from './table';
 import { readScore } from './words';
 
 export const STAR_FIELDS = ['overall', 'chemistry', 'satisfaction'] as const;
@@ -21,7 +21,7 @@ export function settleScales(pass: FilePass, table: Table, columns: Column[]): S
       const bare = scores.filter(({ outOf }) => !outOf);
       const high = bare.filter(({ value }) => value > 5);
       // In the journal's own columns, a few high numbers are slips and not another scale.
-      const areSlips = table.hasOwnColumns && countOf(high) <= Math.max(1, countOf(bare) / 10);
+      const areSlips = table.hasOwnColumns && rowsWith(high) <= Math.max(1, rowsWith(bare) / 10);
       const showsTen = scores.some(({ isDrawn, outOf }) => isDrawn && outOf);
       return {
         column,

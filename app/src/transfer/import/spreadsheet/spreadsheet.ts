@@ -11,7 +11,7 @@ import { layoutOf, type Cursor, type Layout } from './layout';
 import { readLaterDate, readRow } from './row';
 import { isNoActivity } from './rowKind';
 import { isOnlyAName } from './rowNames';
-import { filledIn, readPerson } from './rowPerson';
+import { nonEmptyIn, readPerson } from './rowPerson';
 import { settleRows } from './rowRule';
 import { tableIn, type Row, type Sheet, type Table } from './table';
 import { holdsTests, readTests } from './tests';
@@ -36,7 +36,7 @@ function personRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
     if (!contact.name) return skip(pass, row.line, { code: 'rowHasNoName' });
     if (!admitContact(pass, contact)) return;
     const people = [{ name: contact.name }];
-    for (const column of filledIn(row, dates))
+    for (const column of nonEmptyIn(row, dates))
       admit(pass, row.line, () => [{ ...readLaterDate(row, layout, column), people }], row.line);
   };
 }
@@ -49,7 +49,7 @@ function activityRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
 
   /** The first row that tells of its one person makes their contact. What else a row says of people goes into its notes. */
   function unusedDetails(row: Row): Column[] {
-    const filled = filledIn(row, personal);
+    const filled = nonEmptyIn(row, personal);
     const [person, second] = layout.peopleIn(row);
     if (!person || second || filled.length === 0) return filled;
     const first = firstRows.get(nameKey(person.name));
@@ -65,7 +65,7 @@ function activityRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
     const others =
       personal.length > 0 ? [...other, ...unusedDetails(row)].sort((a, b) => a.index - b.index) : other;
     admit(pass, row.line, () => readRow(cursor, others));
-    for (const column of laterDate.length > 0 ? filledIn(row, laterDate) : laterDate)
+    for (const column of laterDate.length > 0 ? nonEmptyIn(row, laterDate) : laterDate)
       admit(pass, row.line, () => [readLaterDate(row, layout, column)]);
   };
 }

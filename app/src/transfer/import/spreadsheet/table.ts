@@ -51,7 +51,7 @@ export function distinctIn(rows: readonly Row[], column: { index: number } | und
   return [...found.values()];
 }
 
-export const countOf = (cells: readonly Pick<Distinct, 'count'>[]): number =>
+export const rowsWith = (cells: readonly Pick<Distinct, 'count'>[]): number =>
   cells.reduce((sum, { count }) => sum + count, 0);
 
 /** The journal's spreadsheet had these before Export did. */
