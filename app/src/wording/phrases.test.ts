@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { shiftDay } from '@/domain/time';
 import { daysAgo } from './ago';
 import { formatList } from './lists';
@@ -26,4 +27,13 @@ test('a list ends with "and"', () => {
     'Ana and Ben',
     'Ana, Ben, {Sam} and Jo',
   ]);
+});
+
+test('a Spanish list ends with "e" before the sound i', () => {
+  const endsWithE = (last: string) => formatList(['Ana', last]) === `Ana e ${last}`;
+  expect(endsWithE('Inés')).toBe(false);
+  i18n.loadAndActivate({ locale: 'es', messages: {} });
+  const found = ['Inés', 'Íñigo', 'Hilda', 'Ian', 'hielo', 'Yuki', 'Sam'].filter(endsWithE);
+  i18n.activate('en');
+  expect(found).toEqual(['Inés', 'Íñigo', 'Hilda']);
 });
