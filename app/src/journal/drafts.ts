@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Connection } from '@/platform/database/connection';
+import type { Sql } from '@/platform/database/driver';
 import type { Sealed } from './sealed';
 
 /** What open editors hold, by each editor's route, so that a lock or a crash loses nothing typed. */
@@ -7,6 +8,8 @@ export interface Drafts {
   /** Stores plain data within half a second, also while the typing goes on. */
   keep(route: string, data: unknown): void;
   drop(route: string): void;
+  /** A transaction that takes a draft away with it, so that no crash leaves a draft of what was saved. */
+  dropWith<T>(route: string, work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Any release may have stored it, so it must be checked. */
   find(route: string): unknown;
   /** Oldest first. */
@@ -46,12 +49,17 @@ export async function loadDrafts(connection: Connection, sealed: Sealed): Promis
 
   async function store(): Promise<void> {
     unsaved = false;
-    const rows = toStore().map(({ route, data }) => [route, data]);
     try {
-      await connection.run([
-        ['delete from drafts', [[]]],
-        ['insert into drafts (route, data) values (?, ?)', rows],
-      ]);
+      // The rows are made when their turn comes, since a save ahead in the queue may take one away.
+      await connection.transaction((sql) =>
+        sql.run([
+          ['delete from drafts', [[]]],
+          [
+            'insert into drafts (route, data) values (?, ?)',
+            toStore().map(({ route, data }) => [route, data]),
+          ],
+        ]),
+      );
       sealed.clear();
     } catch {
       // The editor still holds the text, and its Save will report the cause. The next flush tries again.
@@ -78,6 +86,15 @@ export async function loadDrafts(connection: Connection, sealed: Sealed): Promis
       if (!drafts.delete(route)) return;
       unsaved = true;
       void flush();
+    },
+    async dropWith(route, work) {
+      const result = await connection.transaction(async (sql) => {
+        const done = await work(sql);
+        await sql.run([['delete from drafts where route = ?', [[route]]]]);
+        return done;
+      });
+      drafts.delete(route);
+      return result;
     },
     find: (route) => drafts.get(route),
     routes: () => [...drafts.keys()],

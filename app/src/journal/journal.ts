@@ -1,7 +1,7 @@
 import { Refusal } from '@/domain/failure';
 import { connect } from '@/platform/database/connection';
 import type { Connection } from '@/platform/database/connection';
-import type { DatabaseKey, Storage } from '@/platform/database/driver';
+import type { DatabaseKey, Sql, Storage } from '@/platform/database/driver';
 import { loadDrafts } from './drafts';
 import type { Drafts } from './drafts';
 import { readPreferences } from './preferences';
@@ -17,6 +17,8 @@ export interface Journal extends Reader {
   id: string;
   /** One transaction. Other calls wait for it, so `work` must read through the writer, not the journal. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** The same journal, where a write also drops the draft of this route: both happen, or neither. */
+  savingDraft(route: string): Journal;
   /** Calls the listener after each write that was committed. Returns how to stop. */
   subscribe(listener: () => void): () => void;
   /** The same object for as long as no preference changes. */
@@ -48,20 +50,26 @@ async function journalOn(
   }
   const listeners = new Set<() => void>();
 
-  return {
+  async function write<T>(work: (writer: Writer) => Promise<T>, draftRoute?: string): Promise<T> {
+    const inside = async (sql: Sql): Promise<[T, Preferences]> => [
+      await work(writerOn(sql)),
+      await readPreferences(sql),
+    ];
+    const [result, stored] = await (draftRoute
+      ? drafts.dropWith(draftRoute, inside)
+      : connection.transaction(inside));
+    if (JSON.stringify(stored) !== JSON.stringify(preferences)) preferences = stored;
+    for (const listener of listeners) listener();
+    return result;
+  }
+
+  const journal: Journal = {
     ...readerOn(connection),
     id,
     drafts,
     preferences: () => preferences,
-
-    async write(work) {
-      const [result, stored] = await connection.transaction(
-        async (sql) => [await work(writerOn(sql)), await readPreferences(sql)] as const,
-      );
-      if (JSON.stringify(stored) !== JSON.stringify(preferences)) preferences = stored;
-      for (const listener of listeners) listener();
-      return result;
-    },
+    write,
+    savingDraft: (route) => ({ ...journal, write: (work) => write(work, route) }),
 
     subscribe(listener) {
       listeners.add(listener);
@@ -73,6 +81,7 @@ async function journalOn(
       await drafts.close().finally(connection.close);
     },
   };
+  return journal;
 }
 
 export async function createJournal(

@@ -2,13 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { countRecords } from '@/journal/recordCount';
+import { anythingWent, countRecords } from '@/journal/recordCount';
 import type { RecordCounts } from '@/journal/recordCount';
 import { ALL_LIVE } from './queryKeys';
 import { useJournal } from './useJournal';
 
 // A screen out of sight keeps its last result, and shows it for a moment when it is back. What was deleted must not
-// be seen again, so after a deletion or a merge every screen reads at once, and what no screen holds is forgotten.
+// be seen again, so after a deletion, a merge or a rename every screen reads at once, and what no screen holds is
+// forgotten.
 
 const CatchingUpContext = createContext(false);
 
@@ -18,9 +19,6 @@ export function useIsFollowing(): boolean {
   // A screen in view is not drawn again for the sake of the others.
   return focused || use(CatchingUpContext);
 }
-
-const shrank = (before: RecordCounts, after: RecordCounts): boolean =>
-  Object.entries(after).some(([table, count]) => count < before[table as keyof RecordCounts]);
 
 export function CatchingUp({ children }: { children: ReactNode }): ReactNode {
   const journal = useJournal();
@@ -32,7 +30,7 @@ export function CatchingUp({ children }: { children: ReactNode }): ReactNode {
     let last = count();
     return journal.subscribe(async () => {
       const [before, after] = await Promise.all([last, (last = count())]);
-      if (!before || !after || shrank(before, after)) setDeletions((pending) => pending + 1);
+      if (!before || !after || anythingWent(before, after)) setDeletions((pending) => pending + 1);
     });
   }, [journal]);
 

@@ -18,7 +18,6 @@ import { useEditor } from '@/toolkit/editor/useEditor';
 import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage } from '@/toolkit/Page';
 import { goBack, routes } from '@/toolkit/routes';
-import { useJournal } from '@/toolkit/useJournal';
 import { useJournalSnapshot } from '@/toolkit/useJournalQuery';
 import { infectionName } from '@/wording/health';
 import { InfectionsField, OwnInfectionField, ResultsField } from './ResultFields';
@@ -33,7 +32,6 @@ interface Props {
 const infectionsOf = (test: Test): string[] => test.results.map(({ infection }) => infection);
 
 function TestEditor({ id, initial, tests }: Props): ReactNode {
-  const journal = useJournal();
   const offered = [...new Set([...INFECTIONS, ...tests.flatMap(infectionsOf)])];
   const known = new Map(offered.map((infection) => [infectionName(infection), infection]));
   const last = tests.find((test) => test.id !== id && test.results.length > 0);
@@ -42,7 +40,7 @@ function TestEditor({ id, initial, tests }: Props): ReactNode {
     initial,
     schema: TEST_DRAFT,
     check: (draft) => checkTestDraft(draft, dayOf(Date.now())),
-    save: (draft) => saveTest(journal, { ...draft, results: withTyped(draft, known) }, Date.now()),
+    save: (draft, journal) => saveTest(journal, { ...draft, results: withTyped(draft, known) }, Date.now()),
     onSaved: goBack,
   });
   const dayLabel = t`Day`;

@@ -18,7 +18,6 @@ import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage } from '@/toolkit/Page';
 import { goBack, routes } from '@/toolkit/routes';
 import type { EditorRoute } from '@/toolkit/routes';
-import { useJournal } from '@/toolkit/useJournal';
 import { useJournalQuery, useJournalSnapshot } from '@/toolkit/useJournalQuery';
 import { BirthdayField } from './BirthdayField';
 import { checkDraft, CONTACT_DRAFT, draftOf, entryOf } from './contactDraft';
@@ -46,13 +45,12 @@ function ContactEditor({
   route: EditorRoute;
   entry: ContactEntry;
 }): ReactNode {
-  const journal = useJournal();
   const editor = useEditor({
     route,
     initial: draftOf(entry),
     schema: CONTACT_DRAFT,
     check: checkDraft,
-    save: (draft) => saveContact(journal, entryOf(draft), Date.now()),
+    save: (draft, journal) => saveContact(journal, entryOf(draft), Date.now()),
     onSaved: goBack,
   });
   const picking = usePhotoPicking(editor);

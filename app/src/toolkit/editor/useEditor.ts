@@ -3,8 +3,10 @@ import type { AnyFormApi, DeepKeys } from '@tanstack/react-form';
 import { useState } from 'react';
 import type { DraftSchema } from '@/domain/draft';
 import type { MaybeProblem } from '@/domain/failure';
+import type { Journal } from '@/journal/journal';
 import { say } from '@/wording/problems';
 import type { EditorRoute } from '../routes';
+import { useJournal } from '../useJournal';
 import { useStoredDraft } from './useStoredDraft';
 
 export type Problems<Draft> = Partial<Record<keyof Draft, MaybeProblem>>;
@@ -16,8 +18,11 @@ interface Options<Draft> {
   initial: Draft;
   schema: DraftSchema<NoInfer<Draft>>;
   check: (draft: Draft) => Problems<NoInfer<Draft>>;
-  /** Resolves to false to stay in the editor, as when the owner answers no to a question. */
-  save: (draft: Draft) => Promise<boolean | void>;
+  /**
+   * Makes one write to the journal that it is given, which drops the stored draft in the same step. Resolves to false
+   * to stay in the editor, as when the owner answers no to a question.
+   */
+  save: (draft: Draft, journal: Journal) => Promise<boolean | void>;
   /** Where to go once it is saved. */
   onSaved: (draft: Draft) => void;
 }
@@ -45,6 +50,7 @@ function inWords(problems: Record<string, MaybeProblem>): { fields: Record<strin
 /** Checks a draft, saves it once, and keeps it through a lock. Its caller is not drawn again as the draft changes. */
 export function useEditor<Draft extends object>(options: Options<Draft>): Editor<Draft> {
   const { route, initial, schema, check, save, onSaved } = options;
+  const journal = useJournal();
   const stored = useStoredDraft(route, schema, initial);
 
   const form = useForm({
@@ -53,7 +59,7 @@ export function useEditor<Draft extends object>(options: Options<Draft>): Editor
     canSubmitWhenInvalid: true,
     validators: { onDynamic: ({ value }): unknown => inWords(check(value)) },
     async onSubmit({ value }) {
-      if ((await save(value)) !== false) editor.leave(() => onSaved(value));
+      if ((await save(value, journal.savingDraft(route))) !== false) editor.leave(() => onSaved(value));
     },
   });
 

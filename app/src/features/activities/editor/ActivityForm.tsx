@@ -13,7 +13,6 @@ import { EditorPage } from '@/toolkit/editor/EditorPage';
 import { useEditor } from '@/toolkit/editor/useEditor';
 import { goBack } from '@/toolkit/routes';
 import type { EditorRoute } from '@/toolkit/routes';
-import { useJournal } from '@/toolkit/useJournal';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
 import { Box } from '@/ui/elements';
@@ -41,7 +40,6 @@ interface Props {
 }
 
 export function ActivityForm({ route, initial, stored, suggestions }: Props): ReactNode {
-  const journal = useJournal();
   const confirm = useConfirm();
   const toast = useToast();
   const countScreens = useActivityScreens(initial.id);
@@ -65,7 +63,7 @@ export function ActivityForm({ route, initial, stored, suggestions }: Props): Re
     initial,
     schema: ACTIVITY_DRAFT,
     check: (draft) => checkActivityDraft(draft, stored, Date.now()),
-    async save(draft) {
+    async save(draft, journal) {
       if (!(await mayLose(draft))) return false;
       const entry = entryOf(draft, stored, Date.now());
       await saveActivity(journal, entry, Date.now());

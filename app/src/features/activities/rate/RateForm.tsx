@@ -47,7 +47,8 @@ export function RateForm({ title, activity, aside, later, onRated, onCancelled }
     initial: activity.rating ?? BLANK_RATING,
     schema: RATING_DRAFT,
     check: (draft) => checkRatingDraft(draft, activity),
-    save: (draft) => rateActivity(journal, activity.id, { ...draft, overall: draft.overall! }, Date.now()),
+    save: (draft, saving) =>
+      rateActivity(saving, activity.id, { ...draft, overall: draft.overall! }, Date.now()),
     onSaved: onRated,
   });
   const mayDiscard = useMayDiscard(editor);

@@ -11,13 +11,11 @@ import { DraftText } from '@/toolkit/editor/binding';
 import { EditorPage } from '@/toolkit/editor/EditorPage';
 import { useEditor } from '@/toolkit/editor/useEditor';
 import { goBack, routes } from '@/toolkit/routes';
-import { useJournal } from '@/toolkit/useJournal';
 import { useMessage, usualMessage } from './message';
 
 const MESSAGE_DRAFT = v.object({ message: v.string() });
 
 export function MessageEditorScreen(): ReactNode {
-  const journal = useJournal();
   const [initial] = useState({ message: useMessage() });
   const editor = useEditor({
     route: routes.messageEditor,
@@ -25,7 +23,7 @@ export function MessageEditorScreen(): ReactNode {
     schema: MESSAGE_DRAFT,
     check: ({ message }) => ({ message: checkText(message, 'note') }),
     // The usual one is not stored, so that it follows the app's language.
-    save: ({ message }) =>
+    save: ({ message }, journal) =>
       setPreference(
         journal,
         'tellMessage',

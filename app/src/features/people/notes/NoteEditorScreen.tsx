@@ -60,7 +60,7 @@ function NoteEditor({ route, note, name, isNew }: Start & { route: EditorRoute }
     initial: note,
     schema: NOTE_DRAFT,
     check: (draft) => checkNoteDraft(draft, dayOf(Date.now())),
-    save: (draft) => saveNote(journal, { ...draft, text: draft.text.trim() }, Date.now()),
+    save: (draft, saving) => saveNote(saving, { ...draft, text: draft.text.trim() }, Date.now()),
     onSaved: goBack,
   });
 
