@@ -73,6 +73,7 @@ const STAGES: Stage[] = [
   },
   { name: 'Lint', quick: true, start: () => run('npm run --silent lint') },
   { name: 'Types', quick: true, start: () => run('npm run --silent types') },
+  { name: 'Messages', quick: true, start: () => run('tsx scripts/checkMessages.ts') },
   { name: 'Unused code', start: () => run('npm run --silent unused') },
 ];
 
