@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import permissionTexts from './permissionTexts.json';
 import { version } from './package.json';
 
 // A phone treats another identifier as another app, with another journal.
@@ -6,6 +7,24 @@ const IDENTIFIER = 'app.diary.journal';
 // The stores need a higher number for each upload.
 const BUILD = 1;
 const ACCENT = '#086F6B';
+
+const { en } = permissionTexts;
+
+// Only iOS lets an app word its own request.
+const locales = Object.fromEntries(
+  Object.entries(permissionTexts).map(([language, { photos, camera, calendar, faceId }]) => [
+    language,
+    {
+      ios: {
+        NSPhotoLibraryUsageDescription: photos,
+        NSCameraUsageDescription: camera,
+        NSCalendarsUsageDescription: calendar,
+        NSCalendarsFullAccessUsageDescription: calendar,
+        NSFaceIDUsageDescription: faceId,
+      },
+    },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Diary',
@@ -38,6 +57,7 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
   },
+  locales,
   web: { output: 'single' },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -53,14 +73,14 @@ const config: ExpoConfig = {
     // An app that Xcode 27 builds without scenes is stopped at launch. A precompiled Expo would lack the
     // mend that withScenePickers makes.
     ['expo-build-properties', { ios: { enableSceneSupport: true, usePrecompiledModules: false } }],
-    // The app is in English. Mirrored, a chart's highlight and the photo pager would point at the wrong place.
-    ['expo-localization', { supportsRTL: false }],
+    // No language here runs right to left. Mirrored, a chart's highlight and the photo pager would point at the wrong place.
+    ['expo-localization', { supportsRTL: false, supportedLocales: Object.keys(locales) }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Diary adds the photos that you choose to a contact.',
-        cameraPermission: 'Diary adds the photo that you take to a contact.',
+        photosPermission: en.photos,
+        cameraPermission: en.camera,
         microphonePermission: false,
       },
     ],
@@ -68,14 +88,11 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'Diary adds the appointments that you choose to your calendar.',
+        calendarPermission: en.calendar,
         remindersPermission: false,
       },
     ],
-    [
-      'expo-secure-store',
-      { faceIDPermission: 'Diary can unlock with Face ID.', configureAndroidBackup: false },
-    ],
+    ['expo-secure-store', { faceIDPermission: en.faceId, configureAndroidBackup: false }],
     './plugins/withPrivacy',
     './plugins/withScenePickers',
   ],

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+import { LANGUAGES } from '@/domain/languages';
 import { palettes } from '@/ui/palettes';
 import { version } from '../package.json';
 
@@ -44,7 +45,7 @@ function linkedLibraries(): string[] {
 }
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
+  for (const name of ['package.json', 'app.config.ts', 'permissionTexts.json', 'plugins', 'assets']) {
     cpSync(join('app', name), join(project, name), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'), 'junction');
@@ -107,6 +108,12 @@ describe('Android', () => {
     expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 
+  test("the system's settings offer each of its languages", async () => {
+    expect((await appManifest()).application![0]!.$['android:localeConfig']).toBe('@xml/locales_config');
+    const offered = readFileSync(join(project, 'android/app/src/main/res/xml/locales_config.xml'), 'utf8');
+    expect(offered.match(/(?<=android:name=")[^"]+/g)).toEqual(LANGUAGES);
+  });
+
   test('it is called Diary, and its SQLite can encrypt', () => {
     const read = (file: string) => readFileSync(join(project, 'android', file), 'utf8');
     expect(read('app/src/main/res/values/strings.xml')).toContain('<string name="app_name">Diary</string>');
@@ -130,6 +137,19 @@ describe('iOS', () => {
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(read('Diary/Info.plist')).not.toMatch(/dating|intima|sex|tracker|decoy/i);
+  });
+
+  test('it explains them in each of its languages', () => {
+    expect(info().CFBundleLocalizations).toEqual(LANGUAGES);
+    const reasons = Object.keys(info()).filter((key) => /^NS(?!LocalNetwork).*UsageDescription$/.test(key));
+    for (const language of LANGUAGES) {
+      const lines = read(`Diary/Supporting/${language}.lproj/InfoPlist.strings`).split('\n');
+      // Expo escapes nothing, so a straight quote in a text would break the file.
+      const texts = Object.fromEntries(lines.map((line) => /^(\w+) = "([^"]+)";$/.exec(line)!.slice(1)));
+      expect(Object.keys(texts).sort()).toEqual(reasons.sort());
+      expect(reasons.filter((key) => texts[key] === info()[key])).toEqual(language === 'en' ? reasons : []);
+      expect(read('Diary.xcodeproj/project.pbxproj')).toContain(`${language}.lproj/InfoPlist.strings`);
+    }
   });
 
   test('it is called Diary, may ask who can call, text and mail, and shares no files', () => {
