@@ -18,6 +18,8 @@ const common = {
   globalSetup: '<rootDir>/test/sqlcipher/compile.js',
 };
 
+const catalogues = { '\\.po$': '<rootDir>/test/support/poTransform.js' };
+
 const unit = {
   ...common,
   displayName: 'unit',
@@ -29,6 +31,7 @@ const unit = {
   testEnvironment: '<rootDir>/test/support/unitEnvironment.js',
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+    ...catalogues,
   },
   transformIgnorePatterns: ['/node_modules/(?!@exodus|country-to-currency|sql-template-tag)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/wording.ts'],
@@ -66,7 +69,10 @@ const phone = (platform) => ({
   testMatch: platform === 'ios' ? ['**/*.test.tsx'] : withPlatformTests,
   testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }] },
+  transform: {
+    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    ...catalogues,
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${uncompiled})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

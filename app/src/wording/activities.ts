@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Activity, Kind, Person, Protection, SeeAgain } from '@/domain/records';
 import type { Score } from '@/domain/ratingDraft';
+import { withCommas } from './lists';
 import { formatNumber } from './numbers';
 
 const KIND_NAMES: Record<Kind, () => string> = {
@@ -39,7 +40,7 @@ type Company = Partial<Pick<Activity, 'solo' | 'someoneElse'>> & {
 
 /** Who an activity was with. */
 export function whoOf(company: Company): string {
-  const names = company.people.map(({ name }) => name).join(', ');
+  const names = withCommas(company.people.map(({ name }) => name));
   if (names) return company.someoneElse ? t`${names} and someone else` : names;
   if (company.solo) return justMe();
   return company.someoneElse ? someoneElse() : t`unknown person`;

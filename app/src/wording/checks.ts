@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { CheckProblems, TextKind } from '@/domain/checks';
+import { withCommas } from './lists';
 import { formatNumber } from './numbers';
 import type { Words } from './words';
 
@@ -16,7 +17,7 @@ export const CHECK_WORDS: Words<keyof CheckProblems> = {
   tooLong: ({ kind, most }) => TOO_LONG[kind](formatNumber(most)),
   notText: () => t`This holds a character that is not text. Type it again.`,
   notAChoice({ value, choices }) {
-    const allowed = choices.join(', ');
+    const allowed = withCommas(choices);
     return t`“${value}” must be one of ${allowed}.`;
   },
   notStars: ({ score }) =>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Counted, MergeSummary } from '@/journal/merge/summary';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
+import { withCommas } from '@/wording/lists';
 import { COUNT_WORDS, COUNTED } from './counts';
 
 const rowsOf = (counts: Record<Counted, number>, people: string[]): ReactNode[] =>
@@ -10,7 +11,7 @@ const rowsOf = (counts: Record<Counted, number>, people: string[]): ReactNode[] 
     <Row
       key={table}
       title={COUNT_WORDS[table](counts[table])}
-      detail={table === 'contacts' ? people.join(', ') : undefined}
+      detail={table === 'contacts' ? withCommas(people) : undefined}
     />
   ));
 

@@ -7,6 +7,7 @@ import { infectionName, methodName, resultName } from '@/wording/health';
 import { formatNumber } from '@/wording/numbers';
 import { flagName } from '@/parts/person/flags';
 import { statusName } from '@/parts/person/statusOptions';
+import { withCommas } from '@/wording/lists';
 
 type Table = Difference['table'];
 
@@ -17,7 +18,7 @@ type Line<T extends Table> = [
   say: (record: Shown<T>) => string | null,
 ];
 
-const listed = (parts: (string | null)[]): string => parts.filter(Boolean).join(', ');
+const listed = (parts: (string | null)[]): string => withCommas(parts.flatMap((part) => part || []));
 
 const whenOf = ({ day, time }: Shown<'activities'>): string =>
   listed([formatDay(day), time && formatTime(time)]);

@@ -7,6 +7,7 @@ import { formatDay } from '@/ui/dates';
 import { daysAgo } from '@/wording/ago';
 import { methodName } from '@/wording/health';
 import { formatNumber } from '@/wording/numbers';
+import { asParagraph } from '@/wording/lists';
 
 // The figures for a clinic, in words. The page and the large view show the same ones.
 
@@ -30,7 +31,7 @@ function whoIsCounted({ partners, unnamed, everyone }: SexHistory): string | und
   const deleted = partners.length - named;
   const nameless = unnamed.length;
   if (deleted + nameless === 0) return undefined;
-  return [
+  const sentences = [
     named > 0 && plural(named, { one: 'One partner is named.', other: '# partners are named.' }),
     deleted > 0 &&
       plural(deleted, {
@@ -44,9 +45,8 @@ function whoIsCounted({ partners, unnamed, everyone }: SexHistory): string | und
             one: 'One entry names nobody, so there may be one more.',
             other: '# entries have a partner with no name, and each may be a different person.',
           })),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+  return asParagraph(sentences.filter((sentence) => sentence !== false));
 }
 
 export const headlineFigures = (history: SexHistory): [Figure, Figure, Figure] => [

@@ -8,6 +8,7 @@ import { answerInWords, questionText } from '@/wording/importQuestions';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { withCommas } from '@/wording/lists';
 import { ColumnsSheet } from './ColumnsSheet';
 import { QuestionChoices } from './QuestionChoices';
 
@@ -19,7 +20,7 @@ interface Props {
 }
 
 function matchInWords(columns: Column[]): string {
-  const others = columns.flatMap(({ field, heading }) => (field === 'other' ? heading : [])).join(', ');
+  const others = withCommas(columns.flatMap(({ field, heading }) => (field === 'other' ? heading : [])));
   const matched = columns.filter(({ field }) => field !== 'other' && field !== 'omitted').length;
   const all = columns.length;
   return others

@@ -16,6 +16,7 @@ import { formatNumber } from '@/wording/numbers';
 import { formatBirthday, formatDay, formatTime } from '@/ui/dates';
 import { flagName } from '@/parts/person/flags';
 import { statusName } from '@/parts/person/statusOptions';
+import { withCommas } from '@/wording/lists';
 import { isActivity, isCard, isNote } from './items';
 
 /** What the parts of a preview are shown against. */
@@ -36,7 +37,7 @@ export interface Fact {
 type Values = Partial<Record<Field, string | false | null | undefined>>;
 
 export const whenIn = ({ day, time }: Pick<Start, 'day' | 'time'>): string =>
-  time ? `${formatDay(day)}, ${formatTime(time)}` : formatDay(day);
+  time ? withCommas([formatDay(day), formatTime(time)]) : formatDay(day);
 
 export const starsInWords = (stars: number): string => plural(stars, { one: '# star', other: '# stars' });
 
@@ -62,9 +63,9 @@ function activityValues(settled: Settled, activity: ActivityContent): Values {
     place: activity.place,
     duration: durationMin !== null && durationOf(durationMin),
     cost: cost !== null && formatMoney(cost, settled.currency),
-    tags: activity.tags.join(', '),
+    tags: withCommas(activity.tags),
     protection: protection && answerName(protection),
-    methods: methods.map(methodName).join(', '),
+    methods: withCommas(methods.map(methodName)),
     overall: stars(rating?.overall),
     chemistry: stars(rating?.chemistry),
     satisfaction: stars(rating?.satisfaction),

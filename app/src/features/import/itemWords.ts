@@ -7,7 +7,7 @@ import type { Item, Mention } from '@/transfer/import/chosen';
 import type { Preview } from '@/transfer/import/preview';
 import { justMe, kindName } from '@/wording/activities';
 import { infectionName } from '@/wording/health';
-import { formatList } from '@/wording/lists';
+import { asParagraph, formatList, withCommas } from '@/wording/lists';
 import { say } from '@/wording/problems';
 import { formatBirthday, formatDay } from '@/ui/dates';
 import { factsOf, starsInWords, storedNames, whenIn } from './facts';
@@ -38,7 +38,7 @@ export function verdictOn({ directory }: Preview, { who, name, likely }: Mention
 function activitySummary(settled: Settled, item: ActivityMatch): RowText {
   const activity = item.change?.after ?? item;
   const { kind, place, rating, cancelled, protection, solo } = activity;
-  const people = solo ? justMe() : namesIn(storedNames(settled, activity.people)).join(', ');
+  const people = solo ? justMe() : withCommas(namesIn(storedNames(settled, activity.people)));
   const shared = [cancelled && t`Cancelled`, people, firstLine(place)];
   if (item.event) return [firstLine(item.event.title) || t`Untitled`, [whenIn(activity), ...shared]];
   const isProtected = protection === 'yes' ? t`Protected` : protection === 'no' && t`Unprotected`;
@@ -94,7 +94,7 @@ export const remarksOn = (item: Item): string[] =>
 /** An item as a row of the preview. */
 export function rowWords(settled: Settled, item: Item): { title: string; detail: string } {
   const [title, parts] = summaryOf(settled, item);
-  const [line, remarks] = [item.line, remarksOn(item).slice(0, 5).join(' ')];
+  const [line, remarks] = [item.line, asParagraph(remarksOn(item).slice(0, 5))];
   const lines = [
     parts.filter((part) => part && part !== title).join(' · '),
     changeIn(settled, item),

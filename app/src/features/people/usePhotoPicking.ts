@@ -9,6 +9,7 @@ import type { Picked, PhotoSource } from '@/platform/photos/picked';
 import { pickPhotos } from '@/platform/photos/pickPhotos';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { useJournal } from '@/toolkit/useJournal';
+import { asParagraph } from '@/wording/lists';
 import type { ContactDraft } from './contactDraft';
 
 export interface PhotoPicking {
@@ -35,7 +36,7 @@ export function usePhotoPicking({ draft, change }: Editor<ContactDraft>): PhotoP
     const added = photos.length > 0 ? await storeDraftPhotos(journal, photos, Date.now()) : [];
     change({ photoIds: [...draft().photoIds, ...added] });
     setOutcome({
-      problem: [...new Set(picked.problems.map((problem) => say(problem)))].join(' '),
+      problem: asParagraph([...new Set(picked.problems.map((problem) => say(problem)))]),
       denied: picked.denied,
     });
   }

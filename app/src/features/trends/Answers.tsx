@@ -24,6 +24,7 @@ import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { asParagraph } from '@/wording/lists';
 import { frequencyAnswer, matchAnswer, ratingAnswer } from './answerWords';
 import type { Answer } from './answerWords';
 import { CHART_COLORS } from './figureWords';
@@ -48,7 +49,7 @@ function AnswerRow({ headline, figures, icon, color, onPress }: RowProps): React
           {headline}
         </Text>
         <Text variant="caption" color="muted">
-          {figures.join(' ')}
+          {asParagraph(figures)}
         </Text>
       </Box>
     </>

@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { TestValues } from '@/domain/records';
 import type { Acquaintance, Life } from '@/journal/example/life';
+import { datingApps } from '../datingApps';
 
-/* eslint lingui/no-unlocalized-strings: ["error", { ignore: ["^\\S+$", "^\\+44 "] }] -- Names read the same in every language. */
+/* eslint lingui/no-unlocalized-strings: ["error", { ignore: ["^[a-z]\\S*$", "^HIV$", "^\\d", "^\\+44 "] }] -- Stored codes, addresses and numbers. */
 
 const allClear = (): TestValues['results'] =>
   ['chlamydia', 'gonorrhoea', 'HIV', 'syphilis'].map((infection) => ({ infection, result: 'negative' }));
@@ -10,6 +11,8 @@ const allClear = (): TestValues['results'] =>
 /** Two years: a run of first dates, a relationship that fades, more first dates, and a new one that is going well. */
 export function exampleLife(): Life {
   const [friends, party, climbing] = [t`Through friends`, t`At a party`, t`Climbing club`];
+  const [hinge, tinder, bumble] = datingApps();
+  const robin = t({ message: 'Robin', context: 'a first name for any gender' });
   const fizzled = (name: string, howMet: string, ...dates: [number, number][]): Acquaintance => ({
     contact: { name, howMet, status: 'ended' },
     dates,
@@ -18,13 +21,24 @@ export function exampleLife(): Life {
   return {
     soloAWeek: 0.25,
     people: [
-      fizzled('Chris', 'Tinder', [726, 2]),
-      fizzled('Dana', 'Hinge', [712, 3], [700, 3]),
-      fizzled('Kai', 'Tinder', [691, 1]),
-      fizzled('Jules', party, [676, 4], [668, 3], [655, 2]),
-      fizzled('Nico', 'Bumble', [649, 3]),
+      fizzled(t({ message: 'Chris', context: 'a first name for any gender' }), tinder, [726, 2]),
+      fizzled(t({ message: 'Dana', context: 'a first name for any gender' }), hinge, [712, 3], [700, 3]),
+      fizzled(t({ message: 'Kai', context: 'a first name for any gender' }), tinder, [691, 1]),
+      fizzled(
+        t({ message: 'Jules', context: 'a first name for any gender' }),
+        party,
+        [676, 4],
+        [668, 3],
+        [655, 2],
+      ),
+      fizzled(t({ message: 'Nico', context: 'a first name for any gender' }), bumble, [649, 3]),
       {
-        contact: { name: 'Alex', howMet: 'Hinge', status: 'ended', phone: '+44 7700 900412' },
+        contact: {
+          name: t({ message: 'Alex', context: 'a first name for any gender' }),
+          howMet: hinge,
+          status: 'ended',
+          phone: '+44 7700 900412',
+        },
         dates: [[630, 4]],
         spells: [
           {
@@ -51,11 +65,16 @@ export function exampleLife(): Life {
           [348, t`We ended it, kindly.`],
         ],
       },
-      fizzled('Toni', 'Tinder', [290, 2]),
-      fizzled('Sasha', 'Bumble', [268, 3], [257, 2]),
-      fizzled('Andrea', 'Tinder', [241, 2]),
+      fizzled(t({ message: 'Toni', context: 'a first name for any gender' }), tinder, [290, 2]),
+      fizzled(t({ message: 'Sasha', context: 'a first name for any gender' }), bumble, [268, 3], [257, 2]),
+      fizzled(t({ message: 'Andrea', context: 'a first name for any gender' }), tinder, [241, 2]),
       {
-        contact: { name: 'Morgan', howMet: friends, status: 'paused', phone: '+44 7700 900238' },
+        contact: {
+          name: t({ message: 'Morgan', context: 'a first name for any gender' }),
+          howMet: friends,
+          status: 'paused',
+          phone: '+44 7700 900238',
+        },
         dates: [[226, 4]],
         spells: [
           {
@@ -70,19 +89,22 @@ export function exampleLife(): Life {
         seeAgain: 'unsure',
         notes: [[178, t`Working abroad for a year. We said we would keep in touch.`]],
       },
-      fizzled('Lou', 'Hinge', [166, 2]),
+      fizzled(t({ message: 'Lou', context: 'a first name for any gender' }), hinge, [166, 2]),
       {
-        contact: { name: 'Yuki', howMet: 'Bumble' },
+        contact: { name: t({ message: 'Yuki', context: 'a first name for any gender' }), howMet: bumble },
         dates: [
           [151, 3],
           [139, 3],
         ],
         seeAgain: 'unsure',
       },
-      { contact: { name: 'Eli', howMet: 'Tinder' }, dates: [[128, 2]] },
+      {
+        contact: { name: t({ message: 'Eli', context: 'a first name for any gender' }), howMet: tinder },
+        dates: [[128, 2]],
+      },
       {
         contact: {
-          name: 'Robin',
+          name: robin,
           howMet: climbing,
           phone: '+44 7700 900517',
           email: 'robin@example.com',
@@ -112,7 +134,11 @@ export function exampleLife(): Life {
         ],
       },
       {
-        contact: { name: 'Noor', howMet: friends, phone: '+44 7700 900871' },
+        contact: {
+          name: t({ message: 'Noor', context: 'a first name for any gender' }),
+          howMet: friends,
+          phone: '+44 7700 900871',
+        },
         dates: [
           [58, 3],
           [37, 4],
@@ -121,18 +147,26 @@ export function exampleLife(): Life {
         notes: [[37, t`Wants to see the photography exhibition.`]],
       },
       {
-        contact: { name: 'Sam', howMet: 'Hinge', phone: '+44 7700 900123' },
+        contact: {
+          name: t({ message: 'Sam', context: 'a first name for any gender' }),
+          howMet: hinge,
+          phone: '+44 7700 900123',
+        },
         dates: [[12, 4]],
         seeAgain: 'yes',
         notes: [[12, t`Kind to the waiter when our order went wrong.`, 'green']],
       },
-      { contact: { name: 'Ari', howMet: party }, plan: 5, notes: [[3, t`Plays the cello. Doesn’t drink.`]] },
+      {
+        contact: { name: t({ message: 'Ari', context: 'a first name for any gender' }), howMet: party },
+        plan: 5,
+        notes: [[3, t`Plays the cello. Doesn’t drink.`]],
+      },
     ],
     tests: [
       { daysAgo: 640, results: allClear(), note: '' },
       { daysAgo: 330, results: allClear(), note: '' },
       { daysAgo: 170, results: allClear(), note: '' },
-      { daysAgo: 45, results: allClear(), note: t`Robin and I went together.` },
+      { daysAgo: 45, results: allClear(), note: t`${robin} and I went together.` },
     ],
   };
 }

@@ -3,6 +3,7 @@ import type { Day } from '@/domain/records';
 import type { DayMark, DayMarks } from '@/journal/activities/month';
 import { formatDay } from '@/ui/dates';
 import { formatNumber } from '@/wording/numbers';
+import { withCommas } from '@/wording/lists';
 
 export const birthdayOf = (name: string): string => t`${name}’s birthday`;
 
@@ -32,7 +33,7 @@ export function dayInWords(
   discreet: boolean,
 ): string {
   const count = marks.reduce((sum, mark) => sum + mark.count, 0);
-  return [
+  const parts = [
     formatDay(day, 'full'),
     ...people.map(({ name }) => name),
     ...(discreet
@@ -40,9 +41,8 @@ export function dayInWords(
       : marks.map(markInWords)),
     ...birthdays.map(({ name }) => birthdayOf(name)),
     !discreet && testIds.length > 0 && healthTest(),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ];
+  return withCommas(parts.filter((part) => part !== false));
 }
 
 /** The first person's first name, and how many others. */

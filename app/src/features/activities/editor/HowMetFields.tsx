@@ -6,13 +6,12 @@ import { useDraft } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { Chip, Chips } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
+import { datingApps } from '@/wording/datingApps';
 
 const MOST_OFFERED = 6;
 
 const commonAnswers = (): string[] => [
-  t({ message: 'Hinge', comment: 'A dating app. Name one that is common where the language is spoken' }),
-  t({ message: 'Tinder', comment: 'A dating app' }),
-  t({ message: 'Bumble', comment: 'A dating app' }),
+  ...datingApps(),
   t({ message: 'Through friends', context: 'how two people met' }),
   t({ message: 'Work', context: 'how two people met' }),
   t({ message: 'Night out', context: 'how two people met' }),

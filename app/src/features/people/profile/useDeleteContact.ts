@@ -9,7 +9,7 @@ import { routes } from '@/toolkit/routes';
 import { useUndoable } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { useConfirm } from '@/ui/confirm';
-import { formatList } from '@/wording/lists';
+import { asParagraph, formatList } from '@/wording/lists';
 
 function consequences({ linkCount, noteCount, photoIds }: Profile): string {
   const photoCount = photoIds.length;
@@ -30,7 +30,7 @@ function consequences({ linkCount, noteCount, photoIds }: Profile): string {
     one: '# activity stays in the journal, without them.',
     other: '# activities stay in the journal, without them.',
   });
-  return `${goes} ${stays}`;
+  return asParagraph([goes, stays]);
 }
 
 /** Asks, deletes, and then offers both Undo and a search for the name, which may live on in notes. */
