@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { dayOf, isDay, shiftMonths, startOn, timeOf } from './time';
-import { followZone } from './zones';
+import { followZone, namedZone } from './zones';
 
 afterEach(() => {
   followZone(null);
@@ -20,6 +20,17 @@ test("the device's zone decides, whatever the engine's Date believes", () => {
     '2026-11-19',
     '01:00',
   ]);
+});
+
+test('a phone that insists on AM and PM still has its offset right', () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hour12: true }));
+  for (const ahead of [-8, 0, 9, 12, 13]) {
+    const zone = namedZone(`Etc/GMT${ahead < 0 ? '+' : '-'}${Math.abs(ahead)}`);
+    expect(zone(Date.UTC(2026, 10, 18, 20))).toBe(ahead * 3_600_000);
+  }
 });
 
 test.each([

@@ -31,9 +31,11 @@ export function namedZone(timeZone: string): Zone | undefined {
     const utc = new Date(instant);
     if (Number.isNaN(utc.getTime())) return NaN;
     const text = clock.format(instant);
-    const [hour = 0, minute = 0] = text.match(/\d+/g)?.map(Number) ?? [];
+    const [shown = 0, minute = 0] = text.match(/\d+/g)?.map(Number) ?? [];
+    // An iPhone's own 12-hour switch can overrule the clock that a formatter asks for.
+    const hour = /[AP]M/i.test(text) ? (shown % 12) + (/PM/i.test(text) ? 12 : 0) : shown % 24;
     const days = ((WEEKDAYS.findIndex((name) => text.includes(name)) - utc.getUTCDay() + 8) % 7) - 1;
-    return days * DAY_MS + (((hour % 24) - utc.getUTCHours()) * 60 + minute - utc.getUTCMinutes()) * 60_000;
+    return days * DAY_MS + ((hour - utc.getUTCHours()) * 60 + minute - utc.getUTCMinutes()) * 60_000;
   };
   // Formatting is slow, and an offset holds for a whole week nearly always.
   const weekly = new Map<number, number>();
