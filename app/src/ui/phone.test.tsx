@@ -71,7 +71,7 @@ test('a screen reader is told of each problem as it appears, once', () => {
   expect(announce.mock.calls).toEqual([['Enter a name.'], ['Not saved.']]);
 });
 
-test('a date picker goes with its screen, as at a lock', async () => {
+test('[platform] a date picker goes with its screen, as at a lock', async () => {
   show(<WhenInput mode="date" label="Day" value="2026-11-18" onChange={jest.fn()} />);
   fireEvent.press(screen.getByLabelText('Day'));
   screen.rerender(<></>);

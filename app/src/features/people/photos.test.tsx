@@ -117,7 +117,7 @@ test('a photo opens in a viewer that zooms, and that a lock takes away', async (
   expect(pictures()).toEqual([]);
 });
 
-test('a photo taken while the app locked reaches its draft', async () => {
+test('[platform] a photo taken while the app locked reaches its draft', async () => {
   let comeBack;
   photoApps().picks = new Promise((resolve) => (comeBack = resolve));
   await press('Camera');

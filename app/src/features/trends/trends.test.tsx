@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { becomes } from '@test/support/appState';
 import { byBucket, matcher, readPane } from '@test/support/chartPixels';
 import { device } from '@test/support/device';
@@ -91,9 +92,7 @@ test('a timeframe draws the results once, and leaves the rest alone', async () =
   expect(drawn.renders).toBeLessThanOrEqual(280);
 });
 
-test('Acceptance 10: Share chart', async () => {
-  await openTrendsWith(THREE_WEEKS);
-  await in3M();
+async function shareByMail() {
   mailApp().error = 'Another draft is open';
   await press('Share');
   await screen.findByText(/not shared.*Another draft is open/);
@@ -103,13 +102,25 @@ test('Acceptance 10: Share chart', async () => {
   await waitFor(() => expect(mailApp().drafts).toHaveLength(1));
   const [{ recipients, attachments }] = mailApp().drafts;
   expect([recipients, attachments.length]).toEqual([[], 1]);
-  const picture = decode(attachments[0]);
+  return attachments[0];
+}
+
+async function shareBySheet() {
+  await press('Share');
+  await waitFor(() => expect(device.shared).toMatchObject([{ type: 'image/png' }]));
+  return device.shared[0].bytes;
+}
+
+test('[platform] Acceptance 10: Share chart', async () => {
+  await openTrendsWith(THREE_WEEKS);
+  await in3M();
+  const picture = decode(await (Platform.OS === 'ios' ? shareByMail() : shareBySheet()));
   expect(readPane(picture, 13, 'ratings')).toEqual(THREE_POINTS);
   expect(readPane(picture, 13, 'satisfaction')).toEqual(THREE_POINTS);
   expect(readPane(picture, 13, 'times')).toEqual(byBucket(13, { 0: 1, 5: 1, 11: 1 }, 0));
   const isInk = matcher(picture, 'text');
   expect(Array.from({ length: 200 }, (_, x) => isInk(x, 72)).filter(Boolean).length).toBeGreaterThan(10);
-  // Android answers "sent" whatever happened.
+  // Neither way tells whether anything was sent.
   expect(screen.queryByText(/\bsent\b/i)).toBeNull();
 });
 
