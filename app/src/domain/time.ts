@@ -6,6 +6,8 @@ export { DAY_MS };
 /** As date-fns counts: 0 is Sunday. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
+export const DAYS_A_MONTH = 365 / 12;
+
 const NOON = '12:00';
 /** The calendar repeats after 400 years. */
 const CYCLE_MS = 146_097 * DAY_MS;

@@ -1,9 +1,5 @@
 import type { MaybeProblem } from '@/domain/failure';
 
-/** Reads Arabic, Persian and full-width digits as the same keys on the Lock screen's keypad. */
-export const plainDigits = (typed: string): string =>
-  typed.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) => String(digit.charCodeAt(0) % 16));
-
 export const checkPin = (pin: string): MaybeProblem =>
   /^\d{4,8}$/.test(pin) ? undefined : { code: 'notAPin' };
 

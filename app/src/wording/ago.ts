@@ -1,8 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@/domain/records';
-import { daysBetween } from '@/domain/time';
+import { DAYS_A_MONTH, daysBetween } from '@/domain/time';
 
-const DAYS_A_MONTH = 365 / 12;
 
 /** "today", "9 days ago", "in 3 weeks": as it stands inside a sentence. Hermes has no Intl.RelativeTimeFormat. */
 export function daysAgo(day: Day, today: Day): string {

@@ -1,3 +1,4 @@
+import { groupBy } from '../grouping';
 import { nameKey } from '../text';
 import type { Weekday } from '../time';
 import { sumOf, TOLERANCE } from './figures';
@@ -61,13 +62,7 @@ const together = (parts: Stars[]): Stars => ({
 
 /** Groups what differs only in case, in the order given. */
 export function bySpelling<T>(items: readonly T[], nameOf: (item: T) => string): T[][] {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = nameKey(nameOf(item));
-    if (groups.has(key)) groups.get(key)!.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
+  return [...groupBy(items, (item) => nameKey(nameOf(item))).values()];
 }
 
 function rate(trait: Trait, { count, sum }: Stars, all: Stars): RatedTrait {

@@ -16,11 +16,11 @@ import { useNow } from '@/toolkit/useNow';
 import { coverFigures, headlineFigures, lastFigures, methodFigures } from './figures';
 import type { Figure } from './figures';
 import { LookBackPicker } from './LookBackPicker';
-import { useShowEntries } from './useShowEntries';
+import { useShowCounted } from './useShowCounted';
 
 function Tiles({ figures }: { figures: [Figure, ...Figure[]] }): ReactNode {
   const styles = useStyles();
-  const showEntries = useShowEntries();
+  const showEntries = useShowCounted();
   return (
     <Box style={styles.block}>
       <Box style={styles.tiles}>
@@ -46,7 +46,7 @@ function Tiles({ figures }: { figures: [Figure, ...Figure[]] }): ReactNode {
 export function ClinicFigures({ period, history }: Omit<Health, 'tests'>): ReactNode {
   const styles = useStyles();
   const today = dayOf(useNow());
-  const showEntries = useShowEntries();
+  const showEntries = useShowCounted();
   const rowOf = ({ label, value, detail, ids }: Figure): ReactNode => (
     <Row
       key={label}

@@ -4,11 +4,11 @@ import { summaryOf } from '@/domain/clinic/history';
 import type { SexHistory } from '@/domain/clinic/history';
 import { ListGroup } from './ListGroup';
 import { describeTimes, partnerName, PartnerRow, unnamedName } from './PartnerRow';
-import { useShowEntries } from './useShowEntries';
+import { useShowCounted } from './useShowCounted';
 
 /** Each partner, then a row for each kind of entry that has no name. */
 export function PartnerList({ history: { partners, unnamed } }: { history: SexHistory }): ReactNode {
-  const showEntries = useShowEntries();
+  const showEntries = useShowCounted();
   const rows = [
     ...partners.map((partner) => ({ ...partner, name: partnerName(partner.contact) })),
     ...[true, false].map((someoneElse) => ({

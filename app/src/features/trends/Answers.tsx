@@ -15,6 +15,7 @@ import type { Trends } from '@/domain/trends/trends';
 import type { ScopedTrends } from '@/journal/trends/charts';
 import type { Matches } from '@/journal/trends/ranking';
 import { KINDS_IN, ratedIn } from '@/journal/trends/scope';
+import { useShowEntries } from '@/parts/activity/selection';
 import { routes } from '@/toolkit/routes';
 import { usePreferences } from '@/toolkit/useJournal';
 import { Box } from '@/ui/elements';
@@ -29,7 +30,6 @@ import { frequencyAnswer, matchAnswer, ratingAnswer } from './answerWords';
 import type { Answer } from './answerWords';
 import { CHART_COLORS } from './figureWords';
 import { spanName } from './periodNames';
-import { useShowEntries } from './useShowEntries';
 
 interface RowProps extends Answer {
   icon: IconShape;

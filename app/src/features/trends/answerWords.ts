@@ -1,6 +1,6 @@
 import { plural, select, t } from '@lingui/core/macro';
 import type { Day } from '@/domain/records';
-import { daysBetween } from '@/domain/time';
+import { DAYS_A_MONTH, daysBetween } from '@/domain/time';
 import { LOWEST_BEST_SCORE } from '@/domain/trends/bestMatch';
 import { tenths } from '@/domain/trends/figures';
 import type { FrequencyLevel } from '@/domain/trends/frequencyChange';
@@ -20,7 +20,6 @@ export interface Answer {
   figures: string[];
 }
 
-const DAYS_A_MONTH = 365 / 12;
 /** In days. A gap of three times the usual is told from here on, even if it is no change yet. */
 const SHORTEST_LONG_GAP = 14;
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import type { TextInput } from 'react-native';
-import { plainDigits } from '@/lock/pin';
+import { plainDigits } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';

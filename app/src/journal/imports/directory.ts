@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/grouping';
 import type { Named } from '@/domain/imported';
 import { fold, nameKey } from '@/domain/text';
 import { readMergedContacts } from '../merge/absorbed';
-import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 import type { Rows } from '../tables';
 import { sourcePart } from './fingerprints';

@@ -1,8 +1,8 @@
+import { groupBy } from '@/domain/grouping';
 import { digestOf } from '@/domain/imported';
 import type { FromFile, OnProgress } from '@/domain/imported';
 import { hashesOf } from '@/platform/crypto/hashes';
 import { rowsOf } from '../batches';
-import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 
 // A fingerprint is the hash of a record's source with its number among identical ones, then the hash of its meaning,

@@ -1,6 +1,6 @@
+import { groupBy } from '@/domain/grouping';
 import { meaningOf } from '@/domain/imported';
 import type { ImportedActivity, OnProgress } from '@/domain/imported';
-import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 import { changeOf, contentOf } from './activityChange';
 import type { ActivityChange } from './activityChange';

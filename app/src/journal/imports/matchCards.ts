@@ -1,10 +1,10 @@
 import { differences } from '@/domain/fields';
+import { groupBy } from '@/domain/grouping';
 import type { ImportedContact, NoteWords } from '@/domain/imported';
 import { CONTACT } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { randomId } from '@/platform/crypto/random';
 import { isAsImported, keptItsId } from '../merge/changes';
-import { groupBy } from '../merge/grouping';
 import { disagreements, filledIn, rewritten, shareAnAddress } from './details';
 import { calledBackwards, calledBy } from './directory';
 import type { ContactRow, Directory } from './directory';

@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/grouping';
 import type { ImportedActivity } from '@/domain/imported';
 import { wallOf } from '@/domain/time';
 import { hashesOf } from '@/platform/crypto/hashes';
-import { groupBy } from '../merge/grouping';
 import type { Reader } from '../store/access';
 import { meaningPart } from './fingerprints';
 import type { ImportedRow } from './fingerprints';

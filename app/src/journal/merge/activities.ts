@@ -1,9 +1,9 @@
 import { includesSex, isPlanned } from '@/domain/activity';
+import { byId, indexBy } from '@/domain/grouping';
 import { byPart, sourcePart } from '../imports/fingerprints';
 import type { Rows } from '../tables';
 import { isAsImported, isExportedCopy } from './changes';
 import type { Contents } from './contents';
-import { byId, indexBy } from './grouping';
 import { findTwins } from './twins';
 
 type ActivityRow = Rows['activities'];

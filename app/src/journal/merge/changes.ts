@@ -1,8 +1,8 @@
+import { byId } from '@/domain/grouping';
 import type { ImportMarks, Stamps } from '../tables';
 import type { Absorbed } from './absorbed';
 import { valueFieldsOf } from './contents';
 import type { RecordTable } from './contents';
-import { byId } from './grouping';
 
 /** What a merge does to one table. */
 export interface Changes<Row> {

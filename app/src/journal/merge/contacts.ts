@@ -1,3 +1,4 @@
+import { byId } from '@/domain/grouping';
 import { mergeContactValues } from '@/domain/merge';
 import type { MergeChoices } from '@/domain/merge';
 import { BLANK_CONTACT, CONTACT } from '@/domain/records';
@@ -10,7 +11,6 @@ import { fieldsThatDiffer, laterOfEach } from './changes';
 import type { Union } from './changes';
 import type { Contents } from './contents';
 import { findCopiedContacts } from './copiedContacts';
-import { byId } from './grouping';
 
 type ContactRow = Rows['contacts'];
 

@@ -1,4 +1,5 @@
 import { blankOf } from '@/domain/fields';
+import { byId, groupBy } from '@/domain/grouping';
 import { CONTACT } from '@/domain/records';
 import { byPart, sourcePart } from '../imports/fingerprints';
 import { toStored } from '../tables';
@@ -7,7 +8,6 @@ import { absorbedInto } from './absorbed';
 import type { Absorbed } from './absorbed';
 import { fieldsThatDiffer, isAsImported, isFromCard, keptItsId } from './changes';
 import type { Contents } from './contents';
-import { byId, groupBy } from './grouping';
 
 // A file that holds no ids gives its people new ones at each import. This finds who they are on the other side.
 

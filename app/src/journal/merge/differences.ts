@@ -1,4 +1,5 @@
 import { isPlanned } from '@/domain/activity';
+import { byId, groupBy, indexBy } from '@/domain/grouping';
 import { RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
 import { fromStored } from '../tables';
@@ -7,7 +8,6 @@ import { fieldsThatDiffer } from './changes';
 import type { Changes } from './changes';
 import { LINK_TARGETS, RECORD_TABLES, TARGET_TABLES, valueFieldsOf } from './contents';
 import type { Contents, Link, LinkTable, RecordTable } from './contents';
-import { byId, groupBy, indexBy } from './grouping';
 import type { Plan } from './plan';
 
 // A merge keeps the later edit, which may be a mistake that the owner came to undo. This finds where that could be.

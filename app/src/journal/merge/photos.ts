@@ -1,7 +1,7 @@
+import { byId, groupBy } from '@/domain/grouping';
 import { changesTo, isFromCard, keptItsId } from './changes';
 import type { Changes, Union } from './changes';
 import type { Contents, PhotoEntry } from './contents';
-import { byId, groupBy } from './grouping';
 
 const albumsOf = (photos: PhotoEntry[], { idOf }: Union<{ id: string }>): Map<string, PhotoEntry[]> => {
   // A contact's own come before those of anyone merged into them.

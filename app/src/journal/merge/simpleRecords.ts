@@ -1,8 +1,8 @@
+import { byId } from '@/domain/grouping';
 import type { Rows } from '../tables';
 import { changesTo, laterOfEach } from './changes';
 import type { Changes } from './changes';
 import type { Contents, RecordTable } from './contents';
-import { byId } from './grouping';
 
 /** Records that only take their later edit, and then follow the people and activities that they name. */
 type SimpleTable = Exclude<RecordTable, 'contacts' | 'tags' | 'activities' | 'ratings'>;

@@ -1,8 +1,8 @@
+import { byId } from '@/domain/grouping';
 import type { Rows } from '../tables';
 import { fieldsThatDiffer } from './changes';
 import { RECORD_TABLES } from './contents';
 import type { Contents, RecordTable } from './contents';
-import { byId } from './grouping';
 import type { Plan } from './plan';
 
 /** A rating counts as a part of its activity. */

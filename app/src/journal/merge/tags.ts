@@ -1,9 +1,9 @@
+import { byId } from '@/domain/grouping';
 import type { Rows } from '../tables';
 import { absorbedInto, keptIdsOf } from './absorbed';
 import { isAsImported, laterOfEach } from './changes';
 import type { Union } from './changes';
 import type { Contents } from './contents';
-import { byId } from './grouping';
 
 type TagRow = Rows['tags'];
 

@@ -1,8 +1,8 @@
+import { byId, groupBy, indexBy } from '@/domain/grouping';
 import type { Rows } from '../tables';
 import { isAsImported, keptItsId } from './changes';
 import { LINK_TARGETS, valueFieldsOf } from './contents';
 import type { Contents, Link, LinkTable } from './contents';
-import { byId, groupBy, indexBy } from './grouping';
 
 type ActivityRow = Rows['activities'];
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ActivityFilter } from '@/journal/activities/filter';
-import type { Journal } from '@/journal/journal';
 import { handOver } from '@/toolkit/handOver';
 import { routes } from '@/toolkit/routes';
+import { useJournal } from '@/toolkit/useJournal';
 
 interface Selection {
   title: string;
@@ -11,8 +11,11 @@ interface Selection {
 
 export const selection = handOver<Selection>();
 
-/** Lists some activities on a screen of their own, such as those behind a bar of a chart. */
-export function showActivities(journal: Journal, chosen: Selection): void {
-  selection.give(journal, chosen);
-  router.navigate(routes.selection);
+/** Returns how to list some activities on a screen of their own, such as those behind a bar of a chart. */
+export function useShowEntries(): (title: string, filter: ActivityFilter) => void {
+  const journal = useJournal();
+  return (title, filter) => {
+    selection.give(journal, { title, filter });
+    router.navigate(routes.selection);
+  };
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { plainDigits } from '@/lock/pin';
+import { plainDigits } from '@/domain/text';
 import { TextField } from '@/ui/TextField';
 
 // Marked as a one-time code so that no password manager offers to keep the PIN and fill it in.

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { groupBy } from '@/domain/grouping';
 import type { ContactValues, NoteValues } from '@/domain/records';
 import { dayOf } from '@/domain/time';
-import { groupBy } from '@/journal/merge/grouping';
 import { readCovers } from '@/journal/photos';
 import type { Reader } from '@/journal/store/access';
 import type { Rows } from '@/journal/tables';

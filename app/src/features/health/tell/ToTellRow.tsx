@@ -16,7 +16,7 @@ import { routes } from '@/toolkit/routes';
 import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { PartnerRow } from '../PartnerRow';
-import { useShowEntries } from '../useShowEntries';
+import { useShowCounted } from '../useShowCounted';
 
 export interface ToTell {
   /** What the tick is kept under: a partner's id, or that of an entry with no name. */
@@ -38,7 +38,7 @@ export function ToTellRow({ person, testId, isTold, message }: Props): ReactNode
   const { id, contact, name, when, activityIds } = person;
   const journal = useJournal();
   const attempt = useAttempt();
-  const showEntries = useShowEntries();
+  const showEntries = useShowCounted();
   const canReach = contact && Boolean(contact.phone || contact.email);
   const who = contact ? name : `${name}, ${when}`;
 

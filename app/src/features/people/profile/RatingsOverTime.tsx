@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { driftOf, FEWEST_FOR_DRIFT } from '@/domain/drift';
+import { STEADY_STARS } from '@/domain/trends/trendNote';
 import { MOST_RATINGS } from '@/journal/contacts/story';
 import type { DatedRating } from '@/journal/contacts/story';
 import { formatDay } from '@/ui/dates';
@@ -28,8 +29,6 @@ const STROKE = {
 } as const;
 /** More would run together. */
 const MOST_DOTS = 40;
-/** As in the trend note. */
-const STEADY_WITHIN = 0.3;
 
 const yOf = (stars: number): string => ((5.5 - stars) * STEP).toFixed(1);
 
@@ -47,7 +46,7 @@ const GRID = pathOf(STARS.map((stars) => [0, WIDTH].map((x) => `${x} ${yOf(stars
 
 function summaryOf(drift: number[]): string {
   const [first, latest] = [formatNumber(drift[0]!, 1), formatNumber(drift.at(-1)!, 1)];
-  return Math.max(...drift) - Math.min(...drift) <= STEADY_WITHIN
+  return Math.max(...drift) - Math.min(...drift) <= STEADY_STARS
     ? t({ message: `Steady at about ${latest}`, comment: 'A rating out of 5' })
     : t({ message: `About ${first} earlier, and ${latest} lately`, comment: 'Ratings out of 5' });
 }

@@ -6,6 +6,7 @@ import { meanOverall, meanSatisfaction } from '@/domain/trends/totals';
 import type { Chart, Period, Totals } from '@/domain/trends/totals';
 import type { ScopedTrends } from '@/journal/trends/charts';
 import { KINDS_IN, ratedIn } from '@/journal/trends/scope';
+import { useShowEntries } from '@/parts/activity/selection';
 import { joined } from '@/parts/activity/wording';
 import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
@@ -15,7 +16,6 @@ import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { formatMean } from '../figureWords';
 import { fullName, spanName } from '../periodNames';
-import { useShowEntries } from '../useShowEntries';
 import { legendOf, plotted } from './plot';
 import { TouchChart } from './TouchChart';
 

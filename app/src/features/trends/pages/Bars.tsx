@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ActivityFilter } from '@/journal/activities/filter';
+import { useShowEntries } from '@/parts/activity/selection';
 import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
 import { Text } from '@/ui/Text';
@@ -7,7 +8,6 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useFirstFew } from '@/ui/useFirstFew';
-import { useShowEntries } from '../useShowEntries';
 
 export interface Bar {
   name: string;

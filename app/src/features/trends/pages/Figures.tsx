@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActivityFilter } from '@/journal/activities/filter';
+import { useShowEntries } from '@/parts/activity/selection';
 import { Box } from '@/ui/elements';
 import { joined } from '@/parts/activity/wording';
 import type { ColorName } from '@/ui/palettes';
 import { Text } from '@/ui/Text';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-import { useShowEntries } from '../useShowEntries';
 
 export interface Figure {
   name: string;

@@ -6,6 +6,7 @@ import { kindsIn } from '@/domain/trends/year';
 import type { Month } from '@/domain/trends/year';
 import type { Scope } from '@/journal/trends/scope';
 import type { Year } from '@/journal/trends/year';
+import { useShowEntries } from '@/parts/activity/selection';
 import { KindDot } from '@/parts/activity/kinds';
 import { joined } from '@/parts/activity/wording';
 import { formatDay } from '@/ui/dates';
@@ -18,7 +19,6 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { kindName } from '@/wording/activities';
 import { dayShapes } from '../drawing/paths';
-import { useShowEntries } from '../useShowEntries';
 
 const CELL = 10;
 
