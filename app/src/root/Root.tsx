@@ -21,7 +21,7 @@ let behindLock: typeof import('./behindLock') | undefined;
 const load = async (): Promise<NonNullable<typeof behindLock>> =>
   (behindLock ??= await import('./behindLock'));
 
-/** After the digit has been drawn. If it fails, opening a journal tries again and says why. */
+/** Waits a moment, so that the first digit of the PIN is drawn first. If it fails, opening a journal tries again and says why. */
 const loadAhead = (): void => void (behindLock || setTimeout(() => load().catch(() => undefined), 50));
 
 const newLock = (): Lock<Journal> =>

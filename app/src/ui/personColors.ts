@@ -2,7 +2,7 @@ import type { palettes } from './palettes';
 
 type Pair = readonly [ground: string, ink: string];
 
-/** Behind and of a person's initials. Each has the same hue in both themes. */
+/** The ground and the ink of a person's initials. Each has the same hue in both themes. */
 export const PERSON_COLORS: Record<keyof typeof palettes, readonly Pair[]> = {
   light: [
     ['#CDEBE7', '#075E5A'],
@@ -30,7 +30,7 @@ export const PERSON_COLORS: Record<keyof typeof palettes, readonly Pair[]> = {
   ],
 };
 
-/** Which of them an id has, for good. */
+/** The index of a person's colours. An id always gives the same one. */
 export function colorIndexOf(id: string): number {
   let hash = 0;
   for (let at = 0; at < id.length; at++) hash = (hash * 31 + id.charCodeAt(at)) % 9973;

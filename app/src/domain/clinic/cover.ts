@@ -3,7 +3,7 @@ import type { ActivityValues } from '../records';
 
 export const COVERS = ['barrier', 'noBarrier', 'unspecified', 'unknown'] as const;
 
-/** What an entry says about a barrier. `unspecified` is protection of a kind that it does not give. */
+/** What an entry says about a barrier. `unspecified` is Yes to protection, with no method that tells. */
 export type Cover = (typeof COVERS)[number];
 
 export const isBarrier = (method: string): boolean => (BARRIERS as readonly string[]).includes(method);

@@ -36,7 +36,7 @@ export function ratingChange(history: History, leeway = 0): Change<RatingLevel> 
       const step = mean(at, before) - mean(from, at);
       if (Math.abs(step) <= STEADY_STARS) return -Infinity;
       const balance = (earlier * later) / all;
-      // A few ratings at either end stray most easily, so a lopsided cut starts behind.
+      // The mean of a few ratings strays most easily, so the logarithm takes evidence off a cut near either end.
       return (step ** 2 * balance) / variance + 3 * Math.log((4 * balance) / all);
     });
     return best.evidence > barFor(all, before - from) + extra - leeway ? best.at : null;

@@ -14,7 +14,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** The two that are wanted most come first, and those that only Export fills are left out. */
+/** The last two of `FIELDS` are wanted most, and so come first, and those that only Export fills are left out. */
 const OFFERED = [...FIELDS.slice(-2), ...FIELDS.slice(0, -2)].filter(
   (field) => field !== 'deletedPeople' && field !== 'ratingSkipped',
 );

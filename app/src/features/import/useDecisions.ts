@@ -26,7 +26,7 @@ export function useDecisions({ questions }: Preview): Deciding {
     tick: useSteady((items: Item[], on: boolean) =>
       change({ ticks: new Map([...decisions.ticks, ...items.map(({ key }) => [key, on] as const)]) }),
     ),
-    // Nobody corrects what they do not want.
+    // Correcting an item also ticks it.
     edit: ({ key }, edit) =>
       change({
         edits: new Map(decisions.edits).set(key, edit),

@@ -79,7 +79,7 @@ export function ratingAnswer({ dates: { finding }, lastDays, span, today }: Tren
   };
 }
 
-/** In the shortest of a week, a month and a year that has one. */
+/** Per week, or per month or year where that would be less than one. */
 function rateOf({ count, days }: FrequencyLevel): { per: 'week' | 'month' | 'year'; rate: number } {
   const aWeek = rateAWeek(count, days);
   const [weekly, monthly] = [tenths(aWeek), Math.round((aWeek * DAYS_A_MONTH) / 7)];
@@ -169,7 +169,7 @@ export function frequencyAnswer({ sex: { finding }, lastDays, today }: Trends): 
   return {
     headline: t`No clear change in how often you have sex`,
     figures: [
-      // Once or twice is no rate.
+      // Fewer than three are too few for a rate, so they are counted.
       count < 3
         ? plural(count, {
             one: 'Once in this timeframe.',

@@ -9,7 +9,7 @@ import type { Reader } from '../store/access';
 import { BY_NAME } from './list';
 import { selectListed } from './listed';
 
-/** For so long, someone who was added by hand and is yet to be met stays at the top of the rest. */
+/** How long someone who was added by hand, and has no activity yet, is listed first among the rest. */
 const NEW_FOR_MS = 14 * DAY_MS;
 
 /** Without a plan, a person's stored last day is the day that they were last seen. */

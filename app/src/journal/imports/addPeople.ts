@@ -49,7 +49,7 @@ export async function addPeople(
     const keepsId = person.id !== undefined && !stored.has(person.id);
     const id = keepsId ? person.id! : randomId();
     const hasOwnId = keepsId && person.isExported;
-    // An id with only a name is older than any other word of that person.
+    // A contact who is known only by an id and a name gets time 0, so that any card or backup of them wins.
     const stamp = hasOwnId ? (card?.identity?.changedAt ?? 0) : now;
     rows.push({
       ...contactColumns({ ...(card?.values ?? BLANK_CONTACT), name: who.name }, stamp),

@@ -36,8 +36,8 @@ interface Before extends Belongings {
 }
 
 /**
- * The time to give a changed record. An export's later version keeps its own. An untouched import stays one, a moment
- * younger, so that it wins over its older copy in a backup and over no edit.
+ * The `updatedAt` for a record that an import changes. A later version from Export keeps the time in its file. A
+ * record that the owner never edited gains a millisecond: it then wins over its copy in a backup, but not over an edit.
  */
 export function stampFor(
   row: Rows[ChangedTable],

@@ -69,7 +69,7 @@ export function filledIn(contact: ContactRow, card: ImportedContact, words: Note
   return {
     ...values,
     birthday: gainsYear ? card.birthday : values.birthday,
-    // Active may be the owner's own answer, unless a file made the contact.
+    // The default status may be the owner's choice, so a card changes it only for a contact who was never edited.
     status: isAsImported(contact) ? values.status : contact.status,
     notes: withLinesOf(contact.notes, [card.notes, ...others].filter(Boolean).join('\n')),
   };

@@ -63,7 +63,7 @@ export async function withMarks<T extends FromFile>(
       const later = record.meaning
         ? [meanings[index], ...(record.anchor ? [digestOf(record.anchor)] : [])]
         : [];
-      // Joined and not added, since an engine keeps the pieces of a sum.
+      // `join` makes one flat string, where `+` would keep each piece in memory.
       record.fingerprint = [`${source}-${number}`, ...later].join(' ');
       record.key = [type, record.line, place].join(' ');
       record.source = record.meaning = '';

@@ -24,11 +24,11 @@ interface Options {
   onProgress: OnProgress;
 }
 
-/** A record with an id of its own can only repeat a copy to which an import gave another. */
+/** A record with an id from Export may match by content only an activity that was imported without one. */
 const mayRepeat = ({ identity }: ActivityMatch, { fingerprint }: { fingerprint: string | null }): boolean =>
   !identity || (fingerprint !== null && !hasOwnId(fingerprint));
 
-/** Version 1.0.0 kept nothing of what an event said, so a difference from an edited one is as likely that edit. */
+/** Version 1.0.0 kept no hash of an event's content, so a changed event cannot be told from the owner's own edit. */
 const cannotCompare = (record: ActivityMatch, stored: StoredActivity): boolean =>
   record.event !== undefined &&
   !stored.isAsImported &&

@@ -17,7 +17,7 @@ interface Version {
   ratedAt: number;
 }
 
-/** Whose edit an activity keeps, and so whose people and tags. It is both's when neither edited it. */
+/** The side whose details, people and tags an activity keeps, or `both` when neither edited it. */
 type Winner = 'ours' | 'theirs' | 'both';
 
 export interface MergedActivities {
@@ -51,7 +51,7 @@ function beforeAnyEdit(version: Version): Version {
   };
 }
 
-/** Whether a version holds nothing newer than a file that the other side has, or that was exported from it. */
+/** Whether this version is an imported copy of the other: from the same file, or from an export of the other. */
 function cameFromFile(version: Version, other: Version): boolean {
   const { activity } = version;
   if (activity.id !== other.activity.id) return true;

@@ -17,7 +17,7 @@ type ContactRow = Rows['contacts'];
 export type LineFor = MergeChoices['lineFor'];
 
 function combined(kept: ContactRow, other: ContactRow, lineFor: LineFor): ContactRow {
-  // The default status may be no more than what an import assumed.
+  // The later status wins, unless it is the default, which an import may only have assumed.
   const { status } = other.updatedAt > kept.updatedAt && other.status !== BLANK_CONTACT.status ? other : kept;
   const values = mergeContactValues(fromStored(CONTACT, kept), fromStored(CONTACT, other), {
     status,

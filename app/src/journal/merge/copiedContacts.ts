@@ -50,7 +50,7 @@ function copiesOn(
     const namesakes = byName.get(copy.nameKey) ?? [];
     const history = (histories.get(copy.id) ?? []).map(({ activityId }) => sameActivities.get(activityId));
     const fuller = namesakes.filter((other) => addsNothing(copy, other));
-    // Among several, any will do for a copy that has no activity of its own to give.
+    // With several such namesakes, the choice does not matter if both sides have all of the copy's activities.
     if (fuller.length === 1 || (fuller.length > 1 && history.every(Boolean)))
       return [absorbedInto(fuller[0]!.id, copy)];
 

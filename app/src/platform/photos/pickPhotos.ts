@@ -28,7 +28,7 @@ async function whileSpared<T>(work: () => Promise<T>): Promise<T> {
   }
 }
 
-/** A long trip to the camera ends in a lock, whose sweep must not take the photo. */
+/** A long visit to the camera ends in a lock, whose sweep must not take the photo. */
 export const isNeededByPick = (cacheEntry: string): boolean =>
   underWay > 0 && WORKING_ENTRIES.includes(cacheEntry);
 

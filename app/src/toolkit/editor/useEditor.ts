@@ -85,7 +85,7 @@ export function useEditor<Draft extends object>(options: Options<Draft>): Editor
       },
       async save() {
         if (left || form.state.isSubmitting) return;
-        // Time mends some problems and makes others, and the form would refuse on those that it last saw.
+        // Some checks depend on the clock, and the form would refuse on the problems that it found last time.
         form.validateSync('submit');
         await form.handleSubmit();
       },

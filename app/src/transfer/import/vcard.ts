@@ -119,7 +119,7 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
     contact.nickname ||
     textIn(card, 'TEL');
   contact.name = (isExport && valueOf('FN')) || name;
-  // With the number as it is written, and by the looser check: journals hold hashes of this.
+  // Journals hold hashes of this, so it keeps the number as written and the first release's checks.
   contact.source = JSON.stringify([
     'card',
     name,

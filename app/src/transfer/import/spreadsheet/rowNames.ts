@@ -106,7 +106,7 @@ function settleEmptyNames(
     topic: 'emptyName',
     example: { heading: '', cell: excerpt(nameOf(first[1]).trim()), line: first[0].line },
     options: optionsOf('above', 'nobody'),
-    // A name that is written on two rows running is not left out to save typing.
+    // Someone who repeats a name on the next row does not leave cells empty to mean "as above".
     answer: !hasTitles && (repeats || above.size === 1 || columns.sex) ? 'nobody' : undefined,
   });
   return answer === 'above' ? above : new Map();
