@@ -1,9 +1,9 @@
-import type { Sql, SqlValue } from '@/platform/database/driver';
+import type { SqlRunner, SqlValue } from '@/platform/database/driver';
 
 /** Few enough rows that the screen can draw between batches. */
 export const ROWS_AT_ONCE = 500;
 
-type Reading = Pick<Sql, 'all'>;
+type Reading = Pick<SqlRunner, 'all'>;
 
 /** A table's rows in the order in which they were added, a batch at a time. */
 export async function* batchesOf<T = Record<string, SqlValue>>(

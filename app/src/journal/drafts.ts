@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Connection } from '@/platform/database/connection';
-import type { Sql } from '@/platform/database/driver';
+import type { SqlRunner } from '@/platform/database/driver';
 import type { Sealed } from './sealed';
 
 /** What open editors hold, by each editor's route, so that a lock or a crash loses nothing typed. */
@@ -9,7 +9,7 @@ export interface Drafts {
   keep(route: string, data: unknown): void;
   drop(route: string): void;
   /** A transaction that takes a draft away with it, so that no crash leaves a draft of what was saved. */
-  dropWith<T>(route: string, work: (sql: Sql) => Promise<T>): Promise<T>;
+  dropWith<T>(route: string, work: (sql: SqlRunner) => Promise<T>): Promise<T>;
   /** Any release may have stored it, so it must be checked. */
   find(route: string): unknown;
   /** Oldest first. */

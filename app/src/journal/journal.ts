@@ -1,7 +1,7 @@
 import { Refusal } from '@/domain/failure';
 import { connect } from '@/platform/database/connection';
 import type { Connection } from '@/platform/database/connection';
-import type { DatabaseKey, Sql, Storage } from '@/platform/database/driver';
+import type { DatabaseKey, SqlRunner, Storage } from '@/platform/database/driver';
 import { loadDrafts } from './drafts';
 import type { Drafts } from './drafts';
 import { readPreferences } from './preferences';
@@ -51,7 +51,7 @@ async function journalOn(
   const listeners = new Set<() => void>();
 
   async function write<T>(work: (writer: Writer) => Promise<T>, draftRoute?: string): Promise<T> {
-    const inside = async (sql: Sql): Promise<[T, Preferences]> => [
+    const inside = async (sql: SqlRunner): Promise<[T, Preferences]> => [
       await work(writerOn(sql)),
       await readPreferences(sql),
     ];

@@ -2,7 +2,7 @@ import { triesBeforeErase } from './keyring';
 import type { AutoLockSec, Keyring } from './keyring';
 
 /** What Settings shows. It is the same at every depth, and tells nothing of a journal above. */
-export interface Protection {
+export interface LockSetup {
   hasDecoy: boolean;
   failSafe: boolean;
   biometrics: boolean;
@@ -20,7 +20,7 @@ export type Stage<Journal> =
   /** The PIN was right, and its journal has a passphrase. */
   | { name: 'passphrase' }
   /** The example journal has no protection. */
-  | { name: 'open'; journal: Journal; protection: Protection | null };
+  | { name: 'open'; journal: Journal; protection: LockSetup | null };
 
 export type LockState<Journal> = Stage<Journal> & { waitSec: number };
 

@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, useSyncExternalStore } from 'react';
 import type { Journal } from '@/journal/journal';
 import type { Lock } from '@/lock/lock';
-import type { LockState, Protection } from '@/lock/state';
+import type { LockState, LockSetup } from '@/lock/state';
 
 export const LockContext = createContext<Lock<Journal> | null>(null);
 
@@ -26,7 +26,7 @@ export const useIsExample = (): boolean =>
   useLockState((state) => state.name === 'open' && state.protection === null);
 
 /** Of the open journal. Null in the example. */
-export function useProtection(): Protection | null {
+export function useProtection(): LockSetup | null {
   // The lock makes a new state at each step, which must not redraw whatever shows this.
   const text = useLockState((state) => JSON.stringify(state.name === 'open' ? state.protection : null));
   return useMemo(() => JSON.parse(text), [text]);

@@ -4,11 +4,11 @@ import type { ActivityValues } from '../records';
 export const COVERS = ['barrier', 'noBarrier', 'unspecified', 'unknown'] as const;
 
 /** What an entry says about a barrier. `unspecified` is Yes to protection, with no method that tells. */
-export type Cover = (typeof COVERS)[number];
+export type BarrierUse = (typeof COVERS)[number];
 
 export const isBarrier = (method: string): boolean => (BARRIERS as readonly string[]).includes(method);
 
-export function coverOf({ protection, methods }: Pick<ActivityValues, 'protection' | 'methods'>): Cover {
+export function coverOf({ protection, methods }: Pick<ActivityValues, 'protection' | 'methods'>): BarrierUse {
   // "No" beside a condom may be one that broke, so the answer outweighs the method.
   if (protection === 'no') return 'noBarrier';
   if (methods.some(isBarrier)) return 'barrier';

@@ -1,7 +1,7 @@
 import type { Identified } from '../people';
 import type { ActivityValues, Contact, Day } from '../records';
 import { coverOf, COVERS, isBarrier } from './cover';
-import type { Cover } from './cover';
+import type { BarrierUse } from './cover';
 
 /** Sex that happened, and was not solo. */
 export interface Encounter extends Pick<ActivityValues, 'day' | 'protection' | 'methods' | 'someoneElse'> {
@@ -38,7 +38,7 @@ export interface Headcount {
 
 export interface SexHistory {
   all: Times;
-  byCover: Record<Cover, Times>;
+  byCover: Record<BarrierUse, Times>;
   /** Those that are not barriers, the most used first. */
   otherMethods: { method: string; times: Times }[];
   /** Latest first. */

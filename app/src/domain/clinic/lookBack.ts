@@ -15,7 +15,7 @@ export type LookBack = v.InferOutput<typeof LOOK_BACK>;
 
 export const USUAL_LOOK_BACK = 3;
 
-export interface Period {
+export interface LookBackPeriod {
   /** The chosen one, or the usual one where that has no start. */
   lookBack: LookBack;
   /** Included, since a test cannot show what happened on its own day. */
@@ -27,7 +27,7 @@ export interface Period {
 }
 
 /** A test on the anchor's own day is not "the last test", so recording today's empties nothing. Tests come newest first. */
-export function periodOf(lookBack: LookBack, anchor: Day, tests: readonly Pick<Test, 'day'>[]): Period {
+export function periodOf(lookBack: LookBack, anchor: Day, tests: readonly Pick<Test, 'day'>[]): LookBackPeriod {
   const lastTestDay = tests.find(({ day }) => day < anchor)?.day ?? null;
   const from =
     lookBack === 'lastTest'

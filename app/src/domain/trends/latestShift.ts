@@ -7,7 +7,7 @@ export interface Shift {
 }
 
 /** What a search for a change must know of a weekly series. */
-export interface Series {
+export interface WeeklySeries {
   length: number;
   level(run: Run): number;
   /** The week that parts a run into two levels, if the evidence passes the usual bar by this much. */
@@ -18,14 +18,14 @@ export interface Series {
 const FURTHER_LOOK = 3;
 
 /** Cuts, then cuts what is left after the cut, for as long as it can. */
-function lastCut(series: Series, [from, before]: Run, extra: number): Shift | null {
+function lastCut(series: WeeklySeries, [from, before]: Run, extra: number): Shift | null {
   const at = series.cut([from, before], extra);
   if (at === null) return null;
   return lastCut(series, [at, before], FURTHER_LOOK) ?? { earlier: [from, at], later: [at, before] };
 }
 
 /** The level that holds now and the one just before it, so that an end is not hidden by the start before it. */
-export function latestShift(series: Series): Shift | null {
+export function latestShift(series: WeeklySeries): Shift | null {
   const shift = lastCut(series, [0, series.length], 0);
   if (!shift) return null;
   const { earlier, later } = shift;

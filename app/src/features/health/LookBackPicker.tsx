@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LOOK_BACK_MONTHS } from '@/domain/clinic/lookBack';
-import type { LookBack, Period } from '@/domain/clinic/lookBack';
+import type { LookBack, LookBackPeriod } from '@/domain/clinic/lookBack';
 import { checkPastDay } from '@/domain/clinic/tests';
 import type { Day } from '@/domain/records';
 import { setPreference } from '@/journal/preferences';
@@ -18,7 +18,7 @@ import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { say } from '@/wording/problems';
 
-function FirstDay({ period, onChange }: { period: Period; onChange: (from: Day) => void }): ReactNode {
+function FirstDay({ period, onChange }: { period: LookBackPeriod; onChange: (from: Day) => void }): ReactNode {
   // A browser reports each keystroke of a year, so what is typed is kept apart until it is a day.
   const [typed, setTyped] = useState(period.from);
   const problem = checkPastDay(typed, period.anchor);
@@ -44,7 +44,7 @@ function FirstDay({ period, onChange }: { period: Period; onChange: (from: Day) 
 }
 
 interface Props {
-  period: Period;
+  period: LookBackPeriod;
   /** Where the choice is kept, so that it outlasts a lock. */
   preference: 'clinicLookBack' | 'tellLookBack';
 }

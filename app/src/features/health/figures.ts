@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { COVERS } from '@/domain/clinic/cover';
-import type { Cover } from '@/domain/clinic/cover';
+import type { BarrierUse } from '@/domain/clinic/cover';
 import type { Headcount, SexHistory, Times } from '@/domain/clinic/history';
 import type { Day } from '@/domain/records';
 import { formatDay } from '@/ui/dates';
@@ -87,7 +87,7 @@ export function lastFigures(history: SexHistory, today: Day): Figure[] {
   ];
 }
 
-const COVER_WORDS: Record<Cover, () => Pick<Figure, 'label' | 'detail'>> = {
+const COVER_WORDS: Record<BarrierUse, () => Pick<Figure, 'label' | 'detail'>> = {
   barrier: () => ({ label: t`With a barrier` }),
   noBarrier: () => ({ label: t`Without a barrier` }),
   unspecified: () => ({

@@ -13,7 +13,7 @@ import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/tokens';
 import { Listed } from '@/parts/activity/paging/Listed';
 import type { ListPlace } from '@/parts/activity/paging/Listed';
-import { ActivityResult, PersonResult, TestResult } from './resultRows';
+import { ActivityResult, PersonResult, TestRow } from './resultRows';
 import type { Results } from './useSearch';
 
 type Kind = 'people' | 'tests' | 'activities';
@@ -83,7 +83,7 @@ export function ResultList({ results, onAllPeople }: Props): ReactNode {
     return (
       <GroupItem first={endsGroup(index - 1)} last={endsGroup(index + 1)}>
         {item.type === 'person' && <PersonResult person={item.person} terms={terms} number={number} />}
-        {item.type === 'test' && <TestResult test={item.test} terms={terms} />}
+        {item.type === 'test' && <TestRow test={item.test} terms={terms} />}
         {item.type === 'activity' && (
           <Listed place={item}>
             {(activity) => <ActivityResult activity={activity} terms={terms} nicknames={nicknames} />}

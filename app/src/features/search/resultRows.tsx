@@ -87,7 +87,7 @@ export const PersonResult = memo(function PersonResult({
   );
 });
 
-export const TestResult = memo(function TestResult({ test, terms }: Searched & { test: Test }): ReactNode {
+export const TestRow = memo(function TestResult({ test, terms }: Searched & { test: Test }): ReactNode {
   const day = formatDay(test.day);
   const infections = test.results.map(({ infection }) => infectionName(infection));
   return (

@@ -13,7 +13,7 @@ import { CHARTS } from '@/domain/trends/totals';
 import type { Chart, Period } from '@/domain/trends/totals';
 import type { Trends } from '@/domain/trends/trends';
 import type { ScopedTrends } from '@/journal/trends/charts';
-import type { Matches } from '@/journal/trends/ranking';
+import type { Ranking } from '@/journal/trends/ranking';
 import { KINDS_IN, ratedIn } from '@/journal/trends/scope';
 import { useShowEntries } from '@/parts/activity/selection';
 import { routes } from '@/toolkit/routes';
@@ -97,7 +97,7 @@ function ChartAnswer({ trends, chart }: { trends: ScopedTrends; chart: Chart }):
   );
 }
 
-const MatchAnswer = memo(function MatchAnswer({ matches }: { matches: Matches }) {
+const MatchAnswer = memo(function MatchAnswer({ matches }: { matches: Ranking }) {
   const [only, tied] = matches.best;
   const open = only && !tied ? () => router.navigate(routes.contact(only.id)) : undefined;
   return <AnswerRow {...matchAnswer(matches)} icon={UserRound} color="accent" onPress={open} />;
@@ -111,7 +111,7 @@ function isWorthSaying(trends: Trends, chart: Chart): boolean {
   return hasChart || verdict === 'changed' || verdict === 'unchanged' || lastDay < trends.span.from;
 }
 
-export function Answers({ trends, matches }: { trends: ScopedTrends; matches: Matches }): ReactNode {
+export function Answers({ trends, matches }: { trends: ScopedTrends; matches: Ranking }): ReactNode {
   const styles = useStyles();
   const hasMatch = !usePreferences().hideRanking && matches.ranking.length >= FEWEST_RANKED;
   const charts = CHARTS.filter((chart) => isWorthSaying(trends, chart));

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { readTrends } from '@/journal/trends/charts';
 import type { ScopedTrends } from '@/journal/trends/charts';
 import { readMatches } from '@/journal/trends/ranking';
-import type { Matches } from '@/journal/trends/ranking';
+import type { Ranking } from '@/journal/trends/ranking';
 import { isNarrowed, readEnds } from '@/journal/trends/scope';
 import { Loaded } from '@/toolkit/Loaded';
 import { routes } from '@/toolkit/routes';
@@ -36,7 +36,7 @@ function NothingYet({ filtered }: { filtered: boolean }): ReactNode {
 }
 
 // While the next timeframe is read the last stays up, and need not be drawn again.
-const Results = memo(function Results({ trends, matches }: { trends: ScopedTrends; matches: Matches }) {
+const Results = memo(function Results({ trends, matches }: { trends: ScopedTrends; matches: Ranking }) {
   if (!trends.lastDays.dates && !trends.lastDays.sex)
     return <NothingYet filtered={isNarrowed(trends.scope)} />;
   return (

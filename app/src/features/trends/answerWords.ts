@@ -6,7 +6,7 @@ import { tenths } from '@/domain/trends/figures';
 import type { FrequencyLevel } from '@/domain/trends/frequencyChange';
 import { rateAWeek } from '@/domain/trends/rhythm';
 import type { Trends } from '@/domain/trends/trends';
-import type { Matches } from '@/journal/trends/ranking';
+import type { Ranking } from '@/journal/trends/ranking';
 import { formatDay } from '@/ui/dates';
 import { daysAgo } from '@/wording/ago';
 import { formatList } from '@/wording/lists';
@@ -182,7 +182,7 @@ export function frequencyAnswer({ sex: { finding }, lastDays, today }: Trends): 
   };
 }
 
-export function matchAnswer({ ranking, best }: Matches): Answer {
+export function matchAnswer({ ranking, best }: Ranking): Answer {
   const [first] = best;
   if (!first) {
     const score = formatMean(LOWEST_BEST_SCORE);

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { historyOf } from '@/domain/clinic/history';
 import type { Encounter, PartnerContact, SexHistory } from '@/domain/clinic/history';
 import { periodOf } from '@/domain/clinic/lookBack';
-import type { LookBack, Period } from '@/domain/clinic/lookBack';
+import type { LookBack, LookBackPeriod } from '@/domain/clinic/lookBack';
 import type { Day, Test } from '@/domain/records';
 import { dayOf } from '@/domain/time';
 import { DISTINCTION, withDistinction } from '../contacts/distinction';
@@ -62,7 +62,7 @@ export async function readSexHistory(reader: Reader, from: Day, now: number): Pr
 export interface Health {
   /** Newest first. */
   tests: Test[];
-  period: Period;
+  period: LookBackPeriod;
   history: SexHistory;
 }
 

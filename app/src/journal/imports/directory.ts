@@ -60,7 +60,7 @@ function calledAlike(directory: Directory, name: string): ContactRow[] {
 /** Who a name in a file is. */
 export type Who = { is: 'contact'; id: string } | { is: 'new'; name: string } | { is: 'nobody' };
 
-export interface Finding {
+export interface NameMatch {
   /** Undefined when only the owner can say. */
   who: Who | undefined;
   /** The contacts whom the name may mean, the likeliest first. */
@@ -70,7 +70,7 @@ export interface Finding {
 export const personKey = ({ id, name }: Named): string => (id ? `#${id}` : ` ${nameKey(name)}`);
 
 /** Only an id, a whole name or a whole nickname matches unasked. Another id is another person, whatever the name. */
-export function findWho(directory: Directory, { name, id }: Named): Finding {
+export function findWho(directory: Directory, { name, id }: Named): NameMatch {
   const called = calledBy(directory, name);
   const backwards = calledBackwards(directory, name);
   const known = id === undefined ? undefined : directory.byId.get(id);

@@ -2,7 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import type { Model } from '@nozbe/watermelondb';
 import type { Value } from '@nozbe/watermelondb/QueryDescription';
 import type { Sql as Query } from 'sql-template-tag';
-import type { Sql, SqlValue } from '@/platform/database/driver';
+import type { SqlRunner, SqlValue } from '@/platform/database/driver';
 import { selectFromJson, toJsonRows } from '../batches';
 import { columnsOf } from '../tables';
 import type { Rows, Table } from '../tables';
@@ -11,7 +11,7 @@ import { modelsOn } from './models';
 /** The value, or any of the values, that each of these columns must have. */
 type Where<T extends Table> = { [Column in keyof Rows[T] | 'id']?: string | null | readonly string[] };
 
-export interface Reader extends Pick<Sql, 'all'> {
+export interface Reader extends Pick<SqlRunner, 'all'> {
   /** The rows of a query that was written with the `sql` tag. */
   query<T>(query: Query): Promise<T[]>;
   /** Whole rows of one table. Joins and sums go through `query`. */
@@ -19,7 +19,7 @@ export interface Reader extends Pick<Sql, 'all'> {
 }
 
 /** Reads and writes inside one transaction. */
-export interface Writer extends Reader, Pick<Sql, 'run'> {
+export interface Writer extends Reader, Pick<SqlRunner, 'run'> {
   /** A statement that was written with the `sql` tag. */
   execute(statement: Query): Promise<void>;
   create<T extends Table>(table: T, rows: readonly Rows[T][]): Promise<void>;
@@ -36,21 +36,21 @@ function rowOf<T extends Table>({ _raw: { _status, _changed, ...row } }: Model):
   return row as Rows[T];
 }
 
-function fetchModels<T extends Table>(sql: Sql, table: T, where: Where<T>): Promise<Model[]> {
+function fetchModels<T extends Table>(sql: SqlRunner, table: T, where: Where<T>): Promise<Model[]> {
   const clauses = Object.entries(where).map(([column, value]) =>
     Q.where(column, Array.isArray(value) ? Q.oneOf(value) : (value as Value)),
   );
   return modelsOn(sql).get(table).query(clauses).fetch();
 }
 
-export const readerOn = (sql: Sql): Reader => ({
+export const readerOn = (sql: SqlRunner): Reader => ({
   all: (statement, args) => sql.all(statement, args),
   query: (query) => sql.all(query.sql, query.values as SqlValue[]),
   select: async <T extends Table>(table: T, where: Where<T> = {}) =>
     (await fetchModels(sql, table, where)).map(rowOf<T>),
 });
 
-export function writerOn(sql: Sql): Writer {
+export function writerOn(sql: SqlRunner): Writer {
   async function inBatches<T>(items: readonly T[], write: (batch: T[]) => Promise<void>): Promise<void> {
     for (let from = 0; from < items.length; from += BATCH_SIZE)
       await write(items.slice(from, from + BATCH_SIZE));

@@ -4,7 +4,7 @@ import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
 import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
-import type { Sql, SqlValue, Statement } from '@/platform/database/driver';
+import type { SqlRunner, SqlValue, Statement } from '@/platform/database/driver';
 import { schema } from './schema';
 
 const modelClasses = Object.keys(schema.tables).map(
@@ -29,7 +29,7 @@ function answer<T>(done: ResultCallback<T>, work: Promise<T>): void {
  * Its cache keeps unsaved values after a failed write and is never trimmed, so make one of these for
  * each short piece of work and let it go.
  */
-export function modelsOn(sql: Sql): Database {
+export function modelsOn(sql: SqlRunner): Database {
   const adapter: Pick<DatabaseAdapter, 'schema' | 'query' | 'batch'> = {
     schema,
     query: (query, done) =>

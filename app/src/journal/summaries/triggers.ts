@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Sql as Query } from 'sql-template-tag';
-import type { Sql } from '@/platform/database/driver';
+import type { SqlRunner } from '@/platform/database/driver';
 import { columnsOf as tableColumnsOf } from '../tables';
 import { columnsOf, CONTACT_SUMS, DAY_SUMS, linkJoin, LINKS, RATING_JOIN, TRAIT_SUMS } from './sums';
 import type { Feed, Sums } from './sums';
@@ -155,7 +155,7 @@ const BULK_FROM = 1000;
  * If the work fails, the rollback brings them back.
  */
 export async function inBulk<T>(
-  writer: Pick<Sql, 'run'>,
+  writer: Pick<SqlRunner, 'run'>,
   activities: number,
   work: () => Promise<T>,
 ): Promise<T> {
@@ -164,7 +164,7 @@ export async function inBulk<T>(
 }
 
 /** Does the work with no triggers, then counts everything again and puts today's triggers in place. */
-export async function recounting<T>(writer: Pick<Sql, 'run'>, work: () => Promise<T>): Promise<T> {
+export async function recounting<T>(writer: Pick<SqlRunner, 'run'>, work: () => Promise<T>): Promise<T> {
   const run = (statements: string[]): Promise<void> =>
     writer.run(statements.map((statement) => [statement, [[]]]));
   await run(TRIGGERS.map(({ name }) => `drop trigger ${name}`));

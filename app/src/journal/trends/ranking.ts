@@ -5,7 +5,7 @@ import type { RankedContact, RatedContact } from '@/domain/trends/compatibility'
 import type { Reader } from '../store/access';
 import { CONTACT_SUMS, joinPlanned, soFar } from '../summaries/sums';
 
-export interface Matches {
+export interface Ranking {
   ranking: RankedContact[];
   /** More than one is a tie. */
   best: RankedContact[];
@@ -13,7 +13,7 @@ export interface Matches {
   people: number;
 }
 
-export async function readMatches(reader: Reader, now: number): Promise<Matches> {
+export async function readMatches(reader: Reader, now: number): Promise<Ranking> {
   const contacts = await reader.query<RatedContact>(
     sql`select c.id, c.name, c.nickname, c.howMet, c.status, s.lastAnswer, ${soFar('rated')} rated,
        ${soFar('overallSum')} / ${soFar('rated')} overall,

@@ -1,8 +1,8 @@
-import type { DatabaseKey, Sql, Storage } from './driver';
+import type { DatabaseKey, SqlRunner, Storage } from './driver';
 
-export interface Connection extends Sql {
+export interface Connection extends SqlRunner {
   /** Wholly happens or wholly doesn't. Other calls wait, so `work` must use the `Sql` that it is given. */
-  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  transaction<T>(work: (sql: SqlRunner) => Promise<T>): Promise<T>;
   /** Finishes what is waiting, and refuses whatever comes after. */
   close(): Promise<void>;
 }
@@ -23,7 +23,7 @@ export async function connect(
   storage: Pick<Storage, 'open'>,
   folder: string,
   key: DatabaseKey,
-  vet?: (sql: Sql) => Promise<unknown>,
+  vet?: (sql: SqlRunner) => Promise<unknown>,
 ): Promise<Connection> {
   const driver = await storage.open(folder, key);
   try {
@@ -56,7 +56,7 @@ export async function connect(
     return result;
   }
 
-  async function transact<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+  async function transact<T>(work: (sql: SqlRunner) => Promise<T>): Promise<T> {
     const began = performance.now();
     await driver.exec('begin immediate');
     try {

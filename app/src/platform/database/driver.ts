@@ -4,14 +4,14 @@ export type Row = Record<string, SqlValue>;
 /** One statement, prepared once and run for each set of arguments. */
 export type Statement = readonly [sql: string, argumentSets: readonly (readonly SqlValue[])[]];
 
-export interface Sql {
+export interface SqlRunner {
   all<T = Row>(sql: string, args?: readonly SqlValue[]): Promise<T[]>;
   exec(script: string): Promise<void>;
   run(statements: readonly Statement[]): Promise<void>;
 }
 
 /** All that differs between the phone's SQLite, the browser's and Node's. */
-export interface Driver extends Sql {
+export interface Driver extends SqlRunner {
   /** True when it takes calls one at a time by itself, so that several reads may be sent off together. */
   keepsOrder?: boolean;
   close(): Promise<void>;

@@ -6,7 +6,7 @@ import { batchesOf, jsonBatchesOf, selectFromJson } from '@/journal/batches';
 import type { Report } from '@/journal/merge/contents';
 import { TRAVELLING_PREFERENCES } from '@/journal/preferences';
 import type { Reader } from '@/journal/store/access';
-import type { Sql } from '@/platform/database/driver';
+import type { SqlRunner } from '@/platform/database/driver';
 import type { StandaloneDatabase, NewStandaloneDatabase } from '@/platform/database/standaloneDatabase';
 import { BACKUP_TABLES, BACKUP_VERSION, columnNamesOf, CREATE_TABLES, referencesOf } from './format';
 import type { BackupTable } from './format';
@@ -33,7 +33,7 @@ function conditionFor(table: BackupTable): string | undefined {
 }
 
 /** Copies a table, and yields the number of rows in each batch. */
-async function* copyTable(journal: Reader, file: Sql, table: BackupTable): AsyncGenerator<number> {
+async function* copyTable(journal: Reader, file: SqlRunner, table: BackupTable): AsyncGenerator<number> {
   const [columns, where] = [columnNamesOf(table), conditionFor(table)];
   if (table === 'photos') {
     const insert = `insert into photos values (${columns.map(() => '?')})`;
@@ -49,7 +49,7 @@ async function* copyTable(journal: Reader, file: Sql, table: BackupTable): Async
   }
 }
 
-async function copyRows(journal: Reader, file: Sql, now: number, report: Report): Promise<Counts> {
+async function copyRows(journal: Reader, file: SqlRunner, now: number, report: Report): Promise<Counts> {
   const advance = meter(await workIn(journal, BACKUP_VERSION), report);
   const counts = Object.fromEntries(BACKUP_TABLES.map((table) => [table, 0])) as Counts;
   // A file that is left half written is thrown away, so it needs no log on disk.

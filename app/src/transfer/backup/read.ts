@@ -3,7 +3,7 @@ import type { Photo } from '@/domain/photos';
 import { batchesOf, jsonBatchesOf, jsonObjectOf } from '@/journal/batches';
 import { meter, PHOTO_WORK } from '@/journal/merge/contents';
 import type { Contents, ReadPhoto, Report } from '@/journal/merge/contents';
-import type { Driver, Row, Sql } from '@/platform/database/driver';
+import type { Driver, Row, SqlRunner } from '@/platform/database/driver';
 import type { StandaloneDatabase } from '@/platform/database/standaloneDatabase';
 import { collectRows } from './checkedRows';
 import { APPLICATION_ID, BACKUP_VERSION, columnNamesOf, PAGE_BYTES, tablesIn } from './format';
@@ -19,7 +19,7 @@ export interface Backup {
   close(): Promise<void>;
 }
 
-type Reading = Pick<Sql, 'all'>;
+type Reading = Pick<SqlRunner, 'all'>;
 
 export const PHOTOS_AT_ONCE = 2;
 
@@ -35,7 +35,7 @@ export async function workIn(database: Reading, version: number, rows = 'count(*
 
 /** Each build of SQLCipher has its own words for a page that fails its HMAC. */
 const refusingDamage = (driver: Driver): Reading => ({
-  all: <T>(...query: Parameters<Sql['all']>) =>
+  all: <T>(...query: Parameters<SqlRunner['all']>) =>
     driver.all<T>(...query).catch(() => Promise.reject(refusal('damagedBackup'))),
 });
 

@@ -1,6 +1,6 @@
 import { composed } from './reading';
 import { libraries } from './libraries';
-import type { Text } from './text';
+import type { FileText } from './text';
 
 // The line syntax that vCard and iCalendar share. The libraries for them give no line numbers, and throw
 // away the whole file for one bad value or for vCard 2.1.
@@ -89,7 +89,7 @@ const BEGINNING =
   /(?:^\s*|[\r\n])(BEGIN: ?(?!STANDARD|DAYLIGHT|VALARM|VLOCATION|VRESOURCE|PARTICIPANT)([\w-]+))(?=[^\w-])/gi;
 
 /** One at a time, so that a large file is never held whole, as text or as properties. */
-export function* blocksOf(text: Text): Iterable<Block> {
+export function* blocksOf(text: FileText): Iterable<Block> {
   let [name, line, rest] = ['', 1, ''];
   for (const [piece, share] of text) {
     rest += piece;
@@ -129,7 +129,7 @@ export function componentIn({ name, line, text }: Block): Component {
   return component;
 }
 
-export const allOf = ({ properties }: Component, name: string): Property[] =>
+export const propertiesNamed = ({ properties }: Component, name: string): Property[] =>
   properties.filter((property) => property.name === name);
 
 export const firstOf = ({ properties }: Component, name: string): Property | undefined =>

@@ -89,7 +89,7 @@ function countLines(bytes: Uint8Array): number {
   return count;
 }
 
-export async function readHealth(pass: FilePass, content: Content): Promise<void> {
+export async function readAppleHealth(pass: FilePass, content: Content): Promise<void> {
   const decoder = new libraries.encoding.TextDecoder(
     libraries.encoding.getBOMEncoding(await bytesOf(content, 3)) ?? 'utf-8',
   );

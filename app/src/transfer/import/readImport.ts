@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/failure';
 import type { PickedFile } from '@/platform/files/pickedFile';
 import { readCalendar } from './calendar/calendar';
 import { bytesOf, chunksOf, type Content } from './content';
-import { readHealth } from './health';
+import { readAppleHealth } from './health';
 import { refuseIfLarger } from './limits';
 import { oneOf } from './questions';
 import { stepOf, type FilePass, type Format, type Reading, type ReadingOptions } from './reading';
@@ -41,7 +41,7 @@ async function readContent(pass: FilePass, content: Content): Promise<void> {
   const format = formatOf(content, await bytesOf(content, HEAD_BYTES));
   refuseIfLarger(content.size, format);
   pass.reading.format = format;
-  if (format === 'health') return readHealth(pass, content);
+  if (format === 'health') return readAppleHealth(pass, content);
   const text = textOf(pass, await bytesOf(content));
   if (format === 'contacts') return readCards(pass, text);
   if (format === 'calendar') return readCalendar(pass, text);

@@ -53,11 +53,11 @@ function askEncoding(pass: FilePass, bytes: Uint8Array): string | undefined {
 }
 
 /** A file's text a piece at a time, each with the share of the file before it. It can be gone through again. */
-export type Text = Iterable<[piece: string, share: number]>;
+export type FileText = Iterable<[piece: string, share: number]>;
 
 const PIECE_BYTES = 256 * 1024;
 
-const decoded = (bytes: Uint8Array, encoding: string, fatal = false): Text => ({
+const decoded = (bytes: Uint8Array, encoding: string, fatal = false): FileText => ({
   *[Symbol.iterator]() {
     const decoder = new libraries.encoding.TextDecoder(encoding, { fatal });
     for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
@@ -79,7 +79,7 @@ function isUtf8(bytes: Uint8Array): boolean {
   }
 }
 
-export const textOf = (pass: FilePass, bytes: Uint8Array): Text =>
+export const textOf = (pass: FilePass, bytes: Uint8Array): FileText =>
   decoded(
     bytes,
     libraries.encoding.getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : askEncoding(pass, bytes)!),

@@ -7,7 +7,7 @@ import { CARD_UID_PREFIX, identityReader } from '../identity';
 import { keepInNotes } from './admit';
 import { admitContact, blankContact, setAddresses, setDetail } from './contactDetails';
 import {
-  allOf,
+  propertiesNamed,
   anchorOf,
   blocksOf,
   componentIn,
@@ -18,7 +18,7 @@ import {
 } from './contentLines';
 import type { Component, Property } from './contentLines';
 import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from './reading';
-import type { Text } from './text';
+import type { FileText } from './text';
 
 /** What a contact has no field for, and its label in the notes. */
 const OTHER_DETAILS: Record<string, NoteLabel> = {
@@ -45,7 +45,7 @@ function nameOn(card: Component): string {
 
 /** vCard 2.1 has no nickname, so Android writes its own. */
 function androidNicknameOn(card: Component): string {
-  const android = allOf(card, 'X-ANDROID-CUSTOM')
+  const android = propertiesNamed(card, 'X-ANDROID-CUSTOM')
     .map(({ value }) => partsOf(value.slice(0, 2000)))
     .find(([type]) => type?.endsWith('/nickname'));
   return android?.[1] ?? '';
@@ -61,7 +61,7 @@ function rankOf({ parameters }: Property): number {
 
 /** A card's phones or e-mails, the best first. iPhones wrap a pasted number in invisible marks of writing direction. */
 const addressesOn = (card: Component, name: string): string[] =>
-  allOf(card, name)
+  propertiesNamed(card, name)
     .sort((a, b) => rankOf(a) - rankOf(b))
     .map(({ value }) => unescapeText(value).replace(/^(tel|mailto):|[\u200e\u200f\u202a-\u202e]/gi, ''))
     .filter(Boolean);
@@ -95,7 +95,7 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
   const valueOf = (name: string): string => textOf(firstOf(card, name)?.value ?? '').trim();
   const contact = blankContact(
     card.line,
-    joinLines([...new Set(allOf(card, 'NOTE').map(({ value }) => textOf(value)))]),
+    joinLines([...new Set(propertiesNamed(card, 'NOTE').map(({ value }) => textOf(value)))]),
   );
   setDetail(contact, words, 'nickname', valueOf('NICKNAME') || androidNicknameOn(card));
   setDetail(contact, words, 'howMet', valueOf('X-HOW-MET'));
@@ -103,9 +103,9 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
   const phones = addressesOn(card, 'TEL');
   setAddresses(contact, words, { phones, emails: addressesOn(card, 'EMAIL'), isExport });
   readBirthday(contact, words, firstOf(card, 'BDAY'));
-  for (const photo of allOf(card, 'PHOTO')) readPhoto(contact, words, photo);
+  for (const photo of propertiesNamed(card, 'PHOTO')) readPhoto(contact, words, photo);
   const details = Object.entries(OTHER_DETAILS).flatMap(([name, label]) =>
-    allOf(card, name)
+    propertiesNamed(card, name)
       .map(({ value }) => (/^(ORG|ADR)$/.test(name) ? partsOf(value.slice(0, 2000)) : [unescapeText(value)]))
       .map((parts) => parts.filter(Boolean).join(', '))
       .filter(Boolean)
@@ -129,11 +129,11 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
   return contact;
 }
 
-export function readCards(pass: FilePass, text: Text): Promise<void> {
+export function readCards(pass: FilePass, text: FileText): Promise<void> {
   const [identityOf, noteIdentityOf] = [identityReader(), identityReader()];
 
   function readNotes(card: Component, { line, name }: ImportedContact, contactId: string): void {
-    for (const { parameters, value } of allOf(card, 'X-DIARY-NOTE')) {
+    for (const { parameters, value } of propertiesNamed(card, 'X-DIARY-NOTE')) {
       const identity = noteIdentityOf(parameters['X-ID'], parameters['X-CHANGED']);
       const flag = FLAGS.find((known) => known === parameters['X-FLAG']) ?? null;
       const note = { contactId, day: parameters['X-DAY'] ?? '', flag, text: exactText(value) };

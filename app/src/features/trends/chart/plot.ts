@@ -9,7 +9,7 @@ import type { ColorName, Palette } from '@/ui/palettes';
 import { scoreName } from '@/wording/activities';
 import { formatNumber } from '@/wording/numbers';
 import { dashes, rule } from '../drawing/paths';
-import type { Box, Label, Mark } from '../drawing/scene';
+import type { Rect, Label, Mark } from '../drawing/scene';
 import { CHART_COLORS } from '../figureWords';
 import { shortName } from '../periodNames';
 
@@ -67,14 +67,14 @@ function countStep(highest: number): number {
 }
 
 /** One chart in this box. Satisfaction has a pane of its own above the bars, so that each has one axis. */
-export function plotMarks(trends: Trends, chart: Chart, whole: Box, colors: Palette): Mark[] {
+export function plotMarks(trends: Trends, chart: Chart, whole: Rect, colors: Palette): Mark[] {
   const buckets = plotted(trends);
   const [left, right] = [whole.left + GUTTERS.left, whole.left + whole.width];
   const [top, bottom] = [whole.top + GUTTERS.top, whole.top + whole.height - GUTTERS.bottom];
   const column = (right - left) / buckets.length;
   const radius = Math.max(2, Math.min(4, column / 3));
   const color = colors[CHART_COLORS[chart]];
-  const pane = (from: number, to: number): Box => ({
+  const pane = (from: number, to: number): Rect => ({
     left,
     top: from,
     width: right - left,
@@ -90,7 +90,7 @@ export function plotMarks(trends: Trends, chart: Chart, whole: Box, colors: Pale
     color: colors.muted,
   });
 
-  function grid(box: Box, ticks: number[]): Mark[] {
+  function grid(box: Rect, ticks: number[]): Mark[] {
     const ys = ticks.map((_, at) => Math.floor(box.top + box.height * (1 - at / (ticks.length - 1))) + 0.5);
     return [
       { type: 'shape', d: ys.map((y) => rule(left, right, y)).join(''), color: colors.line, stroke: 1 },
@@ -105,7 +105,7 @@ export function plotMarks(trends: Trends, chart: Chart, whole: Box, colors: Pale
     return left + column * (index + Math.max(0, daysBetween(bucket.from, day)) / lengthOf(bucket));
   }
 
-  function averages(box: Box, least: number, most: number): Mark {
+  function averages(box: Rect, least: number, most: number): Mark {
     const d = averagesOf(trends, chart).map(({ from, to, value }) => {
       const y = box.top + box.height * (1 - (value - least) / (most - least));
       return dashes(xOf(from), to === trends.today ? right : xOf(shiftDay(to, 1)), y);

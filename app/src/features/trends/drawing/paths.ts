@@ -2,12 +2,12 @@
 import type { Kind } from '@/domain/records';
 import type { DayCell } from '@/domain/trends/year';
 import { cornerOf, LINE } from './scene';
-import type { Box, Label, Mark, Series, Shape } from './scene';
+import type { Rect, Label, Mark, Series, Shape } from './scene';
 
 export const disc = (x: number, y: number, r: number): string =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
-export function rounded({ left, top, width, height }: Box, r: number): string {
+export function rounded({ left, top, width, height }: Rect, r: number): string {
   const turn = (x: number, y: number): string => `a${r} ${r} 0 0 1 ${x * r} ${y * r}`;
   const [across, down] = [width - 2 * r, height - 2 * r];
   return `M${left + r} ${top}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;

@@ -1,6 +1,6 @@
 // What is drawn, apart from what draws it: Skia and victory-native on a phone, SVG and a 2D canvas in a browser.
 
-export interface Box {
+export interface Rect {
   left: number;
   top: number;
   width: number;
@@ -38,7 +38,7 @@ export const ANCHORS = { start: 0, middle: 0.5, end: 1 };
 /** A value in the middle of each of a box's equal columns. */
 export interface Series {
   type: 'line' | 'bars';
-  box: Box;
+  box: Rect;
   /** From 0 at the bottom of the box to 1 at its top. Null is a gap. */
   heights: (number | null)[];
   /** A point's radius, or a bar's width. */

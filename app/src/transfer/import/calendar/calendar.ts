@@ -9,7 +9,7 @@ import { dayAtWall, dayOf, shiftMonths, startOn, timeAtWall, wallOf } from '@/do
 import { DAY_MS, deviceZone } from '@/domain/zones';
 import { admitActivity, newActivity } from '../admit';
 import {
-  allOf,
+  propertiesNamed,
   anchorOf,
   blocksOf,
   componentIn,
@@ -20,12 +20,12 @@ import {
 } from '../contentLines';
 import { ask, optionsOf } from '../questions';
 import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from '../reading';
-import type { Text } from '../text';
+import type { FileText } from '../text';
 import { companionReader } from './companions';
-import { minutesOf, momentAt, momentOf, occurrenceKey, startsOf, type Calendar, type Moment } from './events';
+import { minutesOf, momentAt, momentOf, occurrenceKey, startsOf, type Calendar, type EventTime } from './events';
 import { withoutMarkup } from './markup';
 import { fullEffort } from './repeats';
-import { isReplaced, replacedBy, seriesByUid, type Series } from './series';
+import { isReplaced, replacedBy, seriesByUid, type SeriesChanges } from './series';
 import { isOnlyAnOffset } from './windowsZones';
 import { UTC, zoneFinder } from './zones';
 
@@ -37,20 +37,20 @@ interface CalendarPass {
 }
 
 /** The day and time on the event's own clock. UTC is nobody's clock, so the calendar's zone stands in. */
-function startOf(calendar: Calendar, { wall, zone, instant, isAllDay }: Moment): Start {
+function startOf(calendar: Calendar, { wall, zone, instant, isAllDay }: EventTime): Start {
   if (isAllDay) return startOn(dayAtWall(wall), null);
   const local = instant + (zone === UTC ? calendar.home : zone)(instant);
   return { startAt: instant, day: dayAtWall(local), time: timeAtWall(local) };
 }
 
 const guestsOf = (event: Component): string =>
-  allOf(event, 'ATTENDEE')
+  propertiesNamed(event, 'ATTENDEE')
     .map(({ parameters }) => unescapeText(parameters.CN ?? ''))
     .filter((name) => name && !name.includes('@'))
     .join(', ');
 
 function tagsOf(event: Component): string[] {
-  const names = allOf(event, 'CATEGORIES').flatMap(({ value }) =>
+  const names = propertiesNamed(event, 'CATEGORIES').flatMap(({ value }) =>
     value.replaceAll('\\,', ' ').split(',').map(unescapeText),
   );
   return [...new Map(names.filter(Boolean).map((name) => [nameKey(name), name])).values()];
@@ -67,8 +67,8 @@ function zoneRemarks(calendar: Calendar, event: Component): Problem[] {
 function adderFor(
   { pass, calendar, kind, peopleIn }: CalendarPass,
   event: Component,
-  first: Moment,
-): (start: Moment, key: string, ordinal?: number) => void {
+  first: EventTime,
+): (start: EventTime, key: string, ordinal?: number) => void {
   const [title, uid, guests] = [textIn(event, 'SUMMARY'), textIn(event, 'UID'), guestsOf(event)];
   const minutes = minutesOf(calendar, event, first);
   const remarks = zoneRemarks(calendar, event);
@@ -102,10 +102,10 @@ function adderFor(
 }
 
 /** A time with no zone is another instant on another device, so it is known by its clock. */
-const sourceKey = (moment: Moment): string =>
+const sourceKey = (moment: EventTime): string =>
   moment.zone === deviceZone && !moment.isAllDay ? `at ${moment.wall}` : occurrenceKey(moment);
 
-function readEvent(reader: CalendarPass, event: Component, series: Series | undefined): void {
+function readEvent(reader: CalendarPass, event: Component, series: SeriesChanges | undefined): void {
   const { pass, calendar } = reader;
   const record = excerpt(textIn(event, 'SUMMARY'));
   const report = (cause: Problem): void =>
@@ -134,7 +134,7 @@ function readEvent(reader: CalendarPass, event: Component, series: Series | unde
 /** The share of the reading that goes on finding the zones, and the events that change others. */
 const SURVEY_SHARE = 0.1;
 
-export async function readCalendar(pass: FilePass, text: Text): Promise<void> {
+export async function readCalendar(pass: FilePass, text: FileText): Promise<void> {
   const surveyed: Component[] = [];
   let hasEvents = false;
   await forEachWithProgress(

@@ -2,12 +2,12 @@ import type { Problem } from '@/domain/failure';
 import { dayAtWall } from '@/domain/time';
 import { DAY_MS, instantIn } from '@/domain/zones';
 import type { Zone } from '@/domain/zones';
-import { allOf, firstOf, textIn, type Component, type Property } from '../contentLines';
+import { propertiesNamed, firstOf, textIn, type Component, type Property } from '../contentLines';
 import { excerpt } from '../reading';
 import { partOf, repeatsOf, wallTimeOf, type Effort, type WallTime } from './repeats';
 import { UTC } from './zones';
 
-export interface Moment {
+export interface EventTime {
   wall: WallTime;
   zone: Zone;
   instant: number;
@@ -23,7 +23,7 @@ export interface Calendar {
   effort: Effort;
 }
 
-export const momentAt = (wall: WallTime, { zone, isAllDay }: Pick<Moment, 'zone' | 'isAllDay'>): Moment => ({
+export const momentAt = (wall: WallTime, { zone, isAllDay }: Pick<EventTime, 'zone' | 'isAllDay'>): EventTime => ({
   wall,
   zone,
   isAllDay,
@@ -34,7 +34,7 @@ export function momentOf(
   calendar: Calendar,
   property: Property | undefined,
   usual = calendar.home,
-): Moment | undefined {
+): EventTime | undefined {
   const value = property?.value.trim() ?? '';
   const wall = wallTimeOf(value);
   if (Number.isNaN(wall)) return undefined;
@@ -44,16 +44,16 @@ export function momentOf(
 }
 
 /** Whether two properties mean the same occurrence, whatever zones they are written in. */
-export const occurrenceKey = ({ wall, instant, isAllDay }: Moment): string =>
+export const occurrenceKey = ({ wall, instant, isAllDay }: EventTime): string =>
   isAllDay ? dayAtWall(wall) : String(instant);
 
 /** An occurrence can also be named by its day alone. */
-export const keysOf = (moment: Moment): string[] => [
+export const keysOf = (moment: EventTime): string[] => [
   occurrenceKey(moment),
   occurrenceKey({ ...moment, isAllDay: true }),
 ];
 
-export function minutesOf(calendar: Calendar, event: Component, start: Moment): number | null {
+export function minutesOf(calendar: Calendar, event: Component, start: EventTime): number | null {
   const end = momentOf(calendar, firstOf(event, 'DTEND'), start.zone);
   const [, weeks = 0, days = 0, hours = 0, minutes = 0, seconds = 0] =
     /^\+?P(?:(\d+)W)?(?:(\d+)D)?(?:T(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?)?$/i.exec(textIn(event, 'DURATION')) ??
@@ -66,18 +66,18 @@ export function minutesOf(calendar: Calendar, event: Component, start: Moment): 
 export function startsOf(
   calendar: Calendar,
   event: Component,
-  start: Moment,
+  start: EventTime,
   report: (cause: Problem) => void,
-): Moment[] {
-  const listed = (name: string): Moment[] =>
-    allOf(event, name).flatMap((property) =>
+): EventTime[] {
+  const listed = (name: string): EventTime[] =>
+    propertiesNamed(event, name).flatMap((property) =>
       property.value.split(',').flatMap((value) => {
         const moment = momentOf(calendar, { ...property, value: value.split('/')[0]! }, start.zone);
         if (!moment && value.trim()) report({ code: 'notARepeatDate', cell: excerpt(value) });
         return moment ?? [];
       }),
     );
-  const repeated = allOf(event, 'RRULE').flatMap(({ value: rule }) => {
+  const repeated = propertiesNamed(event, 'RRULE').flatMap(({ value: rule }) => {
     const until = momentOf(
       calendar,
       { name: 'UNTIL', parameters: {}, value: partOf(rule, 'UNTIL') ?? '' },
@@ -90,7 +90,7 @@ export function startsOf(
     const times = repeatsOf(rule, start.wall, last + DAY_MS, calendar.effort);
     if (!times) report({ code: 'unusualRepeat', cell: excerpt(rule) });
     // An all-day UNTIL is a day, even where it is written as an instant.
-    const isInTime = (moment: Moment): boolean =>
+    const isInTime = (moment: EventTime): boolean =>
       start.isAllDay && until
         ? moment.wall <= Math.min(until.wall, calendar.horizon) || moment.instant <= last
         : moment.instant <= last;

@@ -1,26 +1,26 @@
 import { firstOf, textIn, type Component } from '../contentLines';
-import { keysOf, momentOf, occurrenceKey, type Calendar, type Moment } from './events';
+import { keysOf, momentOf, occurrenceKey, type Calendar, type EventTime } from './events';
 
 /** An event that stands in for one occurrence of a repeating one, and all after it. */
 interface Change {
   event: Component;
-  replaces: Moment;
+  replaces: EventTime;
 }
 
 /** The changes to one repeating event. */
-export interface Series {
+export interface SeriesChanges {
   /** The keys of the occurrences that were replaced. */
   replaced: Set<string>;
   onward: Change[];
 }
 
-export const replacedBy = (calendar: Calendar, event: Component): Moment | undefined => {
+export const replacedBy = (calendar: Calendar, event: Component): EventTime | undefined => {
   const property = firstOf(event, 'RECURRENCE-ID');
   return property && momentOf(calendar, property, momentOf(calendar, firstOf(event, 'DTSTART'))?.zone);
 };
 
-export function seriesByUid(calendar: Calendar, events: Component[]): Map<string, Series> {
-  const found = new Map<string, Series>();
+export function seriesByUid(calendar: Calendar, events: Component[]): Map<string, SeriesChanges> {
+  const found = new Map<string, SeriesChanges>();
   for (const event of events) {
     const replaces = replacedBy(calendar, event);
     if (!replaces) continue;
@@ -36,5 +36,5 @@ export function seriesByUid(calendar: Calendar, events: Component[]): Map<string
   return found;
 }
 
-export const isReplaced = (start: Moment, { replaced }: Series): boolean =>
+export const isReplaced = (start: EventTime, { replaced }: SeriesChanges): boolean =>
   keysOf(start).some((key) => replaced.has(key) || (start.isAllDay && replaced.has(`on ${key}`)));

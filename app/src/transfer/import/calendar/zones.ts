@@ -1,6 +1,6 @@
 import { DAY_MS, namedZone } from '@/domain/zones';
 import type { Zone } from '@/domain/zones';
-import { allOf, textIn, type Component } from '../contentLines';
+import { propertiesNamed, textIn, type Component } from '../contentLines';
 import { partOf, repeatsOf, wallTimeOf, type Effort } from './repeats';
 import { windowsZone } from './windowsZones';
 
@@ -20,7 +20,7 @@ function definedZone(definition: Component, horizon: number, effort: Effort): Zo
       if (Number.isNaN(from + to + start)) return [];
       const rule = textIn(part, 'RRULE');
       const until = wallTimeOf(partOf(rule, 'UNTIL') ?? '') + DAY_MS || horizon;
-      const listed = allOf(part, 'RDATE').flatMap(({ value }) => value.split(',').map(wallTimeOf));
+      const listed = propertiesNamed(part, 'RDATE').flatMap(({ value }) => value.split(',').map(wallTimeOf));
       const repeats = /YEARLY/i.test(rule)
         ? repeatsOf(rule, start, Math.min(until, horizon), effort)
         : undefined;
