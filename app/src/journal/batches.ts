@@ -1,9 +1,19 @@
+import sql, { raw } from 'sql-template-tag';
 import type { SqlRunner, SqlValue } from '@/platform/database/driver';
 
 /** Few enough rows that the screen can draw between batches. */
 export const ROWS_AT_ONCE = 500;
 
 type Reading = Pick<SqlRunner, 'all'>;
+
+function selectAfter(
+  position: number,
+  { table, columns, where, size }: { table: string; columns: string; where: string; size: number },
+): [string, SqlValue[]] {
+  const query = sql`select rowid position, ${raw(columns)} from ${raw(table)}
+    where rowid > ${position} and ${raw(where)} order by rowid limit ${size}`;
+  return [query.sql, query.values as SqlValue[]];
+}
 
 /** A table's rows in the order in which they were added, a batch at a time. */
 export async function* batchesOf<T = Record<string, SqlValue>>(
@@ -14,8 +24,7 @@ export async function* batchesOf<T = Record<string, SqlValue>>(
 ): AsyncGenerator<T[]> {
   for (let after = Number.MIN_SAFE_INTEGER; ;) {
     const rows = await reader.all<T & { position: number }>(
-      `select rowid position, ${columns} from ${table} where rowid > ? and ${where} order by rowid limit ?`,
-      [after, size],
+      ...selectAfter(after, { table, columns, where, size }),
     );
     if (rows.length > 0) yield rows;
     if (rows.length < size) return;
@@ -35,10 +44,10 @@ export async function* jsonBatchesOf(
   where = 'true',
 ): AsyncGenerator<{ json: string; count: number }> {
   for (let after = Number.MIN_SAFE_INTEGER; ;) {
+    const [rows, args] = selectAfter(after, { table, columns: '*', where, size: JSON_ROWS_AT_ONCE });
     const [batch] = await reader.all<{ json: string; count: number; last: number }>(
-      `select json_group_array(${row}) json, count(*) count, max(position) last
-       from (select rowid position, * from ${table} where rowid > ? and ${where} order by rowid limit ?)`,
-      [after, JSON_ROWS_AT_ONCE],
+      `select json_group_array(${row}) json, count(*) count, max(position) last from (${rows})`,
+      args,
     );
     if (batch!.count > 0) yield batch!;
     if (batch!.count < JSON_ROWS_AT_ONCE) return;

@@ -2,7 +2,6 @@ import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@/domain/records';
 import { DAYS_A_MONTH, daysBetween } from '@/domain/time';
 
-
 /** "today", "9 days ago", "in 3 weeks": as it stands inside a sentence. Hermes has no Intl.RelativeTimeFormat. */
 export function daysAgo(day: Day, today: Day): string {
   const since = daysBetween(day, today);

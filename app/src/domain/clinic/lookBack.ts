@@ -27,7 +27,11 @@ export interface LookBackPeriod {
 }
 
 /** A test on the anchor's own day is not "the last test", so recording today's empties nothing. Tests come newest first. */
-export function periodOf(lookBack: LookBack, anchor: Day, tests: readonly Pick<Test, 'day'>[]): LookBackPeriod {
+export function periodOf(
+  lookBack: LookBack,
+  anchor: Day,
+  tests: readonly Pick<Test, 'day'>[],
+): LookBackPeriod {
   const lastTestDay = tests.find(({ day }) => day < anchor)?.day ?? null;
   const from =
     lookBack === 'lastTest'

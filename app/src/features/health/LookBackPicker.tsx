@@ -18,7 +18,13 @@ import { useAttempt } from '@/toolkit/useAttempt';
 import { useJournal } from '@/toolkit/useJournal';
 import { say } from '@/wording/problems';
 
-function FirstDay({ period, onChange }: { period: LookBackPeriod; onChange: (from: Day) => void }): ReactNode {
+function FirstDay({
+  period,
+  onChange,
+}: {
+  period: LookBackPeriod;
+  onChange: (from: Day) => void;
+}): ReactNode {
   // A browser reports each keystroke of a year, so what is typed is kept apart until it is a day.
   const [typed, setTyped] = useState(period.from);
   const problem = checkPastDay(typed, period.anchor);

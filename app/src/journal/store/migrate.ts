@@ -13,7 +13,10 @@ export const createTables = (connection: Connection): Promise<void> =>
   connection.transaction((db) => db.exec(`${encodeSchema(schema)}; pragma user_version = ${schema.version}`));
 
 /** The SQL that brings a journal up to date, or null when it is. Where WatermelonDB would wipe one, this refuses. */
-export async function pendingMigration(db: SqlRunner, { schema, migrations } = CURRENT): Promise<string | null> {
+export async function pendingMigration(
+  db: SqlRunner,
+  { schema, migrations } = CURRENT,
+): Promise<string | null> {
   const [stored] = await db.all<{ user_version: number }>('pragma user_version');
   const fromVersion = stored?.user_version ?? 0;
   if (fromVersion === schema.version) return null;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Sql as Query } from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
 import type { SqlRunner } from '@/platform/database/driver';
 import { columnsOf as tableColumnsOf } from '../tables';
 import { columnsOf, CONTACT_SUMS, DAY_SUMS, linkJoin, LINKS, RATING_JOIN, TRAIT_SUMS } from './sums';
@@ -60,7 +60,7 @@ const ordering = (table: string, link: Source, owner: string): Upkeep =>
   });
 
 /** The day of a contact's latest activity `a` that meets the condition. */
-export const latestDayOf = (contactId: Query, where: Query): Query =>
+export const latestDayOf = (contactId: Sql, where: Sql): Sql =>
   sql`(select a.day from peopleByTime o cross join activities a on a.id = o.activityId
     where o.ownerId = ${contactId} and ${where} order by o.localStart desc limit 1)`;
 

@@ -119,7 +119,7 @@ function contactOn(card: Component, words: NoteWords): ImportedContact {
     contact.nickname ||
     textIn(card, 'TEL');
   contact.name = (isExport && valueOf('FN')) || name;
-  // Journals hold hashes of this, so it keeps the number as written and the first release's checks.
+  // Journals hold hashes of this, so it keeps the number as written, and not the editor's stricter check.
   contact.source = JSON.stringify([
     'card',
     name,

@@ -22,7 +22,15 @@ import { ask, optionsOf } from '../questions';
 import { excerpt, forEachWithProgress, joinLines, skip, type FilePass } from '../reading';
 import type { FileText } from '../text';
 import { companionReader } from './companions';
-import { minutesOf, momentAt, momentOf, occurrenceKey, startsOf, type Calendar, type EventTime } from './events';
+import {
+  minutesOf,
+  momentAt,
+  momentOf,
+  occurrenceKey,
+  startsOf,
+  type Calendar,
+  type EventTime,
+} from './events';
 import { withoutMarkup } from './markup';
 import { fullEffort } from './repeats';
 import { isReplaced, replacedBy, seriesByUid, type SeriesChanges } from './series';

@@ -23,7 +23,10 @@ export interface Calendar {
   effort: Effort;
 }
 
-export const momentAt = (wall: WallTime, { zone, isAllDay }: Pick<EventTime, 'zone' | 'isAllDay'>): EventTime => ({
+export const momentAt = (
+  wall: WallTime,
+  { zone, isAllDay }: Pick<EventTime, 'zone' | 'isAllDay'>,
+): EventTime => ({
   wall,
   zone,
   isAllDay,
