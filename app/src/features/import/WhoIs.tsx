@@ -82,9 +82,8 @@ function WhoForm(props: Props): ReactNode {
 }
 
 export function WhoSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactNode {
-  const { name } = props.mention;
   return (
-    <Sheet title={t`Who is ${name}?`} tall onClose={onClose}>
+    <Sheet title={t`Who is this?`} tall onClose={onClose}>
       <WhoForm {...props} />
     </Sheet>
   );
