@@ -85,8 +85,10 @@ export function outcomeOf(model: Model, { depth, remembered, awaiting }: Launch,
       const match = depthOf(pin);
       const takesDecoy = decoyPin && (match < 0 || match === bottom);
       if (takesDecoy && depthOf(decoyPin) >= 0) return refusal(counted);
-      if (asksPassphrase(match))
-        return { ...done(counted), awaiting: { depth: match, decoyPin: takesDecoy ? decoyPin : '' } };
+      if (asksPassphrase(match)) {
+        const kept = decoyPin ? guessed(model) : model;
+        return { ...done(counted, kept), awaiting: { depth: match, decoyPin: takesDecoy ? decoyPin : '' } };
+      }
       const opens = match < 0 ? bottom + 1 : match;
       const pins = [...(match < 0 ? [pin] : []), ...(takesDecoy ? [decoyPin] : [])];
       return { ...done(counted, opened(added(counted, pins), opens)), opens };

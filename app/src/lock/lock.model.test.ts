@@ -140,9 +140,6 @@ async function openEach(checker: RuleChecker) {
       : { kind: 'unlock', pin };
     await checker.play(request);
     if (passphrase) {
-      // First run counts even a right PIN, which may start a wait. The owner keeps the screen awake through it.
-      while (checker.model.waitSec > 0)
-        await checker.pass(Math.min(checker.model.waitSec, 299)).then(checker.use);
       await checker.play({ kind: 'givePassphrase', passphrase });
       reached.add(`givePassphrase at ${checker.depth()}`);
     }

@@ -66,7 +66,11 @@ export async function enterByFirstRun(
     return { depth: survivors, folder: slot.folder, key };
   }
   const survivor = await keyBehind(store, own.match);
-  if (!survivor) return { match: own.match, decoyKey: decoy?.pinKey };
+  if (!survivor) {
+    // A right PIN is taken back, as on the Lock screen, or its own wait would hold up the passphrase.
+    await store.save(decoyPin ? withGuess(before) : before);
+    return { match: own.match, decoyKey: decoy?.pinKey };
+  }
   await store.save(withOpened(await addJournals(parts, store, [], decoy?.pinKey), survivor.depth));
   return survivor;
 }
