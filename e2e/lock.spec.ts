@@ -3,7 +3,7 @@ import { PASSPHRASE, PIN } from '@test/support/defaults';
 import { activityRow, addActivity, radio } from './support/activities';
 import { expectAccessible } from './support/axe';
 import { leftInStorage, provePin, setVisibility, stayAway, tryPin } from './support/lock';
-import { button, field, setPin, unlock } from './support/steps';
+import { button, field, personRow, setPin, tab, unlock } from './support/steps';
 import { expect, test } from './support/test';
 
 const [DECOY, WRONG] = ['1357', '0000'];
@@ -127,7 +127,9 @@ test('while locked, no route, Back press or leftover shows the journal', async (
 
   await setPinAndDecoy(page);
   await addActivity(page, { people: ['Samira'] });
-  await activityRow(page, 'Samira').click();
+  await tab(page, 'People').click();
+  await personRow(page, 'Samira').click();
+  await activityRow(page).click();
   await expect(page).toHaveURL(/id=/);
   const id = new URL(page.url()).searchParams.get('id');
   await button(page, 'Edit').click();
@@ -143,8 +145,12 @@ test('while locked, no route, Back press or leftover shows the journal', async (
 
   await unlock(page, DECOY);
   await expect(emptyState(page)).toBeVisible();
-  await page.goForward();
-  await expect(emptyState(page)).toBeVisible();
+  // The entries on either side were made in the real journal.
+  for (const go of ['goBack', 'goForward', 'goBack', 'goBack'] as const) {
+    await page[go]();
+    await expect(page).toHaveURL(`${baseURL}/`);
+    await expect(emptyState(page)).toBeVisible();
+  }
 
   for (const path of ['/people', '/settings', '/no/such/page', `/entry/edit?id=${id}`, `/entry/${id}`]) {
     await page.goto(path);

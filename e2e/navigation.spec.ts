@@ -32,16 +32,17 @@ test("the browser's Back, Forward and reload", async ({ page }) => {
     await expect(activityRow(page, 'Sam')).toBeVisible();
   });
 
-  await test.step("after a reload, the browser's Back and Forward keep the journal open", async () => {
+  await test.step("after a reload, the browser's Back and Forward keep the journal open, and retrace nothing", async () => {
     await button(page, 'Settings').click();
     await button(page, 'Tags').click();
     await expect(page).toHaveURL(/tags$/);
     await page.reload();
     await unlock(page);
     await expect(heading(page, 'Activities')).toBeVisible();
-    await browserBack(page);
-    await expect(heading(page, 'Settings')).toBeVisible();
-    await page.evaluate(() => history.forward());
+    await page.goBack();
+    await expect(page).toHaveURL('/');
+    await expect(heading(page, 'Activities')).toBeVisible();
+    await page.goForward();
     await expect(heading(page, 'Activities')).toBeVisible();
   });
 
