@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
@@ -8,6 +8,13 @@ import { CatchingUp } from '@/toolkit/catchingUp';
 import { JournalContext } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
 import { ALL_LIVE } from '@/toolkit/queryKeys';
+
+// Reads that end together are drawn together. With a timer each, twenty photos would be twenty commits.
+const waiting: (() => void)[] = [];
+notifyManager.setScheduler((notify) => {
+  waiting.push(notify);
+  setTimeout(() => waiting.splice(0).forEach((each) => each()));
+});
 
 const newCache = (): QueryClient =>
   new QueryClient({

@@ -10,7 +10,8 @@ import type { Reader } from '@/journal/store/access';
 import { loadCovers } from '@/parts/person/usePhoto';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 
-const FIRST_PAGE = 32;
+// More than a list draws ahead, or it would ask for the next page at once.
+const FIRST_PAGE = 48;
 
 export interface Arrangement {
   order: PeopleOrder;

@@ -7,6 +7,7 @@ import type { Entry } from '@/journal/activities/read';
 import { useIsFollowing } from '@/toolkit/catchingUp';
 import type { ReadWith } from '@/toolkit/queryKeys';
 import { useJournal } from '@/toolkit/useJournal';
+import { loadCovers } from '../../person/usePhoto';
 import type { Pages } from './Listed';
 import { ALL, FIRST_RANGE, followRows, withinRange } from './readRange';
 import { liveKey } from '@/toolkit/queryKeys';
@@ -62,7 +63,10 @@ export function useLongList<Args extends unknown[], T extends ListOrder>(
     queryKey: [...key, range],
     async queryFn({ signal }): Promise<LongList<T>> {
       const outline = await currentOutline(signal);
-      const activities = await readActivitiesAt(journal, withinRange(outline.entries, range));
+      const entries = withinRange(outline.entries, range);
+      const activities = await readActivitiesAt(journal, entries);
+      const pictured = entries.flatMap(({ position }) => activities[position]?.people[0] ?? []);
+      if (range === FIRST_RANGE) await loadCovers(journal, cache, pictured);
       return { outline, activities };
     },
     select: asItIs,
