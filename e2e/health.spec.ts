@@ -118,7 +118,7 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
   });
 
   await test.step('everyone is reached with the owner’s message, and ticked', async () => {
-    await button(page, 'Who to tell').click();
+    await button(page, 'Who to tell 0 of 4 told').click();
     await expect(text(page, '0 of 4 told')).toBeVisible();
     await button(page, '6 months').click();
     await expect(partners(page)).toHaveText([/Ben/, /Ana/, /deleted/, /Max.*No phone or e-mail/s, /Nobody/]);
@@ -149,7 +149,7 @@ test('from a clinic visit and a positive result to everyone told', async ({ page
     await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).click();
     await expect(text(page, 'No tests yet')).toBeVisible();
     await button(page, 'Undo').click();
-    await button(page, 'Who to tell').click();
+    await button(page, 'Who to tell Everyone has been told').click();
     await expect(text(page, 'Everyone has been told')).toBeVisible();
     await expect(ticks(page)).toHaveCount(5);
   });

@@ -1,6 +1,7 @@
 import { includesSex } from './activity';
 import type { ActivityDraft, When } from './activityDraft';
-import type { Activity, Day, Kind } from './records';
+import { isBarrier } from './clinic/cover';
+import type { Activity, Day } from './records';
 import { dayOf, shiftDay, timeOf } from './time';
 
 // What one tap changes in an activity's draft.
@@ -37,9 +38,30 @@ export const ALONE: Changes = {
   deletedPeople: [],
 };
 
-/** Of some, latest first. An editor starts as a date, so only another kind is one that the owner chose. */
-export const toRepeat = (activities: Activity[], kind: Kind): Activity =>
-  activities.find((activity) => kind !== 'date' && activity.kind === kind) ?? activities[0]!;
+/** What "Again with" chooses from. Both are latest first. */
+export interface Repeatable {
+  /** The last of each kind. With none, it is not offered. */
+  latest: Activity[];
+  /** The last of each kind with each person lately. */
+  byPerson: Activity[];
+}
+
+/** With those who are chosen, if there is any such. An editor starts as a date, so only another kind is the owner's choice. */
+export function toRepeat(
+  { latest, byPerson }: Repeatable,
+  { kind, people }: Pick<ActivityDraft, 'kind' | 'people'>,
+): Activity {
+  const theirs = byPerson.filter((last) => last.people.some(({ id }) => people.some((one) => one.id === id)));
+  const activities = theirs.length > 0 ? theirs : latest;
+  return activities.find((activity) => kind !== 'date' && activity.kind === kind) ?? activities[0]!;
+}
+
+/** A barrier answers "Protection used" too, unless the owner has answered it. */
+export function withMethodToggled({ methods, protection }: ActivityDraft, method: string): Changes {
+  if (methods.includes(method)) return { methods: methods.filter((other) => other !== method) };
+  const answers = isBarrier(method) && protection !== 'no';
+  return { methods: [...methods, method], ...(answers && { protection: 'yes' }) };
+}
 
 /** What "Again with" fills in beside the people. Tags, notes and methods were about that one time. */
 export function repeatedOf(

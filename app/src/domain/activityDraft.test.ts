@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { lossesInWords } from '@/wording/editors';
 import { checkInAfter, firstLineOf } from './activity';
-import { againLike, ALONE, lastNight, movedTo } from './activityChanges';
+import { againLike, ALONE, lastNight, movedTo, withMethodToggled } from './activityChanges';
 import { ACTIVITY_DRAFT, blankDraft, checkActivityDraft, draftOf, entryOf } from './activityDraft';
 import { lossesFromSaving } from './activityLosses';
 import { restoreDraft } from './draft';
@@ -167,6 +167,14 @@ test('"Again with" keeps who was chosen and a place that was typed, and brings n
   const changes = againLike(last, fresh({ people: [ana], place: 'Hotel' }));
   expect(changes.people).toEqual([ana, SAM]);
   expect(changes).not.toHaveProperty('place');
+});
+
+test('a condom answers "Protection used", but overrules no No, and the pill answers nothing', () => {
+  const toggled = (method, changes) => withMethodToggled(fresh(changes), method);
+  expect(toggled('condom', { protection: 'unknown' })).toEqual({ methods: ['condom'], protection: 'yes' });
+  expect(toggled('condom', { protection: 'no' })).toEqual({ methods: ['condom'] });
+  expect(toggled('condom', { methods: ['condom', 'pill'] })).toEqual({ methods: ['pill'] });
+  expect(toggled('pill', { protection: 'unknown' })).toEqual({ methods: ['pill'] });
 });
 
 describe('a stored draft', () => {

@@ -14,12 +14,21 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** Quieter text after the label. */
   detail?: string;
+  /** Puts the detail under the label, for one as long as a sentence. */
+  stacked?: boolean;
   icon?: IconShape;
   /** Before the label, such as a photo. A tick takes its place while the chip is `pressed`. A new element redraws the chip. */
   leading?: ReactNode;
 }
 
-const DrawnChip = memo(function DrawnChip({ label, detail, icon, leading, ...rest }: ChipProps): ReactNode {
+const DrawnChip = memo(function DrawnChip({
+  label,
+  detail,
+  stacked,
+  icon,
+  leading,
+  ...rest
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const { pressed } = rest;
   const ink = pressed ? 'onAccent' : 'text';
@@ -44,7 +53,10 @@ const DrawnChip = memo(function DrawnChip({ label, detail, icon, leading, ...res
           {detail ? (
             <>
               {label}
-              <Text variant="caption" color={pressed ? ink : 'muted'}>{`  ${detail}`}</Text>
+              <Text
+                variant="caption"
+                color={pressed ? ink : 'muted'}
+              >{`${stacked ? '\n' : '  '}${detail}`}</Text>
             </>
           ) : (
             label

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import Circle from 'lucide-react-native/icons/circle';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -42,7 +43,8 @@ export function InfectionsField({
           <Chip
             key={infection}
             label={infectionName(infection)}
-            icon={Plus}
+            // Not a plus, which before “HIV” reads as a result.
+            icon={Circle}
             pressed={chosen.includes(infection)}
             onPress={() => toggle(infection)}
           />

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactNode } from 'react';
 import { isPositive } from '@/domain/clinic/tests';
@@ -12,12 +11,15 @@ import { useFirstFew } from '@/ui/useFirstFew';
 import { routes } from '@/toolkit/routes';
 import { describeResults } from '@/wording/health';
 import { NextTest } from './NextTest';
+import { WhoToTellRow } from './tell/WhoToTellRow';
 
 const AT_FIRST = 2;
 
 export function TestHistory({ tests }: { tests: Test[] }): ReactNode {
   const [shown, more] = useFirstFew(tests, AT_FIRST);
   const [latest] = tests;
+  // A retest soon after does not mean that everyone has been told.
+  const lastPositive = tests.find(isPositive);
   const title = t({ message: 'Tests', context: 'medical' });
   if (!latest) {
     return (
@@ -41,15 +43,7 @@ export function TestHistory({ tests }: { tests: Test[] }): ReactNode {
             detail={describeResults(test)}
             onPress={() => router.navigate(routes.test(test.id))}
           />,
-          test === latest && isPositive(test) && (
-            <Row
-              key="tell"
-              icon={Send}
-              color="accent"
-              title={t`Who to tell`}
-              onPress={() => router.navigate(routes.whoToTell(test.id))}
-            />
-          ),
+          test === lastPositive && <WhoToTellRow key={`tell ${test.id}`} testId={test.id} />,
         ])}
         {more}
       </Group>

@@ -37,7 +37,7 @@ test('a message and a reminder give no result away, and a lock during a call los
   await waitFor(() => expect(calendarApp().forms).toMatchObject([{ title: 'Appointment' }]));
   expect(JSON.stringify(calendarApp().forms)).toMatch(/2027-05-1[78]/);
 
-  await press('Who to tell');
+  await press(/^Who to tell/);
   await screen.findByText('0 of 1 told');
   await press('6 months');
   await press('E-mail');
@@ -49,7 +49,10 @@ test('a message and a reminder give no result away, and a lock during a call los
   await stayAway(600);
   await unlock();
   await openHealth();
-  await press('Who to tell');
+  await press('Add test');
+  await press('Save');
+  await screen.findByText('No results recorded');
+  await press(/1 of 2 told/);
   await press(/^Told: Someone else/, 'checkbox');
   expect(await screen.findByText('Everyone has been told')).toBeOnTheScreen();
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);

@@ -1,4 +1,5 @@
 import { addActivity, emptyJournal, NOW } from '@test/support/journal';
+import { toRepeat } from '@/domain/activityChanges';
 import { BLANK_CONTACT } from '@/domain/records';
 import { mergePeople } from '@test/support/contacts';
 import { deleteContact, saveContact } from '../contacts/write';
@@ -39,9 +40,26 @@ test('"Again with" has the last of each kind, looks past a solo entry, and is no
   const sex = await addActivity(journal, { day: '2026-11-10', kind: 'sex' });
   await addActivity(journal, { day: '2026-11-09', kind: 'sex' });
   await addActivity(journal, { day: '2026-11-11', people: [], solo: true });
-  expect((await readSuggestions(journal, NOW)).repeatable).toMatchObject([{ id: sex }, { id }]);
+  expect((await readSuggestions(journal, NOW)).repeatable.latest).toMatchObject([{ id: sex }, { id }]);
   await addActivity(journal, { day: '2026-11-12', rating: { overall: 2, seeAgain: 'no' } });
-  expect((await readSuggestions(journal, NOW)).repeatable).toEqual([]);
+  expect((await readSuggestions(journal, NOW)).repeatable).toEqual({ latest: [], byPerson: [] });
+});
+
+test('"Again with" follows the person who is chosen, and then the type', async () => {
+  const journal = await emptyJournal();
+  const sexWithAna = await addActivity(journal, { day: '2026-11-01', kind: 'sex', people: ['Ana'] });
+  const withAna = await addActivity(journal, { day: '2026-11-02', people: ['Ana'] });
+  await addActivity(journal, { day: '2026-11-03', people: ['Ben'], rating: { overall: 1, seeAgain: 'no' } });
+  await addActivity(journal, { day: '2026-11-04', kind: 'sex' });
+  const last = await addActivity(journal, { day: '2026-11-05' });
+  const { repeatable } = await readSuggestions(journal, NOW);
+  const offered = (kind, ...ids) => toRepeat(repeatable, { kind, people: ids.map((id) => ({ id })) }).id;
+  expect([offered('date'), offered('date', 'ana'), offered('sex', 'ana'), offered('date', 'ben')]).toEqual([
+    last,
+    withAna,
+    sexWithAna,
+    last,
+  ]);
 });
 
 test('how people were met is offered with the commonest answer first', async () => {

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Sql } from 'sql-template-tag';
+import type { Repeatable } from '@/domain/activityChanges';
 import type { Identified } from '@/domain/people';
 import type { Activity, Contact, Person, Tag } from '@/domain/records';
 import { fold, nameKey } from '@/domain/text';
@@ -19,8 +20,8 @@ export interface Suggestions {
   tags: Tag[];
   /** Of how the latest contacts were met, the commonest first. */
   howMet: string[];
-  /** The last of each kind that happened with a contact, latest first, unless the owner has ended it or said no. */
-  repeatable: Activity[];
+  /** Of what happened with a contact, unless the owner has ended it or said no. */
+  repeatable: Repeatable;
 }
 
 const LATEST = sql`latest as (select id, localStart, place from activities order by localStart desc limit 100)`;
@@ -35,6 +36,8 @@ const choicesOf = async (reader: Reader, query: Sql): Promise<PersonChoice[]> =>
 
 const NEW_CONTACT_MS = 14 * 24 * 60 * 60 * 1000;
 const MOST_MATCHES = 8;
+// Three kinds with each of four people.
+const MOST_BY_PERSON = 12;
 
 /** Those last seen, after any who were just added and are yet to be met. */
 const recentPeople = (reader: Reader, now: number): Promise<PersonChoice[]> =>
@@ -51,36 +54,47 @@ const recentPeople = (reader: Reader, now: number): Promise<PersonChoice[]> =>
      limit 6`,
   );
 
-function listRepeatable(reader: Reader, now: number): Promise<Activity[]> {
+async function readRepeatable(reader: Reader, now: number): Promise<Repeatable> {
   const lastOfEachKind = sql`(with ${LATEST} select id from
     (select a.id, max(a.localStart || printf('%12d', a.rowid)) from latest cross join activities a on a.id = latest.id
      where ${happenedBy(now)} and exists (select 1 from activityPeople where activityId = a.id) group by a.kind))`;
+  const lastWithEach = sql`(with ${LATEST} select id from
+    (select a.id, max(a.localStart || printf('%12d', a.rowid)) at
+     from latest cross join activities a on a.id = latest.id cross join activityPeople p on p.activityId = a.id
+     where ${happenedBy(now)} group by p.contactId, a.kind order by at desc limit ${MOST_BY_PERSON}))`;
   const stillOn = sql`not exists (select 1 from activityPeople p cross join contacts c on c.id = p.contactId
     left join contactSums s on s.contactId = c.id
     where p.activityId = a.id and (c.status = 'ended' or s.lastAnswer = 'no'))`;
-  return selectActivities(reader, [sql`a.id in ${lastOfEachKind}`, stillOn], 'desc');
+  const select = (ids: Sql): Promise<Activity[]> =>
+    selectActivities(reader, [sql`a.id in ${ids}`, stillOn], 'desc');
+  const [latest, byPerson] = await Promise.all([select(lastOfEachKind), select(lastWithEach)]);
+  return { latest, byPerson };
+}
+
+async function readUsedWords(reader: Reader): Promise<Pick<Suggestions, 'places' | 'howMet'>> {
+  const rows = await reader.query<{ word: string; isPlace: number }>(
+    sql`with ${LATEST},
+       places as (select place word, max(localStart) at from latest where place <> '' group by place),
+       answers as (select howMet word, count(*) uses, max(rowid) at
+                   from (select rowid, howMet from contacts order by rowid desc limit 100)
+                   where howMet <> '' group by howMet order by uses desc, at desc limit 6)
+     select word, 1 isPlace, 0 uses, at from places
+     union all select word, 0, uses, at from answers
+     order by uses desc, at desc`,
+  );
+  const words = (isPlace: number): string[] =>
+    rows.filter((row) => row.isPlace === isPlace).map(({ word }) => word);
+  return { places: words(1), howMet: words(0) };
 }
 
 export async function readSuggestions(reader: Reader, now: number): Promise<Suggestions> {
-  const [people, places, tags, answers, repeatable] = await Promise.all([
+  const [people, words, tags, repeatable] = await Promise.all([
     recentPeople(reader, now),
-    reader.query<{ place: string }>(
-      sql`with ${LATEST} select place from latest where place <> '' group by place order by max(localStart) desc`,
-    ),
+    readUsedWords(reader),
     listTags(reader),
-    reader.query<{ howMet: string }>(
-      sql`select howMet from (select rowid, howMet from contacts order by rowid desc limit 100)
-       where howMet <> '' group by howMet order by count(*) desc, max(rowid) desc limit 6`,
-    ),
-    listRepeatable(reader, now),
+    readRepeatable(reader, now),
   ]);
-  return {
-    people,
-    places: places.map(({ place }) => place),
-    tags,
-    howMet: answers.map(({ howMet }) => howMet),
-    repeatable,
-  };
+  return { people, ...words, tags, repeatable };
 }
 
 export const listTags = (reader: Reader): Promise<Tag[]> =>

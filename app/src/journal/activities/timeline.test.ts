@@ -72,7 +72,7 @@ test('a cancelled activity is listed, and counts nowhere', async () => {
   expect(await everyPage(journal)).toHaveLength(1);
   expect(await readMonth(journal, '2026-11', {}, NOW)).toEqual({});
   expect(await countAwaitingRating(journal, NOW)).toBe(0);
-  expect((await readSuggestions(journal, NOW)).repeatable).toEqual([]);
+  expect((await readSuggestions(journal, NOW)).repeatable.latest).toEqual([]);
 });
 
 test('a month has the birthdays of those born by then, and not ended', async () => {
@@ -101,7 +101,7 @@ test('the editor is offered recent people, places and tags, and nobody who is en
     people: [{ name: 'Ben' }, { name: 'Ana' }],
     places: ['Park', 'Bell'],
     tags: [{ name: 'walk' }, { name: 'gig' }],
-    repeatable: [],
+    repeatable: { latest: [] },
   });
 });
 

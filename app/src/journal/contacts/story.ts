@@ -20,20 +20,25 @@ export const MOST_RATINGS = 120;
 /** All of a profile that stands above its timeline. */
 export interface Overview extends Profile {
   flags: Note[];
+  /** The day of the first activity that happened. */
+  firstSeen: Day | null;
   /** Oldest first. One more than `MOST_RATINGS` tells that there are more. */
   ratings: DatedRating[];
 }
 
 export async function readOverview(reader: Reader, contactId: string, now: number): Promise<Overview | null> {
-  const [profile, flags, ratings] = await Promise.all([
+  const [profile, flags, ratings, [first]] = await Promise.all([
     findProfile(reader, contactId, now),
     listFlags(reader, contactId),
     reader.query<DatedRating>(
       sql`select a.day, r.overall from ${sourceOf({ contactId })} cross join ratings r on r.activityId = a.id
         where ${happenedBy(now)} order by a.localStart desc, a.rowid desc limit ${MOST_RATINGS + 1}`,
     ),
+    reader.query<{ day: Day }>(
+      sql`select a.day from ${sourceOf({ contactId })} where ${happenedBy(now)} order by a.localStart limit 1`,
+    ),
   ]);
-  return profile && { ...profile, flags, ratings: ratings.reverse() };
+  return profile && { ...profile, flags, firstSeen: first?.day ?? null, ratings: ratings.reverse() };
 }
 
 export interface StoryEntry extends Entry {

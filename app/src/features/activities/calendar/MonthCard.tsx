@@ -84,7 +84,7 @@ export const MonthCard = memo(function MonthCard({ month, days, chosen, onMove }
           ))}
         </Box>
         {weeks.map((week, row) => (
-          <Box key={row} style={styles.week}>
+          <Box key={row} style={[styles.week, styles.ruled]}>
             {week.map((day, column) =>
               monthOf(day) === month ? (
                 <DayCell
@@ -133,5 +133,7 @@ const useStyles = makeStyles((colors) => ({
   shrink: { flexShrink: 1 },
   turns: { flexDirection: 'row', marginLeft: 'auto' },
   week: { flexDirection: 'row' },
+  // Without it, a name lies as near to the day below as to its own.
+  ruled: { borderTopWidth: 1, borderColor: colors.line, paddingTop: 2 },
   cell: { flex: 1 },
 }));

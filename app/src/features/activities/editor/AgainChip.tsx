@@ -2,13 +2,17 @@ import { t } from '@lingui/core/macro';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { againLike, repeatedOf, toRepeat } from '@/domain/activityChanges';
+import type { Repeatable } from '@/domain/activityChanges';
 import type { ActivityDraft } from '@/domain/activityDraft';
-import type { Activity } from '@/domain/records';
 import { joined } from '@/parts/activity/wording';
 import { useDraft } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { Chip } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
 import { kindName, whoOf } from '@/wording/activities';
+
+// Its words follow the draft, and nothing below it may move under a thumb when they do.
+const OWN_LINE = { width: '100%', flexDirection: 'row' } as const;
 
 function inWords({ kind, place, protection }: ReturnType<typeof repeatedOf>): string {
   return joined(
@@ -18,23 +22,26 @@ function inWords({ kind, place, protection }: ReturnType<typeof repeatedOf>): st
   );
 }
 
-/** Repeats the last activity, or the last of the type that the owner chose, and says first what it will fill in. */
+/** Repeats the last activity, or the last of the type and person that the owner chose, and says first what it will fill in. */
 export function AgainChip({
   editor,
   repeatable,
 }: {
   editor: Editor<ActivityDraft>;
-  repeatable: Activity[];
+  repeatable: Repeatable;
 }): ReactNode {
-  const last = useDraft(editor, ({ kind }) => toRepeat(repeatable, kind));
+  const last = useDraft(editor, (draft) => toRepeat(repeatable, draft));
   const detail = useDraft(editor, (draft) => inWords(repeatedOf(last, draft.place)));
   const names = whoOf({ people: last.people });
   return (
-    <Chip
-      label={t`Again with ${names}`}
-      detail={detail}
-      icon={Repeat}
-      onPress={() => editor.change(againLike(last, editor.draft()))}
-    />
+    <Box style={OWN_LINE}>
+      <Chip
+        stacked
+        label={t`Again with ${names}`}
+        detail={detail}
+        icon={Repeat}
+        onPress={() => editor.change(againLike(last, editor.draft()))}
+      />
+    </Box>
   );
 }

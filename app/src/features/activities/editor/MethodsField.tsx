@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { withMethodToggled } from '@/domain/activityChanges';
 import type { ActivityDraft } from '@/domain/activityDraft';
 import { checkTypedName } from '@/domain/checks';
 import { METHODS } from '@/domain/health';
@@ -47,7 +48,7 @@ function OwnMethod({ editor, offered }: { editor: Editor<ActivityDraft>; offered
 
 /** Offers first what was last used with the chosen people. Nothing is chosen for the owner. */
 export function MethodsField({ editor }: { editor: Editor<ActivityDraft> }): ReactNode {
-  const { value: chosen, onChange } = useDraftField(editor, 'methods');
+  const chosen = useDraft(editor, (draft) => draft.methods);
   const ids = useDraft(editor, (draft) => draft.people).map(({ id }) => id);
   const { withThem = [], lately = [] } = useJournalLookup(readUsedMethods, [ids]).data ?? {};
   const [unfolded, setUnfolded] = useState(editor.draft().typedMethod !== '');
@@ -62,11 +63,7 @@ export function MethodsField({ editor }: { editor: Editor<ActivityDraft> }): Rea
             key={method}
             label={methodName(method)}
             pressed={chosen.includes(method)}
-            onPress={() =>
-              onChange(
-                chosen.includes(method) ? chosen.filter((other) => other !== method) : [...chosen, method],
-              )
-            }
+            onPress={() => editor.change(withMethodToggled(editor.draft(), method))}
           />
         ))}
         {!unfolded && (

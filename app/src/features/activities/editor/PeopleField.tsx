@@ -105,7 +105,7 @@ export function PeopleField({
     () => (
       <>
         <UnnamedChips editor={editor} deletedPeople={stored?.deletedPeople ?? []} />
-        {!stored && repeatable.length > 0 && <AgainChip editor={editor} repeatable={repeatable} />}
+        {!stored && repeatable.latest.length > 0 && <AgainChip editor={editor} repeatable={repeatable} />}
       </>
     ),
     [editor, repeatable, stored],

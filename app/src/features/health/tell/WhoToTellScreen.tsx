@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -21,10 +21,10 @@ import { ListGroup } from '../ListGroup';
 import { LookBackPicker } from '../LookBackPicker';
 import { describeTimes, partnerName, unnamedName } from '../PartnerRow';
 import { useMessage } from './message';
+import { progressOf } from './progress';
 import { ToTellRow } from './ToTellRow';
 import type { ToTell } from './ToTellRow';
 
-/** Each partner, and each entry with no name, since any of those may be someone different. */
 const everyoneIn = ({ partners, unnamed }: WhoToTell['history']): ToTell[] => [
   ...partners.map(({ id, contact, times }) => ({
     id,
@@ -42,17 +42,12 @@ const everyoneIn = ({ partners, unnamed }: WhoToTell['history']): ToTell[] => [
   })),
 ];
 
-function progressLine(told: number, count: number): string {
-  if (count === 0) return t`No partners in this time`;
-  return told === count ? t`Everyone has been told` : plural(count, { other: `${told} of # told` });
-}
-
-function WhoToTellPage({ test, period, history }: WhoToTell): ReactNode {
+function WhoToTellPage(found: WhoToTell): ReactNode {
+  const { test, period, history } = found;
   const message = useMessage();
   const everyone = everyoneIn(history);
   const toldIds = new Set(test.told);
-  const told = everyone.filter(({ id }) => toldIds.has(id)).length;
-  const progress = progressLine(told, everyone.length);
+  const { line, share } = progressOf(found);
   const day = formatDay(test.day);
 
   return (
@@ -60,15 +55,20 @@ function WhoToTellPage({ test, period, history }: WhoToTell): ReactNode {
       <Group padded>
         <Box style={styles.progress}>
           <Text variant="title" role="status">
-            {progress}
+            {line}
           </Text>
-          {everyone.length > 0 && <Progress label={progress} share={told / everyone.length} />}
+          {everyone.length > 0 && <Progress label={line} share={share} />}
           <Text variant="detail" color="muted">
             {t`Your partners in the time before your test on ${day}, and since.`}
           </Text>
         </Box>
         <LookBackPicker period={period} preference="tellLookBack" />
       </Group>
+      <ListGroup title={t({ message: 'Partners', context: 'sexual partners' })} items={everyone}>
+        {(person) => (
+          <ToTellRow person={person} testId={test.id} isTold={toldIds.has(person.id)} message={message} />
+        )}
+      </ListGroup>
       {everyone.some(({ contact }) => contact) && (
         <Group
           title={t`Your message`}
@@ -86,11 +86,6 @@ function WhoToTellPage({ test, period, history }: WhoToTell): ReactNode {
           />
         </Group>
       )}
-      <ListGroup title={t({ message: 'Partners', context: 'sexual partners' })} items={everyone}>
-        {(person) => (
-          <ToTellRow person={person} testId={test.id} isTold={toldIds.has(person.id)} message={message} />
-        )}
-      </ListGroup>
     </Page>
   );
 }

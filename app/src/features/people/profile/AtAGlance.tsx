@@ -6,13 +6,14 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Day, SeeAgain } from '@/domain/records';
-import { dayOf } from '@/domain/time';
+import { dayOf, shiftMonths } from '@/domain/time';
 import type { Overview } from '@/journal/contacts/story';
 import { joined, whenOf } from '@/parts/activity/wording';
 import { Fact, Facts } from '@/parts/person/Fact';
 import { Flags } from '@/parts/person/flags';
 import { routes } from '@/toolkit/routes';
 import { useNow } from '@/toolkit/useNow';
+import { formatDay } from '@/ui/dates';
 import { Group } from '@/ui/Group';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -35,20 +36,31 @@ function Aside({ children }: { children: string }): ReactNode {
   );
 }
 
+// Over less than this, the timeline shows the beginning without much scrolling.
+const LONG_MONTHS = 3;
+
+function countSince(count: number, first: Day): string {
+  const month = formatDay(first, 'monthAndYear');
+  return plural(count, { one: `# activity since ${month}`, other: `# activities since ${month}` });
+}
+
 function SoFar({ profile, today }: { profile: Overview; today: Day }): ReactNode {
-  const { lastSeen, activityCount, averageRating, lastAnswer } = profile;
+  const { firstSeen, lastSeen, activityCount, averageRating, lastAnswer } = profile;
   if (!lastSeen) return <Text>{t`Not seen yet`}</Text>;
   const ago = daysAgo(lastSeen, today);
   const rating = averageRating && formatNumber(averageRating, 1);
+  const average = rating ? t`Average rating ${rating}` : null;
   return (
     <>
       <Text>{t`Last seen ${ago}`}</Text>
-      <Aside>
-        {joined(
-          plural(activityCount, { one: '# activity', other: '# activities' }),
-          rating ? t`Average rating ${rating}` : null,
-        )}
-      </Aside>
+      {firstSeen && firstSeen <= shiftMonths(lastSeen, -LONG_MONTHS) ? (
+        <>
+          <Aside>{countSince(activityCount, firstSeen)}</Aside>
+          {average && <Aside>{average}</Aside>}
+        </>
+      ) : (
+        <Aside>{joined(plural(activityCount, { one: '# activity', other: '# activities' }), average)}</Aside>
+      )}
       {lastAnswer && <Aside>{ANSWERS[lastAnswer]()}</Aside>}
     </>
   );

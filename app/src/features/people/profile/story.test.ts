@@ -49,6 +49,7 @@ test('reading further only adds to the end of a timeline', async () => {
 test('a profile has the next plan that stands, red flags first, and the ratings oldest first', async () => {
   expect(await readOverview(await lived(), 'sam', NOW)).toMatchObject({
     nextPlan: { day: '2026-11-21', place: 'Odeon' },
+    firstSeen: '2026-09-01',
     lastSeen: '2026-11-10',
     lastAnswer: 'yes',
     noteCount: 3,
