@@ -57,7 +57,7 @@ test('any journal comes back field for field, and a second restore adds nothing'
     { seed: 5, numRuns: 8 },
   ));
 
-test('the passphrase alone opens its tables, which hold nothing of drafts or the device', async () => {
+test('the passphrase alone opens the documented tables, which hold nothing of drafts or the device', async () => {
   const journal = await someJournal();
   await journal.write((writer) => writer.run([['create table summaries (total)', [[]]]]));
   await storeDraftPhotos(journal, [{ image: randomBytes(9), thumbnail: randomBytes(9) }], NOW);
@@ -76,6 +76,10 @@ test('the passphrase alone opens its tables, which hold nothing of drafts or the
   expect(await column('select name from preferences')).toEqual(['appearance']);
   expect(await column('select count(*) from photos')).toEqual([4]);
   await driver.close();
+
+  const manual = readFileSync('docs/files.md', 'utf8').split('\n');
+  for (const table of BACKUP_TABLES)
+    expect(manual).toContain(`- \`${table}\`: ${columnNamesOf(table).join(', ')}`);
 
   const root = scratchFolder();
   expect(await refusalOf(bytes, { passphrase: `${passphrase}!`, stretched: true, root })).toMatch(
