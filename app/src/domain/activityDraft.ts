@@ -76,6 +76,7 @@ export const ACTIVITY_DRAFT: DraftSchema<ActivityDraft> = {
 export const draftOf = (activity: Activity): ActivityDraft => ({
   ...pickFields(HELD, activity),
   ...forNumbers((name) => String(activity[name] ?? '')),
+  cost: activity.cost?.toFixed(Number.isInteger(activity.cost) ? 0 : 2) ?? '',
   id: activity.id,
   time: activity.time ?? '',
   people: activity.people,

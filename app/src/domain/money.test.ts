@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { draftOf } from './activityDraft';
 import { amountIn, checkAmount } from './money';
+import { BLANK_ACTIVITY } from './records';
 
 test.each([
   ['12,50', 12.5],
@@ -48,3 +50,12 @@ test('an amount reads back from the way that any region writes it', () => {
     { seed: 2026, numRuns: 500 },
   );
 });
+
+test.each([
+  [12.5, '12.50'],
+  [1250, '1250'],
+  [0, '0'],
+  [null, ''],
+])('an editor shows a cost of %p as %p', (cost, typed) =>
+  expect(draftOf({ ...BLANK_ACTIVITY, cost, people: [], tags: [] }).cost).toBe(typed),
+);

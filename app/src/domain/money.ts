@@ -9,6 +9,8 @@ declare module './failure' {
   interface ProblemValues extends MoneyProblems {}
 }
 
+export const CURRENCY_CODE = /^[A-Z]{3}$/;
+
 // A dinner can cost millions of rupiah or dong.
 const MOST = 1e11;
 

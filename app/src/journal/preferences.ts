@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { LANGUAGES } from '@/domain/languages';
 import { LOOK_BACK, USUAL_LOOK_BACK } from '@/domain/clinic/lookBack';
 import { TEST_INTERVALS } from '@/domain/clinic/tests';
+import { CURRENCY_CODE } from '@/domain/money';
 import { PEOPLE_ORDERS } from '@/domain/people';
 import { CHARTS } from '@/domain/trends/totals';
 import type { Journal } from './journal';
@@ -29,7 +30,7 @@ const PREFERENCES = {
   /** Null follows the device's region. */
   weekStartsOn: travelling(v.nullable(v.picklist([0, 1, 2, 3, 4, 5, 6])), null),
   /** Of every amount. Null follows the device's region, until the first is entered. */
-  currency: travelling(v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))), null),
+  currency: travelling(v.nullable(v.pipe(v.string(), v.regex(CURRENCY_CODE))), null),
   /** Null follows the device. */
   language: travelling(v.nullable(v.picklist(LANGUAGES)), null),
   appearance: travelling(v.picklist(['system', 'light', 'dark']), 'system'),
@@ -91,6 +92,14 @@ export function writePreference<Name extends keyof Preferences>(
   return writer.run([
     ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
   ]);
+}
+
+/**
+ * From the first amount on, a move to another region must not rename the currency. Nobody chose this one, so it is dated
+ * before any choice, and gives way to one in a backup.
+ */
+export async function settleCurrency(writer: Writer, code: string): Promise<void> {
+  if ((await readPreferences(writer)).currency === null) await writePreference(writer, 'currency', code, 0);
 }
 
 export function setPreference<Name extends keyof Preferences>(

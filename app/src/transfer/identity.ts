@@ -8,7 +8,12 @@ import { decodeId, encodeId } from './csvCells';
 // How an export says which record each row or card is, so that an import and a backup bring the same one.
 
 /** The last columns of a spreadsheet that Export writes. */
-export const IDENTITY_HEADINGS = { id: 'Diary ID', changed: 'Diary changed', people: 'Diary people' };
+export const IDENTITY_HEADINGS = {
+  id: 'Diary ID',
+  changed: 'Diary changed',
+  people: 'Diary people',
+  currency: 'Diary currency',
+};
 
 export const CARD_UID_PREFIX = 'diary-';
 

@@ -24,7 +24,7 @@ export function BackUpScreen(): ReactNode {
   const { unconfirmed } = draft;
 
   async function count(madeAt: number): Promise<void> {
-    await setPreference(journal, 'lastBackupAt', madeAt, Date.now());
+    await setPreference(journal.savingDraft(routes.data('backup')), 'lastBackupAt', madeAt, Date.now());
     change({ unconfirmed: null });
     setIsKept(true);
   }

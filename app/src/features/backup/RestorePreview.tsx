@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { problemOf, Refusal } from '@/domain/failure';
 import { dayOf } from '@/domain/time';
-import type { Report } from '@/journal/merge/contents';
+import type { PreferenceRow, Report } from '@/journal/merge/contents';
 import { changesNothing } from '@/journal/merge/summary';
 import type { Backup } from '@/transfer/backup/read';
 import { restore } from '@/transfer/backup/restore';
@@ -18,6 +18,7 @@ import { Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
 import { useJob } from '@/toolkit/useJob';
 import { useJournal } from '@/toolkit/useJournal';
+import { OtherCurrency } from '@/parts/money/OtherCurrency';
 import { mergedLine } from '@/parts/person/mergedLine';
 import { holdingsOf } from './counts';
 import { Differences } from './Differences';
@@ -28,6 +29,9 @@ export interface OpenedBackup {
   preview: Preview;
   backup: Backup;
 }
+
+const currencyAmong = (preferences: PreferenceRow[]): string | undefined =>
+  JSON.parse(preferences.find(({ name }) => name === 'currency')?.value ?? 'null') ?? undefined;
 
 export function RestorePreview({ backup, preview }: OpenedBackup): ReactNode {
   const { summary, differences } = preview;
@@ -63,6 +67,10 @@ export function RestorePreview({ backup, preview }: OpenedBackup): ReactNode {
       {changesNothing(summary) && differences.length === 0 && (
         <Notice>{t`There is nothing new in it for this journal.`}</Notice>
       )}
+      <OtherCurrency
+        theirs={currencyAmong(backup.contents.preferences)}
+        kept={currencyAmong(preview.plan.preferences)}
+      />
       <MergeCounts summary={summary} />
       <Differences
         differences={differences}

@@ -15,6 +15,8 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Page } from '@/toolkit/Page';
 import { useCurrency } from '@/toolkit/useCurrency';
+import { usePreferences } from '@/toolkit/useJournal';
+import { OtherCurrency } from '@/parts/money/OtherCurrency';
 import { AddFooter } from './AddFooter';
 import { ItemRow } from './ItemRow';
 import { isActivity, itemsMatching, itemsOf } from './items';
@@ -41,7 +43,10 @@ const NAMES_AT_ONCE = 3;
 
 export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Props): ReactNode {
   const { decisions, tick, edit, setWho } = useDecisions(preview);
-  const settled = { preview, decisions, currency: useCurrency() };
+  const { costsIn } = preview;
+  const usual = useCurrency();
+  const currency = usePreferences().currency ?? costsIn ?? usual;
+  const settled = { preview, decisions, currency };
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Item | 'names'>();
   const [asked, setAsked] = useState<Mention>();
@@ -49,7 +54,10 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
   const items = useMemo(() => itemsOf(preview), [preview]);
   const typed = useDeferredValue(query);
   const shown = useMemo(() => itemsMatching(items, typed), [items, typed]);
-  const chosen = useMemo(() => chosenFrom(preview, decisions), [preview, decisions]);
+  const chosen = useMemo(
+    () => ({ ...chosenFrom(preview, decisions), currency }),
+    [preview, decisions, currency],
+  );
   const tally = tallyInWords(chosen.tally);
   const unsettled = chosen.people.filter(({ who }) => !who);
   const names = chosen.people.filter(({ count, card }) => count > 0 && !card);
@@ -59,6 +67,7 @@ export function PreviewPage({ name, preview, rereading, onAnswer, onAdded }: Pro
   const header = (
     <Box style={styles.sections}>
       <Summary name={name} preview={preview} tally={tally} hasItems={items.length > 0} />
+      {items.length > 0 && <OtherCurrency theirs={costsIn} />}
       {!isCalendar &&
         unsettled
           .slice(0, NAMES_AT_ONCE)

@@ -51,3 +51,18 @@ test('a name that two contacts share is asked about before anything can be added
   await press('Add to journal');
   expect(await screen.findByText('Added 1 activity.')).toBeOnTheScreen();
 });
+
+test('a journal with no currency takes that of an export, and one with another says so first', async () => {
+  const exported = (day: number, code: string) =>
+    `Date,Type,People,Cost,Diary ID,Diary currency\n2026-10-${day},date,Sam,1250,#a${day},${code}`;
+  await choose('first.csv', exported(10, 'JPY'));
+  await screen.findByRole('button', { name: 'Add to journal' });
+  expect(screen.queryByText(/Nothing is converted/)).toBeNull();
+  await press('Add to journal');
+  await screen.findByText('Added 1 activity and 1 person.');
+
+  await choose('second.csv', exported(11, 'EUR'));
+  expect(
+    await screen.findByText(/in EUR in this file, and in JPY in your journal.*show as JPY/),
+  ).toBeOnTheScreen();
+});

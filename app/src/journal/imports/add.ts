@@ -2,6 +2,7 @@ import type { Identity, OnProgress } from '@/domain/imported';
 import type { Photo } from '@/domain/photos';
 import { relinkDeletedPeople } from '../contacts/deletedPeople';
 import type { Journal } from '../journal';
+import { settleCurrency } from '../preferences';
 import { noteColumns, testColumns } from '../rows';
 import { inBulk } from '../summaries/triggers';
 import type { Rows } from '../tables';
@@ -17,6 +18,8 @@ export interface Additions<Picture = Photo> extends Pick<Matches, 'activities' |
   /** Chosen with the preview, so that adding it twice adds it once. */
   importId: string;
   people: PersonToAdd<Picture>[];
+  /** What the costs are in, for a journal that has no currency yet. */
+  currency?: string;
 }
 
 type ExportedTable = 'notes' | 'tests';
@@ -54,7 +57,7 @@ async function addExported<T extends ExportedTable>(
 /** Adds everything or nothing. */
 export function addImport(
   journal: Journal,
-  { importId, people, activities, notes, tests }: Additions,
+  { importId, people, activities, notes, tests, currency }: Additions,
   now: number,
   onProgress: OnProgress = () => undefined,
 ): Promise<void> {
@@ -79,6 +82,7 @@ export function addImport(
       'tests',
       tests.map((test) => ({ identity: test.identity, columns: testColumns(test, now) })),
     );
+    if (currency && activities.some(({ cost }) => cost !== null)) await settleCurrency(writer, currency);
     await relinkDeletedPeople(writer);
     await writer.create('imports', [{ id: importId, createdAt: now, filled: '[]' }]);
   });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 import { amountIn, checkAmount } from '@/domain/money';
-import { setPreference } from '@/journal/preferences';
+import { settleCurrency } from '@/journal/preferences';
 import { useCurrency } from '@/toolkit/useCurrency';
 import { useJournal } from '@/toolkit/useJournal';
 import type { Bound } from '@/toolkit/editor/binding';
@@ -21,10 +21,10 @@ export function AmountField({
   const hint = checkAmount(amount) ? undefined : formatMoney(amount, currency);
   const isShown = hint !== undefined;
 
-  // From the first amount on, a move to another region must not rename the currency. If this fails, the next one tries.
+  // If this fails, the next amount tries.
   useEffect(() => {
     if (isShown && journal.preferences().currency === null)
-      void setPreference(journal, 'currency', currency, Date.now()).catch(() => undefined);
+      void journal.write((writer) => settleCurrency(writer, currency)).catch(() => undefined);
   }, [journal, currency, isShown]);
 
   return (

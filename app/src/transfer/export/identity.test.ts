@@ -6,6 +6,7 @@ import { saveContact } from '@/journal/contacts/write';
 import { saveTest, setTold } from '@/journal/health/write';
 import { undoImport } from '@/journal/imports/undo';
 import { saveNote } from '@/journal/notes/write';
+import { setPreference, settleCurrency } from '@/journal/preferences';
 import { backupOf, restoreInto } from '@test/support/backups';
 import { mergePeople } from '@test/support/contacts';
 import { dumpOf } from '@test/support/dump';
@@ -179,3 +180,18 @@ test.each(['csv vcf', 'vcf csv'])(
     ]);
   },
 );
+
+test('an export names the currency of its costs, and a chosen one outlasts one that the region gave', async () => {
+  const journal = await original();
+  await setPreference(journal, 'currency', 'JPY', NOW);
+  const other = await emptyJournal();
+  const { csv } = await filesOf(journal);
+  expect((await previewImport(other, bytesAsFile('a.csv', csv), { now: NOW })).costsIn).toBe('JPY');
+
+  await other.write((writer) => settleCurrency(writer, 'GBP'));
+  await other.write((writer) => settleCurrency(writer, 'EUR'));
+  expect(other.preferences().currency).toBe('GBP');
+  await restoreInto(journal, await backupOf(other));
+  await restoreInto(other, await backupOf(journal));
+  expect([journal, other].map((each) => each.preferences().currency)).toEqual(['JPY', 'JPY']);
+});

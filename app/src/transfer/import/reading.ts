@@ -19,6 +19,8 @@ export interface Reading extends ImportedRecords {
   passedOver: number;
   questions: Question[];
   columns: Column[];
+  /** The code of the currency that an export says its costs are in. */
+  costsIn?: string;
 }
 
 export interface ReadingOptions {

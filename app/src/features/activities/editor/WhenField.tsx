@@ -22,7 +22,7 @@ export function WhenField({
   const time = useDraftField(editor, 'time');
   const move = (when: Partial<When>): void => editor.change(movedTo(when));
   return (
-    <Field label={t`When`} problem={day.problem ?? time.problem} inline>
+    <Field label={t`When`} problem={day.problem ?? time.problem} inline={shortcuts}>
       {shortcuts && (
         <Box style={styles.shortcuts}>
           <Chip label={t`Last night`} onPress={() => move(lastNight(Date.now()))} />

@@ -1,5 +1,6 @@
 import type { Identity, Named, NoteWords } from '@/domain/imported';
 import { FIELD_COLUMNS } from '@/transfer/csvColumns';
+import { CURRENCY_CODE } from '@/domain/money';
 import { IDENTITY_HEADINGS, identityReader } from '@/transfer/identity';
 import { keepInNotes } from '../admit';
 import type { Noted } from '../admit';
@@ -50,6 +51,11 @@ export function identitiesIn({ headings, isExport }: Table): Layout['identityIn'
   const [id, changed] = [headings.indexOf(IDENTITY_HEADINGS.id), headings.indexOf(IDENTITY_HEADINGS.changed)];
   const read = identityReader();
   return isExport && id >= 0 ? ({ cells }) => read(cells[id], cells[changed]) : () => undefined;
+}
+
+export function currencyIn({ headings, rows }: Table): string | undefined {
+  const at = headings.indexOf(IDENTITY_HEADINGS.currency);
+  return at < 0 ? undefined : rows.find(({ cells }) => CURRENCY_CODE.test(cells[at] ?? ''))?.cells[at];
 }
 
 export function layoutOf(pass: FilePass, table: Table, matched: Column[], rule: RowRule): Layout {

@@ -7,7 +7,7 @@ import { isSettled, oneOf } from '../questions';
 import { forEachWithProgress, skip, stepOf, type FilePass } from '../reading';
 import { findDates, matchColumns, settleTimeOrLength } from './columns';
 import type { Column } from './fields';
-import { layoutOf, type Cursor, type Layout } from './layout';
+import { currencyIn, layoutOf, type Cursor, type Layout } from './layout';
 import { readLaterDate, readRow } from './row';
 import { isNoActivity } from './rowKind';
 import { isOnlyAName } from './rowNames';
@@ -94,6 +94,7 @@ export async function readSpreadsheet(pass: FilePass, sheets: Sheet[]): Promise<
   await pass.onProgress(0.2);
   const layout = layoutOf(pass, table, columns, rule);
   if (!isSettled(reading)) return;
+  reading.costsIn = currencyIn(table);
 
   const dates = layout.columns.date?.[0]?.index ?? -1;
   for (const { line, cells } of table.above) {
