@@ -8,8 +8,16 @@ jest.mock('expo-router/_ctx', () => ({
   ctx: jest.requireActual('expo-router/testing-library').getMockContext('app/src/app'),
 }));
 
+/** The app loads these as the PIN is typed. Compiling them on a busy machine would use up the wait for the journal. */
+function loadScreens() {
+  jest.requireActual('@/root/behindLock');
+  const { ctx } = jest.requireMock('expo-router/_ctx');
+  for (const file of ctx.keys()) ctx(file);
+}
+
 /** Starts the real app on this test's device. The clock runs on from `now`, and Jest's timer calls move it. */
 export async function renderApp({ now = NOW as string | number } = {}) {
+  loadScreens();
   jest.useFakeTimers({ now: new Date(now) });
   const app = render(<Root />);
   await act(async () => undefined);
