@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     minHeight: 50,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.md,

@@ -50,11 +50,11 @@ export function Screen({
               variant={onBack ? 'headline' : 'display'}
               heading={title ? 1 : undefined}
               centered={Boolean(onBack)}
-              style={onBack ? styles.title : styles.largeTitle}
+              style={onBack && title ? styles.title : styles.largeTitle}
             >
               {title}
             </Text>
-            <View style={styles.actions}>{actions}</View>
+            <View style={[styles.actions, onBack && styles.atEnd]}>{actions}</View>
           </View>
         ) : null}
         {scroll ? (
@@ -104,11 +104,19 @@ function Scroller({ bottom, children }: { bottom: number; children: ReactNode })
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', maxWidth: COLUMN },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
-  largeHeader: { flexWrap: 'wrap', paddingLeft: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  title: { flex: 1 },
+  // A long word in large text sends the actions to a line of their own.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.xs,
+  },
+  largeHeader: { paddingLeft: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  title: { flexGrow: 1, flexBasis: 2 * TARGET, maxWidth: '100%' },
   largeTitle: { flexGrow: 1, maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: TARGET, justifyContent: 'flex-end' },
+  atEnd: { marginLeft: 'auto', flexWrap: 'wrap', maxWidth: '100%' },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.xl - space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },

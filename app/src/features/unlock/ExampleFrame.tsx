@@ -42,10 +42,12 @@ const useStyles = makeStyles((colors) => ({
   bar: { alignItems: 'center', backgroundColor: colors.accentTint },
   column: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: COLUMN,
     paddingRight: space.xs,
   },
-  message: { flex: 1, paddingLeft: space.lg, paddingVertical: space.xs },
+  message: { flexGrow: 1, flexBasis: '55%', paddingLeft: space.lg, paddingVertical: space.xs },
 }));

@@ -31,10 +31,12 @@ function MonthGrid({
 }): ReactNode {
   const colors = useColors();
   const showEntries = useShowEntries();
+  // German shortens a month otherwise beside a year, and a name must hold the word that is shown.
+  const name = formatDay(from, 'month');
   return (
     <Touchable
       aria-label={joined(
-        formatDay(from, 'shortMonthAndYear'),
+        `${name} ${from.slice(0, 4)}`,
         plural(dates, { one: '# date', other: '# dates' }),
         plural(sex, { one: 'Sex # time', other: 'Sex # times' }),
       )}
@@ -42,7 +44,7 @@ function MonthGrid({
       style={styles.month}
     >
       <Text variant="caption" color="muted" strong>
-        {formatDay(from, 'month')}
+        {name}
       </Text>
       <Box style={styles.days}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
