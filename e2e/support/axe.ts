@@ -7,7 +7,7 @@ export async function accessibilityFaults(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
-    const options = { runOnly, preload: false, resultTypes: ['violations' as const] };
+    const options = { runOnly, preload: false, resultTypes: ['violations' as const], selectors: false };
     const results = await (window as unknown as { axe: typeof axe }).axe.run(options);
     return results.violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
