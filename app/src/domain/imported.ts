@@ -38,8 +38,8 @@ export interface ActivityContent extends ActivityValues {
 }
 
 export interface ImportedActivity extends ActivityContent, FromFile {
-  /** For an event: its title, and its source but for the start. */
-  event?: { title: string; series: string };
+  /** For an event: its title, its source but for the start, and whether it repeats. */
+  event?: { title: string; series: string; repeats: boolean };
   /** The line of the contact, in the same file, whom it is with. */
   contactLine?: number;
 }

@@ -35,6 +35,10 @@ const cannotCompare = (record: ActivityMatch, stored: StoredActivity): boolean =
   !meaningPart(stored.fingerprint!) &&
   record.startAt === stored.startAt;
 
+/** A series that lost its first occurrence looks like one that moved, where the clock stays and only the day differs. */
+const mayBeAnotherOccurrence = ({ event, day, time }: ActivityMatch, stored: StoredActivity): boolean =>
+  event?.repeats === true && day !== stored.day && time === stored.time;
+
 /** Pairs events by their UID and rows by their likeness, first where they only add to an activity. */
 function pairVersions(
   pairs: Pairs<ActivityMatch>,
@@ -51,7 +55,10 @@ function pairVersions(
       // A row that contradicts an activity replaces it unasked only where the rest of its file is known too.
       const isVouched = change.onlyAdds || record.event !== undefined || knownImports.has(activity.importId);
       if (mustOnlyAdd ? !change.onlyAdds : !isVouched && record.time === null) return false;
-      record.change = { ...change, isSafe: change.isSafe && isVouched };
+      record.change = {
+        ...change,
+        isSafe: change.isSafe && isVouched && !mayBeAnotherOccurrence(record, activity),
+      };
       return true;
     };
     pairs.by(

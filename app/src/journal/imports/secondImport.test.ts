@@ -143,6 +143,34 @@ describe('events', () => {
     expect((await preview(dinner('20261201T190000Z'))).activities).toEqual([]);
   });
 
+  describe('of a repeating one, with only some occurrences imported', () => {
+    const weekly = (start, ...more) => dinner(start, 'RRULE:FREQ=WEEKLY;UNTIL=20240201', ...more);
+    async function addOnly(day) {
+      const offered = await preview(weekly('20240103T190000Z'));
+      const ticks = new Map(offered.activities.map((event) => [event.key, event.day === day]));
+      await addPreview(journal, offered, { ticks });
+    }
+
+    test('the next is no move of one that was deleted', async () => {
+      await addOnly('2024-01-10');
+      const { activities: events } = await preview(weekly('20240103T190000Z', 'EXDATE:20240110T190000Z'));
+      expect(events.map(({ change }) => change)).toEqual([undefined, undefined, undefined, undefined]);
+    });
+
+    test('a move is still found behind one that was deleted', async () => {
+      await addOnly('2024-01-17');
+      const moved = await preview(weekly('20240103T200000Z', 'EXDATE:20240110T200000Z'));
+      expect(chosenFrom(moved).activities).toMatchObject([
+        { day: '2024-01-17', time: '20:00', change: { before: { day: '2024-01-17' } } },
+      ]);
+    });
+
+    test('nothing is ticked when the series starts a week later', async () => {
+      await addOnly('2024-01-03');
+      expect(await tallyOf(weekly('20240110T190000Z'))).toEqual({});
+    });
+  });
+
   test('two calendars that both count from 1 share no event', async () => {
     await add(calendarOf(eventOf('UID:1', 'SUMMARY:Walk', 'DTSTART:20240131')));
     expect(

@@ -91,7 +91,11 @@ function adderFor(
     cancelled: /^CANCEL/i.test(textIn(event, 'STATUS')),
     people: peopleIn(title),
     tags: tagsOf(event),
-    event: { title, series: `event ${uid || title}` },
+    event: {
+      title,
+      series: `event ${uid || title}`,
+      repeats: Boolean(firstOf(event, 'RRULE') ?? firstOf(event, 'RDATE')),
+    },
   };
   const content = digestOf(
     [values.durationMin, values.place, values.cancelled, values.tags, guests, text].join('\0'),
@@ -130,7 +134,7 @@ function readEvent(reader: CalendarPass, event: Component, series: SeriesChanges
   if (replaces) return add(first, sourceKey(replaces));
 
   startsOf(calendar, event, first, report).forEach((start, ordinal) => {
-    if (series && isReplaced(start, series)) return;
+    if (!start || (series && isReplaced(start, series))) return;
     const change = series?.onward.find((candidate) => candidate.replaces.instant < start.instant);
     const moved = change && momentOf(calendar, firstOf(change.event, 'DTSTART'));
     if (!change || !moved) return add(start, sourceKey(start), ordinal);

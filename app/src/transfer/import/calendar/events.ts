@@ -65,13 +65,16 @@ export function minutesOf(calendar: Calendar, event: Component, start: EventTime
   return Math.round(end ? (end.instant - start.instant) / 60_000 : stated) || null;
 }
 
-/** Every start of an event that the journal could take, less those that the calendar took out. */
+/**
+ * Every start of an event that the journal could take. One that the calendar took out leaves a gap, so that those after
+ * it keep their places.
+ */
 export function startsOf(
   calendar: Calendar,
   event: Component,
   start: EventTime,
   report: (cause: Problem) => void,
-): EventTime[] {
+): (EventTime | undefined)[] {
   const listed = (name: string): EventTime[] =>
     propertiesNamed(event, name).flatMap((property) =>
       property.value.split(',').flatMap((value) => {
@@ -106,7 +109,7 @@ export function startsOf(
       occurrenceKey({ ...moment, isAllDay: moment.isAllDay || start.isAllDay }),
     ),
   );
-  return [...new Map(all.map((moment) => [occurrenceKey(moment), moment])).values()].filter(
-    (moment) => moment.instant > 0 && !keysOf(moment).some((key) => excluded.has(key)),
+  return [...new Map(all.map((moment) => [occurrenceKey(moment), moment])).values()].map((moment) =>
+    moment.instant > 0 && !keysOf(moment).some((key) => excluded.has(key)) ? moment : undefined,
   );
 }
