@@ -16,6 +16,8 @@ const isCurrent =
   Object.entries(JSON.parse(readFileSync(sources, 'utf8'))).every(([path, time]) => changedAt(path) === time);
 
 if (!isCurrent) {
+  // Lingui would look for its settings in the caller's folder.
+  process.env.LINGUI_CONFIG = join(root, 'lingui.config.js');
   const [{ build }, { default: babel }] = await Promise.all([import('esbuild'), import('@babel/core')]);
   /** @type {import('esbuild').Plugin} */
   const macros = {
