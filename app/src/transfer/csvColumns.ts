@@ -81,7 +81,7 @@ export const CSV_COLUMNS = {
   duration: {
     heading: 'Duration',
     alsoHeaded:
-      'length, how long, time spent, minutes, mins, min, hours, hrs, dauer, duree, duracion, durata, duur',
+      'length, how long, how long was it, how long did it last, time spent, minutes, mins, min, hours, hrs, dauer, duree, duracion, durata, duur',
     cellOf: ({ durationMin }) => durationMin,
   },
   tags: {
@@ -97,7 +97,8 @@ export const CSV_COLUMNS = {
   },
   protection: {
     heading: 'Protection',
-    alsoHeaded: 'protected, condom, condoms, safe sex, schutz, kondom, proteccion',
+    alsoHeaded:
+      'protected, condom, condoms, safe sex, did you use protection, did you use a condom, schutz, kondom, proteccion',
     write: String,
     read: readProtection,
   },
@@ -139,7 +140,8 @@ export const CSV_COLUMNS = {
   ratingSkipped: tick('Rating skipped'),
   cost: {
     heading: 'Cost',
-    alsoHeaded: 'price, spent, amount, bill, kosten, preis, cout, prix, coste, precio, custo, 費用',
+    alsoHeaded:
+      'price, spent, how much did you spend, how much did it cost, amount, bill, kosten, preis, cout, prix, coste, precio, custo, 費用',
     write: String,
     read: (cell) => [amountIn(cell)].find((amount) => !checkAmount(amount)),
   },

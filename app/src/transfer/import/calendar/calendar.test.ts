@@ -204,6 +204,11 @@ test.each([
   ['Cena con José', ['José']],
   ['Ana', []],
   ['Ana Ruiz, cinema', ['Ana Ruiz']],
+  ['Dinner With Maya Then Cinema', ['Maya']],
+  ['date with priya and then cinema', ['Priya']],
+  ['Lunch with Will’s parents', []],
+  ['Date with Tom - Will & Grace', ['Tom']],
+  ['Date with Smith, Sam', ['Smith, Sam']],
 ])('the title “%s” names %j', async (title, people) => {
   const contacts = ['Sam Smith', 'Will', 'Ana Ruiz', 'Ana Berg'].map((name) => ({ name }));
   const file = calendarOf(eventOf('DTSTART:20240131', `SUMMARY:${title}`));

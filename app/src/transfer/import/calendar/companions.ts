@@ -1,6 +1,6 @@
 import { checkTypedName } from '@/domain/checks';
 import type { Named } from '@/domain/imported';
-import { calledBy } from '@/journal/imports/directory';
+import { calledBackwards, calledBy } from '@/journal/imports/directory';
 import type { Directory } from '@/journal/imports/directory';
 
 // A calendar names nobody, so the people of `Dinner with Sam` are taken from its title, for the owner to confirm.
@@ -8,12 +8,15 @@ import type { Directory } from '@/journal/imports/directory';
 const LONGEST_NAME_WORDS = 3;
 const LONGEST_TITLE = 200;
 
+/** Stands for the end of `Jo's`. */
+const OWNS = '^';
+
 const setOf = (words: string): Set<string> => new Set(words.split(' '));
 
 const WITH = setOf('with w mit avec con com');
 const AND = setOf('and & + , und et y e');
 /** What follows these is a place, a time or a subject. */
-const AFTER_NAMES = setOf('at @ in on for to from by near after before about re - – — : (');
+const AFTER_NAMES = setOf('at @ in on for to from by near after before about re then - – — : (');
 const NO_NAMES = setOf(
   'the a an my our his her their some me us you friends friend family team work colleagues everyone ' +
     'today tonight tomorrow morning afternoon evening night again ' +
@@ -36,7 +39,9 @@ const continuesName = (word: string | undefined): boolean =>
 
 function namesIn(title: string, directory: Directory): string[] {
   const words =
-    title.replace(/['’]s\b/g, ' ').match(/[\p{L}\p{M}\p{N}]+(?:['’-][\p{L}\p{M}]+)*|[&+,@:(–—-]/gu) ?? [];
+    title
+      .replace(/['’]s\b/g, ` ${OWNS} `)
+      .match(/[\p{L}\p{M}\p{N}]+(?:['’-][\p{L}\p{M}]+)*|[&+,@:(^–—-]/gu) ?? [];
   const textAt = (at: number, length: number): string => words.slice(at, at + length).join(' ');
   const knownAt = (at: number): number => {
     let length = Math.min(LONGEST_NAME_WORDS, words.length - at);
@@ -45,7 +50,7 @@ function namesIn(title: string, directory: Directory): string[] {
   };
   const names = new Set<string>();
   let expectsName = false;
-  let isInPlace = false;
+  let isPastNames = false;
   for (let at = 0; at < words.length; at++) {
     const word = words[at]!;
     const lower = word.toLowerCase();
@@ -53,9 +58,14 @@ function namesIn(title: string, directory: Directory): string[] {
     if (expectsName && (known > 0 || mayBeName(word))) {
       let length = Math.max(known, 1);
       while (length < LONGEST_NAME_WORDS && continuesName(words[at + length])) length++;
-      const name = textAt(at, length);
-      names.add(name[0]!.toUpperCase() + name.slice(1));
+      let name = textAt(at, length);
+      const backwards = `${name}, ${words[at + length + 1]}`;
+      if (words[at + length] === ',' && calledBackwards(directory, backwards).length > 0)
+        [name, length] = [backwards, length + 2];
       at += length;
+      // To be with Jo's parents is not to be with Jo.
+      if (words[at] !== OWNS) names.add(name[0]!.toUpperCase() + name.slice(1));
+      isPastNames = true;
       // In lower case, what follows `and` is as likely the rest of the evening.
       const next = words[at + 1] ?? '';
       expectsName =
@@ -65,7 +75,7 @@ function namesIn(title: string, directory: Directory): string[] {
       if (!expectsName) at--;
     } else if (
       known > 0 &&
-      !isInPlace &&
+      !isPastNames &&
       (isCapitalised(word) || isCaseless(word)) &&
       (known > 1 || !continuesName(words[at + 1]))
     ) {
@@ -74,7 +84,7 @@ function namesIn(title: string, directory: Directory): string[] {
       at += known - 1;
     } else {
       expectsName = WITH.has(lower);
-      if (/^(at|@|in|near)$/.test(lower)) isInPlace = true;
+      if (/^(at|@|in|near)$/.test(lower)) isPastNames = true;
     }
   }
   return [...names].filter((name) => !checkTypedName(name));

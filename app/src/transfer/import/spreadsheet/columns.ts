@@ -111,7 +111,7 @@ export function matchColumns(pass: FilePass, table: Table): SampledColumn[] {
     const isRowNumber = /^(#|no\.?|nr\.?|row|index)$/i.test(heading) && /^\d+$/.test(example);
     if (known?.columns && Object.hasOwn(known.columns, plain))
       [column.field, column.tickedAs] = known.columns[plain]!;
-    else if (isRowNumber || known?.omitted.test(plain)) column.field = 'omitted';
+    else if (isRowNumber || known?.omitted?.test(plain)) column.field = 'omitted';
     else if (isNumberedDate(heading) && column.sample.some(readDate)) column.field = 'laterDate';
   }
   matchByHeading(table, columns);

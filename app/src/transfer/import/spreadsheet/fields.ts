@@ -7,7 +7,11 @@ import { MOST_COLUMNS } from '../limits';
 const OTHER_COLUMNS = {
   end: { heading: 'End time', alsoHeaded: 'end, ends, ended, until, finish' },
   laterDate: { heading: '', alsoHeaded: '' },
-  sex: { heading: 'Sex', alsoHeaded: 'had sex, slept together, hookup, hooked up, intimate, intimacy' },
+  sex: {
+    heading: 'Sex',
+    alsoHeaded:
+      'had sex, did you have sex, did we have sex, slept together, hookup, hooked up, intimate, intimacy',
+  },
   count: {
     heading: 'Times',
     alsoHeaded: 'count, how many, how many times, number of times, anzahl, veces, fois',

@@ -1,3 +1,4 @@
+import { fold } from '@/domain/text';
 import type { Field } from './fields';
 
 /** What another app's export means, where its headings alone would mislead. */
@@ -7,9 +8,9 @@ interface KnownFile {
   /** By heading: the field, and for a column of ticks what a tick says. */
   columns?: Record<string, [field: Field, tickedAs?: string]>;
   /** Columns that say nothing about a date or a person. */
-  omitted: RegExp;
+  omitted?: RegExp;
   /** What its rows are. */
-  rows: 'typed' | 'people' | 'only';
+  rows?: 'typed' | 'people' | 'only';
   /** The heading of the column that says which rows count. */
   only?: string;
   /** A row with both Solo and Sex ticked is two activities. */
@@ -46,11 +47,11 @@ const DRIP: KnownFile = {
   soloIsApart: true,
 };
 
-const GOOGLE_CONTACTS: KnownFile = {
+const GOOGLE_CONTACTS = {
   headings: ['birthday', 'phone 1 value'],
   omitted: /\d (label|type)$|^(labels|group membership|photo|file as)$|yomi|phonetic/,
   rows: 'people',
-};
+} satisfies KnownFile;
 
 /** Before 2024 it had the whole name beside its parts. */
 const OLDER_GOOGLE_CONTACTS: KnownFile = {
@@ -65,12 +66,21 @@ const OUTLOOK: KnownFile = {
   rows: 'people',
 };
 
-const KNOWN_FILES = [DAYLIO, DRIP, OLDER_GOOGLE_CONTACTS, GOOGLE_CONTACTS, OUTLOOK];
+/** Alone, `Nom` is the whole name. */
+const FRENCH_NAMES: KnownFile = { headings: ['prenom', 'nom'], columns: { nom: ['surname'] } };
 
-/** A heading as these tables spell it: in lower case, with a space for any punctuation. */
+const KNOWN_FILES: KnownFile[] = [
+  DAYLIO,
+  DRIP,
+  OLDER_GOOGLE_CONTACTS,
+  GOOGLE_CONTACTS,
+  OUTLOOK,
+  FRENCH_NAMES,
+];
+
+/** A heading as these tables spell it: in lower case, with no accents and a space for any punctuation. */
 export const plainHeading = (heading: string): string =>
-  heading
-    .toLowerCase()
+  fold(heading)
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
 

@@ -16,6 +16,12 @@ describe('what the rows are', () => {
     ['habits, of which one is a date', 'Date,Activity\n2024-01-29,gym\n2024-01-30,work\n2024-01-31,date'],
     ['protection on some rows', 'Date,Who,Protection\n2024-01-30,Sam,\n2024-01-31,Sam,yes'],
     ['people with a day each', 'Name,Phone,Last seen\nSam,07700 900123,2024-01-31'],
+    ['a bank statement', 'Date,Name,Amount,Category\n2024-01-30,Grocer,12,Food\n2024-01-31,Garage,40,Fuel'],
+    ['films', 'Date,Name,Year,Rating\n2024-01-31,Harold and Maude,1971,5'],
+    ['anniversaries', 'Name,Anniversary\nMum and Dad,1983-03-04'],
+    ['matches', 'Name,App,Date matched\nSam,Hinge,2024-01-31'],
+    ['sex under other headings', 'Date,Partner,Position,Orgasm\n2024-01-31,Sam,spoon,yes'],
+    ['sex in words', 'Date,Who,Sex\n2024-01-31,Sam,oral'],
   ])('is asked of %s', async (_, file) =>
     expect(await read(file)).toMatchObject({
       activities: [],
@@ -23,6 +29,33 @@ describe('what the rows are', () => {
       questions: [{ id: 'rows', answer: undefined }],
     }),
   );
+
+  test.each([
+    'Date,Name,Rating\n2024-01-31,Sam,4',
+    'Date,Name,Age,Place\n2024-01-31,Sam,32,Quay',
+    'Date,Who,Sex\n2024-01-31,Sam,F',
+  ])('is not asked of %j', async (file) =>
+    expect((await read(file)).activities).toMatchObject([{ kind: 'date' }]),
+  );
+
+  test('a form’s questions say whether there was sex, and what it cost', async () =>
+    expect(
+      (
+        await read(
+          'Timestamp,Who did you see?,Did you have sex?,How much did you spend?\n2024/01/31 11:12:44 PM EST,Sam,Yes,40',
+        )
+      ).activities,
+    ).toMatchObject([{ kind: 'both', cost: 40, notes: '' }]));
+
+  test('a diary’s own word for a date, on a day with sex, makes a date with sex', async () =>
+    expect(
+      (
+        await read('full_date,mood,activities\n2024-01-30,ok,Sex\n2024-01-31,ok,Sex | Ausgehen', {
+          'only-values': 'Sex | Ausgehen',
+          'only-kind': 'date',
+        })
+      ).activities,
+    ).toMatchObject([{ kind: 'sex' }, { kind: 'both' }]));
 
   test('with protection on some rows, those can be the dates with sex', async () =>
     expect(
@@ -82,6 +115,7 @@ describe('address books', () => {
       'German Outlook',
       'Vorname;Nachname;Mobiltelefon;Geburtstag;Jahrestag\nKim;Lee;07700 900123;17.4.1965;0.0.00',
     ],
+    ['French Outlook', 'Prénom;Nom;Tél. mobile;Anniversaire\nKim;Lee;07700 900123;17/04/1965'],
   ])('%s', async (_, file) =>
     expect(await readFile(file)).toMatchObject({
       activities: [],
@@ -128,6 +162,12 @@ describe('names', () => {
     expect(await peopleIn(['Lee, Kim'], {}, ['Lee, Kim'])).toEqual(['Lee, Kim']);
   });
 
+  test('“Lee, Kim” is a question beside a Kim Lee in the same file', async () =>
+    expect(await peopleIn(['Lee, Kim', 'Kim Lee', 'Kim'])).toEqual(['comma-contact']));
+
+  test('a ditto is the name above, and “nobody” is no name', async () =>
+    expect(await peopleIn(['same', 'Ana', '""', 'ditto', 'Nobody'])).toEqual(['', 'Ana', 'Ana', 'Ana', '']));
+
   test('a name on a line of its own can stand for the rows under it', async () => {
     const file = 'Name,Date\nRobin,\n,2024-01-30\nInes,\n,2024-01-31';
     expect(openIn(await read(file))).toEqual(['empty-name']);
@@ -164,6 +204,11 @@ test('a range that ends the next morning is a duration', async () =>
   ).toMatchObject([
     { time: '21:00', startAt: Date.parse('2026-04-19T19:00Z'), durationMin: 240, notes: '' },
   ]));
+
+test('a range’s zone may stand behind its start', async () =>
+  expect((await readFile('Date;Who\nApril 19, 2026 2:00 PM (GMT+2) → 4:00 PM;Sam')).activities).toMatchObject(
+    [{ time: '14:00', startAt: Date.parse('2026-04-19T12:00Z'), durationMin: 120 }],
+  ));
 
 test('a cost in another currency keeps its sign in the notes', async () =>
   expect(

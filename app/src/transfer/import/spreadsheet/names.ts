@@ -26,8 +26,12 @@ function split(cell: string, separator: RegExp): string[] {
   return [...names, name].map((text) => text.trim().replace(/\s+/g, ' ')).filter((text) => !isNothing(text));
 }
 
+/** A cell that says "as above". */
+export const isDitto = (cell: string): boolean =>
+  /^(["“”„〃^]|''|ditto|same( as above)?|as above)$/i.test(cell);
+
 export const typedPeople = (cell: string): string[] =>
-  isNothing(cell) || /^unknown( person)?$/i.test(cell)
+  isNothing(cell) || isDitto(cell) || /^(unknown( person)?|nobody|no[ -]one)$/i.test(cell)
     ? []
     : split(cell.replace(NOTION_LINK, ''), BETWEEN_PEOPLE);
 

@@ -63,9 +63,9 @@ export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; h
       most: MOST_TIMES,
     });
 
-  const [chosen, other] = rule.only
-    ? new Set(chosenIn(cursor).flatMap((value) => readKind(value) ?? []))
-    : [];
   const ruled = rule.are === 'typed' ? typedKind(cursor, typed, sex > 0) : (rule.are as Kind);
+  const [chosen, other] = rule.only
+    ? new Set(chosenIn(cursor).flatMap((value) => readKind(value) ?? (rule.are === 'typed' ? [] : ruled)))
+    : [];
   return { kind: other ? 'both' : (chosen ?? ruled), times, hadSex: sex > 0 };
 }

@@ -7,7 +7,7 @@ import { ask, optionsOf } from '../questions';
 import { excerpt, type FilePass } from '../reading';
 import type { Column } from './fields';
 import type { ColumnsByField } from './layout';
-import { typedPeople, typedTags, usualSpelling } from './names';
+import { isDitto, typedPeople, typedTags, usualSpelling } from './names';
 import { distinctIn, type Distinct, type Row, type Table } from './table';
 import { isNothing } from './words';
 
@@ -62,10 +62,11 @@ function settleCommas(pass: FilePass, cells: Distinct[]): Map<string, string> {
   );
   const isApart = (name: string): boolean => alone.has(nameKey(name)) || calledBy(directory, name).length > 0;
   const others = pairs.filter(({ cell }) => !whole.has(cell));
-  const known = others.filter(({ cell }) => calledBackwards(directory, cell).length > 0);
-  const unknown = others.filter(
-    ({ cell }) => calledBackwards(directory, cell).length === 0 && !typedPeople(cell).some(isApart),
-  );
+  const forwards = (cell: string): string => typedPeople(cell).reverse().join(' ');
+  const isKnown = ({ cell }: Distinct): boolean =>
+    calledBackwards(directory, cell).length > 0 || alone.has(nameKey(forwards(cell)));
+  const known = others.filter(isKnown);
+  const unknown = others.filter((pair) => !isKnown(pair) && !typedPeople(pair.cell).some(isApart));
   const isEveryCell = pairs.length === cells.length && cells.length > 1;
   for (const [id, doubtful, answer] of [
     ['comma-contact', known, undefined],
@@ -75,12 +76,12 @@ function settleCommas(pass: FilePass, cells: Distinct[]): Map<string, string> {
     const example = { heading: '', cell: excerpt(doubtful[0]!.cell), line: doubtful[0]!.line };
     if (ask(pass, { id, topic: 'comma', example, options: optionsOf('one', 'two'), answer }) !== 'one')
       continue;
-    for (const { cell } of doubtful) whole.set(cell, typedPeople(cell).reverse().join(' '));
+    for (const { cell } of doubtful) whole.set(cell, forwards(cell));
   }
   return whole;
 }
 
-/** For each row with no name, the last row above it that has one, if the owner says that this is meant. */
+/** For each row with a ditto, the last row above it that has a name. So too for one with no name, if the owner says so. */
 function settleEmptyNames(
   pass: FilePass,
   table: Table,
@@ -89,18 +90,19 @@ function settleEmptyNames(
   columns: ColumnsByField,
 ): Map<Row, Row> {
   const dates = columns.date![0]!.index;
-  const above = new Map<Row, Row>();
+  const [above, dittos] = [new Map<Row, Row>(), new Map<Row, Row>()];
   let named: Row | undefined;
   let [repeats, hasTitles] = [false, false];
   table.rows.forEach((row, at) => {
     if (!hasName(row)) return named && /\d/.test(row.cells[dates] ?? '') && above.set(row, named);
+    if (isDitto(nameOf(row).trim())) return named && dittos.set(row, named);
     repeats ||= named === table.rows[at - 1] && named !== undefined && nameOf(named) === nameOf(row);
     hasTitles ||= isOnlyAName(row);
     named = row;
     return undefined;
   });
   const [first] = above;
-  if (!first) return above;
+  if (!first) return dittos;
   const answer = ask(pass, {
     id: 'empty-name',
     topic: 'emptyName',
@@ -109,7 +111,7 @@ function settleEmptyNames(
     // Someone who repeats a name on the next row does not leave cells empty to mean "as above".
     answer: !hasTitles && (repeats || above.size === 1 || columns.sex) ? 'nobody' : undefined,
   });
-  return answer === 'above' ? above : new Map();
+  return answer === 'above' ? new Map([...above, ...dittos]) : dittos;
 }
 
 /** A name that is written once, on a line of its own above its rows. */

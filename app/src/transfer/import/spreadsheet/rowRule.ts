@@ -29,6 +29,13 @@ export const SEXUAL_FIELDS: Field[] = ['protection', 'methods', 'satisfaction'];
 
 const MOST_VALUES = 200;
 
+const OF_SEX = /\b(sex|sexual|orgasms?|positions?|condoms?|protection|oral|anal|foreplay)\b/i;
+const GENDER = /^(m|f|w|nb|male|female|man|woman|non.?binary|other)$/i;
+
+/** A column that matches no field, but shows that the rows may be more than dates. */
+const hintsAtSex = ({ field, heading, sample }: SampledColumn): boolean =>
+  field === 'other' && OF_SEX.test(heading) && !sample.some((cell) => GENDER.test(cell));
+
 /** What the file itself suggests, and whether its rows can each be something else. */
 function survey(
   table: Table,
@@ -44,7 +51,14 @@ function survey(
   const hasFreeTypes = unknown > Math.min(rowsWith(types) / 2, Math.max(1, rowsWith(types) / 10));
   const sexual = columns.filter(({ field }) => SEXUAL_FIELDS.includes(field));
   const isTyped = has('sex', 'solo') || unknown < rowsWith(types);
-  const isDatingLog = has('people', 'surname', 'seeAgain', 'chemistry') || (has('place') && has('overall'));
+  // Shops and films have a `Name` too, so that says little beside columns that no dating log has.
+  const hasOnlyAName = columns.every(({ field, heading }) => field !== 'people' || /^names?$/i.test(heading));
+  const isForeign =
+    hasOnlyAName && (has('other') || hasFreeTypes) && !has('surname', 'place', 'howMet', 'laterDate');
+  const isDatingLog =
+    (has('people', 'surname') && !isForeign) ||
+    has('seeAgain', 'chemistry') ||
+    (has('place') && has('overall'));
 
   function suggestion(): string | undefined {
     if (!has('date') && has('people', 'surname') && has('phone', 'email', 'birthday'))
@@ -54,7 +68,9 @@ function survey(
       const marked = table.rows.filter(({ cells }) => sexual.some(({ index }) => cells[index]));
       return marked.length >= table.rows.length * 0.9 ? 'sex' : undefined;
     }
-    return isDatingLog && (has('date') || columns.some(holdsDates)) ? 'date' : undefined;
+    // Beside an app, a day under an unknown heading is as likely that of the match.
+    const hasDays = has('date') || (columns.some(holdsDates) && !has('howMet'));
+    return isDatingLog && hasDays && !columns.some(hintsAtSex) ? 'date' : undefined;
   }
   return { hasFreeTypes, isTyped: isTyped || sexual.length > 0, suggested: suggestion() };
 }

@@ -94,7 +94,9 @@ export function readTime(cell: string, isEvening = false): WrittenTime | undefin
   // A time that went through a spreadsheet may have gained its day zero.
   const text = fold(cell)
     .trim()
-    .replace(/^(1899-12-3[01]|1900-01-0[01])[ t]/, '');
+    .replace(/^(1899-12-3[01]|1900-01-0[01])[ t]/, '')
+    // Notion puts a range's zone behind its start.
+    .replace(/( \((?:utc|gmt)[^)]*\))( → [^(]+)(?:\(.*)?$/, (_, zone, end) => end.trimEnd() + zone);
   const [, clock = text, zone] = ZONE.exec(text) ?? /^(\d\d:\d\d:[\d.]+) ?(-[\d:]{2,5})$/.exec(text) ?? [];
   const time = rangeIn(clock, isEvening);
   if (!time || !zone) return time;
