@@ -21,6 +21,8 @@ describe('what the rows are', () => {
     ['anniversaries', 'Name,Anniversary\nMum and Dad,1983-03-04'],
     ['matches', 'Name,App,Date matched\nSam,Hinge,2024-01-31'],
     ['sex under other headings', 'Date,Partner,Position,Orgasm\n2024-01-31,Sam,spoon,yes'],
+    ['protection that does not apply', 'Date,Who,Protection\n2024-01-30,Sam,n/a\n2024-01-31,Sam,yes'],
+    ['satisfaction alone', 'Date,Who,Satisfaction\n2024-01-31,Sam,4'],
     ['sex in words', 'Date,Who,Sex\n2024-01-31,Sam,oral'],
   ])('is asked of %s', async (_, file) =>
     expect(await read(file)).toMatchObject({
@@ -56,6 +58,15 @@ describe('what the rows are', () => {
         })
       ).activities,
     ).toMatchObject([{ kind: 'sex' }, { kind: 'both' }]));
+
+  test('a diary’s day with a date and a solo is two activities', async () =>
+    expect(
+      (await read('full_date,mood,activities\n2024-01-31,ok,date | solo', { 'only-values': 'date | solo' }))
+        .activities,
+    ).toMatchObject([
+      { kind: 'date', solo: false },
+      { kind: 'sex', solo: true },
+    ]));
 
   test('with protection on some rows, those can be the dates with sex', async () =>
     expect(
@@ -167,6 +178,11 @@ describe('names', () => {
 
   test('a ditto is the name above, and “nobody” is no name', async () =>
     expect(await peopleIn(['same', 'Ana', '""', 'ditto', 'Nobody'])).toEqual(['', 'Ana', 'Ana', 'Ana', '']));
+
+  test('a row’s one person loses Notion’s link', async () =>
+    expect(
+      (await read('Name,Phone\nSam (https://www.notion.so/Sam-1f),07700 900123')).contacts,
+    ).toMatchObject([{ name: 'Sam' }]));
 
   test('a name on a line of its own can stand for the rows under it', async () => {
     const file = 'Name,Date\nRobin,\n,2024-01-30\nInes,\n,2024-01-31';

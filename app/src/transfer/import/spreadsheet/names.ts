@@ -26,6 +26,8 @@ function split(cell: string, separator: RegExp): string[] {
   return [...names, name].map((text) => text.trim().replace(/\s+/g, ' ')).filter((text) => !isNothing(text));
 }
 
+export const withoutLinks = (cell: string): string => cell.replace(NOTION_LINK, '');
+
 /** A cell that says "as above". */
 export const isDitto = (cell: string): boolean =>
   /^(["“”„〃^]|''|ditto|same( as above)?|as above)$/i.test(cell);
@@ -33,7 +35,7 @@ export const isDitto = (cell: string): boolean =>
 export const typedPeople = (cell: string): string[] =>
   isNothing(cell) || isDitto(cell) || /^(unknown( person)?|nobody|no[ -]one)$/i.test(cell)
     ? []
-    : split(cell.replace(NOTION_LINK, ''), BETWEEN_PEOPLE);
+    : split(withoutLinks(cell), BETWEEN_PEOPLE);
 
 export const typedTags = (cell: string): string[] => (isNothing(cell) ? [] : split(cell, BETWEEN_TAGS));
 

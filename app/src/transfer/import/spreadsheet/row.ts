@@ -115,7 +115,7 @@ export function readLaterDate(row: Row, layout: Layout, column: Column): Importe
 export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
   const { row, layout, aside } = cursor;
   const activity = started(cursor, layout.columns.date![0]!);
-  const { kind, times, hadSex } = readKindAndTimes(cursor);
+  const { kind, times, isSoloApart } = readKindAndTimes(cursor);
   activity.kind = kind;
   activity.durationMin =
     valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.mostHours), 'duration') ??
@@ -140,7 +140,7 @@ export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
   }
   if (activity.cost !== null) noteOtherCurrency(cursor, activity);
 
-  const isTwo = layout.soloIsApart && activity.solo && hadSex;
+  const isTwo = isSoloApart && activity.solo;
   if (isTwo) activity.solo = false;
   const activities = [finished(activity, plain.notes)];
   const another = (values: Partial<ImportedActivity>): number =>
@@ -148,6 +148,6 @@ export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
       finished({ ...activity, identity: undefined, remarks: [...activity.remarks], ...values }, plain.notes),
     );
   while (activities.length < times) another({});
-  if (isTwo) another({ solo: true, protection: null, methods: [] });
+  if (isTwo) another({ kind: 'sex', solo: true, protection: null, methods: [] });
   return activities;
 }

@@ -46,8 +46,8 @@ function typedKind(cursor: Cursor, typed: Kind | undefined, hadSex: boolean): Ki
   return SEXUAL_FIELDS.some((field) => !isNothing(cellOf(cursor, field))) ? sexual : 'date';
 }
 
-/** What a row is, and how many times it happened. */
-export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; hadSex: boolean } {
+/** What a row is, how many times it happened, and whether a solo on it is an activity of its own. */
+export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; isSoloApart: boolean } {
   const { rule } = cursor.layout;
   const typed = valueOf(cursor, 'kind', readKind, 'kind');
   if (!typed && rule.are === 'typed' && !rule.hasFreeTypes && !isNothing(cellOf(cursor, 'kind')))
@@ -64,8 +64,15 @@ export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; h
     });
 
   const ruled = rule.are === 'typed' ? typedKind(cursor, typed, sex > 0) : (rule.are as Kind);
-  const [chosen, other] = rule.only
-    ? new Set(chosenIn(cursor).flatMap((value) => readKind(value) ?? (rule.are === 'typed' ? [] : ruled)))
-    : [];
-  return { kind: other ? 'both' : (chosen ?? ruled), times, hadSex: sex > 0 };
+  const values = chosenIn(cursor);
+  const inCompany = values.filter((value) => !isSoloWord(value));
+  const [chosen, other] = new Set(
+    (inCompany.length > 0 ? inCompany : values).flatMap(
+      (value) => readKind(value) ?? (rule.are === 'typed' ? [] : ruled),
+    ),
+  );
+  const isSoloApart = rule.only
+    ? inCompany.length > 0 && inCompany.length < values.length
+    : cursor.layout.soloIsApart && sex > 0;
+  return { kind: other ? 'both' : (chosen ?? ruled), times, isSoloApart };
 }

@@ -7,7 +7,7 @@ import { ask, optionsOf } from '../questions';
 import { excerpt, type FilePass } from '../reading';
 import type { Column } from './fields';
 import type { ColumnsByField } from './layout';
-import { isDitto, typedPeople, typedTags, usualSpelling } from './names';
+import { isDitto, typedPeople, typedTags, usualSpelling, withoutLinks } from './names';
 import { distinctIn, type Distinct, type Row, type Table } from './table';
 import { isNothing } from './words';
 
@@ -142,7 +142,9 @@ export function peopleReader(
   }
   if (isOnePerson)
     return (row) =>
-      isNothing(ownCells(row)[0] ?? '') ? [] : [{ name: ownCells(row)[0]!.replace(/\s+/g, ' ') }];
+      isNothing(ownCells(row)[0] ?? '')
+        ? []
+        : [{ name: withoutLinks(ownCells(row)[0]!).replace(/\s+/g, ' ') }];
 
   const hasName = (row: Row): boolean =>
     named.some(({ index }) => row.cells[index]) || laterParts.some(({ index }) => row.cells[index]);

@@ -65,7 +65,11 @@ function survey(
       return columns.some((column) => column.field === 'other' && holdsDates(column)) ? undefined : 'people';
     if (has('sex', 'solo') || (isTyped && (isDatingLog || !hasFreeTypes))) return 'typed';
     if (sexual.length > 0) {
-      const marked = table.rows.filter(({ cells }) => sexual.some(({ index }) => cells[index]));
+      // A date can satisfy too, and `n/a` under Protection says that there was no sex.
+      const telling = sexual.filter(({ field }) => field !== 'satisfaction');
+      const marked = table.rows.filter(({ cells }) =>
+        telling.some(({ index }) => !/^([-–—]*|n\/?a)$/i.test(cells[index] ?? '')),
+      );
       return marked.length >= table.rows.length * 0.9 ? 'sex' : undefined;
     }
     // Beside an app, a day under an unknown heading is as likely that of the match.
