@@ -76,7 +76,7 @@ async function lockFromSettings() {
   await press('Lock now');
 }
 
-test('Acceptance 1: Set PIN', async () => {
+test('[platform] Acceptance 1: Set PIN', async () => {
   await renderApp();
   await setPin('4826');
   await screen.findByText(EMPTY);
@@ -189,7 +189,7 @@ test('the switcher sees only the cover, and a draft comes back after the lock', 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
 });
 
-test('a face or finger opens the journal only while it is turned on and unchanged', async () => {
+test('[platform] a face or finger opens the journal only while it is turned on and unchanged', async () => {
   device.biometrics = 'recognised';
   await renderApp();
   await setPin();
