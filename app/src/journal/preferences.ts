@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import * as v from 'valibot';
 import { LANGUAGES } from '@/domain/languages';
 import { LOOK_BACK, USUAL_LOOK_BACK } from '@/domain/clinic/lookBack';
@@ -89,9 +90,7 @@ export function writePreference<Name extends keyof Preferences>(
   value: Preferences[Name],
   now: number,
 ): Promise<void> {
-  return writer.run([
-    ['insert or replace into preferences values (?, ?, ?)', [[name, JSON.stringify(value), now]]],
-  ]);
+  return writer.execute(sql`insert or replace into preferences values (${name}, ${JSON.stringify(value)}, ${now})`);
 }
 
 /**
