@@ -8,7 +8,7 @@ import type { PreferenceRow, Report } from '@/journal/merge/contents';
 import { changesNothing } from '@/journal/merge/summary';
 import type { Backup } from '@/transfer/backup/read';
 import { restore } from '@/transfer/backup/restore';
-import type { Preview } from '@/transfer/backup/restore';
+import type { MergePreview } from '@/transfer/backup/restore';
 import { Button } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
 import { Notice } from '@/ui/states';
@@ -26,7 +26,7 @@ import { JobFooter } from './JobFooter';
 import { MergeCounts } from './MergeCounts';
 
 export interface OpenedBackup {
-  preview: Preview;
+  preview: MergePreview;
   backup: Backup;
 }
 

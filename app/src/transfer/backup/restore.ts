@@ -19,7 +19,7 @@ export interface RestoreOptions {
   /** The ids of the records that the owner wants as the backup has them, whichever edit is later. */
   preferred?: ReadonlySet<string>;
   /** Of this backup, to spare working the merge out again. */
-  preview?: Preview;
+  preview?: MergePreview;
 }
 
 interface Planned {
@@ -30,7 +30,7 @@ interface Planned {
   writes: number;
 }
 
-export interface Preview extends Planned {
+export interface MergePreview extends Planned {
   differences: Difference[];
 }
 
@@ -53,7 +53,7 @@ export async function previewRestore(
   journal: Journal,
   backup: Backup,
   options: RestoreOptions,
-): Promise<Preview> {
+): Promise<MergePreview> {
   // A transaction holds the journal still, so that its tables are read as of one moment.
   const [planned, ours] = await journal.write((reader) => planRestore(reader, backup, options));
   const { plan, isJournalEmpty } = planned;

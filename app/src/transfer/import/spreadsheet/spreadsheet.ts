@@ -13,7 +13,7 @@ import { isNoActivity } from './rowKind';
 import { isOnlyAName } from './rowNames';
 import { nonEmptyIn, readPerson } from './rowPerson';
 import { settleRows } from './rowRule';
-import { tableIn, type Row, type Sheet, type Table } from './table';
+import { tableIn, type Row, type Worksheet, type Table } from './table';
 import { holdsTests, readTests } from './tests';
 
 /** Admits what `read` gives, or reports the Refusal that it throws. */
@@ -70,7 +70,7 @@ function activityRowReader(pass: FilePass, layout: Layout): (row: Row) => void {
   };
 }
 
-async function chooseTable(pass: FilePass, sheets: Sheet[]): Promise<Table | undefined> {
+async function chooseTable(pass: FilePass, sheets: Worksheet[]): Promise<Table | undefined> {
   const tables: Table[] = [];
   for (const sheet of sheets) tables.push(...[(await tableIn(pass, sheet)) ?? []].flat());
   const filled = tables.filter(({ rows }) => rows.length > 0);
@@ -78,7 +78,7 @@ async function chooseTable(pass: FilePass, sheets: Sheet[]): Promise<Table | und
   return oneOf(pass, 'sheet', filled);
 }
 
-export async function readSpreadsheet(pass: FilePass, sheets: Sheet[]): Promise<void> {
+export async function readSpreadsheet(pass: FilePass, sheets: Worksheet[]): Promise<void> {
   const { reading } = pass;
   const table = await chooseTable(stepOf(pass, 0, 0.15), sheets);
   if (!table) return;

@@ -15,12 +15,12 @@ export interface Row {
   width: number;
 }
 
-export interface Sheet {
+export interface Worksheet {
   name: string;
   rows: Row[];
 }
 
-export interface Table extends Sheet {
+export interface Table extends Worksheet {
   headings: string[];
   /** Titles and the like above the header. */
   above: Row[];
@@ -92,7 +92,7 @@ function gatherDates(headings: string[], rows: Row[]): void {
 }
 
 /** Tidies the sheet's own cells, since a copy would double its memory. */
-export async function tableIn(pass: FilePass, { name, rows }: Sheet): Promise<Table | undefined> {
+export async function tableIn(pass: FilePass, { name, rows }: Worksheet): Promise<Table | undefined> {
   const index = headerIndex(rows);
   if (index === undefined) return undefined;
   const header = rows[index]?.cells ?? [];

@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/failure';
 import type { Content } from '../content';
 import { refuseIfLarger, refuseIfWider, rowCounter } from '../limits';
 import type { FilePass } from '../reading';
-import type { Row, Sheet } from './table';
+import type { Row, Worksheet } from './table';
 import { BUILT_IN_FORMATS, shownAs, withoutLiterals } from './xlsxNumbers';
 import { libraries } from '../libraries';
 
@@ -152,7 +152,7 @@ async function readRows(pass: FilePass, part: Content | undefined, workbook: Wor
 export const isWorkbook = (entries: Content[]): boolean => entries.some(({ name }) => WORKBOOK.test(name));
 
 /** The visible sheets, with each cell as the text that a person would have typed. */
-export async function workbookSheets(pass: FilePass, entries: Content[]): Promise<Sheet[]> {
+export async function workbookSheets(pass: FilePass, entries: Content[]): Promise<Worksheet[]> {
   const parts = entries.filter(({ name }) => /\.(xml|rels)$/i.test(name));
   refuseIfLarger(
     parts.reduce((size, part) => size + part.size, 0),
@@ -177,7 +177,7 @@ export async function workbookSheets(pass: FilePass, entries: Content[]): Promis
       names.set(targets.get(attributes[id]), attributes.name ?? '');
     },
   });
-  const sheets: Sheet[] = [];
+  const sheets: Worksheet[] = [];
   for (const [path, name] of names) {
     sheets.push({
       name,
