@@ -90,7 +90,9 @@ export function writePreference<Name extends keyof Preferences>(
   value: Preferences[Name],
   now: number,
 ): Promise<void> {
-  return writer.execute(sql`insert or replace into preferences values (${name}, ${JSON.stringify(value)}, ${now})`);
+  return writer.execute(
+    sql`insert or replace into preferences values (${name}, ${JSON.stringify(value)}, ${now})`,
+  );
 }
 
 /**
