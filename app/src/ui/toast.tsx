@@ -24,9 +24,12 @@ const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 // Above a tab bar and its floating button, or a footer.
 const LIFT = 144;
+const STACKED = { gap: space.sm };
 
 interface Offering {
   toast: Toast | null;
+  /** Joins a docked toast, which it would otherwise lie over. */
+  news: Toast | null;
   done: () => void;
   dock: (docked: boolean) => void;
 }
@@ -54,18 +57,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [offer, setOffer] = useShown(SHOWN_WITH_ACTION_MS);
   const [docked, dock] = useState(false);
   const show = useCallback((toast: Toast) => (toast.action ? setOffer : setNews)(toast), [setOffer, setNews]);
-  const offering = useMemo(() => ({ toast: offer, done: () => setOffer(null), dock }), [offer, setOffer]);
-  const floating = docked ? null : offer;
+  const offering = useMemo(
+    () => ({ toast: offer, news: offer && news, done: () => setOffer(null), dock }),
+    [offer, news, setOffer],
+  );
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
 
   return (
     <ToastContext value={show}>
       <OfferingContext value={offering}>{children}</OfferingContext>
-      {(news || floating) && (
+      {(news || offer) && !docked && (
         <Box role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
           {news && <Inverted {...news} />}
-          {floating && <Inverted {...floating} onDone={offering.done} />}
+          {offer && <Inverted {...offer} onDone={offering.done} />}
         </Box>
       )}
     </ToastContext>
@@ -74,7 +79,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
 /** Gives a toast with an action room of its own, where floating it would lie over a form and under a thumb. */
 export function ToastDock(): ReactNode {
-  const { toast, done, dock } = use(OfferingContext)!;
+  const { toast, news, done, dock } = use(OfferingContext)!;
   const showing = toast !== null;
   useLayoutEffect(() => {
     if (!showing) return;
@@ -83,7 +88,8 @@ export function ToastDock(): ReactNode {
   }, [showing, dock]);
   return (
     toast && (
-      <Box role="status">
+      <Box role="status" style={STACKED}>
+        {news && <Inverted {...news} />}
         <Inverted {...toast} onDone={done} />
       </Box>
     )

@@ -49,9 +49,12 @@ test('a message and a reminder give no result away, and a lock during a call los
   await stayAway(600);
   await unlock();
   await openHealth();
-  await press('Add test');
-  await press('Save');
-  await screen.findByText('No results recorded');
+  // Later tests hide neither the list nor, behind Show more, the one test that it belongs to.
+  for (const count of [1, 2]) {
+    await press('Add test');
+    await press('Save');
+    await waitFor(() => expect(screen.getAllByText('No results recorded')).toHaveLength(count));
+  }
   await press(/1 of 2 told/);
   await press(/^Told: Someone else/, 'checkbox');
   expect(await screen.findByText('Everyone has been told')).toBeOnTheScreen();
