@@ -28,8 +28,10 @@ export function fullName(from: Day, unit: Unit): string {
 /** Days within a year, and months across years, so that it stays on one line. */
 export function spanName({ from, to }: Period): string {
   const oneYear = from.slice(0, 4) === to.slice(0, 4);
-  const first = formatDay(from, oneYear ? 'short' : 'shortMonthAndYear');
-  const last = formatDay(to, oneYear ? 'medium' : 'shortMonthAndYear');
+  // A year is said once: at the end, or at the start where dates begin with it, as in Japanese.
+  const yearLeads = formatDay(from).startsWith(from.slice(0, 4));
+  const first = formatDay(from, oneYear ? (yearLeads ? 'medium' : 'short') : 'shortMonthAndYear');
+  const last = formatDay(to, oneYear ? (yearLeads ? 'short' : 'medium') : 'shortMonthAndYear');
   return t({ message: `${first} – ${last}`, comment: 'From one day to another' });
 }
 
