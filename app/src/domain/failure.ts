@@ -15,15 +15,15 @@ export type Problem<Code extends ProblemCode = ProblemCode> = {
 }[Code];
 
 /** What a check finds: undefined when all is well. */
-export type MaybeProblem = Problem | string | undefined;
+export type MaybeProblem = Problem | undefined;
 
 /** An error that the journal's owner can be told of. */
 export class Refusal extends Error {
   override name = 'Refusal';
-  readonly problem: Problem | string;
+  readonly problem: Problem;
 
-  constructor(problem: Problem | string) {
-    super(typeof problem === 'string' ? problem : problem.code);
+  constructor(problem: Problem) {
+    super(problem.code);
     this.problem = problem;
   }
 }
@@ -33,7 +33,7 @@ export function refuseIf(problem: MaybeProblem): void {
 }
 
 /** What to tell the owner about any error. */
-export function problemOf(error: unknown): Problem | string {
+export function problemOf(error: unknown): Problem {
   if (error instanceof Refusal) return error.problem;
   const detail = error instanceof Error ? error.message : String(error);
   if (/disk is full|SQLITE_FULL|quota|ENOSPC|no space/i.test(detail)) return { code: 'outOfSpace' };

@@ -19,7 +19,7 @@ export interface LockProblems {
   noLongerPossible: object;
   secretNotStored: object;
   keyringTooNew: object;
-  couldNotOpen: { cause: Problem | string };
+  couldNotOpen: { cause: Problem };
 }
 
 declare module '@/domain/failure' {

@@ -27,10 +27,10 @@ const WORDS: Words<ProblemCode> = {
 };
 
 /** A problem in the owner's words. */
-export function say(problem: Problem | string): string;
+export function say(problem: Problem): string;
 export function say(problem: MaybeProblem): string | undefined;
 export function say(problem: MaybeProblem): string | undefined {
-  return typeof problem === 'object' ? WORDS[problem.code](problem as never, say) : problem;
+  return problem && WORDS[problem.code](problem as never, say);
 }
 
 /** What to tell the owner about any error. */

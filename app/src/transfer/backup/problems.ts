@@ -20,10 +20,10 @@ type PlainProblem =
   | 'passphraseLikeAKey';
 
 export interface BackupProblems extends Record<PlainProblem, object> {
-  badRow: { table: string; row: number; cause: Problem | string };
+  badRow: { table: string; row: number; cause: Problem };
   wrongKindOfValue: { column: string };
-  failedReadBack: { cause: Problem | string };
-  nothingRestored: { cause: Problem | string };
+  failedReadBack: { cause: Problem };
+  nothingRestored: { cause: Problem };
   shortBackupPassphrase: { least: number };
 }
 

@@ -46,7 +46,7 @@ export interface SkipReasons
       Cell
     >,
     With<'notAStart' | 'notARepeatDate' | 'unusualRepeat', Cell> {
-  badRecord: { record: string; cause: Problem | string };
+  badRecord: { record: string; cause: Problem };
   offItsScale: HeadedCell & { outOf: number };
   notACount: HeadedCell & { most: number };
   notAsExported: HeadedCell;

@@ -9,7 +9,7 @@ export type Format = 'spreadsheet' | 'contacts' | 'calendar' | 'health';
 
 export interface Skipped {
   line: number;
-  reason: Problem | string;
+  reason: Problem;
 }
 
 export interface Reading extends ImportedRecords {
