@@ -25,7 +25,10 @@ const newCache = (): QueryClient =>
 async function refresh(cache: QueryClient): Promise<void> {
   // A read still under way may be from before the change, and must not be kept as fresh.
   const live = { queryKey: ALL_LIVE };
-  await cache.cancelQueries(live);
+  const cancelled = cache.cancelQueries(live);
+  // At once, or a screen that comes back in the meantime would build on what is kept.
+  void cache.invalidateQueries({ ...live, refetchType: 'none' });
+  await cancelled;
   await cache.invalidateQueries(live);
 }
 

@@ -1,8 +1,8 @@
 // Plain elements with React Native Web's styles and ARIA. Its own View, Text and Pressable bring a dozen hooks each,
 // and a Pressable renders again at every hover, focus and press. The classes are in public/index.html.
 import { cloneElement, createContext, use, useId } from 'react';
-import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
-import { unstable_createElement as element } from 'react-native';
+import type { KeyboardEvent, MouseEvent, CSSProperties, ReactElement, ReactNode } from 'react';
+import { StyleSheet, unstable_createElement as element } from 'react-native';
 import type { BoxProps, TouchableProps, WordsProps } from './elements';
 import { isStrayTap } from './strayTap';
 
@@ -13,8 +13,26 @@ const WORDS = inClass('words');
 const ONE_LINE = inClass('one-line');
 const FEW_LINES = inClass('few-lines');
 
-export const Box = ({ style, accessible: _, ...rest }: BoxProps): ReactElement =>
-  element('div', { ...rest, style: [BOX, style] });
+// In a browser StyleSheet is also the function that turns styles into classes.
+const resolve = StyleSheet as unknown as (style: unknown[]) => [string, CSSProperties | null];
+
+/** Most elements have only a style and children, and need not pass the library's hundred checks of their props. */
+function div(props: { children?: ReactNode }, style: unknown[], dir?: 'auto'): ReactElement {
+  for (const name in props) {
+    if (name === 'children') continue;
+    const checked = element('div', { ...props, style });
+    // Given `dir` itself, the library would wrap the element in two providers.
+    return dir ? cloneElement(checked, { dir }) : checked;
+  }
+  const [className, inline] = resolve(style);
+  return (
+    <div className={className} style={inline ?? undefined} dir={dir}>
+      {props.children}
+    </div>
+  );
+}
+
+export const Box = ({ style, accessible: _, ...rest }: BoxProps): ReactElement => div(rest, [BOX, style]);
 
 const InWords = createContext(false);
 
@@ -30,10 +48,7 @@ export function useWords({
   if (use(InWords)) return element('span', { ...rest, style });
   const clamp = lines === 1 ? ONE_LINE : lines > 1 && [FEW_LINES, { WebkitLineClamp: lines }];
   const select = selectable !== undefined && { userSelect: selectable ? 'text' : 'none' };
-  // Given `dir` itself, the library would wrap the element in two providers.
-  const words = cloneElement(element('div', { ...rest, style: [WORDS, clamp, select, style] }), {
-    dir: 'auto',
-  });
+  const words = div(rest, [WORDS, clamp, select, style], 'auto');
   return typeof rest.children === 'object' ? <InWords value>{words}</InWords> : words;
 }
 

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Box } from './elements';
@@ -39,10 +40,19 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
 }
 
+/** Most reads end sooner. A spinner would only flash, and its frames would hold up what it waits for. */
+const SPINNER_AFTER_MS = 500;
+
 export function Loading(): ReactNode {
+  const { muted } = useColors();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <Box style={useStyles().centre}>
-      <ActivityIndicator aria-label={t`Loading`} color={useColors().muted} />
+    <Box accessible role="progressbar" aria-label={t`Loading`} style={useStyles().centre}>
+      {isSlow && <ActivityIndicator aria-hidden color={muted} />}
     </Box>
   );
 }

@@ -11,8 +11,7 @@ const SETTLING_MS = 500;
 const takesEndKey = (list: HTMLElement, { target }: KeyboardEvent): boolean =>
   target instanceof HTMLElement &&
   !target.closest('input,textarea,select,[role=dialog]') &&
-  list.offsetParent !== null &&
-  getComputedStyle(list).visibility === 'visible';
+  !list.closest('[aria-hidden=true]');
 
 /**
  * True once End was pressed or the scrollbar was taken hold of. The list may then grow many times longer, and until

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ALL_LIVE } from '@/toolkit/queryKeys';
+import { drawnBy } from '@test/support/drawing';
+import { press, renderApp, setPin } from '@test/support/renderApp';
+import { generateJournal } from '../../../bench/generateJournal';
+import { JournalProvider } from './JournalProvider';
+
+const SIZE = { seed: 1, activities: 300, people: 40, photos: 40, photoBytes: 3000 };
+
+const arriving = (go, sign) =>
+  drawnBy(async () => {
+    await go();
+    await screen.findAllByText(sign);
+  });
+
+test('People, a profile and Trends are each drawn once, and covered screens stay still', async () => {
+  await renderApp();
+  await setPin();
+  const { journal } = screen.UNSAFE_getByType(JournalProvider).props;
+  await act(() => generateJournal(journal, { ...SIZE, now: Date.now() }));
+  await arriving(async () => undefined, 'Planned');
+
+  // The limits are a little above what is drawn today, with React Native's own components counted.
+  const people = await arriving(() => press('People', 'tab'), /last seen/);
+  const rows = screen.getAllByText(/last seen/);
+  expect(['PersonRow', 'Picture'].map(people.times)).toEqual([rows.length, rows.length]);
+  expect(['ActivityRow', 'ActivityIndicator'].map(people.times)).toEqual([0, 0]);
+  expect(people.renders).toBeLessThanOrEqual(1350);
+  expect(people.commits).toBeLessThanOrEqual(18);
+
+  const profile = await arriving(() => act(async () => fireEvent.press(rows[0])), 'Average rating');
+  expect(['ProfileHeader', 'PersonRow', 'ActivityIndicator'].map(profile.times)).toEqual([1, 0, 0]);
+  await press('Back');
+
+  const trends = await arriving(() => press('Trends', 'tab'), 'Compatibility');
+  expect(['Charts', 'PersonRow', 'ActivityIndicator'].map(trends.times)).toEqual([1, 0, 0]);
+  expect(trends.commits).toBeLessThanOrEqual(6);
+});
+
+test('by the time that a write is announced, nothing that was read before it counts as fresh', async () => {
+  await renderApp();
+  await setPin();
+  await screen.findByText(/No activities yet/);
+  const { journal } = screen.UNSAFE_getByType(JournalProvider).props;
+  const cache = screen.UNSAFE_getByType(QueryClientProvider).props.client.getQueryCache();
+  let marks;
+  journal.subscribe(() => {
+    marks = cache.findAll({ queryKey: ALL_LIVE }).map(({ state }) => state.isInvalidated);
+  });
+  await act(() => journal.write(async () => undefined));
+  expect(new Set(marks)).toEqual(new Set([true]));
+});
