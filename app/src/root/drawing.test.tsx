@@ -29,7 +29,7 @@ test('People, a profile and Trends are each drawn once, and covered screens stay
   expect(people.renders).toBeLessThanOrEqual(1350);
   expect(people.commits).toBeLessThanOrEqual(18);
 
-  const profile = await arriving(() => act(async () => fireEvent.press(rows[0])), 'Average rating');
+  const profile = await arriving(() => act(async () => fireEvent.press(rows[0])), 'Plan a date');
   expect(['ProfileHeader', 'PersonRow', 'ActivityIndicator'].map(profile.times)).toEqual([1, 0, 0]);
   await press('Back');
 
