@@ -13,6 +13,7 @@ module.exports = {
         'bench/kills/writer.ts',
         'bench/healthExport.ts',
         'e2e/pictures/*.ts',
+        'scripts/checkMessages.ts',
         'scripts/inspect/main.ts',
         'test/fakes/**',
         // Knip does not follow the app's tests out of their workspace, to mark these as used.
