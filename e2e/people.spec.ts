@@ -33,6 +33,8 @@ test('Acceptance 9: Call and text buttons; then a namesake is entered and merged
     await button(page, 'Month of birth').click();
     await button(page, 'May').click();
     await button(page, 'Save').click();
+    // The editor has a status too.
+    await expect(button(page, 'Save')).toBeHidden();
     await radio(page, 'Ended').click();
     await expect(radio(page, 'Ended')).toBeChecked();
     await button(page, 'Back').click();
