@@ -5,7 +5,7 @@ import { version } from './package.json';
 // A phone treats another identifier as another app, with another journal.
 const IDENTIFIER = 'app.diary.journal';
 // The stores need a higher number for each upload.
-const BUILD = 1;
+const BUILD = 2;
 const ACCENT = '#086F6B';
 
 const { en } = permissionTexts;
