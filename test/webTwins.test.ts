@@ -37,3 +37,11 @@ test("a browser's twin exports all that the phone's file does", () => {
   });
   expect(missing).toEqual([]);
 });
+
+// Metro tries x.ts before x.web.tsx, so a browser would get the phone's file without a word.
+test("no browser's twin is hidden by the phone's file", () => {
+  const files = filesAt('app/src');
+  const twins = files.filter((file) => file.endsWith('.web.tsx'));
+  expect(twins).not.toEqual([]);
+  expect(twins.filter((twin) => files.includes(twin.replace(/\.web\.tsx$/, '.ts')))).toEqual([]);
+});

@@ -95,23 +95,6 @@
         -webkit-box-orient: vertical;
         overflow: clip;
       }
-      /* A screen of the stack or a tab. One that is covered is neither laid out, drawn nor reached by a key. */
-      .layer {
-        position: absolute;
-        inset: 0;
-        display: flex;
-        flex-direction: column;
-        contain: size layout style;
-      }
-      .layer[aria-hidden] {
-        content-visibility: hidden;
-        pointer-events: none;
-      }
-      @supports not (content-visibility: hidden) {
-        .layer[aria-hidden] {
-          display: none;
-        }
-      }
       .touchable {
         cursor: pointer;
         touch-action: manipulation;

@@ -98,7 +98,12 @@ test('a long list is read as it is scrolled, down to its end and back', async ()
 
   const list = screen.UNSAFE_getByType(ScrollView);
   for (const row of [30, 65, 100, 135, 169, 70]) {
-    await act(async () => fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: row * 60 } } }));
+    const nativeEvent = {
+      contentOffset: { x: 0, y: row * 60 },
+      layoutMeasurement: { width: 390, height: 844 },
+      contentSize: { width: 390, height: 200 * 60 },
+    };
+    await act(async () => fireEvent.scroll(list, { nativeEvent }));
     expect(await screen.findByText(new RegExp(`Place ${row}\\.`))).toBeOnTheScreen();
   }
   expect(screen.queryByText(/Place 0\./)).toBeNull();
