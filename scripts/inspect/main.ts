@@ -1,11 +1,8 @@
 import '@/wording/language';
-import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { Refusal } from '@/domain/failure';
 import type { ContactValues } from '@/domain/records';
 import type { Who } from '@/journal/imports/directory';
-import type { PickedFile } from '@/platform/files/pickedFile';
 import { chosenFrom, NO_DECISIONS } from '@/transfer/import/chosen';
 import type { Chosen, Mention } from '@/transfer/import/chosen';
 import { previewImport } from '@/transfer/import/preview';
@@ -14,23 +11,11 @@ import type { Answers, Question } from '@/transfer/import/questions';
 import { FIELDS } from '@/transfer/import/spreadsheet/fields';
 import { optionLabel, questionText } from '@/wording/importQuestions';
 import { explain, say } from '@/wording/problems';
+import { picked } from '../picked';
 import { readerOfContacts } from './contactsOnly';
 import { contactsIn, storedAsJson } from './json';
 
 const USAGE = 'Usage: npm run -s inspect -- FILE [--after FILE]... [--answer ID=VALUE]...';
-
-function openFile(path: string): PickedFile {
-  const descriptor = openSync(path, 'r');
-  return {
-    name: basename(path),
-    size: fstatSync(descriptor).size,
-    async read(start, length) {
-      const bytes = new Uint8Array(length);
-      return bytes.subarray(0, readSync(descriptor, bytes, 0, length, start));
-    },
-    close: () => closeSync(descriptor),
-  };
-}
 
 const flagFor = (id: string, value: string): string =>
   /^[\w.=-]+$/.test(id + value)
@@ -66,7 +51,7 @@ function whoIn(answer: string, { name }: Mention, { directory }: Preview): Who {
 
 /** What Add to journal would store with every record ticked. Throws while a question is open. */
 async function read(path: string, answers: Answers, contacts: ContactValues[]): Promise<[Preview, Chosen]> {
-  const file = openFile(path);
+  const file = picked(path);
   const preview = await previewImport(readerOfContacts(contacts), file, { now: Date.now(), answers }).finally(
     file.close,
   );

@@ -1,4 +1,4 @@
-import { openSync, readSync, statSync } from 'node:fs';
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { PickedFile } from '@/platform/files/pickedFile';
 
@@ -12,6 +12,6 @@ export function picked(path: string): PickedFile {
       const bytes = new Uint8Array(length);
       return bytes.subarray(0, readSync(descriptor, bytes, 0, length, start));
     },
-    close: () => undefined,
+    close: () => closeSync(descriptor),
   };
 }
