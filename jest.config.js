@@ -18,7 +18,11 @@ const common = {
   globalSetup: '<rootDir>/test/sqlcipher/compile.js',
 };
 
-const catalogues = { '\\.po$': '<rootDir>/test/support/poTransform.js' };
+const transformFor = (caller) => {
+  const code = ['<rootDir>/test/support/codeTransform.js', { caller: { name: 'metro', ...caller } }];
+  // The first pattern is spelled as the preset's, to take its place.
+  return { '\\.[jt]sx?$': code, '\\.mjs$': code, '\\.po$': '<rootDir>/test/support/poTransform.js' };
+};
 
 const unit = {
   ...common,
@@ -29,10 +33,7 @@ const unit = {
     '^react-native-web/dist/(exports/.*)': 'react-native-web/dist/cjs/$1',
   },
   testEnvironment: '<rootDir>/test/support/unitEnvironment.js',
-  transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
-    ...catalogues,
-  },
+  transform: transformFor({ platform: 'web', isServer: true }),
   transformIgnorePatterns: ['/node_modules/(?!@exodus|country-to-currency|sql-template-tag)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/wording.ts'],
 };
@@ -69,10 +70,7 @@ const phone = (platform) => ({
   testMatch: platform === 'ios' ? ['**/*.test.tsx'] : withPlatformTests,
   testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: {
-    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
-    ...catalogues,
-  },
+  transform: transformFor({ bundler: 'jest', engine: 'hermes', platform }),
   transformIgnorePatterns: [
     `/node_modules/(?!${uncompiled})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
