@@ -1,11 +1,11 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import type { Lock } from '@/lock/lock';
 import { connect } from '@/platform/database/connection';
 import type { Connection } from '@/platform/database/connection';
 import type { DatabaseKey, Storage } from '@/platform/database/driver';
 import { nodeStorage } from '@/platform/database/nodeStorage';
+import { makeScratchFolder } from '../support/scratch';
 import { deviceWith } from './device';
 
 const roots: string[] = [];
@@ -19,7 +19,7 @@ async function createJournal(storage: Storage, folder: string, key: DatabaseKey)
 
 /** A device on real encrypted files, whose journals hold one table of notes. */
 export function deviceOnFiles(iterations?: number) {
-  const root = mkdtempSync(join(tmpdir(), 'lock-'));
+  const root = makeScratchFolder('lock-');
   roots.push(root);
   const device = deviceWith({ storage: nodeStorage(root), createJournal, openJournal: connect, iterations });
   const files = () =>

@@ -1,6 +1,6 @@
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { makeScratchFolder } from './scratch';
 
 /** All that the faked phone holds. Each test gets a new one. */
 export const device = {
@@ -50,7 +50,7 @@ export async function discardDevice() {
 export async function newDevice() {
   await discardDevice();
   // The space shows up any code that takes a file URI for a path.
-  const folder = mkdtempSync(join(tmpdir(), 'a phone-'));
+  const folder = makeScratchFolder('a phone-');
   for (const name of ['documents', 'cache', 'saved']) mkdirSync(join(folder, name));
   device.shared = [];
   device.chosenFile = undefined;

@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { nameKey } from '@/domain/text';
 import { startOn } from '@/domain/time';
 import { readActivitiesAt } from '@/journal/activities/read';
@@ -9,6 +7,7 @@ import { createJournal } from '@/journal/journal';
 import { randomId } from '@/platform/crypto/random';
 import { nodeStorage } from '@/platform/database/nodeStorage';
 import { BLANK_ACTIVITY } from '@/domain/records';
+import { makeScratchFolder } from './scratch';
 
 export const NOW = Date.parse('2026-11-18T12:00:00Z');
 export const KEY = { hex: 'ab'.repeat(32) };
@@ -19,7 +18,7 @@ afterEach(async () => {
 });
 
 export function scratchFolder() {
-  const root = mkdtempSync(join(tmpdir(), 'diary-'));
+  const root = makeScratchFolder('diary-');
   cleanUps.push(() => rmSync(root, { recursive: true, force: true }));
   return root;
 }

@@ -55,5 +55,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 configure({ asyncUtilTimeout: 20_000 });
 
+// React takes a stack for each element that it makes, and Jest's hundred frames make that slow.
+Error.stackTraceLimit = 12;
+
 beforeEach(newDevice);
 afterAll(discardDevice);
