@@ -3,7 +3,7 @@ const app = require('./app/package.json');
 // Metro, Expo, Jest and the commands find the entries by their names, not through an import.
 module.exports = {
   ignoreExportsUsedInFile: { interface: true, type: true },
-  ignoreUnresolved: ['babel-jest', 'babel-preset-expo', /^react-native-/],
+  ignoreUnresolved: ['babel-preset-expo', /^react-native-/],
   workspaces: {
     '.': {
       entry: [
@@ -16,14 +16,16 @@ module.exports = {
         'scripts/checkMessages.ts',
         'scripts/inspect/main.ts',
         'test/fakes/**',
+        'test/metro/*',
         // Knip does not follow the app's tests out of their workspace, to mark these as used.
         'test/{lock,support}/*',
       ],
       // It imports the files of an earlier commit.
       ignore: ['bench/jobs/transfersOfFirstRelease.mjs'],
-      // Two come with Jest, the font is read by its path, and the fakes use the app's own packages.
+      // Three come with Jest, the font is read by its path, and the fakes use the app's own packages.
       ignoreDependencies: [
         'jest-environment-node',
+        'babel-jest',
         '@babel/core',
         '@expo-google-fonts/inter',
         ...Object.keys(app.dependencies),

@@ -1,0 +1,3 @@
+const config = require('../../app/metro.config');
+
+module.exports = { ...config, transformerPath: require.resolve('./transformOnce') };
