@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/chromium';
+import { findLightestChromium } from './scripts/chromium';
 
 // Not the app's own port, so that tests can run beside `npm start`.
 const port = process.env.PORT || '7432';
@@ -22,7 +22,7 @@ export default defineConfig({
     // Each test has a new profile, where the service worker would store the whole app again.
     serviceWorkers: 'block',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findLightestChromium(),
       args: ['--disable-quic'],
     },
   },

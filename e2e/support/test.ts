@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { NOW } from '@test/support/defaults';
+import { findChromium } from '../../scripts/chromium';
 import { filesAt } from '../../scripts/files';
 
 export { expect };
@@ -54,7 +55,9 @@ export const test = base.extend<Fixtures>({
     await provide({
       async launch({ now: time = now, ...options } = {}) {
         await context?.close();
-        context = await playwright.chromium.launchPersistentContext(folder, { ...launchOptions, ...options });
+        // The headless shell keeps no history or form data, and installs nothing.
+        const browser = { ...launchOptions, executablePath: findChromium() };
+        context = await playwright.chromium.launchPersistentContext(folder, { ...browser, ...options });
         await prepare(context, time);
         return context.pages()[0];
       },
