@@ -2,6 +2,9 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { run } from './command';
 import type { Outcome } from './command';
+import { checkPhoneBundles } from './phoneBundles';
+import { schedule } from './schedule';
+import type { Job } from './schedule';
 import { compileSqlite, installChromium } from './testTools';
 
 interface Tally {
@@ -9,12 +12,9 @@ interface Tally {
   failed: number;
 }
 
-interface Stage {
-  name: string;
+interface Stage extends Job {
   /** Part of `npm run test:quick`. */
   quick?: boolean;
-  /** The stages that must end first. */
-  needs?: string[];
   start(): Promise<Outcome>;
   /** Its tests, when it has some. Any other stage counts as one. */
   tally?(): Tally | undefined;
@@ -22,8 +22,10 @@ interface Stage {
 
 const REPORTS = '.cache/reports';
 const cores = availableParallelism();
-// Two stages run at a time, and each may use half of the cores.
-const workers = Math.min(4, Math.ceil(cores / 2));
+const isQuick = process.argv.includes('--quick');
+// The browser has half of the work. A further Jest worker loads everything again, so it pays only on idle cores.
+const browserCores = Math.min(4, Math.ceil(cores / 2));
+const jestCores = Math.min(4, Math.ceil(cores / (isQuick ? 2 : 4)));
 
 function readReport<T>(name: string): T | undefined {
   const file = `${REPORTS}/${name}.json`;
@@ -33,11 +35,12 @@ function readReport<T>(name: string): T | undefined {
 const SQLITE = 'SQLite for Node';
 const WEB_APP = 'Web app';
 
-const jest = (project: string, options = ''): Pick<Stage, 'needs' | 'start' | 'tally'> => ({
+const jest = (project: string, options = ''): Pick<Stage, 'cores' | 'needs' | 'start' | 'tally'> => ({
+  cores: jestCores,
   needs: [SQLITE],
   start: () =>
     run(
-      `jest --ci --maxWorkers ${workers} --json --outputFile ${REPORTS}/${project}.json ${options} --selectProjects ${project}`,
+      `jest --ci --maxWorkers ${jestCores} --json --outputFile ${REPORTS}/${project}.json ${options} --selectProjects ${project}`,
     ),
   tally() {
     const report = readReport<{ numPassedTests: number; numFailedTests: number }>(project);
@@ -47,15 +50,24 @@ const jest = (project: string, options = ''): Pick<Stage, 'needs' | 'start' | 't
 
 // What others wait for comes first, then the longest, so that the short ones fill the gaps.
 const STAGES: Stage[] = [
-  { name: SQLITE, quick: true, start: () => compileSqlite().then(() => ({ ok: true, output: '' })) },
-  { name: WEB_APP, start: () => installChromium().then(() => run('tsx scripts/build.ts')) },
+  {
+    name: SQLITE,
+    quick: true,
+    start: () => compileSqlite({ quick: true }).then(() => ({ ok: true, output: '' })),
+  },
+  {
+    name: WEB_APP,
+    cores: browserCores,
+    start: () => Promise.all([run('tsx scripts/build.ts'), installChromium()]).then(([built]) => built),
+  },
   {
     name: 'Chromium tests',
+    cores: browserCores,
     // Some of these tests read the app's files in Node.
     needs: [SQLITE, WEB_APP],
     start() {
       process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = `${REPORTS}/chromium.json`;
-      return run(`playwright test --workers ${workers} --reporter dot,json`);
+      return run(`playwright test --workers ${browserCores} --reporter dot,json`);
     },
     tally() {
       const report = readReport<{ stats: { expected: number; unexpected: number } }>('chromium');
@@ -64,15 +76,11 @@ const STAGES: Stage[] = [
   },
   { name: 'Screen tests, iOS', ...jest('ios') },
   { name: 'Unit tests', quick: true, ...jest('unit') },
-  { name: "Formats and query plans, on the phone's SQLCipher", ...jest('sqlcipher') },
-  { name: 'Screen tests, where Android differs', ...jest('android', '--testNamePattern "[[]platform]"') },
-  {
-    name: 'Bundles, iOS and Android',
-    start: () =>
-      run(`expo export -p ios -p android --max-workers ${workers} --output-dir .cache/phones`, 'app'),
-  },
+  { name: 'Bundles, iOS and Android', start: checkPhoneBundles },
   { name: 'Lint', quick: true, start: () => run('npm run --silent lint') },
+  { name: 'Screen tests, where Android differs', ...jest('android', '--testNamePattern "[[]platform]"') },
   { name: 'Types', quick: true, start: () => run('npm run --silent types') },
+  { name: "Formats and query plans, on the phone's SQLCipher", ...jest('sqlcipher') },
   { name: 'Messages', quick: true, start: () => run('tsx scripts/checkMessages.ts') },
   { name: 'Unused code', start: () => run('npm run --silent unused') },
 ];
@@ -93,27 +101,14 @@ async function runStage(stage: Stage): Promise<Tally> {
 async function main(): Promise<void> {
   rmSync(REPORTS, { recursive: true, force: true });
   mkdirSync(REPORTS, { recursive: true });
-  const waiting = STAGES.filter((stage) => stage.quick || !process.argv.includes('--quick'));
+  const stages = STAGES.filter((stage) => stage.quick || !isQuick);
   const total: Tally = { passed: 0, failed: 0 };
 
-  const ended = new Set<string>();
-  const running = new Set<Promise<void>>();
-
-  while (waiting.length + running.size > 0) {
-    const ready = waiting.findIndex(({ needs = [] }) => needs.every((name) => ended.has(name)));
-    if (ready < 0 || running.size >= Math.min(2, cores)) {
-      await Promise.race(running);
-      continue;
-    }
-    const [stage] = waiting.splice(ready, 1) as [Stage];
-    const work = runStage(stage).then(({ passed, failed }) => {
-      total.passed += passed;
-      total.failed += failed;
-      ended.add(stage.name);
-      running.delete(work);
-    });
-    running.add(work);
-  }
+  await schedule(stages, cores, async (stage) => {
+    const { passed, failed } = await runStage(stage);
+    total.passed += passed;
+    total.failed += failed;
+  });
 
   console.log(`${total.passed} passed, ${total.failed} failed`);
   process.exitCode = total.failed ? 1 : 0;
