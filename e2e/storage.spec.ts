@@ -106,6 +106,27 @@ test('a browser closed in the middle of a write keeps what was committed, encryp
   expect(await again.all('select body from notes')).toEqual([{ body: 'a committed secret' }]);
 });
 
+test('a browser closed in the middle of a large write undoes it', async ({ profile }) => {
+  const database = await connect(await storageIn(await profile.launch()), 'one', KEY);
+  await database.exec(
+    "create table notes (body); insert into notes values ('a secret'); pragma cache_size = 1",
+  );
+  await new Promise((written, failed) => {
+    const unending = async (sql) => {
+      written(
+        await sql.exec("update notes set body = 'undone'; insert into notes values (zeroblob(1000000))"),
+      );
+      await new Promise(() => undefined);
+    };
+    database.largeTransaction(unending).catch(failed);
+  });
+  expect((await profile.storedBytes()).includes('a secret')).toBe(false);
+
+  const again = await connect(await storageIn(await profile.launch()), 'one', KEY);
+  expect(await again.all('select body from notes')).toEqual([{ body: 'a secret' }]);
+  expect(await again.all('pragma integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+});
+
 test.describe('with no space left', () => {
   // wa-sqlite logs the browser's error as it passes it on.
   test.use({ expectedErrors: /quota|space/i });

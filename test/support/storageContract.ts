@@ -127,6 +127,30 @@ export const storageContract: Record<string, (storage: Storage) => Promise<void>
     await notes.close();
   },
 
+  async 'keeps a large write or undoes it whole, and returns to its log'(storage) {
+    const notes = await withNotes(storage);
+    await notes.add('before');
+    await notes.exec('pragma cache_size = 1');
+    const write = async (sql) => {
+      assert.equal((await sql.all('pragma journal_mode'))[0].journal_mode, 'delete');
+      await sql.exec(
+        "update notes set body = body || '!'; insert into notes (body) values (hex(zeroblob(99999)))",
+      );
+    };
+    await assert.rejects(
+      notes.largeTransaction((sql) => write(sql).then(() => sql.all('select * from nowhere'))),
+      /no such table/,
+    );
+    assert.deepEqual(await notes.bodies(), ['before']);
+    await notes.largeTransaction(write);
+    const [modes] = await notes.all('select * from pragma_journal_mode, pragma_synchronous');
+    assert.deepEqual({ ...modes }, { journal_mode: 'wal', synchronous: 2 });
+    await notes.close();
+    const again = await withNotes(storage);
+    assert.deepEqual(await again.bodies(), ['before!', '00'.repeat(99_999)]);
+    await again.close();
+  },
+
   async 'commits through a write-ahead log that is synced in full'(storage) {
     const notes = await withNotes(storage);
     const [{ journal_mode, synchronous }] = await notes.all(

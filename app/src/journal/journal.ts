@@ -17,6 +17,8 @@ export interface Journal extends Reader {
   id: string;
   /** One transaction. Other calls wait for it, so `work` must read through the writer, not the journal. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** The same, for a whole file's records. */
+  writeLarge<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
   /** The same journal, where a write also drops the draft of this route: both happen, or neither. */
   savingDraft(route: string): Journal;
   /** Calls the listener after each write that was committed. Returns how to stop. */
@@ -50,14 +52,15 @@ async function journalOn(
   }
   const listeners = new Set<() => void>();
 
-  async function write<T>(work: (writer: Writer) => Promise<T>, draftRoute?: string): Promise<T> {
+  async function write<T>(
+    work: (writer: Writer) => Promise<T>,
+    transact: Connection['transaction'],
+  ): Promise<T> {
     const inside = async (sql: SqlRunner): Promise<[T, Preferences]> => [
       await work(writerOn(sql)),
       await readPreferences(sql),
     ];
-    const [result, stored] = await (draftRoute
-      ? drafts.dropWith(draftRoute, inside)
-      : connection.transaction(inside));
+    const [result, stored] = await transact(inside);
     if (JSON.stringify(stored) !== JSON.stringify(preferences)) preferences = stored;
     for (const listener of listeners) listener();
     return result;
@@ -68,8 +71,12 @@ async function journalOn(
     id,
     drafts,
     preferences: () => preferences,
-    write,
-    savingDraft: (route) => ({ ...journal, write: (work) => write(work, route) }),
+    write: (work) => write(work, connection.transaction),
+    writeLarge: (work) => write(work, connection.largeTransaction),
+    savingDraft: (route) => ({
+      ...journal,
+      write: (work) => write(work, (inside) => drafts.dropWith(route, inside)),
+    }),
 
     subscribe(listener) {
       listeners.add(listener);

@@ -61,7 +61,7 @@ export function addImport(
   now: number,
   onProgress: OnProgress = () => undefined,
 ): Promise<void> {
-  return journal.write(async (writer) => {
+  return journal.writeLarge(async (writer) => {
     if (people.length + activities.length + tests.length === 0) return;
     if ((await writer.select('imports', { id: importId })).length > 0) return;
     const batch = { writer, importId, now };

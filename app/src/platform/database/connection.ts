@@ -3,17 +3,24 @@ import type { DatabaseKey, SqlRunner, Storage } from './driver';
 export interface Connection extends SqlRunner {
   /** Wholly happens or wholly doesn't. Other calls wait, so `work` must use the `Sql` that it is given. */
   transaction<T>(work: (sql: SqlRunner) => Promise<T>): Promise<T>;
+  /** The same, for megabytes. It takes a few more flushes, and a third of the encrypting. */
+  largeTransaction<T>(work: (sql: SqlRunner) => Promise<T>): Promise<T>;
   /** Finishes what is waiting, and refuses whatever comes after. */
   close(): Promise<void>;
 }
 
 // A write-ahead log that is synced in full makes a commit durable with one flush.
+const WRITE_AHEAD = 'pragma journal_mode = wal; pragma synchronous = full';
+
+// Each page of that log is decrypted and encrypted again on its way into the file. Here a new page is written once,
+// and what it replaces is kept in a rollback journal, whose deletion is the commit and so must be synced too.
+const WRITE_IN_PLACE = 'pragma synchronous = extra; pragma journal_mode = delete';
+
 const SETUP = `
   pragma temp_store = memory;
   pragma secure_delete = on;
-  pragma journal_mode = wal;
+  ${WRITE_AHEAD};
   pragma journal_size_limit = 0;
-  pragma synchronous = full;
   pragma cache_size = -32000`;
 
 const LONG_WRITE_MS = 1000;
@@ -73,12 +80,20 @@ export async function connect(
     }
   }
 
+  async function transactInPlace<T>(work: (sql: SqlRunner) => Promise<T>): Promise<T> {
+    // Either way of writing is safe, so the work stands whether or not SQLite can change between them.
+    const change = (script: string): Promise<void> => driver.exec(script).catch(() => undefined);
+    await change(WRITE_IN_PLACE);
+    return transact(work).finally(() => change(WRITE_AHEAD));
+  }
+
   return {
     // Waiting for each answer would leave a worker idle for as long as the page is busy drawing.
     all: (sql, args) => after(driver.keepsOrder ? lastChange : last, () => driver.all(sql, args)),
     exec: (script) => enqueue(() => driver.exec(script)),
     run: (statements) => enqueue(() => transact((sql) => sql.run(statements))),
     transaction: (work) => enqueue(() => transact(work)),
+    largeTransaction: (work) => enqueue(() => transactInPlace(work)),
     close: () => (closing ??= enqueue(() => driver.close())),
   };
 }

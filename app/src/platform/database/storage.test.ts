@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, readFileSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { device, discardDevice, newDevice } from '@test/support/device';
 import { KEY, storageContract } from '@test/support/storageContract';
 import { filesAt } from '../../../../scripts/files';
@@ -25,6 +25,30 @@ describe.each([
     await database.close();
     await storage().erase('one');
     expect(filesAt(device.folder)).toEqual([]);
+  });
+
+  test('files that were left in the middle of a large write are unreadable, and open as they were before it', async () => {
+    const database = await connect(storage(), 'one', KEY);
+    await database.exec(
+      "create table notes (body); insert into notes values ('a secret'); pragma cache_size = 1",
+    );
+    const file = filesAt(device.folder).find((path) => path.endsWith('data.db'));
+    await database.largeTransaction(async (sql) => {
+      await sql.exec(
+        "update notes set body = 'another secret'; insert into notes values (zeroblob(1000000))",
+      );
+      expect(statSync(file).size).toBeGreaterThan(900_000);
+      cpSync(dirname(file), join(dirname(file), '../left'), { recursive: true });
+    });
+    await database.close();
+    const files = filesAt(device.folder).map((path) => readFileSync(path));
+    expect(Buffer.concat(files).toString('latin1')).not.toMatch(/secret|SQLite format/);
+
+    const left = await connect(storage(), 'left', KEY);
+    expect(await left.all('select body, journal_mode from notes, pragma_journal_mode')).toEqual([
+      { body: 'a secret', journal_mode: 'wal' },
+    ]);
+    await left.close();
   });
 });
 
