@@ -18,42 +18,63 @@ interface Upkeep {
   sources: Source[];
   /** For the one row of a source that meets the condition. */
   change: (change: Change, source: Source, where: string) => string;
-  /** For every row, into an empty table. */
+  /** For every row of `SHARES`, into an empty table. */
   fill: string;
 }
 
 const join = (table: Source | undefined): string =>
   table ? `join ${table} ${ALIASES[table]} on ${ALIASES[table]}.activityId = a.id` : '';
 
+const ALL_SUMS = [DAY_SUMS, TRAIT_SUMS, CONTACT_SUMS];
+const TERMS = [...new Set(ALL_SUMS.flatMap(({ terms }) => Object.values(terms)))];
+const shareOf = (term: string): string => `share${TERMS.indexOf(term)}`;
+
+/** For a recount: each activity with its share of every sum, so that ratings are joined and terms worked out once. */
+const SHARES = `create temp table shares as
+  select a.id, day, time, localStart, cancelled, solo, place, durationMin, r.seeAgain,
+    ${TERMS.map((term) => `coalesce(${term}, 0) ${shareOf(term)}`)}
+  from activities a ${RATING_JOIN}`;
+
+const fromShares = (link: Feed['link']): string => `from temp.shares a ${linkJoin(link)}`;
+
 function summing({ table, keys, terms }: Sums, { keys: values, link, counted }: Feed): Upkeep {
   const all = Object.keys(terms);
+  const adding = (names: string[], amountOf: (term: string) => string, rows: string): string =>
+    `insert into ${table} (${keys}, ${names}) select ${values}, ${names.map((name) => amountOf(terms[name]!))}
+      ${rows} and ${counted}
+      on conflict do update set ${names.map((name) => `${name} = ${name} + excluded.${name}`)}`;
   return {
     sources: ['activities', 'ratings', ...(link ? [link] : [])],
     change(change, source, where) {
       const ofRating = source === 'ratings';
-      const names = ofRating ? all.filter((name) => /\br\./.test(terms[name]!)) : all;
-      const signed = names.map((name) => `${change === 'add' ? '' : '-'}coalesce(${terms[name]}, 0)`);
-      // An inner join, which SQLite is free to start from the row that changed.
-      return `insert into ${table} (${keys}, ${names}) select ${values}, ${signed}
-        from activities a ${join(link)} ${ofRating ? join('ratings') : RATING_JOIN} where ${where} and ${counted}
-        on conflict do update set ${names.map((name) => `${name} = ${name} + excluded.${name}`)}`;
+      return adding(
+        ofRating ? all.filter((name) => /\br\./.test(terms[name]!)) : all,
+        (term) => `${change === 'add' ? '' : '-'}coalesce(${term}, 0)`,
+        // An inner join, which SQLite is free to start from the row that changed.
+        `from activities a ${join(link)} ${ofRating ? join('ratings') : RATING_JOIN} where ${where}`,
+      );
     },
-    fill: `insert into ${table} (${keys}, ${all}) select ${values}, ${all.map((name) => `total(${terms[name]})`)}
-      from activities a ${linkJoin(link)} ${RATING_JOIN} where ${counted} group by ${keys.map((_, at) => at + 1)}`,
+    // Adding row by row is quicker than sorting them into groups.
+    fill: adding(all, shareOf, `${fromShares(link)} where true`),
   };
 }
 
+type Link = NonNullable<Feed['link']>;
+type Joins = [Link] | [Link, 'ratings'];
+
 /** Kept from activities and these tables. Each statement is given the from and where of the rows that changed. */
-function following(joins: Source[], statements: Record<Change, (rows: string) => string>): Upkeep {
+function following(joins: Joins, statements: Record<Change, (rows: string) => string>): Upkeep {
   const change: Upkeep['change'] = (change, _, where) =>
     statements[change](`from activities a ${joins.map(join).join(' ')} where ${where}`);
-  return { sources: ['activities', ...joins], change, fill: change('add', 'activities', 'true') };
+  // A row of shares stands for its rating too.
+  const fill = statements.add(`${fromShares(joins[0])} where true`).replace(/\br\./g, 'a.');
+  return { sources: ['activities', ...joins], change, fill };
 }
 
 const takeOut = (table: string, owner: string) => (rows: string) =>
   `delete from ${table} where (ownerId, localStart, activityId) in (select ${owner}, a.localStart, a.id ${rows})`;
 
-const ordering = (table: string, link: Source, owner: string): Upkeep =>
+const ordering = (table: string, link: Link, owner: string): Upkeep =>
   following([link], {
     add: (rows) => `insert into ${table} select ${owner}, a.localStart, a.id ${rows}`,
     remove: takeOut(table, owner),
@@ -67,7 +88,7 @@ export const latestDayOf = (contactId: Sql, where: Sql): Sql =>
 const ANSWERED = 'r.seeAgain is not null and not a.cancelled';
 
 /** A column of `contactSums` that is looked up again for the people whose rows changed and meet the condition. */
-function lookingUp(assignment: string, joins: Source[], condition: string): Upkeep {
+function lookingUp(assignment: string, joins: Joins, condition: string): Upkeep {
   const fill = `update contactSums set ${assignment}`;
   const again = (rows: string): string =>
     `${fill} where contactId in (select p.contactId ${rows} and ${condition})`;
@@ -79,7 +100,7 @@ const LAST_ANSWER = `lastAnswer = (select answer from answersByTime
   where ownerId = contactSums.contactId order by localStart desc, activityId desc limit 1)`;
 
 const UPKEEP: Upkeep[] = [
-  ...[DAY_SUMS, TRAIT_SUMS, CONTACT_SUMS].flatMap((sums) => sums.feeds.map((feed) => summing(sums, feed))),
+  ...ALL_SUMS.flatMap((sums) => sums.feeds.map((feed) => summing(sums, feed))),
   ordering('tagsByTime', 'activityTags', 't.tagId'),
   ordering('peopleByTime', 'activityPeople', 'p.contactId'),
   following(['activityPeople', 'ratings'], {
@@ -100,7 +121,7 @@ const columnsRead = (source: Source, body: string): string[] =>
 
 const MOMENTS = ['after insert', 'before update', 'after update', 'before delete'];
 
-const TRIGGERS = (Object.keys(ALIASES) as Source[]).flatMap((source) =>
+const KEEPERS = (Object.keys(ALIASES) as Source[]).flatMap((source) =>
   MOMENTS.map((moment) => {
     const name = `${source}_${moment.replace(' ', '_')}`;
     const [change, row] = moment.startsWith('before')
@@ -114,21 +135,27 @@ const TRIGGERS = (Object.keys(ALIASES) as Source[]).flatMap((source) =>
   }),
 );
 
-function sumsTable(sums: Sums, ...alsoColumns: string[]): string[] {
+function sumsTable(sums: Sums, ...alsoColumns: string[]): string {
   const { table, keys } = sums;
-  const columns = columnsOf(sums);
+  const columns = columnsOf(sums).map((name) => `${name} integer not null default 0`);
   const isOneKey = keys.length === 1;
-  return [
-    `create table ${table} (${isOneKey ? `${keys} text primary key` : keys},
-       ${[...columns.map((name) => `${name} integer not null default 0`), ...alsoColumns]}${isOneKey ? '' : `, primary key (${keys})`}) without rowid`,
-    // A row of zeros would still tell of a day, a place or a person that was deleted.
-    ...['insert', 'update'].map(
-      (event) => `create trigger ${table}_emptied_by_${event} after ${event} on ${table}
-        when ${columns.map((name) => `new.${name} = 0`).join(' and ')}
-        begin delete from ${table} where ${keys.map((key) => `${key} = new.${key}`).join(' and ')}; end`,
-    ),
-  ];
+  return tidy(`create table ${table} (${isOneKey ? `${keys} text primary key` : keys},
+    ${[...columns, ...alsoColumns]}${isOneKey ? '' : `, primary key (${keys})`}) without rowid`);
 }
+
+// A row of zeros would still tell of a day, a place or a person that was deleted.
+const SWEEPERS = ALL_SUMS.flatMap((sums) =>
+  ['insert', 'update'].map((event) => {
+    const { table, keys } = sums;
+    const name = `${table}_emptied_by_${event}`;
+    const isEmpty = columnsOf(sums).map((column) => `new.${column} = 0`);
+    const create = `create trigger ${name} after ${event} on ${table} when ${isEmpty.join(' and ')}
+      begin delete from ${table} where ${keys.map((key) => `${key} = new.${key}`).join(' and ')}; end`;
+    return { name, create: tidy(create) };
+  }),
+);
+
+const TRIGGERS = [...SWEEPERS, ...KEEPERS];
 
 const ORDER_TABLES = ['peopleByTime', 'tagsByTime'];
 
@@ -140,8 +167,8 @@ const orderTable = (table: string): string =>
 const REMADE = [DAY_SUMS, TRAIT_SUMS];
 
 export const SUMMARIES = [
-  ...REMADE.flatMap((sums) => sumsTable(sums)),
-  ...sumsTable(CONTACT_SUMS, 'lastDay text'),
+  ...REMADE.map((sums) => sumsTable(sums)),
+  sumsTable(CONTACT_SUMS, 'lastDay text'),
   ...ORDER_TABLES.map(orderTable),
   ...TRIGGERS.map(({ create }) => create),
 ]
@@ -167,12 +194,14 @@ export async function inBulk<T>(
 export async function recounting<T>(writer: Pick<SqlRunner, 'run'>, work: () => Promise<T>): Promise<T> {
   const run = (statements: string[]): Promise<void> =>
     writer.run(statements.map((statement) => [statement, [[]]]));
-  await run(TRIGGERS.map(({ name }) => `drop trigger ${name}`));
+  await run(TRIGGERS.map(({ name }) => `drop trigger if exists ${name}`));
   const result = await work();
   await run([
-    ...REMADE.flatMap((sums) => [`drop table if exists ${sums.table}`, ...sumsTable(sums).map(tidy)]),
+    ...REMADE.flatMap((sums) => [`drop table if exists ${sums.table}`, sumsTable(sums)]),
     ...[CONTACT_SUMS.table, ...ORDER_TABLES, 'answersByTime'].map((table) => `delete from ${table}`),
+    SHARES,
     ...UPKEEP.map(({ fill }) => fill),
+    'drop table temp.shares',
     ...TRIGGERS.map(({ create }) => create),
   ]);
   return result;
