@@ -92,10 +92,50 @@ export const blankOf = <F extends Fields>(fields: F): ValuesOf<F> => mapFields(f
 export const pickFields = <F extends Fields>(fields: F, values: ValuesOf<F>): ValuesOf<F> =>
   mapFields(fields, (_, name) => values[name]);
 
+type Having<Key extends keyof Field<unknown>> = ({ name: string; blank: unknown } & Required<
+  Pick<Field<unknown>, Key>
+>)[];
+
+/** A record's fields by what they need done, so that a pass over thousands of rows visits no others. */
+interface Needs {
+  names: string[];
+  lists: string[];
+  yesOrNos: string[];
+  /** `passes` is a value that needs no asking: the blank, where that is within the limits. */
+  checked: (Having<'check'>[number] & { passes: unknown })[];
+  tidied: Having<'tidy'>;
+  searched: Having<'searched'>;
+}
+
+const NO_VALUE = Symbol();
+const needsByFields = new WeakMap<Fields, Needs>();
+
+function findNeeds(fields: Fields): Needs {
+  const all = Object.entries(fields).map(([name, field]) => ({ ...field, name }));
+  const namesWith = (kind: Field<unknown>['column']): string[] =>
+    all.filter(({ column }) => column === kind).map(({ name }) => name);
+  return {
+    names: Object.keys(fields),
+    lists: namesWith('json'),
+    yesOrNos: namesWith('boolean'),
+    checked: all.flatMap(({ name, blank, check }) =>
+      check ? { name, blank, check, passes: check(blank) ? NO_VALUE : blank } : [],
+    ),
+    tidied: all.flatMap(({ name, blank, tidy }) => (tidy ? { name, blank, tidy } : [])),
+    searched: all.flatMap(({ name, blank, searched }) => (searched ? { name, blank, searched } : [])),
+  };
+}
+
+export const needsOf = (fields: Fields): Needs =>
+  needsByFields.get(fields) ?? needsByFields.set(fields, findNeeds(fields)).get(fields)!;
+
 /** The first value that is past its limits. */
 export function checkFields<F extends Fields>(fields: F, values: ValuesOf<F>): MaybeProblem {
-  for (const name in fields) {
-    const problem = fields[name]!.check?.(values[name]);
+  const { checked } = needsOf(fields);
+  for (let at = 0; at < checked.length; at++) {
+    const { name, check, passes } = checked[at]!;
+    const value = values[name];
+    const problem = value === passes ? undefined : check(value);
     if (problem) return problem;
   }
   return undefined;

@@ -174,8 +174,9 @@ export function meaningOf(activity: ActivityContent, notes = activity.notes): st
 export function digestOf(text: string): string {
   let low = 0x811c9dc5;
   let high = text.length;
-  for (let at = 0; at < text.length; at++) {
-    low = Math.imul(low ^ text.charCodeAt(at), 0x01000193);
+  const { imul } = Math;
+  for (let at = 0, end = text.length; at < end; at++) {
+    low = imul(low ^ text.charCodeAt(at), 0x01000193);
     high = ((high << 5) - high + low) | 0;
   }
   return (low >>> 0).toString(36) + (high >>> 0).toString(36);

@@ -22,14 +22,16 @@ const midnight = (year: number, month: number, date: number): number =>
   Date.UTC(year + 400, month, date) - CYCLE_MS;
 
 const partsOf = (day: Day): [year: number, month: number, date: number] => [
-  Number(day.slice(0, 4)),
-  Number(day.slice(5, 7)) - 1,
-  Number(day.slice(8, 10)),
+  +day.slice(0, 4),
+  +day.slice(5, 7) - 1,
+  +day.slice(8, 10),
 ];
 
 /** A day and time as milliseconds on a clock that never changes: the instant that they would be in UTC. */
-export const wallOf = (day: Day, time: TimeOfDay = '00:00'): number =>
-  midnight(...partsOf(day)) + (Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))) * 60_000;
+export function wallOf(day: Day, time: TimeOfDay = '00:00'): number {
+  const parts = partsOf(day);
+  return midnight(parts[0], parts[1], parts[2]) + (+time.slice(0, 2) * 60 + +time.slice(3, 5)) * 60_000;
+}
 
 export function dayAtWall(wall: number): Day {
   const date = new Date(wall);
@@ -80,7 +82,9 @@ export const isTimeOfDay = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$
  */
 export function startOn(day: Day, time: TimeOfDay | null): Start {
   if (!isDay(day) || !isTimeOfDay(time ?? NOON)) return { startAt: NaN, day, time };
-  const startAt = instantIn(deviceZone, wallOf(day, time ?? NOON));
+  const wall = wallOf(day, time ?? NOON);
+  const startAt = instantIn(deviceZone, wall);
+  if (startAt + deviceZone(startAt) === wall) return { startAt, day, time };
   return { startAt, day: dayOf(startAt), time: time && timeOf(startAt) };
 }
 

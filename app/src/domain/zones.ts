@@ -7,7 +7,8 @@ export type Zone = (instant: number) => number;
 
 /** The instant at which a zone's clock shows `wall`. A skipped time moves forward, and a repeated one is the first. */
 export function instantIn(zone: Zone, wall: number): number {
-  const [before, after] = [zone(wall - DAY_MS), zone(wall + DAY_MS)];
+  const before = zone(wall - DAY_MS);
+  const after = zone(wall + DAY_MS);
   return before === after || zone(wall - before) === before || zone(wall - after) !== after
     ? wall - before
     : wall - after;

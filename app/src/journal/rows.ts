@@ -1,6 +1,6 @@
 import { includesSex, isPlanned } from '@/domain/activity';
 import { Refusal, refuseIf } from '@/domain/failure';
-import { checkFields } from '@/domain/fields';
+import { checkFields, needsOf } from '@/domain/fields';
 import type { Fields, ValuesOf } from '@/domain/fields';
 import { checkActivity, CONTACT } from '@/domain/records';
 import type {
@@ -26,16 +26,19 @@ export function searchTextOf<T extends Table>(table: T, values: Values<T>): stri
   const fields: Fields = TABLES[table].values;
   const given = values as ValuesOf<Fields>;
   const lines: string[] = [];
-  for (const name in fields) {
-    const text = fields[name]!.searched?.(given[name]).trim();
-    if (text) lines.push(text);
+  const { searched: all } = needsOf(fields);
+  for (let at = 0; at < all.length; at++) {
+    const { name, blank, searched } = all[at]!;
+    const text = given[name] === blank ? '' : searched(given[name]).trim();
+    // Each by itself, so that an accent in one does not send a long note the slow way.
+    if (text) lines.push(fold(text));
   }
   // A contact's first line is what they are called, by which their activities are found too.
   if (fields === CONTACT) {
     const names = lines.splice(0, (given.nickname as string).trim() ? 2 : 1);
     lines.unshift(names.join('\t').replaceAll('\n', ' '));
   }
-  return fold(lines.join('\n'));
+  return lines.join('\n');
 }
 
 function stored<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {

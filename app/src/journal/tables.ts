@@ -1,4 +1,4 @@
-import { code, number, optional } from '@/domain/fields';
+import { code, needsOf, number, optional } from '@/domain/fields';
 import type { Field, Fields, ValuesOf } from '@/domain/fields';
 import { ACTIVITY, CONTACT, NOTE, RATING, TAG, TEST } from '@/domain/records';
 
@@ -74,24 +74,34 @@ export function columnsOf(table: Table): Fields {
 
 // An import or a restore runs these two for every row, so they are plain loops.
 
+function copyOf(names: string[], from: Record<string, unknown>): Record<string, unknown> {
+  const copy: Record<string, unknown> = {};
+  for (let at = 0; at < names.length; at++) copy[names[at]!] = from[names[at]!];
+  return copy;
+}
+
 export function toStored<F extends Fields>(fields: F, values: ValuesOf<F>): Stored<ValuesOf<F>> {
-  const row: Record<string, unknown> = {};
-  for (const name in fields) {
-    const { column, tidy } = fields[name]!;
-    const value = tidy ? tidy(values[name]) : values[name];
-    row[name] = column !== 'json' ? value : (value as unknown[]).length > 0 ? JSON.stringify(value) : '[]';
+  const { names, tidied, lists } = needsOf(fields);
+  const row = copyOf(names, values);
+  for (let at = 0; at < tidied.length; at++) {
+    const { name, tidy } = tidied[at]!;
+    row[name] = tidy(row[name]);
+  }
+  for (let at = 0; at < lists.length; at++) {
+    const list = row[lists[at]!] as unknown[];
+    row[lists[at]!] = list.length > 0 ? JSON.stringify(list) : '[]';
   }
   return row as Stored<ValuesOf<F>>;
 }
 
 /** Also takes a row straight from SQL, where yes and no are 1 and 0. */
 export function fromStored<F extends Fields>(fields: F, row: Record<keyof F, unknown>): ValuesOf<F> {
-  const values: Record<string, unknown> = {};
-  for (const name in fields) {
-    const { column } = fields[name]!;
-    const value = row[name];
-    if (column === 'json') values[name] = value === '[]' ? [] : JSON.parse(value as string);
-    else values[name] = column === 'boolean' ? Boolean(value) : value;
+  const { names, yesOrNos, lists } = needsOf(fields);
+  const values = copyOf(names, row);
+  for (let at = 0; at < yesOrNos.length; at++) values[yesOrNos[at]!] = !!values[yesOrNos[at]!];
+  for (let at = 0; at < lists.length; at++) {
+    const json = values[lists[at]!] as string;
+    values[lists[at]!] = json === '[]' ? [] : JSON.parse(json);
   }
   return values as ValuesOf<F>;
 }

@@ -60,11 +60,11 @@ export async function withMarks<T extends FromFile>(
       const place = (onLine.get(record.line) ?? 0) + 1;
       seen.set(source, number);
       onLine.set(record.line, place);
-      const later = record.meaning
-        ? [meanings[index], ...(record.anchor ? [digestOf(record.anchor)] : [])]
-        : [];
+      const parts = [`${source}-${number}`];
+      if (record.meaning) parts.push(meanings[index]!);
+      if (record.meaning && record.anchor) parts.push(digestOf(record.anchor));
       // `join` makes one flat string, where `+` would keep each piece in memory.
-      record.fingerprint = [`${source}-${number}`, ...later].join(' ');
+      record.fingerprint = parts.join(' ');
       record.key = [type, record.line, place].join(' ');
       record.source = record.meaning = '';
       record.anchor &&= '';

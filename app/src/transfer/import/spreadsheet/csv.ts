@@ -22,7 +22,7 @@ function finderOf(text: string, character: string): (from: number) => number {
 }
 
 /** The rows that hold anything, each with how far into the text it ends. */
-function* rowsIn(text: string, separator: string): Iterable<[row: Row, end: number]> {
+function* rowsIn(text: string, separator: string): Iterable<{ row: Row; end: number }> {
   const [nextSeparator, nextQuote] = [finderOf(text, separator), finderOf(text, '"')];
   const [nextFeed, nextReturn] = [finderOf(text, '\n'), finderOf(text, '\r')];
   const quotedCell = new RegExp(` *"([^"]*(?:""[^"]*)*)" *(?=[${separator}\\r\\n]|$)`, 'y');
@@ -50,13 +50,13 @@ function* rowsIn(text: string, separator: string): Iterable<[row: Row, end: numb
     let kept = width;
     while (kept > 0 && !cells[kept - 1]) kept--;
     if (kept > 0 && cells.some((cell) => cell.trim()))
-      yield [{ line: first, cells: kept < width ? cells.slice(0, kept) : cells, width }, at];
+      yield { row: { line: first, cells: kept < width ? cells.slice(0, kept) : cells, width }, end: at };
   }
 }
 
 /** Column names decide, since a title or commas in notes mislead a count. Without names, even rows do. */
 function scoreOf(sample: string, separator: string): number {
-  const rows = [...rowsIn(sample, separator)].map(([row]) => row);
+  const rows = [...rowsIn(sample, separator)].map(({ row }) => row);
   const named = Math.max(0, ...rows.slice(0, MOST_TITLE_ROWS).map(({ cells }) => fieldsNamedIn(cells)));
   const widths = rows.map(({ width }) => width).filter((width) => width > 1);
   const even = widths.filter((width) => width === widths[widths.length >> 1]).length;
@@ -73,8 +73,8 @@ export async function csvRows(pass: FilePass, text: string): Promise<Row[]> {
   await forEachWithProgress(
     pass,
     found,
-    ([, end]) => end / text.length,
-    ([row]) => {
+    ({ end }) => end / text.length,
+    ({ row }) => {
       count(1, row.cells.length);
       rows.push(row);
     },

@@ -17,6 +17,8 @@ import { isNothing, readTick } from './words';
 
 export type ColumnsByField = Partial<Record<Field, Column[]>>;
 
+type FieldColumn = (typeof FIELD_COLUMNS)[number];
+
 /** All that is settled about a table before its rows are read. */
 export interface Layout
   extends Conventions, Pick<Table, 'headings' | 'isExport'>, Pick<FilePass, 'currency'> {
@@ -29,7 +31,7 @@ export interface Layout
   isRowAPerson: boolean;
   soloIsApart: boolean;
   /** Those of the journal's fields that have a column to themselves here. */
-  fields: typeof FIELD_COLUMNS;
+  fields: { name: FieldColumn[0]; read: FieldColumn[1]['read'] }[];
   /** What each different cell was read as. An end depends on its start, and is not kept. */
   values: Partial<Record<Field, Map<string, unknown>>>;
   words: NoteWords;
@@ -92,7 +94,7 @@ export function layoutOf(pass: FilePass, table: Table, matched: Column[], rule: 
     personal,
     isRowAPerson,
     soloIsApart: knownFileOf(table.headings)?.soloIsApart ?? false,
-    fields: FIELD_COLUMNS.filter(([name]) => columns[name]),
+    fields: FIELD_COLUMNS.flatMap(([name, { read }]) => (columns[name] ? { name, read } : [])),
     values: {},
     words: pass.words,
     currency: pass.currency,

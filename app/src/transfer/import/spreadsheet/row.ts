@@ -37,7 +37,7 @@ function readStars(cursor: Cursor, field: StarField, rating: RatingValues): void
 function readFields(cursor: Cursor, activity: ImportedActivity): void {
   const { layout, aside } = cursor;
   const rating = { ...BLANK_RATING, note: textOf(cursor, 'ratingNote') };
-  for (const [name, { read }] of layout.fields) {
+  for (const { name, read } of layout.fields) {
     const value = valueOf(cursor, name, read, 'value');
     if (value !== undefined) Reflect.set(name in RATING ? rating : activity, name, value);
   }
@@ -72,9 +72,11 @@ function withoutFormat(cell: string, { dateOrder, dateIn }: Layout): string {
 }
 
 function sourceOf({ cells }: Row, { headings }: Layout): string {
-  let source = '';
-  for (let at = 0; at < cells.length; at++) if (cells[at]) source += `${headings[at]}\0${cells[at]}\0`;
-  return source;
+  // `join` makes one flat string, where `+` would keep each piece in memory.
+  const parts: unknown[] = [];
+  for (let at = 0; at < cells.length; at++) if (cells[at]) parts.push(headings[at], cells[at]);
+  parts.push('');
+  return parts.join('\0');
 }
 
 function finished(activity: ImportedActivity, notes = activity.notes): ImportedActivity {

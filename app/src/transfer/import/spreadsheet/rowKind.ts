@@ -64,6 +64,7 @@ export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; i
     });
 
   const ruled = rule.are === 'typed' ? typedKind(cursor, typed, sex > 0) : (rule.are as Kind);
+  if (!rule.only) return { kind: ruled, times, isSoloApart: cursor.layout.soloIsApart && sex > 0 };
   const values = chosenIn(cursor);
   const inCompany = values.filter((value) => !isSoloWord(value));
   const [chosen, other] = new Set(
@@ -71,8 +72,6 @@ export function readKindAndTimes(cursor: Cursor): { kind: Kind; times: number; i
       (value) => readKind(value) ?? (rule.are === 'typed' ? [] : ruled),
     ),
   );
-  const isSoloApart = rule.only
-    ? inCompany.length > 0 && inCompany.length < values.length
-    : cursor.layout.soloIsApart && sex > 0;
+  const isSoloApart = inCompany.length > 0 && inCompany.length < values.length;
   return { kind: other ? 'both' : (chosen ?? ruled), times, isSoloApart };
 }

@@ -65,6 +65,23 @@ const tidy = (cell: string): string =>
         .replace(/[\u00a0\u202f]/g, ' ')
         .replace(/[\u200b\ufeff]/g, '');
 
+const SHORT_CELL = 24;
+const MOST_REMEMBERED = 20_000;
+
+/** Most short cells come again and again. Each is cleaned once, and its rows then share one text. */
+function remembering(clean: (cell: string) => string): (cell: string) => string {
+  const known = new Map<string, string>();
+  return (cell) => {
+    if (cell.length > SHORT_CELL) return clean(cell);
+    let cleaned = known.get(cell);
+    if (cleaned === undefined) {
+      cleaned = clean(cell);
+      if (known.size < MOST_REMEMBERED) known.set(cell, cleaned);
+    }
+    return cleaned;
+  };
+}
+
 const YEAR = /^(year|yr|jahr|annee|ano|anno|jaar)$/;
 const MONTH = /^(month|monat|mois|mes|mese|maand)$/;
 const DAY = /^(date|day|datum|tag|jour|dia|giorno|dag)$/;
@@ -112,7 +129,7 @@ export async function tableIn(pass: FilePass, { name, rows }: Worksheet): Promis
   const isHeaderAgain = ({ cells }: Row): boolean =>
     index >= 0 && headings.every((heading, column) => heading === (cells[column] ?? ''));
   const isRuledLine = ({ cells }: Row): boolean => cells.every((cell) => /^[\s`:=_-]*$/.test(cell));
-  const clean = isExport ? unescapeCell : tidy;
+  const clean = remembering(isExport ? unescapeCell : tidy);
   const values: Row[] = [];
   await forEachWithProgress(
     pass,
