@@ -3,6 +3,7 @@ import { explain } from '@/wording/problems';
 import type { Report } from '@/journal/merge/contents';
 import { Waiting } from '@/lock/wait';
 import { useToast } from '@/ui/toast';
+import { seldom } from './seldom';
 import { tellAfterUnlock } from './stoppedByLock';
 import { openJournalOf, useLock } from './useLock';
 
@@ -43,13 +44,14 @@ export function useJob(stopped?: string): Job {
     const current = (running.current = { cancelled: false });
     const journal = openJournalOf(lock.state());
     const wasLocked = (): boolean => journal !== null && journal !== openJournalOf(lock.state());
+    const draw = seldom(setShare);
     setBusy(true);
     setFailure(undefined);
     try {
       await work((done) => {
         lock.noteUse();
         if (current.cancelled || wasLocked()) throw new Cancelled();
-        setShare(Math.floor(done * 100) / 100);
+        draw(Math.floor(done * 100) / 100);
       });
     } catch (error) {
       if (journal && wasLocked()) {

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import type { Counted, MergeSummary } from '@/journal/merge/summary';
 import { Group } from '@/ui/Group';
@@ -15,7 +16,8 @@ const rowsOf = (counts: Record<Counted, number>, people: string[]): ReactNode[] 
     />
   ));
 
-export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
+/** It may name a thousand people, so it is not drawn again for each step of progress. */
+export const MergeCounts = memo(function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
   const added = rowsOf(summary.added, summary.newPeople);
   const changed = rowsOf(summary.changed, summary.changedPeople);
   const merged = summary.mergedPeople.map(({ name, into }, index) => (
@@ -42,4 +44,4 @@ export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
       )}
     </>
   );
-}
+});

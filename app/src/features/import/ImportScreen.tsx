@@ -14,6 +14,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState, Progress } from '@/ui/states';
 import { space } from '@/ui/tokens';
 import { Page } from '@/toolkit/Page';
+import { seldom } from '@/toolkit/seldom';
 import { tellAfterUnlock } from '@/toolkit/stoppedByLock';
 import { useCurrency } from '@/toolkit/useCurrency';
 import { useJournal } from '@/toolkit/useJournal';
@@ -41,10 +42,11 @@ function FilePage({ file }: { file: PickedFile }): ReactNode {
   // A new answer replaces the reading under way, where a job would let that finish.
   useEffect(() => {
     let isWanted = true;
+    const draw = seldom(setShare);
     const onProgress = withPauses((done) => {
       if (!isWanted) throw new Error('The reading was stopped');
       lock.noteUse();
-      setShare(done);
+      draw(done);
     });
     previewImport(journal, file, { now: Date.now(), answers, words: NOTE_WORDS, currency, onProgress })
       .then(

@@ -5,15 +5,13 @@ const FRAME_MS = 80;
 
 /** Import takes the screen's own thread, so it pauses now and then for progress to be drawn and Back to work. */
 export function withPauses(report: Report): OnProgress {
-  let drawnAt = performance.now();
-  let drawn = 0;
+  let pausedAt = performance.now();
   return async (done) => {
-    if (performance.now() - drawnAt > FRAME_MS) {
-      report((drawn = done));
-      await new Promise((resume) => setTimeout(resume));
-      drawnAt = performance.now();
-    }
-    // Draws nothing new, but stops the work if it was cancelled during a wait.
-    report(drawn);
+    report(done);
+    if (performance.now() - pausedAt <= FRAME_MS) return;
+    await new Promise((resume) => setTimeout(resume));
+    pausedAt = performance.now();
+    // Stops the work if it was cancelled during the wait.
+    report(done);
   };
 }
