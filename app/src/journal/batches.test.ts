@@ -2,6 +2,15 @@ import fc from 'fast-check';
 import { emptyJournal } from '@test/support/journal';
 import { rowsOf } from './batches';
 
+test('a value that every row has is stored as it would be from each', async () => {
+  const journal = await emptyJournal();
+  const rows = ['a', 'b'].map((id) => ({ id, filled: '["half \ud83d"]', createdAt: 1_795_003_215_015 }));
+  await journal.write((writer) => writer.create('imports', rows));
+  expect(await journal.all('select id, filled, createdAt, typeof(createdAt) type from imports')).toEqual(
+    rows.map((row) => ({ ...row, filled: '["half \ufffd"]', type: 'integer' })),
+  );
+});
+
 test('rows that pass as JSON keep their text and numbers, with half an emoji replaced', async () => {
   const awkward = fc.string({
     unit: fc.constantFrom(...'\\"\'u[]{d8 \né🙂', '\ud83d', '\\ud83d', 'null', '1e3'),

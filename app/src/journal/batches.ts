@@ -1,8 +1,12 @@
 import sql, { raw } from 'sql-template-tag';
 import type { SqlRunner, SqlValue } from '@/platform/database/driver';
+import { readAhead } from './overlap';
 
 /** Few enough rows that the screen can draw between batches. */
 export const ROWS_AT_ONCE = 500;
+
+/** A megabyte or two. */
+export const PHOTOS_AT_ONCE = 4;
 
 type Reading = Pick<SqlRunner, 'all'>;
 
@@ -34,7 +38,7 @@ export async function* batchesOf<T = Record<string, SqlValue>>(
 
 // Each value that passes between JavaScript and SQLite has its cost, so rows without pictures pass as one JSON text.
 
-const JSON_ROWS_AT_ONCE = 2 * ROWS_AT_ONCE;
+export const JSON_ROWS_AT_ONCE = 2 * ROWS_AT_ONCE;
 
 /** Each batch is a JSON list that holds `row`, an SQL expression, for each of its rows. */
 export async function* jsonBatchesOf(
@@ -66,7 +70,7 @@ export async function rowsOf<T>(
   where?: string,
 ): Promise<T[]> {
   const rows: T[] = [];
-  for await (const { json } of jsonBatchesOf(reader, table, jsonObjectOf(columns), where))
+  for await (const { json } of readAhead(jsonBatchesOf(reader, table, jsonObjectOf(columns), where)))
     rows.push(...(JSON.parse(json) as T[]));
   return rows;
 }
@@ -79,17 +83,23 @@ export const selectFromJson = (width: number): string =>
   `select ${Array.from({ length: width }, (_, index) => `parsed ->> ${index}`)}
    from (select jsonb(value) parsed from json_each(?) limit -1 offset 0)`;
 
-/** The argument for `selectFromJson`. */
-export function toJsonRows(rows: readonly object[], columns: readonly string[]): string {
-  const width = columns.length;
-  const lists = (rows as Record<string, unknown>[]).map((row) => {
-    const values = new Array<unknown>(width);
-    for (let index = 0; index < width; index++) values[index] = row[columns[index]!];
-    return values;
-  });
-  const json = JSON.stringify(lists);
+/** JSON for SQLite to read. */
+export function toJson(value: unknown): string {
+  const json = JSON.stringify(value);
   // Half of a surrogate pair is written as an escape, which SQLite would store as bytes that are not UTF-8.
   return json.includes('\\ud')
     ? json.replace(/\\\\|\\ud[89a-f]../g, (escape) => (escape.length === 2 ? escape : '\ufffd'))
     : json;
+}
+
+/** The argument for `selectFromJson`. */
+export function toJsonRows(rows: readonly object[], columns: readonly string[]): string {
+  const width = columns.length;
+  return toJson(
+    (rows as Record<string, unknown>[]).map((row) => {
+      const values = new Array<unknown>(width);
+      for (let index = 0; index < width; index++) values[index] = row[columns[index]!];
+      return values;
+    }),
+  );
 }

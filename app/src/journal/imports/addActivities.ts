@@ -2,8 +2,11 @@ import { differences } from '@/domain/fields';
 import type { ActivityContent, Named, OnProgress } from '@/domain/imported';
 import { RATING } from '@/domain/records';
 import { randomId } from '@/platform/crypto/random';
-import { ROWS_AT_ONCE } from '../batches';
+import type { Statement } from '@/platform/database/driver';
+import { JSON_ROWS_AT_ONCE } from '../batches';
+import { inserting } from '../inserts';
 import { isAsImported } from '../merge/changes';
+import { writeBehind } from '../overlap';
 import { activityColumns, ratingColumns } from '../rows';
 import type { Rows } from '../tables';
 import { ensureTags } from '../tagsByName';
@@ -24,12 +27,12 @@ function risingIds(count: number): () => string {
   return () => ids.pop() ?? randomId();
 }
 
-async function create(
-  { writer, importId, now }: Batch,
+function creating(
+  { importId, now }: Batch,
   activities: ActivityMatch[],
   links: Links,
   nextId: () => string,
-): Promise<void> {
+): Statement[] {
   const rows: Rows['activities'][] = [];
   const ratings: Rows['ratings'][] = [];
   const people: Rows['activityPeople'][] = [];
@@ -59,10 +62,12 @@ async function create(
       .forEach((contactId, at) => people.push({ id: fresh + at, activityId: id, contactId }));
     links.tagIdsOf(activity).forEach((tagId, at) => tags.push({ id: fresh + at, activityId: id, tagId }));
   }
-  await writer.create('activities', rows);
-  await writer.create('ratings', ratings);
-  await writer.create('activityPeople', people);
-  await writer.create('activityTags', tags);
+  return [
+    ...inserting('activities', rows),
+    ...inserting('ratings', ratings),
+    ...inserting('activityPeople', people),
+    ...inserting('activityTags', tags),
+  ];
 }
 
 async function change(
@@ -147,20 +152,20 @@ export async function addActivities(
     contactIdsOf: ({ people }) => idsFor(people, contactIdOf),
     tagIdsOf: ({ tags }) => idsFor(tags, (name) => tagIds.get(name)),
   };
-  const nextId = risingIds(activities.length);
-  for (let from = 0; from < activities.length; from += ROWS_AT_ONCE) {
-    await onProgress(from / activities.length);
-    const some = activities.slice(from, from + ROWS_AT_ONCE);
-    await create(
-      batch,
-      some.filter((activity) => !activity.change),
-      links,
-      nextId,
-    );
-    for (const activity of some) {
-      if (!activity.change) continue;
-      await onProgress(from / activities.length);
-      await change(batch, activity, activity.change, links);
+  const added = activities.filter((activity) => !activity.change);
+  const nextId = risingIds(added.length);
+  async function* batches(): AsyncGenerator<Statement[]> {
+    for (let from = 0; from < added.length; from += JSON_ROWS_AT_ONCE) {
+      const some = added.slice(from, from + JSON_ROWS_AT_ONCE);
+      yield creating(batch, some, links, nextId);
+      await onProgress((from + some.length) / activities.length);
     }
+  }
+  await writeBehind(batch.writer, batches());
+  let done = added.length;
+  for (const activity of activities) {
+    if (!activity.change) continue;
+    await onProgress(done++ / activities.length);
+    await change(batch, activity, activity.change, links);
   }
 }

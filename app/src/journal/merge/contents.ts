@@ -46,8 +46,8 @@ export type Contents = { [T in RecordTable]: Rows[T][] } & { [T in LinkTable]: L
   absorbed: Absorbed[];
 };
 
-/** Fetches one photo's pictures, so that they are never all in memory. */
-export type ReadPhoto = (id: string) => Promise<Photo>;
+/** Fetches a few photos' pictures, by id, so that they are never all in memory. */
+export type ReadPhotos = (ids: string[]) => Promise<Map<string, Photo>>;
 
 export async function readContents(reader: Reader): Promise<Contents> {
   const contents: Record<string, unknown[]> = {

@@ -3,8 +3,7 @@ import type { Model } from '@nozbe/watermelondb';
 import type { Value } from '@nozbe/watermelondb/QueryDescription';
 import type { Sql as Query } from 'sql-template-tag';
 import type { SqlRunner, SqlValue } from '@/platform/database/driver';
-import { selectFromJson, toJsonRows } from '../batches';
-import { columnsOf } from '../tables';
+import { inserting } from '../inserts';
 import type { Rows, Table } from '../tables';
 import { modelsOn } from './models';
 
@@ -72,11 +71,7 @@ export function writerOn(sql: SqlRunner): Writer {
         const database = modelsOn(sql);
         return database.write(() => database.batch(database.get(table).prepareCreateFromDirtyRaw(rows[0]!)));
       }
-      // WatermelonDB would send a statement for each row, and on a phone each is a trip to native code.
-      const columns = ['id', ...Object.keys(columnsOf(table))];
-      const insert = `insert into ${table} ("${columns.join('", "')}", _changed, _status)
-                      select *, '', 'created' from (${selectFromJson(columns.length)})`;
-      return inBatches(rows, (batch) => sql.run([[insert, [[toJsonRows(batch, columns)]]]]));
+      return inBatches(rows, (batch) => sql.run(inserting(table, batch)));
     },
 
     async update(table, id, changes) {

@@ -4,6 +4,16 @@ export type Row = Record<string, SqlValue>;
 /** One statement, prepared once and run for each set of arguments. */
 export type Statement = readonly [sql: string, argumentSets: readonly (readonly SqlValue[])[]];
 
+const given = new WeakSet<Uint8Array>();
+
+/** Marks bytes that will not be used again, nor anything else in their buffer. A driver may leave them empty. */
+export function givenAway<T extends Uint8Array>(bytes: T): T {
+  given.add(bytes);
+  return bytes;
+}
+
+export const isGivenAway = (bytes: Uint8Array): boolean => given.has(bytes);
+
 export interface SqlRunner {
   all<T = Row>(sql: string, args?: readonly SqlValue[]): Promise<T[]>;
   exec(script: string): Promise<void>;

@@ -1,3 +1,5 @@
+import { fileAt } from './fileAt';
+
 const SUFFIXES = ['', '-journal', '-wal'];
 const PAUSE_MS = 50;
 const LONGEST_WAIT_MS = 30_000;
@@ -6,11 +8,8 @@ const LONGEST_WAIT_MS = 30_000;
 type InWorker = FileSystemFileHandle & { createSyncAccessHandle(): Promise<{ close(): void }> };
 
 async function isHeld(path: string): Promise<boolean> {
-  const names = path.split('/');
   try {
-    let folder = await navigator.storage.getDirectory();
-    for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
-    const file = (await folder.getFileHandle(names.at(-1)!)) as InWorker;
+    const file = (await fileAt(path)) as InWorker;
     (await file.createSyncAccessHandle()).close();
     return false;
   } catch (error) {

@@ -1,8 +1,12 @@
+import { FileMode } from 'expo-file-system';
 import { cacheFile } from '../files/cacheFile';
 import { saveCachedFile } from '../files/saveFile';
 import { STANDALONE_TYPE } from './standaloneDatabase';
 import type { NewStandaloneDatabase } from './standaloneDatabase';
 import { openPhoneDriver } from './storage';
+
+/** Between slices, since reading and writing a file both block here. */
+const letScreenDraw = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
   const file = cacheFile(name);
@@ -14,8 +18,7 @@ export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
       try {
         for await (const slice of slices) {
           handle.writeBytes(slice);
-          // Reading and writing both block here, so let the screen draw between slices.
-          await new Promise((resume) => setTimeout(resume));
+          await letScreenDraw();
         }
       } finally {
         handle.close();
@@ -23,6 +26,16 @@ export const newStandaloneDatabase: NewStandaloneDatabase = async (name) => {
     },
     open: (key) => openPhoneDriver(folder, name, key),
     size: async () => file.size,
+    async read(start, length) {
+      await letScreenDraw();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
     save: (to) => saveCachedFile(file, STANDALONE_TYPE, to),
     async discard() {
       if (folder.exists) folder.delete();

@@ -2,6 +2,7 @@ import { Factory, SQLITE_IOERR, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import loadModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import { OPFSCoopSyncVFS } from '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js';
 import { keyPragma, SQLCIPHER_PRAGMAS } from './driver';
+import { fileAt } from './fileAt';
 import { untilFree } from './heldFiles';
 import type { DatabaseKey, Row, SqlValue, Statement } from './driver';
 
@@ -28,6 +29,7 @@ class HeldFiles extends OPFSCoopSyncVFS {
 let sqlite: SQLiteAPI;
 let files: OPFSCoopSyncVFS | undefined;
 let database: number;
+let copy: FileSystemWritableFileStream | undefined;
 
 async function load(): Promise<void> {
   const wasm = await loadModule({ locateFile: (file: string) => `/${file}` });
@@ -83,11 +85,22 @@ const methods = {
   async close(): Promise<void> {
     await sqlite.close(database);
   },
+  async beginCopy(path: string): Promise<void> {
+    // A synchronous handle would reserve up to twice the file's size.
+    copy = await (await fileAt(path)).createWritable();
+  },
+  async append(bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    await copy!.write(bytes);
+  },
+  async endCopy(how: 'close' | 'abort'): Promise<void> {
+    await copy?.[how]();
+  },
 };
 
 /** SQLite calls every failed write an I/O error. The browser's own error tells a full disk from the rest. */
 function describe(error: unknown): string {
   const { message, code } = error as Error & { code?: number };
+  if (error instanceof DOMException) return String(error);
   return code === SQLITE_IOERR && files?.lastError ? `${message}: ${files.lastError}` : message;
 }
 
@@ -102,7 +115,17 @@ async function answer({ method, args }: Call): Promise<Reply> {
   }
 }
 
+/** Each is a copy that was made for this reply, so the page can have it as it is. */
+function blobsIn(reply: Reply): ArrayBuffer[] {
+  const rows = 'value' in reply && Array.isArray(reply.value) ? (reply.value as Row[]) : [];
+  const blobs = rows.flatMap((row) => Object.values(row).filter((value) => value instanceof Uint8Array));
+  return blobs.map(({ buffer }) => buffer as ArrayBuffer);
+}
+
 let queue: Promise<void> = loaded.catch(() => undefined);
 self.onmessage = ({ data }: MessageEvent<Call>) => {
-  queue = queue.then(async () => self.postMessage(await answer(data)));
+  queue = queue.then(async () => {
+    const reply = await answer(data);
+    self.postMessage(reply, { transfer: blobsIn(reply) });
+  });
 };

@@ -1,3 +1,4 @@
+import { givenAway, isGivenAway } from './driver';
 import type { DatabaseKey, Driver, SqlValue } from './driver';
 import type { Call, Methods, Reply } from './worker';
 
@@ -6,6 +7,12 @@ interface Remote {
   /** Ends the worker, and fails whatever waits for it or comes later. */
   stop(reason: string): void;
   stopped(): boolean;
+}
+
+/** The memory among a call's arguments that can move to the worker, and need not be copied. */
+function movableIn(value: unknown): ArrayBuffer[] {
+  if (Array.isArray(value)) return value.flatMap(movableIn);
+  return value instanceof Uint8Array && isGivenAway(value) ? [value.buffer as ArrayBuffer] : [];
 }
 
 function startWorker(): Remote {
@@ -27,7 +34,7 @@ function startWorker(): Remote {
       const reply =
         last ??
         (await new Promise<Reply>((answer) => {
-          worker.postMessage({ method, args } satisfies Call);
+          worker.postMessage({ method, args } satisfies Call, movableIn(args));
           waiting.push(answer);
         }));
       if ('error' in reply) throw new Error(reply.error);
@@ -45,10 +52,35 @@ export function prepareWorker(): void {
   spare ??= startWorker();
 }
 
-/** With no path, the database is in memory. Each has a worker of its own, so closing it frees the memory that held its key and pages. */
-export async function openInWorker(...where: [path: string, key: DatabaseKey] | []): Promise<Driver> {
+function takeWorker(): Remote {
   const remote = spare && !spare.stopped() ? spare : startWorker();
   spare = undefined;
+  return remote;
+}
+
+/** Writes a file, and spares the page's thread the copying of its bytes. */
+export async function fillInWorker(
+  path: string,
+  slices: AsyncIterable<Uint8Array<ArrayBuffer>>,
+): Promise<void> {
+  const remote = takeWorker();
+  try {
+    await remote.call('beginCopy', path);
+    for await (const slice of slices) await remote.call('append', givenAway(slice));
+    await remote.call('endCopy', 'close');
+  } catch (error) {
+    await remote.call('endCopy', 'abort').catch(() => undefined);
+    throw error;
+  } finally {
+    // It has held no key, and the file is about to be opened.
+    if (spare) remote.stop('the copy is made');
+    else spare = remote;
+  }
+}
+
+/** With no path, the database is in memory. Each has a worker of its own, so closing it frees the memory that held its key and pages. */
+export async function openInWorker(...where: [path: string, key: DatabaseKey] | []): Promise<Driver> {
+  const remote = takeWorker();
   const close = (): Promise<unknown> =>
     remote.call('close').finally(() => {
       remote.stop('the database is closed');

@@ -1,8 +1,8 @@
 import { refuseIf, Refusal } from '@/domain/failure';
 import { dayOf } from '@/domain/time';
 import type { Journal } from '@/journal/journal';
-import { meter } from '@/journal/merge/contents';
-import { batchesOf, jsonBatchesOf, selectFromJson } from '@/journal/batches';
+import { meter, PHOTO_WORK } from '@/journal/merge/contents';
+import { batchesOf, jsonBatchesOf, PHOTOS_AT_ONCE, selectFromJson } from '@/journal/batches';
 import type { Report } from '@/journal/merge/contents';
 import { TRAVELLING_PREFERENCES } from '@/journal/preferences';
 import type { Reader } from '@/journal/store/access';
@@ -12,7 +12,9 @@ import { BACKUP_TABLES, BACKUP_VERSION, columnNamesOf, CREATE_TABLES, references
 import type { BackupTable } from './format';
 import { checkPassphrase, keyOf } from './passphrase';
 import { refusal } from './problems';
-import { PHOTOS_AT_ONCE, readBackup, workIn, workOf } from './read';
+import { readBackup, workIn } from './read';
+import type { Backup } from './read';
+import { scan } from './scan';
 
 type Counts = Record<BackupTable, number>;
 
@@ -22,6 +24,9 @@ export interface MadeBackup extends Pick<StandaloneDatabase, 'save' | 'discard'>
   size: number;
   counts: Counts;
 }
+
+// A file that is left half written is thrown away, so it needs no log on disk.
+const NO_SIDE_FILES = 'pragma journal_mode = memory; pragma temp_store = memory';
 
 /** This device's own preferences stay behind, and so does a row whose record is gone, such as a draft's photo. */
 function conditionFor(table: BackupTable): string | undefined {
@@ -52,20 +57,34 @@ async function* copyTable(journal: Reader, file: SqlRunner, table: BackupTable):
 async function copyRows(journal: Reader, file: SqlRunner, now: number, report: Report): Promise<Counts> {
   const advance = meter(await workIn(journal, BACKUP_VERSION), report);
   const counts = Object.fromEntries(BACKUP_TABLES.map((table) => [table, 0])) as Counts;
-  // A file that is left half written is thrown away, so it needs no log on disk.
-  await file.exec(`pragma journal_mode = memory; pragma temp_store = memory; begin; ${CREATE_TABLES}`);
-  await file.run([['insert into backup values (?)', [[now]]]]);
+  await file.exec(`${NO_SIDE_FILES}; begin; ${CREATE_TABLES}`);
+  await file.run([['insert into backup (madeAt) values (?)', [[now]]]]);
   for (const table of BACKUP_TABLES) {
     for await (const count of copyTable(journal, file, table)) {
       counts[table] += count;
-      advance(workOf(table, count));
+      advance(count * (table === 'photos' ? PHOTO_WORK : 1));
     }
   }
   await file.exec('commit');
   return counts;
 }
 
-/** Writes the journal to one file, then reads all of that back just as Restore would. */
+/** Stores the file's checksum in it, then decrypts and checks all of it. */
+async function sealAndRead(
+  file: StandaloneDatabase,
+  passphrase: string,
+  now: number,
+  report: Report,
+): Promise<Backup> {
+  const checksum = await scan({ size: await file.size(), read: file.read }, (share) => report(0.2 * share));
+  const driver = await file.open(keyOf(passphrase));
+  await driver
+    .exec(`${NO_SIDE_FILES}; update backup set checksum = '${checksum}'`)
+    .finally(() => driver.close());
+  return readBackup(file, passphrase, now, (share) => report(0.2 + 0.8 * share));
+}
+
+/** Writes the journal to one file, then reads all of that back with every check that Restore makes. */
 export async function backUp(
   journal: Journal,
   newFile: NewStandaloneDatabase,
@@ -83,7 +102,7 @@ export async function backUp(
       .write((reader) => copyRows(reader, driver, now, (share) => report(0.6 * share)))
       .finally(() => driver.close());
 
-    const { contents, close } = await readBackup(file, passphrase, now, (share) =>
+    const { contents, close } = await sealAndRead(file, passphrase, now, (share) =>
       report(0.6 + 0.4 * share),
     ).catch((error: unknown) => {
       throw error instanceof Refusal ? new Refusal({ code: 'failedReadBack', cause: error.problem }) : error;

@@ -149,6 +149,7 @@ test.each([
   ['insert into activities select * from activities limit 1', /repeats/],
   ['delete from tags', /“activityTags”.*missing/],
   ["update photos set image = x''", /no picture/],
+  ['update photos set thumbnail = 9000', /thumbnail is the wrong kind/],
 ])('rows are checked like any other input: %s', async (script, message) => {
   expect(await refusalOf(await edited(await backupOf(await someJournal()), script))).toMatch(message);
 });

@@ -43,8 +43,8 @@ export function collectRows(
   now: number,
 ): { contents: Contents; adderFor(table: BackupTable): (row: Row) => void } {
   const contents = Object.fromEntries(BACKUP_TABLES.map((table) => [table, []])) as unknown as Contents;
-  const seen = new Map(BACKUP_TABLES.map((table) => [table, new Map<unknown, unknown>()]));
-  const rated = new Set<string>();
+  const seen = new Map(BACKUP_TABLES.map((table) => [table, new Map<unknown, { id: string }>()]));
+  const rated = new Set<Rows['activities']>();
 
   /** Each gives a row with its derived columns, or nothing for one that is passed over. */
   const builders: { [T in BackupTable]: (row: Item<T>) => Item<T> | undefined } = {
@@ -54,18 +54,18 @@ export function collectRows(
     tests: (row) => Object.assign(row, testColumns(fromStored(TEST, row), row.updatedAt)),
     activities(row) {
       const { updatedAt } = row;
-      return Object.assign(row, activityColumns(fromStored(ACTIVITY, row), Math.max(now, updatedAt)), {
-        updatedAt,
-      });
+      Object.assign(row, activityColumns(fromStored(ACTIVITY, row), Math.max(now, updatedAt)));
+      row.updatedAt = updatedAt;
+      return row;
     },
     ratings(row) {
       const { ratedAt, activityId } = row;
       const activity = seen.get('activities')!.get(activityId) as Rows['activities'];
-      if (rated.has(activityId)) throw new Refusal({ code: 'repeatedRow' });
-      rated.add(activityId);
-      return Object.assign(row, ratingColumns(row, activity, Math.max(now, ratedAt, activity.updatedAt)), {
-        ratedAt,
-      });
+      if (rated.has(activity)) throw new Refusal({ code: 'repeatedRow' });
+      rated.add(activity);
+      Object.assign(row, ratingColumns(row, activity, Math.max(now, ratedAt, activity.updatedAt)));
+      row.ratedAt = ratedAt;
+      return row;
     },
     activityPeople: (row) => row,
     activityTags: (row) => row,
@@ -75,15 +75,16 @@ export function collectRows(
       return TRAVELLING_PREFERENCES.includes(row.name) && isUsable(row) ? row : undefined;
     },
     photos(row) {
-      const { id, contactId, sortOrder, createdAt, thumbnail, image } = row as typeof row & Photo;
-      if (thumbnail.length === 0 || image.length === 0) throw new Refusal({ code: 'noPicture' });
-      return { id, contactId, sortOrder, createdAt, size: image.length };
+      const { id, contactId, sortOrder, createdAt, thumbnail, image } = row as typeof row &
+        Record<keyof Photo, number>;
+      if (thumbnail === 0 || image === 0) throw new Refusal({ code: 'noPicture' });
+      return { id, contactId, sortOrder, createdAt, size: image };
     },
   };
 
   function adderFor(table: BackupTable): (row: Row) => void {
     const checkShape = shapeCheckOf(table, version);
-    const references = referencesOf(table).map(([column, other]) => ({ column, ids: seen.get(other)! }));
+    const references = referencesOf(table).map(([column, other]) => ({ column, known: seen.get(other)! }));
     const ids = 'id' in columnsIn(table, version) ? seen.get(table) : undefined;
     const [build, rows] = [
       builders[table] as (row: object) => object | undefined,
@@ -93,11 +94,16 @@ export function collectRows(
       checkShape(row);
       if (ids && !ID.test(row.id as string)) throw new Refusal({ code: 'notAnId' });
       if (ids?.has(row.id)) throw new Refusal({ code: 'repeatedRow' });
-      for (const reference of references)
-        if (!reference.ids.has(row[reference.column])) throw new Refusal({ code: 'missingRecord' });
+      for (let at = 0; at < references.length; at++) {
+        const { column, known } = references[at]!;
+        const record = known.get(row[column]);
+        if (!record) throw new Refusal({ code: 'missingRecord' });
+        // The record's own text takes no more memory, and the merge's maps know it at a glance.
+        row[column] = record.id;
+      }
       const built = build(row);
       if (!built) return;
-      ids?.set(row.id, built);
+      ids?.set(row.id, built as { id: string });
       rows.push(built);
     };
   }

@@ -93,5 +93,5 @@ function definitionOf(table: BackupTable): string {
 export const CREATE_TABLES = `
   pragma application_id = ${APPLICATION_ID};
   pragma user_version = ${BACKUP_VERSION};
-  create table backup (madeAt integer not null);
+  create table backup (madeAt integer not null, checksum text);
   ${BACKUP_TABLES.map(definitionOf).join(';')}`;

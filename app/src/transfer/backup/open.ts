@@ -7,8 +7,7 @@ import { spellingsOf } from './passphrase';
 import { refusal } from './problems';
 import { readBackup } from './read';
 import type { Backup } from './read';
-
-const SLICE_BYTES = 256 * PAGE_BYTES;
+import { scan } from './scan';
 
 /** Refuses, from its first page, a file that is plainly something else. */
 export async function checkLooks(picked: PickedFile): Promise<void> {
@@ -18,27 +17,16 @@ export async function checkLooks(picked: PickedFile): Promise<void> {
   if (picked.size % PAGE_BYTES !== 0) throw refusal('cutOrForeign');
 }
 
-async function* slicesOf(picked: PickedFile, report: Report): AsyncGenerator<Uint8Array<ArrayBuffer>> {
-  for (let start = 0; start < picked.size; start += SLICE_BYTES) {
-    const slice = await picked.read(start, SLICE_BYTES);
-    // Some builds of SQLCipher let a page of zeros pass unchecked, and that is what a broken copy leaves.
-    for (let at = 0; at < slice.length; at += PAGE_BYTES) {
-      if (slice.subarray(at, at + PAGE_BYTES).every((byte) => byte === 0)) throw refusal('damagedBackup');
-    }
-    yield slice;
-    report((start + slice.length) / picked.size);
-  }
-}
-
 async function readUnder(
   file: StandaloneDatabase,
   typed: string,
   now: number,
   report: Report,
+  checksum: string,
 ): Promise<Backup> {
   for (const passphrase of spellingsOf(typed)) {
     try {
-      return await readBackup(file, passphrase, now, report);
+      return await readBackup(file, passphrase, now, report, checksum);
     } catch (error) {
       const problem = problemOf(error);
       if (typeof problem === 'string' || problem.code !== 'wrongBackupPassphrase') throw error;
@@ -60,8 +48,8 @@ export async function openBackup(
   const file = await newFile('incoming.bak');
   const discard = (): Promise<void> => file.discard().catch(() => undefined);
   try {
-    await file.fill(slicesOf(picked, (share) => report(0.15 * share)));
-    const backup = await readUnder(file, passphrase, now, (share) => report(0.15 + 0.85 * share));
+    const checksum = await scan(picked, (share) => report(0.25 * share), file.fill);
+    const backup = await readUnder(file, passphrase, now, (share) => report(0.25 + 0.75 * share), checksum);
     return { ...backup, close: () => backup.close().finally(discard) };
   } catch (error) {
     await discard();

@@ -1,34 +1,36 @@
 import { problemOf, Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
-import { batchesOf, jsonBatchesOf, jsonObjectOf } from '@/journal/batches';
+import { batchesOf, jsonBatchesOf, jsonObjectOf, PHOTOS_AT_ONCE } from '@/journal/batches';
 import { meter, PHOTO_WORK } from '@/journal/merge/contents';
-import type { Contents, ReadPhoto, Report } from '@/journal/merge/contents';
+import type { Contents, ReadPhotos, Report } from '@/journal/merge/contents';
+import { readAhead } from '@/journal/overlap';
 import type { Driver, Row, SqlRunner } from '@/platform/database/driver';
 import type { StandaloneDatabase } from '@/platform/database/standaloneDatabase';
 import { collectRows } from './checkedRows';
-import { APPLICATION_ID, BACKUP_VERSION, columnNamesOf, PAGE_BYTES, tablesIn } from './format';
+import { APPLICATION_ID, BACKUP_VERSION, columnNamesOf, columnsIn, PAGE_BYTES, tablesIn } from './format';
 import type { BackupTable } from './format';
 import { keyOf } from './passphrase';
 import { refusal } from './problems';
 
-/** A backup that was read to its last page, and found whole. */
+/** A backup that was checked to its last page, and found whole. */
 export interface Backup {
   madeAt: number;
   contents: Contents;
-  readPhoto: ReadPhoto;
+  readPhotos: ReadPhotos;
   close(): Promise<void>;
 }
 
 type Reading = Pick<SqlRunner, 'all'>;
 
-export const PHOTOS_AT_ONCE = 2;
-
-export const workOf = (table: BackupTable, rows: number): number =>
-  rows * (table === 'photos' ? PHOTO_WORK : 1);
-
 /** `rows` counts a table's rows. In a backup the last rowid does, without a page being decrypted twice. */
-export async function workIn(database: Reading, version: number, rows = 'count(*)'): Promise<number> {
-  const counts = tablesIn(version).map((table) => `(select ${workOf(table, 1)} * ${rows} from ${table})`);
+export async function workIn(
+  database: Reading,
+  version: number,
+  { rows = 'count(*)', photoWork = PHOTO_WORK } = {},
+): Promise<number> {
+  const counts = tablesIn(version).map(
+    (table) => `(select ${table === 'photos' ? photoWork : 1} * ${rows} from ${table})`,
+  );
   const [total] = await database.all<{ work: number }>(`select ${counts.join(' + ')} work`);
   return total!.work;
 }
@@ -60,10 +62,22 @@ async function checkHeader(driver: Driver, size: number): Promise<number> {
   return version;
 }
 
+/** Each picture as its size, which SQLite knows without reading it. Its last byte takes reading it all. */
+function photosIn(file: Reading, version: number, readsPictures: boolean): AsyncGenerator<Row[]> {
+  const columns = Object.entries(columnsIn('photos', version)).flatMap(([name, type]) =>
+    type === 'blob'
+      ? [
+          `iif(typeof(${name}) = 'blob', length(${name}), null) ${name}`,
+          ...(readsPictures ? [`substr(${name}, -1) ${name}End`] : []),
+        ]
+      : name,
+  );
+  return batchesOf(file, 'photos', columns.join(), readsPictures ? { size: PHOTOS_AT_ONCE } : {});
+}
+
 async function* rowsIn(file: Reading, table: BackupTable, version: number): AsyncGenerator<Row[]> {
-  const columns = columnNamesOf(table, version);
-  if (table === 'photos') return yield* batchesOf(file, table, columns.join(), { size: PHOTOS_AT_ONCE });
-  for await (const { json } of jsonBatchesOf(file, table, jsonObjectOf(columns))) yield JSON.parse(json);
+  const row = jsonObjectOf(columnNamesOf(table, version));
+  for await (const { json } of readAhead(jsonBatchesOf(file, table, row))) yield JSON.parse(json);
 }
 
 async function readWhole(
@@ -71,17 +85,22 @@ async function readWhole(
   version: number,
   now: number,
   report: Report,
+  checksum: string | undefined,
 ): Promise<Omit<Backup, 'close'>> {
-  const [about] = await file.all('select madeAt from backup');
+  const [about] = await file.all('select * from backup');
   if (typeof about?.madeAt !== 'number') throw refusal('damagedBackup');
+  // Hashing takes a fifth as long as decrypting, and the stored checksum is under its own page's HMAC.
+  const isAsMade = checksum !== undefined && checksum === about.checksum;
+  const photoWork = isAsMade ? 1 : PHOTO_WORK;
   const { contents, adderFor } = collectRows(version, Math.max(now, about.madeAt));
-  const advance = meter(await workIn(file, version, 'coalesce(max(rowid), 0)'), report);
+  const advance = meter(await workIn(file, version, { rows: 'coalesce(max(rowid), 0)', photoWork }), report);
   const photoPositions = new Map<unknown, number>();
 
   for (const table of tablesIn(version)) {
     const add = adderFor(table);
     let count = 0;
-    for await (const rows of rowsIn(file, table, version)) {
+    const isPhotos = table === 'photos';
+    for await (const rows of isPhotos ? photosIn(file, version, !isAsMade) : rowsIn(file, table, version)) {
       for (const row of rows) {
         count++;
         try {
@@ -89,24 +108,29 @@ async function readWhole(
         } catch (error) {
           throw new Refusal({ code: 'badRow', table, row: count, cause: problemOf(error) });
         }
-        if (table === 'photos') photoPositions.set(row.id, row.position as number);
+        if (isPhotos) photoPositions.set(row.id, row.position as number);
       }
-      advance(workOf(table, rows.length));
+      advance(rows.length * (isPhotos ? photoWork : 1));
     }
   }
 
-  const readPhoto: ReadPhoto = async (id) =>
-    (
-      await file.all<Photo>('select thumbnail, image from photos where rowid = ?', [photoPositions.get(id)!])
-    )[0]!;
-  return { madeAt: about.madeAt, contents, readPhoto };
+  const readPhotos: ReadPhotos = async (ids) => {
+    const photos = await file.all<Photo & { id: string }>(
+      `select id, thumbnail, image from photos where rowid in (${ids.map(() => '?')})`,
+      ids.map((id) => photoPositions.get(id)!),
+    );
+    return new Map(photos.map((photo) => [photo.id, photo]));
+  };
+  return { madeAt: about.madeAt, contents, readPhotos };
 }
 
+/** Checks every row. The pictures are decrypted too, unless `checksum` is the one that the file was made with. */
 export async function readBackup(
   file: StandaloneDatabase,
   passphrase: string,
   now: number,
   report: Report,
+  checksum?: string,
 ): Promise<Backup> {
   const size = await file.size();
   const driver = await file.open(keyOf(passphrase)).catch((error: Error) => {
@@ -115,7 +139,7 @@ export async function readBackup(
   try {
     const version = await checkHeader(driver, size);
     return {
-      ...(await readWhole(refusingDamage(driver), version, now, report)),
+      ...(await readWhole(refusingDamage(driver), version, now, report, checksum)),
       close: () => driver.close(),
     };
   } catch (error) {

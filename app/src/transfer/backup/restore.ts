@@ -70,13 +70,13 @@ export function restore(
   options: RestoreOptions,
   report: Report,
 ): Promise<MergeSummary> {
-  return journal.write(async (writer) => {
+  return journal.writeLarge(async (writer) => {
     const { preview, preferred } = options;
     const stillHolds = preview && !preferred?.size && preview.writes === (await writesTo(writer));
     const [{ plan, summary, isJournalEmpty }] = stillHolds
       ? [preview]
       : await planRestore(writer, backup, options);
-    await applyMerge(writer, plan, backup.readPhoto, report);
+    await applyMerge(writer, plan, backup.readPhotos, report);
     // All that a new journal now holds is safe in this backup, so it counts as its last.
     if (isJournalEmpty && journal.preferences().lastBackupAt === null)
       await writePreference(writer, 'lastBackupAt', backup.madeAt, backup.madeAt);

@@ -6,7 +6,8 @@ import type { Row } from '@/platform/database/driver';
 import { columnsIn, fieldsOf } from './format';
 import type { BackupTable, Column } from './format';
 
-const TYPES = { text: 'string', integer: 'number', blob: 'object' } as const;
+// A picture comes as its size.
+const TYPES = { text: 'string', integer: 'number', blob: 'number' } as const;
 
 const typeOf = (column: Column): string => TYPES[column.replace('?', '') as keyof typeof TYPES];
 
@@ -21,7 +22,7 @@ export function shapeCheckOf(table: BackupTable, version: number): (row: Row) =>
     .filter((name) => fields[name]?.column === 'json')
     .map((name) => ({ name, shape: v.pipe(v.string(), v.parseJson(), fields[name]!.shape) }));
   const later = Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in columns)));
-  const blanks = toStored(later, blankOf(later));
+  const blanks = Object.keys(later).length > 0 ? toStored(later, blankOf(later)) : undefined;
 
   return (row) => {
     for (let at = 0; at < names.length; at++) {
@@ -29,10 +30,11 @@ export function shapeCheckOf(table: BackupTable, version: number): (row: Row) =>
       if (value === null ? !nullable[at] : typeof value !== types[at])
         throw new Refusal({ code: 'wrongKindOfValue', column: names[at]! });
     }
-    for (const { name, shape } of lists) {
+    for (let at = 0; at < lists.length; at++) {
+      const { name, shape } = lists[at]!;
       if (row[name] !== '[]' && !v.is(shape, row[name]))
         throw new Refusal({ code: 'wrongKindOfValue', column: name });
     }
-    Object.assign(row, blanks);
+    if (blanks) Object.assign(row, blanks);
   };
 }
