@@ -46,16 +46,16 @@
       :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px var(--ground);
       }
-      /* The kit's plain elements. With :where, any style that a component gives wins. */
+      /*
+       * The kit's plain elements. With :where, any style that a component gives wins. They are not positioned, as a
+       * View is, since that makes each a layer of its own to paint.
+       */
       :where(.box, .words) {
-        position: relative;
         box-sizing: border-box;
         margin: 0;
         padding: 0;
         border: 0 solid;
         background-color: transparent;
-        list-style: none;
-        text-decoration: none;
       }
       :where(.box) {
         display: flex;
@@ -65,7 +65,6 @@
         align-items: stretch;
         min-width: 0;
         min-height: 0;
-        z-index: 0;
       }
       :where(.words) {
         display: inline;
@@ -86,7 +85,8 @@
         text-overflow: ellipsis;
       }
       :where(.one-line) {
-        overflow: hidden;
+        min-width: 0;
+        overflow: clip;
         white-space: nowrap;
         overflow-wrap: normal;
       }
@@ -95,9 +95,37 @@
         -webkit-box-orient: vertical;
         overflow: clip;
       }
-      .touchable {
+      /* A screen of the stack or a tab. One that is covered is neither laid out, drawn nor reached by a key. */
+      .layer {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+      }
+      .layer[aria-hidden] {
+        content-visibility: hidden;
+        z-index: -1;
+      }
+      @supports not (content-visibility: hidden) {
+        .layer[aria-hidden] {
+          display: none;
+        }
+      }
+      .picture {
+        flex: 1 1 0;
+        width: 100%;
+        min-height: 0;
+        contain: size;
+      }
+      /* A layer already, or dimming it at a press would lay the page out again. */
+      :where(.touchable) {
+        position: relative;
+        z-index: 0;
         cursor: pointer;
         touch-action: manipulation;
+        -webkit-user-select: none;
+        user-select: none;
       }
       .touchable:active {
         opacity: 0.55;

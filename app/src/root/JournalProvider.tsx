@@ -1,5 +1,5 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { startsBetween } from '@/journal/activities/read';
@@ -8,13 +8,7 @@ import { CatchingUp } from '@/toolkit/catchingUp';
 import { JournalContext } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
 import { ALL_LIVE } from '@/toolkit/queryKeys';
-
-// Reads that end together are drawn together. With a timer each, twenty photos would be twenty commits.
-const waiting: (() => void)[] = [];
-notifyManager.setScheduler((notify) => {
-  waiting.push(notify);
-  setTimeout(() => waiting.splice(0).forEach((each) => each()));
-});
+import { drawReadsTogether } from './drawReadsTogether';
 
 const newCache = (): QueryClient =>
   new QueryClient({
@@ -37,6 +31,8 @@ export function JournalProvider({ journal, children }: { journal: Journal; child
   const [cache] = useState(newCache);
   const now = useNow();
   const before = useRef(now);
+
+  useLayoutEffect(() => drawReadsTogether(cache), [cache]);
 
   useEffect(() => {
     const stop = journal.subscribe(() => void refresh(cache));

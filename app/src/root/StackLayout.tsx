@@ -14,6 +14,7 @@ import { useIsExample } from '@/toolkit/useLock';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/UiProvider';
 import { Reworded } from '@/toolkit/InLanguage';
+import { stackView } from './navigatorViews';
 
 // A browser's Back to a page from before the unlock mounts this layout again, and so does recovering from an error.
 const resumed = new WeakSet<Journal>();
@@ -64,6 +65,7 @@ function Resume(): ReactNode {
 function Screens(): ReactNode {
   return (
     <Stack
+      layout={stackView}
       screenLayout={({ children }) => <Reworded>{children}</Reworded>}
       screenOptions={{
         headerShown: false,

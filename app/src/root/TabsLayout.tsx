@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Users from 'lucide-react-native/icons/users';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -15,6 +14,8 @@ import { makeStyles } from '@/ui/theme';
 import { COLUMN, radius, space } from '@/ui/tokens';
 import { TopOfTabContext } from '@/ui/topOfTab';
 import { Touchable } from '@/ui/Touchable';
+import { tabsViewWith } from './navigatorViews';
+import type { TabBarProps } from './navigatorViews';
 
 const TABS = [
   { name: 'index', title: () => t`Activities`, icon: CalendarDays },
@@ -22,7 +23,8 @@ const TABS = [
   { name: 'trends', title: () => t`Trends`, icon: ChartLine },
 ];
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+function TabBar({ state, navigation }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
 
   function press(name: string, selected: boolean): void {
@@ -61,22 +63,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-// A browser only stacks the other tabs behind, where the Tab key would still reach them.
-const OUT_OF_REACH = Platform.select<object>({ web: { visibility: 'hidden' } });
+const tabsView = tabsViewWith(TabBar);
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
   const [scrollers] = useState(() => new Set<() => void>());
   useScrollToTop(useRef({ scrollToTop: () => scrollers.forEach((scroll) => scroll()) }));
-  return (
-    <Box style={[useStyles().scene, !useIsFocused() && OUT_OF_REACH]}>
-      <TopOfTabContext value={scrollers}>{children}</TopOfTabContext>
-    </Box>
-  );
+  return <TopOfTabContext value={scrollers}>{children}</TopOfTabContext>;
 }
 
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
+      layout={tabsView}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <TabBar {...props} />}
@@ -89,7 +87,6 @@ export function TabsLayout(): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  scene: { flex: 1 },
   bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN },
   tab: {

@@ -1,7 +1,6 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import type { Reader } from '@/journal/store/access';
 import { useIsFollowing } from './catchingUp';
 import { fixedKey, liveKey } from './queryKeys';
 import type { ReadWith } from './queryKeys';
@@ -25,11 +24,10 @@ export function useJournalQuery<Args extends unknown[], T>(
   args: [...Args],
   options: Options = {},
 ): UseQueryResult<T> {
-  const cache = useQueryClient();
   const journal = useJournal();
   return useQuery({
     queryKey: liveKey(read, args),
-    queryFn: () => read(journal, ...([...args, Date.now(), cache] as never)),
+    queryFn: ({ client }) => read(journal, ...([...args, Date.now(), client] as never)),
     subscribed: useIsFollowing(),
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
@@ -37,11 +35,11 @@ export function useJournalQuery<Args extends unknown[], T>(
 }
 
 /** A read made once, as the screen opens, and never from the cache: what an editor starts from. */
-export function useJournalSnapshot<T>(read: (reader: Reader, now: number) => Promise<T>): UseQueryResult<T> {
+export function useJournalSnapshot<T>(read: Read<[], T>): UseQueryResult<T> {
   const journal = useJournal();
   return useQuery({
     queryKey: fixedKey(useJournalSnapshot, [useId()]),
-    queryFn: () => read(journal, Date.now()),
+    queryFn: ({ client }) => read(journal, Date.now(), client),
     staleTime: 'static',
     gcTime: 0,
   });
@@ -49,14 +47,14 @@ export function useJournalSnapshot<T>(read: (reader: Reader, now: number) => Pro
 
 /** A read for what is being typed or chosen in an editor. No write repeats it, and the last result stays up meanwhile. */
 export function useJournalLookup<Args extends unknown[], T>(
-  read: ReadWith<Args, [now: number], T>,
+  read: Read<Args, T>,
   args: [...Args],
   enabled = true,
 ): UseQueryResult<T> {
   const journal = useJournal();
   return useQuery({
     queryKey: fixedKey(read, args),
-    queryFn: () => read(journal, ...([...args, Date.now()] as never)),
+    queryFn: ({ client }) => read(journal, ...([...args, Date.now(), client] as never)),
     enabled,
     placeholderData: keepPreviousData,
     staleTime: 'static',

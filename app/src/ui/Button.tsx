@@ -8,6 +8,7 @@ import type { ColorName } from './palettes';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
 import { FLOATING_SHADOW, radius, space, TARGET } from './tokens';
+import { useIsSlow } from './useIsSlow';
 
 const LOOKS = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -21,7 +22,7 @@ interface ButtonProps extends TouchableProps {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: IconShape;
-  /** Shows a spinner, and takes no press. */
+  /** Takes no press, and soon shows a spinner. */
   busy?: boolean;
 }
 
@@ -37,6 +38,7 @@ export function Button({
   const colors = useColors();
   const { ground, ink } = LOOKS[look];
   const grounds = useGrounds();
+  const isSlow = useIsSlow(busy);
   return useTouchable({
     'aria-label': label,
     'aria-busy': busy,
@@ -45,7 +47,7 @@ export function Button({
     style: [styles.button, ground && grounds[ground], style],
     children: (
       <>
-        {busy ? (
+        {isSlow ? (
           <ActivityIndicator color={colors[ink]} aria-hidden />
         ) : (
           icon && <Icon shape={icon} size={20} color={ink} />

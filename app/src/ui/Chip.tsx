@@ -6,7 +6,7 @@ import type { TouchableProps } from './elements';
 import { Icon } from './Icon';
 import type { IconShape } from './Icon';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, styleBy } from './theme';
 import { radius, space, TARGET } from './tokens';
 import { useSteady } from './useSteady';
 
@@ -78,8 +78,10 @@ export function Chips({ children }: { children: ReactNode }): ReactNode {
 
 /** A small disc in any colour, such as a tag's. */
 export function Dot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
-  return <Box style={{ width: size, height: size, borderRadius: radius.full, backgroundColor: color }} />;
+  return <Box style={[disc(size), { backgroundColor: color }]} />;
 }
+
+const disc = styleBy((size: number) => ({ width: size, height: size, borderRadius: radius.full }));
 
 const useStyles = makeStyles((colors) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
@@ -102,7 +104,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.fill,
   },
-  slot: { minWidth: 16, alignItems: 'center', justifyContent: 'center' },
+  slot: { position: 'relative', minWidth: 16, alignItems: 'center', justifyContent: 'center' },
   unseen: { opacity: 0 },
   tick: { position: 'absolute' },
   on: { backgroundColor: colors.accent },

@@ -66,7 +66,7 @@ const useStyles = makeStyles((colors) => ({
   inset: { paddingHorizontal: space.lg },
   group: { backgroundColor: colors.surface, borderRadius: radius.md },
   padded: { padding: space.lg, gap: space.lg },
-  line: { height: 1, marginLeft: space.lg, backgroundColor: colors.line, opacity: 0.7 },
+  line: { height: 1, marginLeft: space.lg, backgroundColor: `${colors.line}B3` },
   item: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },

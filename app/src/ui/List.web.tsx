@@ -5,7 +5,15 @@ import {
   useVirtualizer,
 } from '@tanstack/react-virtual';
 import type { Range, VirtualItem } from '@tanstack/react-virtual';
-import { memo, useCallback, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { FULL_BLEED } from './fullBleed.web';
@@ -14,9 +22,8 @@ import { ReachedForEndContext } from './reachForEnd';
 import { useScroller } from './topOfTab';
 import { useReachForEnd } from './useReachForEnd.web';
 
-/** A guess for a row that was never drawn. It is low, so that the first rows fill the screen. */
-const ROW_HEIGHT = 64;
-const HEADER_HEIGHT = 120;
+/** A guess for a row that was never drawn. Too high, it costs a second pass. Too low, it costs rows out of sight. */
+const ROW_HEIGHT = 96;
 /** Rows drawn beyond each edge of the screen. */
 const AHEAD = 14;
 const NONE: VirtualItem[] = [];
@@ -67,7 +74,7 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     overscan: AHEAD,
     // So the first rows are in the first frame.
     initialRect: { width: 0, height: window.innerHeight },
-    estimateSize: (row) => (row ? ROW_HEIGHT : HEADER_HEIGHT),
+    estimateSize: (row) => (row ? ROW_HEIGHT : 0),
     getScrollElement: () => scroller.current?.getScrollableNode(),
     // React Native Web puts a scrollTo of its own on the element, which would take this for "to the top".
     scrollToFn: (offset, { adjustments = 0 }, list) => list.scrollElement?.scroll(0, offset + adjustments),
@@ -80,12 +87,25 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     directDomUpdatesMode: 'position',
   });
 
+  // A header may fill the screen, so the first rows wait until it is measured. That is still before the frame.
+  const [isHeaderKnown, setIsHeaderKnown] = useState(!props.ListHeaderComponent);
+  useLayoutEffect(() => {
+    if (isHeaderKnown || data.length === 0) return;
+    rows.resizeItem(0, rows.elementsCache.get(0)!.offsetHeight);
+    setIsHeaderKnown(true);
+  }, [isHeaderKnown, data.length, rows]);
+
   // The rows in sight are drawn at once, and those ahead when there is time. Scrolling leaves none.
   const near = rows.getVirtualItems();
   const due = new Set(useDeferredValue(near, NONE).map(({ key }) => key));
   const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
-  const isNeeded = (row: number): boolean => (row >= startIndex && row <= endIndex) || kept.includes(row);
-  const drawn = rows.isScrolling ? near : near.filter(({ index, key }) => isNeeded(index) || due.has(key));
+  const isDrawn = ({ index, key }: VirtualItem): boolean =>
+    rows.isScrolling ||
+    (index >= startIndex && index <= endIndex) ||
+    kept.includes(index) ||
+    due.has(key) ||
+    Boolean(rows.elementsCache.get(key)?.isConnected);
+  const drawn = isHeaderKnown ? near.filter(isDrawn) : near.slice(0, 1);
 
   const isNearEnd = endIndex + 2 * AHEAD >= data.length;
   const reportEnd = useEffectEvent(() => onEndReached?.());

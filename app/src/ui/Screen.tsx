@@ -6,6 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { RevealContext } from './Field';
 import type { Reveal } from './Field';
 import { AboveKeyboard, FormScrollView } from './keyboard';
@@ -41,10 +42,10 @@ export function Screen({
   const { top, left, right, bottom: homeBar } = useSafeAreaInsets();
   const bottom = aboveTabs ? 0 : homeBar;
   return (
-    <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.column}>
+    <Box role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Box style={styles.column}>
         {title || onBack ? (
-          <View style={[styles.header, !onBack && styles.largeHeader]}>
+          <Box style={[styles.header, !onBack && styles.largeHeader]}>
             {onBack && <IconButton label={t`Back`} icon={ChevronLeft} onPress={onBack} />}
             <Text
               variant={onBack ? 'headline' : 'display'}
@@ -54,21 +55,21 @@ export function Screen({
             >
               {title}
             </Text>
-            <View style={[styles.actions, onBack && styles.atEnd]}>{actions}</View>
-          </View>
+            <Box style={[styles.actions, onBack && styles.atEnd]}>{actions}</Box>
+          </Box>
         ) : null}
         {scroll ? (
           <Scroller bottom={footer ? 0 : bottom}>{children}</Scroller>
         ) : (
-          <View style={[styles.fill, !footer && { marginBottom: bottom }]}>{children}</View>
+          <Box style={[styles.fill, !footer && { marginBottom: bottom }]}>{children}</Box>
         )}
         {footer ? (
           <AboveKeyboard>
-            <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View>
+            <Box style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</Box>
           </AboveKeyboard>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -117,7 +118,7 @@ const useStyles = makeStyles((colors) => ({
   largeTitle: { flexGrow: 1, maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: TARGET, justifyContent: 'flex-end' },
   atEnd: { marginLeft: 'auto', flexWrap: 'wrap', maxWidth: '100%' },
-  fill: { flex: 1 },
+  fill: { flex: 1, position: 'relative' },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.xl - space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: {

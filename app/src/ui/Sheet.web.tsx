@@ -36,6 +36,7 @@ const useStyles = makeStyles((colors) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: {
+    position: 'relative',
     flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN,

@@ -20,7 +20,10 @@ export interface TouchableProps extends BoxProps {
   pressed?: boolean;
 }
 
-/** A View that only lays out: it has no ref, no onLayout and no gestures, and so costs a browser far less. */
+/**
+ * A View that only lays out: it has no ref, no onLayout and no gestures, and so costs a browser far less. To hold an
+ * absolute child, or to lie over one, it needs `position: 'relative'`.
+ */
 export const Box: ComponentType<BoxProps> = View;
 
 /** The element that `Text` draws. */

@@ -1,8 +1,9 @@
-// Plain elements with React Native Web's styles and ARIA. Its own View, Text and Pressable bring a dozen hooks each,
-// and a Pressable renders again at every hover, focus and press. The classes are in public/index.html.
-import { cloneElement, createContext, use, useId } from 'react';
-import type { KeyboardEvent, MouseEvent, CSSProperties, ReactElement, ReactNode } from 'react';
-import { StyleSheet, unstable_createElement as element } from 'react-native';
+// Plain elements with React Native Web's styles. Its own View, Text and Pressable bring a dozen hooks and a hundred
+// checks of their props each, and a Pressable renders again at every hover, focus and press. The classes are in
+// public/index.html.
+import { createContext, use, useId } from 'react';
+import type { KeyboardEvent, MouseEvent, CSSProperties, ElementType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { BoxProps, TouchableProps, WordsProps } from './elements';
 import { isStrayTap } from './strayTap';
 
@@ -16,23 +17,14 @@ const FEW_LINES = inClass('few-lines');
 // In a browser StyleSheet is also the function that turns styles into classes.
 const resolve = StyleSheet as unknown as (style: unknown[]) => [string, CSSProperties | null];
 
-/** Most elements have only a style and children, and need not pass the library's hundred checks of their props. */
-function div(props: { children?: ReactNode }, style: unknown[], dir?: 'auto'): ReactElement {
-  for (const name in props) {
-    if (name === 'children') continue;
-    const checked = element('div', { ...props, style });
-    // Given `dir` itself, the library would wrap the element in two providers.
-    return dir ? cloneElement(checked, { dir }) : checked;
-  }
-  const [className, inline] = resolve(style);
-  return (
-    <div className={className} style={inline ?? undefined} dir={dir}>
-      {props.children}
-    </div>
-  );
+/** Roles and ARIA have the same names in a browser. */
+function element(Tag: ElementType, props: object, styles: unknown[]): ReactElement {
+  const [className, style] = resolve(styles);
+  return <Tag {...props} className={className} style={style} />;
 }
 
-export const Box = ({ style, accessible: _, ...rest }: BoxProps): ReactElement => div(rest, [BOX, style]);
+export const Box = ({ style, accessible: _, testID, ...rest }: BoxProps): ReactElement =>
+  element('div', testID ? { ...rest, 'data-testid': testID } : rest, [BOX, style]);
 
 const InWords = createContext(false);
 
@@ -45,10 +37,12 @@ export function useWords({
   allowFontScaling: _scales,
   ...rest
 }: WordsProps): ReactElement {
-  if (use(InWords)) return element('span', { ...rest, style });
+  if (use(InWords)) return element('span', rest, [style]);
   const clamp = lines === 1 ? ONE_LINE : lines > 1 && [FEW_LINES, { WebkitLineClamp: lines }];
   const select = selectable !== undefined && { userSelect: selectable ? 'text' : 'none' };
-  const words = div(rest, [WORDS, clamp, select, style], 'auto');
+  const level = 'aria-level' in rest && rest['aria-level'];
+  const tag = level ? (`h${level}` as ElementType) : 'div';
+  const words = element(tag, { dir: 'auto', ...rest }, [WORDS, clamp, select, style]);
   return typeof rest.children === 'object' ? <InWords value>{words}</InWords> : words;
 }
 
@@ -78,16 +72,17 @@ export function useTouchable({
   ...rest
 }: TouchableProps): ReactElement {
   const id = useId();
-  return element('div', {
+  const isButton = role === 'button';
+  const props = {
     role,
     tabIndex: disabled ? -1 : 0,
-    'aria-disabled': disabled,
-    ...(role === 'button' ? { 'aria-pressed': pressed } : { onKeyDown }),
+    'aria-disabled': disabled || undefined,
+    ...(isButton ? { disabled, 'aria-pressed': pressed } : { onKeyDown }),
     onClick(event: MouseEvent) {
       event.stopPropagation();
       if (!disabled && !isStrayTap(id, event.nativeEvent, event.timeStamp)) onPress();
     },
     ...rest,
-    style: [BOX, TOUCHABLE, style],
-  });
+  };
+  return element(isButton ? 'button' : 'div', props, [BOX, TOUCHABLE, style]);
 }

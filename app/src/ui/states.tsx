@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Box } from './elements';
@@ -11,6 +10,7 @@ import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
 import { radius, space } from './tokens';
 import { useAnnounced } from './useAnnounced';
+import { useIsSlow } from './useIsSlow';
 
 interface EmptyStateProps {
   icon: IconShape;
@@ -40,16 +40,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
 }
 
-/** Most reads end sooner. A spinner would only flash, and its frames would hold up what it waits for. */
-const SPINNER_AFTER_MS = 500;
-
 export function Loading(): ReactNode {
   const { muted } = useColors();
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SPINNER_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useIsSlow(true);
   return (
     <Box accessible role="progressbar" aria-label={t`Loading`} style={useStyles().centre}>
       {isSlow && <ActivityIndicator aria-hidden color={muted} />}

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { palettes } from './palettes';
 import type { Palette } from './palettes';
 
@@ -20,3 +21,14 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
     return sheetFor(useScheme());
   };
 }
+
+/** A style for each of a few values, such as sizes. One from a sheet is a class in a browser, and costs far less. */
+export function styleBy<Key, Style extends TextStyle>(build: (key: Key) => Style): (key: Key) => Style {
+  const styles = new Map<Key, Style>();
+  return (key) => {
+    if (!styles.has(key)) styles.set(key, StyleSheet.create({ style: build(key) }).style);
+    return styles.get(key)!;
+  };
+}
+
+export const square = styleBy((size: number) => ({ width: size, height: size }));

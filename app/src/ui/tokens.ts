@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { TextStyle } from 'react-native';
 import { textSize } from './textSize';
 
@@ -29,6 +30,9 @@ export const TITLE_LINE = {
   justifyContent: 'space-between',
   columnGap: space.sm,
 } as const;
+
+/** Cuts content off at the edge. With `hidden`, a browser would make each such box ready to scroll. */
+export const CLIPPED = { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden' };
 
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.18)';
 

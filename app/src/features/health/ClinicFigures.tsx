@@ -6,6 +6,7 @@ import { dayOf } from '@/domain/time';
 import type { Health } from '@/journal/health/history';
 import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -80,17 +81,19 @@ export function ClinicFigures({ period, history }: Omit<Health, 'tests'>): React
           />
         )}
       </Group>
-      {hasSex && (
-        <Group
-          title={t({ message: 'Barriers', comment: 'Condoms and the like' })}
-          footer={t`A barrier is a condom or the like. Protection by other methods alone, such as the pill or PrEP, counts as without one.`}
-        >
-          {coverFigures(history).map(rowOf)}
-        </Group>
-      )}
-      {history.otherMethods.length > 0 && (
-        <Group title={t`Other methods`}>{methodFigures(history.otherMethods).map(rowOf)}</Group>
-      )}
+      <Later>
+        {hasSex && (
+          <Group
+            title={t({ message: 'Barriers', comment: 'Condoms and the like' })}
+            footer={t`A barrier is a condom or the like. Protection by other methods alone, such as the pill or PrEP, counts as without one.`}
+          >
+            {coverFigures(history).map(rowOf)}
+          </Group>
+        )}
+        {history.otherMethods.length > 0 && (
+          <Group title={t`Other methods`}>{methodFigures(history.otherMethods).map(rowOf)}</Group>
+        )}
+      </Later>
     </>
   );
 }

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { readHealth } from '@/journal/health/history';
 import { Button } from '@/ui/Button';
+import { Later } from '@/ui/Later';
 import { Loaded } from '@/toolkit/Loaded';
 import { Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
@@ -25,7 +26,9 @@ export function HealthScreen(): ReactNode {
           <>
             <TestHistory tests={tests} />
             <ClinicFigures period={period} history={history} />
-            <PartnerList history={history} />
+            <Later>
+              <PartnerList history={history} />
+            </Later>
           </>
         )}
       </Loaded>

@@ -4,7 +4,6 @@ import { Box } from '@/ui/elements';
 import { GroupItem, GroupTitle } from '@/ui/Group';
 import { space } from '@/ui/tokens';
 import { useFirstFew } from '@/ui/useFirstFew';
-import { useTopFirst } from '@/ui/useTopFirst';
 
 const AT_FIRST = 50;
 
@@ -16,8 +15,7 @@ interface Props<T> {
 
 /** A group that is a list to a screen reader, named by its title. With no items it is not there. */
 export function ListGroup<T extends { id: string }>({ title, items, children }: Props<T>): ReactNode {
-  const [first, more] = useFirstFew(items, AT_FIRST);
-  const shown = useTopFirst(first);
+  const [shown, more] = useFirstFew(items, AT_FIRST);
   if (items.length === 0) return null;
   return (
     <Box style={styles.section}>

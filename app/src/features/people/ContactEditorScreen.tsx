@@ -8,6 +8,7 @@ import type { ContactEntry } from '@/journal/contacts/write';
 import { randomId } from '@/platform/crypto/random';
 import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { Segmented } from '@/ui/Segmented';
 import { Notice } from '@/ui/states';
 import { DraftField, DraftText, useDraft } from '@/toolkit/editor/binding';
@@ -92,13 +93,15 @@ function ContactEditor({
         <DraftField editor={editor} name="birthday">
           {(field) => <BirthdayField {...field} />}
         </DraftField>
-        <DraftText editor={editor} name="howMet" label={t`How you met`} />
-        <Field label={t`Status`}>
-          <DraftField editor={editor} name="status">
-            {(field) => <Segmented label={t`Status`} options={statusOptions()} {...field} />}
-          </DraftField>
-        </Field>
-        <DraftText editor={editor} name="notes" label={t`Notes`} multiline />
+        <Later>
+          <DraftText editor={editor} name="howMet" label={t`How you met`} />
+          <Field label={t`Status`}>
+            <DraftField editor={editor} name="status">
+              {(field) => <Segmented label={t`Status`} options={statusOptions()} {...field} />}
+            </DraftField>
+          </Field>
+          <DraftText editor={editor} name="notes" label={t`Notes`} multiline />
+        </Later>
       </Group>
     </EditorPage>
   );

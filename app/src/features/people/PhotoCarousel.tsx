@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/Button';
 import { Overlay } from '@/ui/Overlay';
@@ -11,14 +11,18 @@ import { radius, space } from '@/ui/tokens';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
 
+const WIDEST = 420;
+const SHAPE = 8 / 7;
+
 /** A profile's photos. Pressing one shows it over the whole screen. */
 export function PhotoCarousel({ ids }: { ids: readonly string[] }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.lg);
   const [viewed, view] = useState<number | null>(null);
   return (
     <View style={styles.frame}>
-      <PhotoPager key={ids.join()} ids={ids} onOpen={view} />
+      <PhotoPager key={ids.join()} ids={ids} likelySize={{ width, height: width / SHAPE }} onOpen={view} />
       {viewed !== null && (
         <Overlay label={t`Photos`} onClose={() => view(null)}>
           <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom + space.sm }]}>
@@ -40,8 +44,8 @@ export function PhotoCarousel({ ids }: { ids: readonly string[] }): ReactNode {
 const useStyles = makeStyles((colors) => ({
   frame: {
     width: '100%',
-    maxWidth: 420,
-    aspectRatio: 8 / 7,
+    maxWidth: WIDEST,
+    aspectRatio: SHAPE,
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.fill,

@@ -8,14 +8,16 @@ import { PhotoControls, photoName } from './PhotoControls';
 interface Props {
   ids: readonly string[];
   startAt?: number;
+  /** The frame's size, where that is known before it is measured. */
+  likelySize?: { width: number; height: number };
   /** With it, photos fill the frame and can be pressed. Without, each is shown whole. */
   onOpen?: (at: number) => void;
 }
 
 /** Fills its parent with photos that turn by a swipe or by buttons. Only those at hand are read in full. */
-export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
+export function PhotoPager({ ids, startAt = 0, likelySize, onOpen }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, setSize] = useState(likelySize ?? { width: 0, height: 0 });
   const [current, setCurrent] = useState(startAt);
 
   function turnTo(at: number): void {
@@ -26,7 +28,11 @@ export function PhotoPager({ ids, startAt = 0, onOpen }: Props): ReactNode {
   return (
     <View
       style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onLayout={({
+        nativeEvent: {
+          layout: { width, height },
+        },
+      }) => Math.hypot(width - size.width, height - size.height) > 0.5 && setSize({ width, height })}
     >
       <ScrollView
         ref={scroller}

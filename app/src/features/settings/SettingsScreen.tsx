@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Page } from '@/toolkit/Page';
 import { useIsExample } from '@/toolkit/useLock';
+import { Later } from '@/ui/Later';
 import { DataSettings } from '../backup/DataSettings';
 import { ImportRow } from '../import/ImportRow';
 import { TagSettings } from '../tags/TagSettings';
@@ -28,9 +29,11 @@ export function SettingsScreen(): ReactNode {
       )}
       <TagSettings />
       <DisplaySettings />
-      <LockSettings />
-      <AboutSetting />
-      {!isExample && <EraseSetting />}
+      <Later>
+        <LockSettings />
+        <AboutSetting />
+        {!isExample && <EraseSetting />}
+      </Later>
     </Page>
   );
 }

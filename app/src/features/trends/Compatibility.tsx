@@ -15,7 +15,6 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useFirstFew } from '@/ui/useFirstFew';
-import { useTopFirst } from '@/ui/useTopFirst';
 import { joined } from '@/parts/activity/wording';
 import { routes } from '@/toolkit/routes';
 import { useAttempt } from '@/toolkit/useAttempt';
@@ -93,8 +92,7 @@ export const Compatibility = memo(function Compatibility({ ranking }: { ranking:
   const preferences = usePreferences();
   const { hideEnded, hideRanking } = preferences;
   const current = withoutEnded(ranking);
-  const [first, more] = useFirstFew(hideEnded ? current : ranking);
-  const shown = useTopFirst(first);
+  const [shown, more] = useFirstFew(hideEnded ? current : ranking);
   if (ranking.length < FEWEST_RANKED) return null;
 
   const switchFor = (name: 'hideEnded' | 'hideRanking', title: string): ReactNode => (

@@ -14,6 +14,7 @@ import { TabPage } from '@/toolkit/TabPage';
 import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { Later } from '@/ui/Later';
 import { Answers } from './Answers';
 import { Charts } from './chart/Charts';
 import { useTrendsQuery } from './choices';
@@ -43,8 +44,10 @@ const Results = memo(function Results({ trends, matches }: { trends: ScopedTrend
     <>
       <Answers trends={trends} matches={matches} />
       <Charts trends={trends} />
-      <FurtherPages trends={trends} severalPeople={matches.people > 1} />
-      <Compatibility ranking={matches.ranking} />
+      <Later>
+        <FurtherPages trends={trends} severalPeople={matches.people > 1} />
+        <Compatibility ranking={matches.ranking} />
+      </Later>
     </>
   );
 });

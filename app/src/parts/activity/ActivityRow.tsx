@@ -12,7 +12,7 @@ import { Box } from '@/ui/elements';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { radius, ROW, space, TITLE_LINE } from '@/ui/tokens';
+import { CLIPPED, radius, ROW, space, TITLE_LINE } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { whoOf } from '@/wording/activities';
 import { Portrait } from './Portrait';
@@ -117,10 +117,10 @@ const useStyles = makeStyles((colors) => ({
   // It takes what the day leaves, or a line of its own when that is too little.
   place: { flexGrow: 1, flexShrink: 1, flexBasis: 72, minWidth: 0 },
   badge: {
+    ...CLIPPED,
     paddingHorizontal: space.md,
     paddingVertical: 2,
     borderRadius: radius.md,
-    overflow: 'hidden',
     backgroundColor: colors.accentTint,
   },
 }));

@@ -37,6 +37,7 @@ export function Portrait({ activity: { people, kind, someoneElse }, state, discr
 
 const useStyles = makeStyles((colors) => ({
   portrait: {
+    position: 'relative',
     width: SIZE,
     height: SIZE,
     alignItems: 'center',

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { ActivityState } from '@/domain/activity';
 import type { Kind } from '@/domain/records';
 import { Box } from '@/ui/elements';
-import { makeStyles, useColors } from '@/ui/theme';
+import { makeStyles, square, styleBy, useColors } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { kindName } from '@/wording/activities';
 
@@ -19,18 +19,30 @@ interface KindDotProps {
 /** A circle for a date, a diamond for sex and a bar for both, since some cannot tell the colours apart. */
 export const KindDot = memo(function KindDot({ kind, planned, muted, size = 8 }: KindDotProps): ReactNode {
   const color = useColors()[muted ? 'outline' : kind];
-  const shape: ViewStyle = {
-    width: kind === 'both' ? Math.round(size * 1.6) : size,
-    height: size,
-    borderWidth: size < 12 ? 1.5 : 2,
-    borderRadius: kind === 'sex' ? size / 5 : size,
-    borderColor: color,
-    backgroundColor: planned ? 'transparent' : color,
-  };
-  return <Box testID={`dot-${kind}`} style={[shape, kind === 'sex' && TURNED]} />;
+  return (
+    <Box testID={`dot-${kind}`} style={[SHAPES[kind](size), outlined(color), !planned && filled(color)]} />
+  );
 });
 
-const TURNED = { transform: [{ rotate: '45deg' }, { scale: 0.9 }] };
+const circle = (size: number): ViewStyle => ({
+  width: size,
+  height: size,
+  borderWidth: size < 12 ? 1.5 : 2,
+  borderRadius: size,
+});
+
+const SHAPES: Record<Kind, (size: number) => ViewStyle> = {
+  date: styleBy(circle),
+  sex: styleBy((size) => ({
+    ...circle(size),
+    borderRadius: size / 5,
+    transform: [{ rotate: '45deg' }, { scale: 0.9 }],
+  })),
+  both: styleBy((size) => ({ ...circle(size), width: Math.round(size * 1.6) })),
+};
+
+const outlined = styleBy((borderColor: string) => ({ borderColor, backgroundColor: 'transparent' }));
+const filled = styleBy((backgroundColor: string) => ({ backgroundColor }));
 
 interface KindBadgeProps {
   kind: Kind;
@@ -48,7 +60,7 @@ export function KindBadge({ kind, state, size = 40, style }: KindBadgeProps): Re
       accessible
       role="img"
       aria-label={kindName(kind)}
-      style={[styles.badge, styles[cancelled ? 'cancelled' : kind], { width: size, height: size }, style]}
+      style={[styles.badge, styles[cancelled ? 'cancelled' : kind], square(size), style]}
     >
       <KindDot
         kind={kind}

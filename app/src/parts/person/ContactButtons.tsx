@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { addressesFor, WAYS } from '@/domain/contactLinks';
 import type { Way } from '@/domain/contactLinks';
 import type { ContactValues } from '@/domain/records';
@@ -13,6 +14,7 @@ import { canContactBy, contactBy } from '@/platform/contactApps/contactApps';
 import { fixedKey } from '@/toolkit/queryKeys';
 import { useHandOff } from '@/toolkit/useHandOff';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import type { IconShape } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
 import { useToast } from '@/ui/toast';
@@ -41,6 +43,12 @@ async function possibleWays(): Promise<Way[]> {
   return WAYS.filter((_, index) => possible[index]);
 }
 
+// Asked again by each screen, since a mail account may have been set up meanwhile.
+const WAYS_QUERY = { queryKey: fixedKey(canContactBy, []), queryFn: possibleWays, staleTime: 1000 };
+
+/** For a screen's read to wait for, so that the buttons do not arrive after it. */
+export const loadContactWays = (cache: QueryClient): Promise<void> => cache.prefetchQuery(WAYS_QUERY);
+
 interface Props {
   contact: Pick<ContactValues, 'phone' | 'email'>;
   /** What a text or an e-mail starts with. */
@@ -52,12 +60,7 @@ export function ContactButtons({ contact, message }: Props): ReactNode {
   const toast = useToast();
   const handOffs = { call: useHandOff(), text: useHandOff(), email: useHandOff() };
   const [asking, setAsking] = useState<Way | null>(null);
-  // Asked again by each screen, since a mail account may have been set up meanwhile.
-  const { data: possible = [] } = useQuery({
-    queryKey: fixedKey(canContactBy, []),
-    queryFn: possibleWays,
-    staleTime: 0,
-  });
+  const { data: possible = [] } = useQuery(WAYS_QUERY);
   const ways = possible.filter((way) => addressesFor(way, contact).length > 0);
   if (ways.length === 0) return null;
 
@@ -75,7 +78,7 @@ export function ContactButtons({ contact, message }: Props): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {ways.map((way) => (
         <Button
           key={way}
@@ -99,7 +102,7 @@ export function ContactButtons({ contact, message }: Props): ReactNode {
           ))}
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -10,7 +10,8 @@ interface Props extends Pick<PictureProps, 'fit'> {
 }
 
 export function StoredPhoto({ id, sharp, fit }: Props): ReactNode {
-  const thumbnail = usePhoto(id, 'thumbnail').data;
-  const uri = usePhoto(sharp ? id : undefined, 'image').data ?? thumbnail;
+  const image = usePhoto(sharp ? id : undefined, 'image').data;
+  const thumbnail = usePhoto(image ? undefined : id, 'thumbnail').data;
+  const uri = image ?? thumbnail;
   return uri ? <Picture uri={uri} fit={fit} /> : null;
 }

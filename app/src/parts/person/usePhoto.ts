@@ -46,19 +46,25 @@ const READ = {
 };
 
 /** A stored photo never changes, so it is read once. */
-export function usePhoto(id: string | undefined, size: keyof Photo): UseQueryResult<string> {
-  const journal = useJournal();
+function photoQuery(reader: Reader, id: string | undefined, size: keyof Photo): UseQueryOptions<string> {
   async function read(photoId: string): Promise<string> {
-    const uri = await READ[size](journal, photoId);
+    const uri = await READ[size](reader, photoId);
     if (!uri) throw new Refusal({ code: 'photoGone' });
     return uri;
   }
-  return useQuery({
+  return {
     queryKey: fixedKey(usePhoto, [size, id]),
     queryFn: id ? () => read(id) : skipToken,
     gcTime: KEPT_MS[size],
-  });
+  };
 }
+
+export const usePhoto = (id: string | undefined, size: keyof Photo): UseQueryResult<string> =>
+  useQuery(photoQuery(useJournal(), id, size));
+
+/** For a screen's read to wait for, so that it is drawn once, with the photo. */
+export const loadPhoto = (reader: Reader, cache: QueryClient, id: string, size: keyof Photo): Promise<void> =>
+  cache.prefetchQuery({ ...photoQuery(reader, id, size), gcTime: KEPT_MS.thumbnail });
 
 const coverQuery = (reader: Reader, contactId: string): UseQueryOptions<string | null> => ({
   queryKey: liveKey(useCover, [contactId]),

@@ -11,7 +11,7 @@ import { decorative } from '@/ui/decorative';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import { CLIPPED, radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { dayInWords, whoInBrief } from './dayInWords';
 
@@ -83,7 +83,7 @@ export const DayCell = memo(function DayCell({
 
 const useStyles = makeStyles((colors) => ({
   cell: { flex: 1, minWidth: 0, minHeight: 57, alignItems: 'center', borderRadius: radius.sm },
-  number: { minWidth: 28, paddingVertical: 4, textAlign: 'center', overflow: 'hidden', borderRadius: 14 },
+  number: { ...CLIPPED, minWidth: 28, paddingVertical: 4, textAlign: 'center', borderRadius: 14 },
   today: { backgroundColor: colors.accentTint },
   chosen: { backgroundColor: colors.accent },
   dots: {

@@ -5,6 +5,7 @@ import { blankDraft, draftOf } from '@/domain/activityDraft';
 import { dayOf } from '@/domain/time';
 import { findActivity } from '@/journal/activities/read';
 import { findPerson, readSuggestions } from '@/journal/activities/suggestions';
+import { loadCovers } from '@/parts/person/usePhoto';
 import { randomId } from '@/platform/crypto/random';
 import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage } from '@/toolkit/Page';
@@ -19,12 +20,13 @@ export function ActivityEditorScreen(): ReactNode {
   const journal = useJournal();
   const route = routes.activityEditor({ id, card });
 
-  const query = useJournalSnapshot(async (reader, now) => {
+  const query = useJournalSnapshot(async (reader, now, cache) => {
     const [suggestions, stored, person] = await Promise.all([
       readSuggestions(reader, now),
       id ? findActivity(reader, id) : null,
       card ? findPerson(reader, card) : null,
     ]);
+    await loadCovers(reader, cache, [...suggestions.people, ...(stored?.people ?? [])]);
     if (id) return stored && { suggestions, stored, initial: draftOf(stored) };
     const initial = person
       ? { ...blankDraft(randomId(), tomorrow(now)), people: [person] }

@@ -8,6 +8,7 @@ import { AmountField } from '@/parts/money/AmountField';
 import { DraftField, DraftText } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { PlaceField } from './PlaceField';
 import { TagsField } from './TagsField';
 
@@ -18,8 +19,7 @@ interface Props {
 
 /** All that may be left empty. */
 export function DetailFields({ editor, suggestions }: Props): ReactNode {
-  const inputs: Record<'tags' | 'place' | 'notes' | DetailName, ReactNode> = {
-    tags: <TagsField editor={editor} tags={suggestions.tags} />,
+  const inputs: Record<'place' | 'notes' | DetailName, ReactNode> = {
     place: <PlaceField editor={editor} places={suggestions.places} />,
     notes: <DraftText editor={editor} name="notes" label={t`Notes`} multiline />,
     durationMin: (
@@ -33,9 +33,12 @@ export function DetailFields({ editor, suggestions }: Props): ReactNode {
   };
   return (
     <Group padded>
-      {Object.entries(inputs).map(([name, input]) => (
-        <Fragment key={name}>{input}</Fragment>
-      ))}
+      <TagsField editor={editor} tags={suggestions.tags} />
+      <Later>
+        {Object.entries(inputs).map(([name, input]) => (
+          <Fragment key={name}>{input}</Fragment>
+        ))}
+      </Later>
     </Group>
   );
 }

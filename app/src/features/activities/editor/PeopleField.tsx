@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { QueryClient } from '@tanstack/react-query';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useMemo } from 'react';
 import type { ReactNode } from 'react';
@@ -8,8 +9,10 @@ import { checkTypedName } from '@/domain/checks';
 import type { Activity, Person } from '@/domain/records';
 import { nameKey } from '@/domain/text';
 import { findPersonChoices, matchPeople } from '@/journal/activities/suggestions';
-import type { Suggestions } from '@/journal/activities/suggestions';
+import type { PersonChoice, Suggestions } from '@/journal/activities/suggestions';
+import type { Reader } from '@/journal/store/access';
 import { distinction } from '@/parts/person/distinction';
+import { loadCovers } from '@/parts/person/usePhoto';
 import { randomId } from '@/platform/crypto/random';
 import { useDraftField } from '@/toolkit/editor/binding';
 import type { Editor } from '@/toolkit/editor/useEditor';
@@ -29,6 +32,17 @@ const isNew = (person: Chosen): boolean => person.howMet !== undefined;
 
 const has = (people: readonly Person[], { id }: Person): boolean => people.some((person) => person.id === id);
 
+async function readMatches(
+  reader: Reader,
+  name: string,
+  _: number,
+  cache: QueryClient,
+): Promise<PersonChoice[]> {
+  const matches = await matchPeople(reader, name);
+  await loadCovers(reader, cache, matches);
+  return matches;
+}
+
 interface Props {
   editor: Editor<ActivityDraft>;
   suggestions: Suggestions;
@@ -47,7 +61,7 @@ export function PeopleField({
   const nameProblem = name ? say(checkTypedName(name)) : undefined;
   const isNamesake = (person: Person): boolean => nameKey(person.name) === nameKey(name);
 
-  const found = useJournalLookup(matchPeople, [name], name !== '').data;
+  const found = useJournalLookup(readMatches, [name], name !== '').data;
   const otherIds = people.filter((person) => !isNew(person) && !has(recent, person)).map(({ id }) => id);
   const others = useJournalLookup(findPersonChoices, [otherIds], otherIds.length > 0).data;
   // The recent ones stay until the first matches are read, so that the form does not jump twice.

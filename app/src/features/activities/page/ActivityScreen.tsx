@@ -3,8 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { stateOf } from '@/domain/activity';
 import type { Kind } from '@/domain/records';
-import { readActivityPage } from '@/journal/activities/page';
-import type { ActivityPage } from '@/journal/activities/page';
 import { Avatar } from '@/parts/person/Avatar';
 import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage, Page } from '@/toolkit/Page';
@@ -21,11 +19,13 @@ import { ActivityHeading } from '../ActivityHeading';
 import { ActivityActions } from './ActivityActions';
 import { BeforeYouGo } from './BeforeYouGo';
 import { RatingSummary } from './RatingSummary';
+import { readPage } from './readPage';
+import type { WholePage } from './readPage';
 
 const plannedTitle = (kind: Kind): string =>
   ({ date: t`Planned date`, sex: t`Planned sex`, both: t`Planned date with sex` })[kind];
 
-function Shown({ activity, notEnded }: ActivityPage): ReactNode {
+function Shown({ activity, notEnded, reminders }: WholePage): ReactNode {
   const { id, kind, people } = activity;
   const state = stateOf(activity, useNow());
   return (
@@ -40,7 +40,9 @@ function Shown({ activity, notEnded }: ActivityPage): ReactNode {
       )}
       <ActivityDetails activity={activity} />
       {state === 'planned' &&
-        people.map((person) => <BeforeYouGo key={person.id} contactId={person.id} day={activity.day} />)}
+        reminders.map((reminder, at) => (
+          <BeforeYouGo key={reminder.contact?.id ?? at} {...reminder} day={activity.day} />
+        ))}
       {state !== 'planned' && people.length > 0 && (
         <Group>
           {people.map((person) => (
@@ -60,6 +62,6 @@ function Shown({ activity, notEnded }: ActivityPage): ReactNode {
 
 export function ActivityScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useJournalQuery(readActivityPage, [id]);
+  const query = useJournalQuery(readPage, [id]);
   return <LoadedPage query={query}>{(page) => (page ? <Shown {...page} /> : <Gone />)}</LoadedPage>;
 }

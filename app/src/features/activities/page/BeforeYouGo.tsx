@@ -5,16 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { birthdayNear } from '@/domain/birthday';
 import type { Day } from '@/domain/records';
-import { readReminder } from '@/journal/activities/reminder';
 import type { Reminder } from '@/journal/activities/reminder';
 import { joined, whenOf } from '@/parts/activity/wording';
 import { Avatar } from '@/parts/person/Avatar';
 import { ContactButtons } from '@/parts/person/ContactButtons';
 import { Facts } from '@/parts/person/Fact';
 import { Flags } from '@/parts/person/flags';
-import { Loaded } from '@/toolkit/Loaded';
 import { routes } from '@/toolkit/routes';
-import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { useNow } from '@/toolkit/useNow';
 import { formatDay } from '@/ui/dates';
 import { Box } from '@/ui/elements';
@@ -36,7 +33,8 @@ function Quote({ source, text }: { source: string; text: string }): ReactNode {
   );
 }
 
-function Briefing({ contact, flags, last, written, day }: Reminder & { day: Day }): ReactNode {
+/** What is worth remembering about a person on the way to meet them. */
+export function BeforeYouGo({ contact, flags, last, written, day }: Reminder & { day: Day }): ReactNode {
   const now = useNow();
   if (!contact) return null;
   const near = contact.birthday && birthdayNear(day, contact.birthday);
@@ -82,12 +80,6 @@ function Briefing({ contact, flags, last, written, day }: Reminder & { day: Day 
       <ContactButtons contact={contact} />
     </Box>
   );
-}
-
-/** What is worth remembering about a person on the way to meet them. */
-export function BeforeYouGo({ contactId, day }: { contactId: string; day: Day }): ReactNode {
-  const query = useJournalQuery(readReminder, [contactId]);
-  return <Loaded query={query}>{(reminder) => <Briefing {...reminder} day={day} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({ reminder: { gap: space.sm } });

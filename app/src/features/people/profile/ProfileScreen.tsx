@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { QueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,6 +8,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { readOverview } from '@/journal/contacts/story';
 import type { Overview } from '@/journal/contacts/story';
+import type { Reader } from '@/journal/store/access';
+import { loadContactWays } from '@/parts/person/ContactButtons';
+import { loadPhoto } from '@/parts/person/usePhoto';
 import { Gone } from '@/toolkit/Loaded';
 import { LoadedPage, Page } from '@/toolkit/Page';
 import { routes } from '@/toolkit/routes';
@@ -19,6 +23,18 @@ import { MergeSheet } from './MergeSheet';
 import { ProfileHeader } from './ProfileHeader';
 import { StoryList, useStory } from './StoryList';
 import { useDeleteContact } from './useDeleteContact';
+
+async function readProfile(
+  reader: Reader,
+  id: string,
+  now: number,
+  cache: QueryClient,
+): Promise<Overview | null> {
+  const [profile] = await Promise.all([readOverview(reader, id, now), loadContactWays(cache)]);
+  const [photoId] = profile?.photoIds ?? [];
+  if (photoId) await loadPhoto(reader, cache, photoId, 'image');
+  return profile;
+}
 
 const Actions = memo(function Actions({ profile }: { profile: Overview }): ReactNode {
   const deleteContact = useDeleteContact();
@@ -51,15 +67,17 @@ const Footer = memo(function Footer({ card }: { card: string }): ReactNode {
   );
 });
 
+const PENDING = { data: undefined, error: null, isFetching: true, refetch: () => undefined };
+
 export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const overview = useJournalQuery(readOverview, [id]);
+  const overview = useJournalQuery(readProfile, [id]);
   const story = useStory(id);
   const [revealed, setRevealed] = useState(false);
   const discreet = useDiscreet() && !revealed;
   const reveal = useCallback(() => setRevealed(true), []);
   // Both are waited for, so that the page is drawn once.
-  const query = story.query.isPending ? { ...overview, data: undefined } : overview;
+  const query = story.query.isPending ? PENDING : overview;
   return (
     <LoadedPage query={query}>
       {(profile) =>

@@ -11,6 +11,7 @@ import { entriesWith, readTraits } from '@/journal/trends/traits';
 import type { ScopedTraits } from '@/journal/trends/traits';
 import { joined } from '@/parts/activity/wording';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { EmptyState } from '@/ui/states';
 import { durationOf } from '@/wording/activities';
 import { formatNumber } from '@/wording/numbers';
@@ -70,12 +71,13 @@ function Standouts({ found, way }: { found: ScopedTraits; way: 'better' | 'worse
 
 function Breakdown({ traits, chart, scope }: { traits: Traits; chart: Chart; scope: Scope }): ReactNode {
   const entries = ratedIn(scope, chart);
-  const groups = {
-    tag: t`Tags`,
-    place: t`Places`,
-    weekday: t`Day of the week`,
-    length: t({ message: 'Length', comment: 'How long it lasted' }),
-  };
+  const bars = (type: Trait['type'], title: string): ReactNode => (
+    <Bars
+      title={title}
+      items={traits.traits.filter(({ trait }) => trait.type === type)}
+      barOf={(rated) => barOf(rated, chart, scope)}
+    />
+  );
   return (
     <>
       <Group
@@ -94,14 +96,12 @@ function Breakdown({ traits, chart, scope }: { traits: Traits; chart: Chart; sco
           ]}
         />
       </Group>
-      {Object.entries(groups).map(([type, title]) => (
-        <Bars
-          key={type}
-          title={title}
-          items={traits.traits.filter(({ trait }) => trait.type === type)}
-          barOf={(rated) => barOf(rated, chart, scope)}
-        />
-      ))}
+      {bars('tag', t`Tags`)}
+      <Later>
+        {bars('place', t`Places`)}
+        {bars('weekday', t`Day of the week`)}
+        {bars('length', t({ message: 'Length', comment: 'How long it lasted' }))}
+      </Later>
     </>
   );
 }
