@@ -80,7 +80,7 @@ const restrictImports = (...patterns) => ({
         },
         { name: 'date-fns', allowTypeImports: true, message: WHOLE_PACKAGE },
         { name: 'date-fns/locale', allowTypeImports: true, message: WHOLE_PACKAGE },
-        { name: 'lucide-react-native', allowTypeImports: true, message: WHOLE_PACKAGE },
+        { name: 'lucide', allowTypeImports: true, message: WHOLE_PACKAGE },
       ],
       patterns,
     },

@@ -48,8 +48,6 @@ module.exports = {
       ignoreDependencies: [
         // Knip assumes it of every Expo app. This one takes no updates over the air.
         'expo-updates',
-        // metro.config.js puts it in the place of lucide-react-native in a browser.
-        'lucide-react',
         // A plugin patches the one that Expo brings.
         'expo-modules-core',
       ],

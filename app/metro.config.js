@@ -14,12 +14,8 @@ config.resolver.blockList = [config.resolver.blockList, outputs].flat();
 const withLessRxjs = (name) =>
   name.replace(/__wmelonRxShim$/, '$&ESM2015').replace('rxjs/dist/esm5/', 'rxjs/');
 
-// The same icons as plain SVG, which a browser draws several times faster than through react-native-svg.
-const withPlainIcons = (name) =>
-  name.replace(/^lucide-react-native\/icons\/(.+)/, 'lucide-react/dist/esm/icons/$1.mjs');
-
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, withLessRxjs(platform === 'web' ? withPlainIcons(name) : name), platform);
+  context.resolveRequest(context, withLessRxjs(name), platform);
 
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');

@@ -77,6 +77,7 @@
           Arial,
           sans-serif;
         text-align: start;
+        unicode-bidi: plaintext;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }

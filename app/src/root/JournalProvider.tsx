@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { startsBetween } from '@/journal/activities/read';
 import type { Journal } from '@/journal/journal';
-import { CatchingUp } from '@/toolkit/catchingUp';
+import { catchUpAfterLosses } from '@/toolkit/following';
 import { JournalContext } from '@/toolkit/useJournal';
 import { useNow } from '@/toolkit/useNow';
 import { ALL_LIVE } from '@/toolkit/queryKeys';
@@ -42,6 +42,8 @@ export function JournalProvider({ journal, children }: { journal: Journal; child
     };
   }, [journal, cache]);
 
+  useEffect(() => catchUpAfterLosses(journal, cache), [journal, cache]);
+
   useEffect(() => {
     const then = before.current;
     before.current = now;
@@ -52,9 +54,7 @@ export function JournalProvider({ journal, children }: { journal: Journal; child
 
   return (
     <JournalContext value={journal}>
-      <QueryClientProvider client={cache}>
-        <CatchingUp>{children}</CatchingUp>
-      </QueryClientProvider>
+      <QueryClientProvider client={cache}>{children}</QueryClientProvider>
     </JournalContext>
   );
 }

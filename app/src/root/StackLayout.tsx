@@ -8,6 +8,7 @@ import type { Journal } from '@/journal/journal';
 import { PinPrompt } from '@/parts/pin/PinPrompt';
 import { PinRequestContext } from '@/parts/pin/usePinCheck';
 import type { PinRequest } from '@/parts/pin/usePinCheck';
+import { Visited } from '@/toolkit/following';
 import { isEditorRoute, routes } from '@/toolkit/routes';
 import { useJournal, usePreferences } from '@/toolkit/useJournal';
 import { useIsExample } from '@/toolkit/useLock';
@@ -66,7 +67,11 @@ function Screens(): ReactNode {
   return (
     <Stack
       layout={stackView}
-      screenLayout={({ children }) => <Reworded>{children}</Reworded>}
+      screenLayout={({ children }) => (
+        <Visited>
+          <Reworded>{children}</Reworded>
+        </Visited>
+      )}
       screenOptions={{
         headerShown: false,
         // From iOS 26 a drag across a chart would else go back, as one from the edge does.

@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useScrollToTop } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Users from 'lucide-react-native/icons/users';
+import CalendarDays from 'lucide/dist/esm/icons/calendar-days.mjs';
+import ChartLine from 'lucide/dist/esm/icons/chart-line.mjs';
+import Users from 'lucide/dist/esm/icons/users.mjs';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Visited } from '@/toolkit/following';
 import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -68,7 +69,11 @@ const tabsView = tabsViewWith(TabBar);
 function Scene({ children }: { children: ReactNode }): ReactNode {
   const [scrollers] = useState(() => new Set<() => void>());
   useScrollToTop(useRef({ scrollToTop: () => scrollers.forEach((scroll) => scroll()) }));
-  return <TopOfTabContext value={scrollers}>{children}</TopOfTabContext>;
+  return (
+    <TopOfTabContext value={scrollers}>
+      <Visited>{children}</Visited>
+    </TopOfTabContext>
+  );
 }
 
 export function TabsLayout(): ReactNode {

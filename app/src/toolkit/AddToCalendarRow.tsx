@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarPlus from 'lucide/dist/esm/icons/calendar-plus.mjs';
 import type { ReactNode } from 'react';
 import { addToCalendar, SETS_ALARM } from '@/platform/calendar/calendar';
 import type { CalendarEvent } from '@/platform/calendar/event';

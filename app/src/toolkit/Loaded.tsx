@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from 'lucide/dist/esm/icons/circle-exclamation-point.mjs';
 import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { explain } from '@/wording/problems';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
+import Lock from 'lucide/dist/esm/icons/lock.mjs';
+import Search from 'lucide/dist/esm/icons/search.mjs';
+import Settings from 'lucide/dist/esm/icons/settings.mjs';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useIsFollowing } from './catchingUp';
+import { useIsFollowing } from './following';
 import { fixedKey, liveKey } from './queryKeys';
 import type { ReadWith } from './queryKeys';
 import { useJournal } from './useJournal';
@@ -25,11 +25,11 @@ export function useJournalQuery<Args extends unknown[], T>(
   options: Options = {},
 ): UseQueryResult<T> {
   const journal = useJournal();
+  const isFollowing = useIsFollowing();
   return useQuery({
     queryKey: liveKey(read, args),
     queryFn: ({ client }) => read(journal, ...([...args, Date.now(), client] as never)),
-    subscribed: useIsFollowing(),
-    enabled: options.enabled,
+    enabled: options.enabled !== false && isFollowing,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from 'lucide/dist/esm/icons/check.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Box, useTouchable } from './elements';

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from 'lucide/dist/esm/icons/x.mjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './Button';

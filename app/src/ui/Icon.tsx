@@ -1,11 +1,30 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { IconNode } from 'lucide';
 import { memo } from 'react';
-import type { ReactNode } from 'react';
+import type { ElementType, ReactNode } from 'react';
 import type { ColorName } from './palettes';
+import { Circle, Line, Path, Polyline, Rect, Svg } from './svg';
 import { useColors } from './theme';
 
-/** One of Lucide's, imported alone: `import Lock from 'lucide-react-native/icons/lock'`. */
-export type IconShape = LucideIcon;
+/** One of Lucide's, imported alone: `import Lock from 'lucide/dist/esm/icons/lock.mjs'`. */
+export type IconShape = IconNode;
+
+const PARTS: Record<string, ElementType> = { circle: Circle, line: Line, polyline: Polyline, rect: Rect };
+
+const drawn = new WeakMap<IconShape, ReactNode>();
+
+/** Its paths become one, since each would be a view on a phone and an element in a browser. */
+function partsOf(shape: IconShape): ReactNode {
+  if (!drawn.has(shape)) {
+    // A path's first move counts from the corner, even when it is written as relative.
+    const d = shape.map(([tag, { d }]) => (tag === 'path' ? `${d}`.replace(/^m/, 'M0 0m') : '')).join('');
+    const others = shape.map(([tag, attributes], at) => {
+      const Part = PARTS[tag];
+      return Part && <Part key={at} {...attributes} />;
+    });
+    drawn.set(shape, [d && <Path key="path" d={d} />, ...others]);
+  }
+  return drawn.get(shape);
+}
 
 interface Props {
   shape: IconShape;
@@ -15,15 +34,24 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the name. */
-export const Icon = memo(function Icon({
-  shape: Shape,
-  size = 22,
-  color = 'text',
-  filled,
-}: Props): ReactNode {
+export const Icon = memo(function Icon({ shape, size = 22, color = 'text', filled }: Props): ReactNode {
   const ink = useColors()[color];
   return (
-    <Shape size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.9} style={FIXED} aria-hidden />
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      color={ink}
+      stroke={ink}
+      fill={filled ? ink : 'none'}
+      strokeWidth={1.9}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      style={FIXED}
+      aria-hidden
+    >
+      {partsOf(shape)}
+    </Svg>
   );
 });
 

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronLeft from 'lucide/dist/esm/icons/chevron-left.mjs';
 import { useCallback, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import X from 'lucide-react-native/icons/x';
+import X from 'lucide/dist/esm/icons/x.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';

@@ -42,7 +42,7 @@ export function useWords({
   const select = selectable !== undefined && { userSelect: selectable ? 'text' : 'none' };
   const level = 'aria-level' in rest && rest['aria-level'];
   const tag = level ? (`h${level}` as ElementType) : 'div';
-  const words = element(tag, { dir: 'auto', ...rest }, [WORDS, clamp, select, style]);
+  const words = element(tag, rest, [WORDS, clamp, select, style]);
   return typeof rest.children === 'object' ? <InWords value>{words}</InWords> : words;
 }
 

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
+import CircleAlert from 'lucide/dist/esm/icons/circle-exclamation-point.mjs';
+import Info from 'lucide/dist/esm/icons/info.mjs';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Box } from './elements';

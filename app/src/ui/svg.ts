@@ -1,1 +1,1 @@
-export { Circle, Path, Polyline, Svg } from 'react-native-svg';
+export { Circle, Line, Path, Polyline, Rect, Svg } from 'react-native-svg';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarPlus from 'lucide/dist/esm/icons/calendar-plus.mjs';
+import ListFilter from 'lucide/dist/esm/icons/list-filter.mjs';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

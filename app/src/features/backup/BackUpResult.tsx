@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import FileQuestionMark from 'lucide/dist/esm/icons/file-question-mark.mjs';
+import ShieldCheck from 'lucide/dist/esm/icons/shield-check.mjs';
 import type { ReactNode } from 'react';
 import type { Destination, SaveOutcome } from '@/platform/files/fileToSave';
 import type { MadeBackup } from '@/transfer/backup/backUp';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
+import Archive from 'lucide/dist/esm/icons/archive.mjs';
 import type { ReactNode } from 'react';
 import { isBackupDue } from '@/journal/backupReminder';
 import { setPreference } from '@/journal/preferences';

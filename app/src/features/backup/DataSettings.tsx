@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Archive from 'lucide/dist/esm/icons/archive.mjs';
+import ArchiveRestore from 'lucide/dist/esm/icons/archive-arrow-up.mjs';
+import FileOutput from 'lucide/dist/esm/icons/file-output.mjs';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { pickFile } from '@/platform/files/pickFile';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import FileLock from 'lucide-react-native/icons/file-lock';
-import X from 'lucide-react-native/icons/x';
+import FileLock from 'lucide/dist/esm/icons/file-lock.mjs';
+import X from 'lucide/dist/esm/icons/x.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '@/ui/Button';

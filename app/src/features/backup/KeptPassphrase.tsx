@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import KeyRound from 'lucide/dist/esm/icons/key-round.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { setPreference } from '@/journal/preferences';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import FileLock from 'lucide-react-native/icons/file-lock';
+import FileLock from 'lucide/dist/esm/icons/file-lock.mjs';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Maximize from 'lucide-react-native/icons/maximize-2';
+import Maximize from 'lucide/dist/esm/icons/maximize-2.mjs';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import type { Health } from '@/journal/health/history';

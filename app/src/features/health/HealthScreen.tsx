@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
 import type { ReactNode } from 'react';
 import { readHealth } from '@/journal/health/history';
 import { Button } from '@/ui/Button';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarClock from 'lucide/dist/esm/icons/calendar-clock.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { TEST_INTERVALS } from '@/domain/clinic/tests';

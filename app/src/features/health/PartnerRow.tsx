@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import UserRound from 'lucide-react-native/icons/user-round';
+import UserRound from 'lucide/dist/esm/icons/user-round.mjs';
 import type { ComponentProps, ReactNode } from 'react';
 import type { PartnerContact, Times } from '@/domain/clinic/history';
 import { formatDay } from '@/ui/dates';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import Circle from 'lucide-react-native/icons/circle';
-import History from 'lucide-react-native/icons/history';
-import Plus from 'lucide-react-native/icons/plus';
+import Circle from 'lucide/dist/esm/icons/circle.mjs';
+import History from 'lucide/dist/esm/icons/rotate-ccw-clock.mjs';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
 import type { ReactNode } from 'react';
 import { checkTypedName } from '@/domain/checks';
 import { withInfection, withTyped } from '@/domain/clinic/testDraft';

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Clock from 'lucide-react-native/icons/clock';
-import Send from 'lucide-react-native/icons/send';
-import Trash from 'lucide-react-native/icons/trash';
+import CircleMinus from 'lucide/dist/esm/icons/circle-minus.mjs';
+import CirclePlus from 'lucide/dist/esm/icons/circle-plus.mjs';
+import Clock from 'lucide/dist/esm/icons/clock.mjs';
+import Send from 'lucide/dist/esm/icons/send.mjs';
+import Trash from 'lucide/dist/esm/icons/trash.mjs';
 import type { ReactNode } from 'react';
 import { isPositive } from '@/domain/clinic/tests';
 import type { Test, TestResult } from '@/domain/records';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import FileInput from 'lucide-react-native/icons/file-input';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import FileInput from 'lucide/dist/esm/icons/file-input.mjs';
+import Undo2 from 'lucide/dist/esm/icons/undo-2.mjs';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time';
 import { lastImport } from '@/journal/imports/undo';

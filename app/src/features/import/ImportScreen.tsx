@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileX from 'lucide-react-native/icons/file-x';
+import FileInput from 'lucide/dist/esm/icons/file-input.mjs';
+import FileX from 'lucide/dist/esm/icons/file-x.mjs';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Info from 'lucide-react-native/icons/info';
+import Info from 'lucide/dist/esm/icons/info.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

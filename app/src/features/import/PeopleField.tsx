@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
+import X from 'lucide/dist/esm/icons/x.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { checkTypedName } from '@/domain/checks';

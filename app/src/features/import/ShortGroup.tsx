@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { formatNumber } from '@/wording/numbers';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
 import { useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

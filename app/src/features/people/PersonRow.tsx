@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import Star from 'lucide-react-native/icons/star';
+import Star from 'lucide/dist/esm/icons/star.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

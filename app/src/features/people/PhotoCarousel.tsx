@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import X from 'lucide-react-native/icons/x';
+import X from 'lucide/dist/esm/icons/x.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Camera from 'lucide-react-native/icons/camera';
-import CircleUser from 'lucide-react-native/icons/circle-user';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ArrowLeft from 'lucide/dist/esm/icons/arrow-left.mjs';
+import ArrowRight from 'lucide/dist/esm/icons/arrow-right.mjs';
+import Camera from 'lucide/dist/esm/icons/camera.mjs';
+import CircleUser from 'lucide/dist/esm/icons/circle-user.mjs';
+import ImagePlus from 'lucide/dist/esm/icons/image-plus.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from 'lucide/dist/esm/icons/search-x.mjs';
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import TestTube from 'lucide-react-native/icons/test-tube';
+import TestTube from 'lucide/dist/esm/icons/test-tube.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

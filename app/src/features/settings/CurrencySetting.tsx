@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import currencies from 'country-to-currency';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
 import type { ReactNode } from 'react';
 import { setPreference } from '@/journal/preferences';
 import { useAttempt } from '@/toolkit/useAttempt';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookPen from 'lucide/dist/esm/icons/notebook-pen.mjs';
 import type { ReactNode } from 'react';
 import { useLock } from '@/toolkit/useLock';
 import { Group } from '@/ui/Group';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
 import type { ReactNode } from 'react';
 import { LANGUAGES } from '@/domain/languages';
 import type { Language } from '@/domain/languages';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Tags from 'lucide-react-native/icons/tags';
+import Tags from 'lucide/dist/esm/icons/tags.mjs';
 import type { ReactNode } from 'react';
 import { Group } from '@/ui/Group';
 import { Row } from '@/ui/Row';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import Tags from 'lucide-react-native/icons/tags';
+import Tags from 'lucide/dist/esm/icons/tags.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

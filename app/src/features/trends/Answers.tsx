@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import UserRound from 'lucide-react-native/icons/user-round';
+import Ellipsis from 'lucide/dist/esm/icons/ellipsis.mjs';
+import EqualApproximately from 'lucide/dist/esm/icons/equal-approximately.mjs';
+import TrendingDown from 'lucide/dist/esm/icons/trending-down.mjs';
+import TrendingUp from 'lucide/dist/esm/icons/trending-up.mjs';
+import UserRound from 'lucide/dist/esm/icons/user-round.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { FEWEST_RANKED } from '@/domain/trends/bestMatch';

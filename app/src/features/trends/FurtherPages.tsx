@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Clock from 'lucide-react-native/icons/clock';
-import Signpost from 'lucide-react-native/icons/signpost';
-import Star from 'lucide-react-native/icons/star';
-import Wallet from 'lucide-react-native/icons/wallet';
+import AudioLines from 'lucide/dist/esm/icons/audio-lines.mjs';
+import CalendarRange from 'lucide/dist/esm/icons/calendar-range.mjs';
+import Clock from 'lucide/dist/esm/icons/clock.mjs';
+import Signpost from 'lucide/dist/esm/icons/signpost.mjs';
+import Star from 'lucide/dist/esm/icons/star.mjs';
+import Wallet from 'lucide/dist/esm/icons/wallet.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { costOf } from '@/domain/trends/totals';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Share from 'lucide-react-native/icons/share';
+import Share from 'lucide/dist/esm/icons/share.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Stethoscope from 'lucide/dist/esm/icons/stethoscope.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { readTrends } from '@/journal/trends/charts';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide/dist/esm/icons/trash.mjs';
 import type { ReactNode } from 'react';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/Group';

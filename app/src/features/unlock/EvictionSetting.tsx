@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from 'lucide/dist/esm/icons/triangle-exclamation-point.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Group } from '@/ui/Group';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import Backspace from 'lucide-react-native/icons/delete';
-import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import Backspace from 'lucide/dist/esm/icons/delete.mjs';
+import Fingerprint from 'lucide/dist/esm/icons/fingerprint-pattern.mjs';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/ui/Button';

@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
-import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
-import Ellipsis from 'lucide-react-native/icons/rectangle-ellipsis';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Layers from 'lucide-react-native/icons/layers-2';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Fingerprint from 'lucide/dist/esm/icons/fingerprint-pattern.mjs';
+import Ellipsis from 'lucide/dist/esm/icons/rectangle-ellipsis.mjs';
+import KeyRound from 'lucide/dist/esm/icons/key-round.mjs';
+import Layers from 'lucide/dist/esm/icons/layers-2.mjs';
+import ShieldAlert from 'lucide/dist/esm/icons/shield-exclamation-point.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { IDLE_MINUTES } from '@/lock/autoLock';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import KeyRound from 'lucide/dist/esm/icons/key-round.mjs';
+import TriangleAlert from 'lucide/dist/esm/icons/triangle-exclamation-point.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { holdsAnything } from '@/journal/holdsAnything';

@@ -1,5 +1,5 @@
-import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
+import User from 'lucide/dist/esm/icons/user.mjs';
+import Users from 'lucide/dist/esm/icons/users.mjs';
 import type { ReactNode } from 'react';
 import type { ActivityState } from '@/domain/activity';
 import type { Activity } from '@/domain/records';

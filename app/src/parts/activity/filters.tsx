@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import User from 'lucide-react-native/icons/user';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
+import User from 'lucide/dist/esm/icons/user.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Kind } from '@/domain/records';

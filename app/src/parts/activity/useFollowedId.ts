@@ -8,10 +8,15 @@ export function useFollowedId(
   id: string | undefined,
   onChange: (id: string | undefined) => void,
 ): void {
-  const { data: current, isStale } = useJournalQuery(findCurrentId, [table, id ?? ''], {
+  const {
+    data: current,
+    isStale,
+    isEnabled,
+  } = useJournalQuery(findCurrentId, [table, id ?? ''], {
     enabled: id !== undefined,
   });
-  const moved = id !== undefined && current !== undefined && current !== id && !isStale;
+  // What a covered screen holds is never called stale.
+  const moved = isEnabled && !isStale && current !== undefined && current !== id;
   useEffect(() => {
     if (moved) onChange(current ?? undefined);
   }, [moved, current, onChange]);

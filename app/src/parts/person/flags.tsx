@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import FlagIcon from 'lucide-react-native/icons/flag';
-import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import FlagIcon from 'lucide/dist/esm/icons/flag.mjs';
+import FlagTriangleRight from 'lucide/dist/esm/icons/flag-triangle-right.mjs';
 import type { ReactNode } from 'react';
 import type { Flag, Note } from '@/domain/records';
 import { Box } from '@/ui/elements';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Hourglass from 'lucide/dist/esm/icons/hourglass.mjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { waitMessage } from '@/wording/lock';

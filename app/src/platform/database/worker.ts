@@ -9,6 +9,7 @@ import type { DatabaseKey, Row, SqlValue, Statement } from './driver';
 export type Methods = typeof methods;
 export type Call = { method: keyof Methods; args: unknown[] };
 export type Reply = { value: unknown } | { error: string };
+export type Replies = { replies: Reply[] };
 
 // Metro turns `import.meta` into this global, and defines it only on the page.
 Object.assign(globalThis, { __ExpoImportMetaRegistry: { url: self.location.href } });
@@ -123,9 +124,10 @@ function blobsIn(reply: Reply): ArrayBuffer[] {
 }
 
 let queue: Promise<void> = loaded.catch(() => undefined);
-self.onmessage = ({ data }: MessageEvent<Call>) => {
+self.onmessage = ({ data }: MessageEvent<Call[]>) => {
   queue = queue.then(async () => {
-    const reply = await answer(data);
-    self.postMessage(reply, { transfer: blobsIn(reply) });
+    const replies: Reply[] = [];
+    for (const call of data) replies.push(await answer(call));
+    self.postMessage({ replies } satisfies Replies, { transfer: replies.flatMap(blobsIn) });
   });
 };

@@ -1,6 +1,6 @@
 import { givenAway, isGivenAway } from './driver';
 import type { DatabaseKey, Driver, SqlValue } from './driver';
-import type { Call, Methods, Reply } from './worker';
+import type { Call, Methods, Replies, Reply } from './worker';
 
 interface Remote {
   call<M extends keyof Methods>(method: M, ...args: Parameters<Methods[M]>): Promise<unknown>;
@@ -19,6 +19,7 @@ function startWorker(): Remote {
   const worker = new Worker(new URL('./worker', window.location.href));
   // The worker answers in the order in which it was asked.
   const waiting: ((reply: Reply) => void)[] = [];
+  const unsent: Call[] = [];
   let last: Reply | undefined;
 
   function stop(reason: string): void {
@@ -27,14 +28,25 @@ function startWorker(): Remote {
     for (const answer of waiting.splice(0)) answer(last);
   }
 
-  worker.onmessage = ({ data }: MessageEvent<Reply>) => waiting.shift()?.(data);
+  /** Calls that are made together go together, since a message costs the page more than most queries do. */
+  function send(): void {
+    const calls = unsent.splice(0);
+    try {
+      worker.postMessage(calls, movableIn(calls.map(({ args }) => args)));
+    } catch (error) {
+      for (const answer of waiting.splice(-calls.length)) answer({ error: String(error) });
+    }
+  }
+
+  worker.onmessage = ({ data }: MessageEvent<Replies>) =>
+    data.replies.forEach((reply) => waiting.shift()?.(reply));
   worker.onerror = () => stop('the database could not start');
   return {
     async call(method, ...args) {
       const reply =
         last ??
         (await new Promise<Reply>((answer) => {
-          worker.postMessage({ method, args } satisfies Call, movableIn(args));
+          if (unsent.push({ method, args }) === 1) queueMicrotask(send);
           waiting.push(answer);
         }));
       if ('error' in reply) throw new Error(reply.error);

@@ -1,5 +1,5 @@
-import Cake from 'lucide-react-native/icons/cake';
-import TestTube from 'lucide-react-native/icons/test-tube';
+import Cake from 'lucide/dist/esm/icons/cake.mjs';
+import TestTube from 'lucide/dist/esm/icons/test-tube.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import type { Day } from '@/domain/records';

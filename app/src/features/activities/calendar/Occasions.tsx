@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Cake from 'lucide-react-native/icons/cake';
-import TestTube from 'lucide-react-native/icons/test-tube';
+import Cake from 'lucide/dist/esm/icons/cake.mjs';
+import TestTube from 'lucide/dist/esm/icons/test-tube.mjs';
 import type { ReactNode } from 'react';
 import type { Day } from '@/domain/records';
 import type { MonthMarks } from '@/journal/activities/month';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from 'lucide/dist/esm/icons/repeat.mjs';
 import type { ReactNode } from 'react';
 import { againLike, repeatedOf, toRepeat } from '@/domain/activityChanges';
 import type { Repeatable } from '@/domain/activityChanges';

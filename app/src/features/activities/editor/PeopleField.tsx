@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { QueryClient } from '@tanstack/react-query';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from 'lucide/dist/esm/icons/user-plus.mjs';
 import { useCallback, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { withPeople } from '@/domain/activityChanges';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPin from 'lucide/dist/esm/icons/map-pin.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import type { ActivityDraft } from '@/domain/activityDraft';

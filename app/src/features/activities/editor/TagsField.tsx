@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
 import { memo, useCallback, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import type { ActivityDraft } from '@/domain/activityDraft';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import UserX from 'lucide-react-native/icons/user-x';
+import UserX from 'lucide/dist/esm/icons/user-x.mjs';
 import { memo, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { ALONE } from '@/domain/activityChanges';

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Star from 'lucide-react-native/icons/star';
+import Star from 'lucide/dist/esm/icons/star.mjs';
 import type { ReactNode } from 'react';
 import { countAwaitingRating } from '@/journal/activities/awaitingRating';
 import { Group } from '@/ui/Group';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from 'lucide/dist/esm/icons/eye.mjs';
+import EyeOff from 'lucide/dist/esm/icons/eye-off.mjs';
 import type { ReactNode } from 'react';
 import { setPreference } from '@/journal/preferences';
 import { useAttempt } from '@/toolkit/useAttempt';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from 'lucide/dist/esm/icons/calendar-days.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/ui/states';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Trash from 'lucide-react-native/icons/trash';
+import CalendarCheck from 'lucide/dist/esm/icons/calendar-check.mjs';
+import CalendarX from 'lucide/dist/esm/icons/calendar-x.mjs';
+import Trash from 'lucide/dist/esm/icons/trash.mjs';
 import type { ReactNode } from 'react';
 import type { ActivityState } from '@/domain/activity';
 import type { Activity } from '@/domain/records';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Cake from 'lucide-react-native/icons/cake';
+import Cake from 'lucide/dist/esm/icons/cake.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { birthdayNear } from '@/domain/birthday';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from 'lucide/dist/esm/icons/shield-check.mjs';
 import type { ReactNode } from 'react';
 import { checkInAfter } from '@/domain/activity';
 import type { Activity } from '@/domain/records';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from 'lucide/dist/esm/icons/circle.mjs';
+import CircleCheck from 'lucide/dist/esm/icons/circle-check.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PartnerContact } from '@/domain/clinic/history';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
+import Send from 'lucide/dist/esm/icons/send.mjs';
 import type { ReactNode } from 'react';
 import { readWhoToTell } from '@/journal/health/history';
 import { Row } from '@/ui/Row';

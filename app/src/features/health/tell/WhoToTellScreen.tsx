@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from 'lucide/dist/esm/icons/pencil.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { readWhoToTell } from '@/journal/health/history';

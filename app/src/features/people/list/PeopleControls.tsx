@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ListFilter from 'lucide-react-native/icons/list-filter';
+import ArrowUpDown from 'lucide/dist/esm/icons/arrow-up-down.mjs';
+import ListFilter from 'lucide/dist/esm/icons/list-filter.mjs';
 import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
+import Plus from 'lucide/dist/esm/icons/plus.mjs';
+import Users from 'lucide/dist/esm/icons/users.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Status } from '@/domain/records';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide/dist/esm/icons/trash.mjs';
 import type { ReactNode } from 'react';
 import { blankOf } from '@/domain/fields';
 import { FLAGS, NOTE } from '@/domain/records';

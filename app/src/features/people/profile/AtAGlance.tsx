@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
-import Handshake from 'lucide-react-native/icons/handshake';
+import CalendarDays from 'lucide/dist/esm/icons/calendar-days.mjs';
+import Clock from 'lucide/dist/esm/icons/clock.mjs';
+import Handshake from 'lucide/dist/esm/icons/handshake.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Day, SeeAgain } from '@/domain/records';

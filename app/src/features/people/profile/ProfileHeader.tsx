@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Eye from 'lucide-react-native/icons/eye';
+import Eye from 'lucide/dist/esm/icons/eye.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

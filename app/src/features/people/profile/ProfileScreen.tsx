@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { QueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import Merge from 'lucide-react-native/icons/merge';
-import Trash from 'lucide-react-native/icons/trash';
+import Merge from 'lucide/dist/esm/icons/merge.mjs';
+import Trash from 'lucide/dist/esm/icons/trash.mjs';
 import { memo, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import CalendarDays from 'lucide/dist/esm/icons/calendar-days.mjs';
+import NotebookPen from 'lucide/dist/esm/icons/notebook-pen.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { stateOf } from '@/domain/activity';

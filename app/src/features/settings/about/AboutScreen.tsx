@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Scale from 'lucide-react-native/icons/scale';
+import Scale from 'lucide/dist/esm/icons/scale.mjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '@/toolkit/Page';

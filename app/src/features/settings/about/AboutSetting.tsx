@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
+import Info from 'lucide/dist/esm/icons/info.mjs';
 import type { ReactNode } from 'react';
 import { routes } from '@/toolkit/routes';
 import { Group } from '@/ui/Group';

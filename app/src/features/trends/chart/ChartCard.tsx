@@ -1,6 +1,6 @@
 import { select, t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
+import ChevronUp from 'lucide/dist/esm/icons/chevron-up.mjs';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { CHARTS } from '@/domain/trends/totals';

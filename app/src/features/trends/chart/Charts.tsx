@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Table from 'lucide-react-native/icons/table';
+import ChartLine from 'lucide/dist/esm/icons/chart-line.mjs';
+import Table from 'lucide/dist/esm/icons/table.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from 'lucide/dist/esm/icons/chevron-right.mjs';
 import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { meanOverall, meanSatisfaction } from '@/domain/trends/totals';

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import Clock from 'lucide-react-native/icons/clock';
-import Wallet from 'lucide-react-native/icons/wallet';
+import Clock from 'lucide/dist/esm/icons/clock.mjs';
+import Wallet from 'lucide/dist/esm/icons/wallet.mjs';
 import type { ReactNode } from 'react';
 import type { ActivityFilter } from '@/journal/activities/filter';
 import { readSpending, readTimeTogether } from '@/journal/trends/outlay';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
+import AudioLines from 'lucide/dist/esm/icons/audio-lines.mjs';
 import type { ReactNode } from 'react';
 import { hoursOf } from '@/domain/trends/rhythm';
 import type { PartOfDay, Rhythm } from '@/domain/trends/rhythm';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import Signpost from 'lucide-react-native/icons/signpost';
+import Signpost from 'lucide/dist/esm/icons/signpost.mjs';
 import type { ReactNode } from 'react';
 import type { Source } from '@/domain/trends/sources';
 import { costOf, meanOverall, meanSatisfaction } from '@/domain/trends/totals';

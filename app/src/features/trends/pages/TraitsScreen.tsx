@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import Star from 'lucide-react-native/icons/star';
+import Star from 'lucide/dist/esm/icons/star.mjs';
 import type { ReactNode } from 'react';
 import { CHARTS } from '@/domain/trends/totals';
 import type { Chart } from '@/domain/trends/totals';

@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Activity } from '@/domain/records';
 import { readActivitiesAt } from '@/journal/activities/read';
 import type { Entry } from '@/journal/activities/read';
-import { useIsFollowing } from '@/toolkit/catchingUp';
+import { useIsFollowing } from '@/toolkit/following';
 import type { ReadWith } from '@/toolkit/queryKeys';
 import { useJournal } from '@/toolkit/useJournal';
 import { loadCovers } from '../../person/usePhoto';
@@ -72,7 +72,7 @@ export function useLongList<Args extends unknown[], T extends ListOrder>(
     select: asItIs,
     placeholderData: keepPreviousData,
     ...(range !== FIRST_RANGE && { gcTime: 0 }),
-    subscribed: useIsFollowing(),
+    enabled: useIsFollowing(),
   });
   const activities = query.data?.activities;
   return {
