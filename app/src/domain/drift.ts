@@ -10,11 +10,11 @@ export function driftOf(ratings: readonly number[]): number[] {
   const weights = ratings.map((_, distance) => Math.exp(-0.5 * (distance / spread) ** 2));
   return ratings.map((_, at) => {
     let [sum, total] = [0, 0];
-    ratings.forEach((rating, other) => {
-      const weight = weights[Math.abs(at - other)]!;
-      sum += weight * rating;
+    for (let other = 0; other < ratings.length; other++) {
+      const weight = weights[at > other ? at - other : other - at]!;
+      sum += weight * ratings[other]!;
       total += weight;
-    });
+    }
     return sum / total;
   });
 }

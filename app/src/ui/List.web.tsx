@@ -87,25 +87,26 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     directDomUpdatesMode: 'position',
   });
 
-  // A header may fill the screen, so the first rows wait until it is measured. That is still before the frame.
-  const [isHeaderKnown, setIsHeaderKnown] = useState(!props.ListHeaderComponent);
+  // A header may fill the screen, so new rows wait until it is measured. That is still before the frame.
+  const first = props.ListHeaderComponent && data[0] && keyExtractor(data[0]);
+  const [measuredAbove, setMeasuredAbove] = useState<typeof first>();
+  const isHeaderKnown = measuredAbove === first;
   useLayoutEffect(() => {
-    if (isHeaderKnown || data.length === 0) return;
-    rows.resizeItem(0, rows.elementsCache.get(0)!.offsetHeight);
-    setIsHeaderKnown(true);
-  }, [isHeaderKnown, data.length, rows]);
+    if (isHeaderKnown) return;
+    const header = rows.elementsCache.get(0);
+    if (header?.offsetParent) rows.resizeItem(0, header.offsetHeight);
+    setMeasuredAbove(first);
+  }, [isHeaderKnown, first, rows]);
 
   // The rows in sight are drawn at once, and those ahead when there is time. Scrolling leaves none.
   const near = rows.getVirtualItems();
   const due = new Set(useDeferredValue(near, NONE).map(({ key }) => key));
   const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
-  const isDrawn = ({ index, key }: VirtualItem): boolean =>
-    rows.isScrolling ||
-    (index >= startIndex && index <= endIndex) ||
-    kept.includes(index) ||
-    due.has(key) ||
-    Boolean(rows.elementsCache.get(key)?.isConnected);
-  const drawn = isHeaderKnown ? near.filter(isDrawn) : near.slice(0, 1);
+  const isThere = ({ index, key }: VirtualItem): boolean =>
+    kept.includes(index) || Boolean(rows.elementsCache.get(key)?.isConnected);
+  const isDue = ({ index, key }: VirtualItem): boolean =>
+    rows.isScrolling || (index >= startIndex && index <= endIndex) || due.has(key);
+  const drawn = near.filter((row) => isThere(row) || (isHeaderKnown && isDue(row)));
 
   const isNearEnd = endIndex + 2 * AHEAD >= data.length;
   const reportEnd = useEffectEvent(() => onEndReached?.());

@@ -22,7 +22,7 @@ interface MenuProps<T> {
   options: readonly MenuOption<T>[];
   value: T;
   onChange: (value: T) => void;
-  /** For a long menu: the options that a typed name leaves. */
+  /** For a long menu: the options that a typed name leaves. `options` then needs only the first and the chosen. */
   find?: (typed: string) => MenuOption<T>[];
 }
 

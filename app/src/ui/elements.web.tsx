@@ -2,9 +2,9 @@
 // checks of their props each, and a Pressable renders again at every hover, focus and press. The classes are in
 // public/index.html.
 import { createContext, use, useId } from 'react';
-import type { KeyboardEvent, MouseEvent, CSSProperties, ElementType, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { KeyboardEvent, MouseEvent, ElementType, ReactElement } from 'react';
 import type { BoxProps, TouchableProps, WordsProps } from './elements';
+import { resolveStyles } from './resolveStyles.web';
 import { isStrayTap } from './strayTap';
 
 const inClass = (name: string): object => ({ $$css: true, [name]: name });
@@ -14,12 +14,9 @@ const WORDS = inClass('words');
 const ONE_LINE = inClass('one-line');
 const FEW_LINES = inClass('few-lines');
 
-// In a browser StyleSheet is also the function that turns styles into classes.
-const resolve = StyleSheet as unknown as (style: unknown[]) => [string, CSSProperties | null];
-
 /** Roles and ARIA have the same names in a browser. */
 function element(Tag: ElementType, props: object, styles: unknown[]): ReactElement {
-  const [className, style] = resolve(styles);
+  const [className, style] = resolveStyles(styles);
   return <Tag {...props} className={className} style={style} />;
 }
 

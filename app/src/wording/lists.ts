@@ -5,8 +5,11 @@ import { t } from '@lingui/core/macro';
 const SOUND_OF_I = /^h?[ií](?![aeoáéó])/i;
 
 /** "Ana, Ben, Sam", with the language's own comma. */
-export const withCommas = ([first = '', ...rest]: readonly string[]): string =>
-  rest.reduce((before, next) => t({ message: `${before}, ${next}`, comment: 'The middle of a list' }), first);
+export function withCommas(items: readonly string[]): string {
+  // The comma is looked up once, and not once for each item.
+  const [before, next] = ['', ''];
+  return items.join(t({ message: `${before}, ${next}`, comment: 'The middle of a list' }));
+}
 
 /** Sentences one after another. Japanese puts no space between them. */
 export const asParagraph = ([first = '', ...rest]: readonly string[]): string =>

@@ -49,7 +49,10 @@ export function PersonFilter(props: FilterProps): ReactNode {
       title={t`Filter by person`}
       label={t`Person`}
       icon={ChevronDown}
-      options={personOptions(people, discreet)}
+      options={personOptions(
+        people.filter(({ id }) => id === contactId),
+        discreet,
+      )}
       find={(typed) => personOptions(peopleMatching(people, typed), discreet)}
       onOpen={() => setOpened(true)}
     />

@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/failure';
 import type { Photo } from '@/domain/photos';
 import type { Person } from '@/domain/records';
 import { readCovers, readPhotos } from '@/journal/photos';
+import { useIsFollowing } from '@/toolkit/following';
 import { useJournal } from '@/toolkit/useJournal';
 import { fixedKey, liveKey } from '@/toolkit/queryKeys';
 import type { Reader } from '@/journal/store/access';
@@ -72,9 +73,9 @@ const coverQuery = (reader: Reader, contactId: string): UseQueryOptions<string |
   gcTime: KEPT_MS.thumbnail,
 });
 
-/** The thumbnail of a person's first photo. Not through useJournalQuery, which needs a screen: this may be in a sheet. */
+/** The thumbnail of a person's first photo. */
 export const useCover = ({ id }: Person): string | null =>
-  useQuery(coverQuery(useJournal(), id)).data ?? null;
+  useQuery({ ...coverQuery(useJournal(), id), enabled: useIsFollowing() }).data ?? null;
 
 /** `hasPhoto` spares the read, where a list knows that there is none. */
 export type Pictured = Person & { hasPhoto?: boolean };

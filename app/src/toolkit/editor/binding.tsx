@@ -1,4 +1,4 @@
-import { useField, useStore } from '@tanstack/react-form';
+import { useStore } from '@tanstack/react-form';
 import type { ComponentProps, ReactNode } from 'react';
 import { TextField } from '@/ui/TextField';
 import type { Editor } from './useEditor';
@@ -10,18 +10,15 @@ export interface Bound<Value> {
   onChange: (value: Value) => void;
 }
 
-// Save marks each field as touched, which would draw them all again.
-const TOUCHED = { isTouched: true };
-
 /** One field of the draft. The caller is drawn again only when that field's value or problem changes. */
 export function useDraftField<Draft, Name extends keyof Draft & string>(
   editor: Editor<Draft>,
   name: Name,
 ): Bound<Draft[Name]> {
-  const { value, meta } = useField({ form: editor.form, name, defaultMeta: TOUCHED }).state;
+  // Not by useField, whose every mounting and unmounting has the form work all of its fields out again.
   return {
-    value,
-    problem: meta.errorMap.onDynamic,
+    value: useDraft(editor, (draft) => draft[name]),
+    problem: useStore(editor.form.store, (state) => state.fieldMeta[name]?.errorMap.onDynamic),
     onChange: (changed) => editor.change({ [name]: changed } as never),
   };
 }

@@ -6,13 +6,12 @@ import type { Day } from '@/domain/records';
 import type { DayMarks } from '@/journal/activities/month';
 import { KindDot } from '@/parts/activity/kinds';
 import { formatDay } from '@/ui/dates';
-import { Box } from '@/ui/elements';
+import { Box, useTouchable } from '@/ui/elements';
 import { decorative } from '@/ui/decorative';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { CLIPPED, radius } from '@/ui/tokens';
-import { Touchable } from '@/ui/Touchable';
 import { dayInWords, whoInBrief } from './dayInWords';
 
 interface Props {
@@ -60,25 +59,26 @@ export const DayCell = memo(function DayCell({
   onChoose,
 }: Props): ReactNode {
   const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={marks ? dayInWords(day, marks, discreet) : formatDay(day, 'full')}
-      pressed={chosen}
-      onPress={() => onChoose(day)}
-      style={styles.cell}
-    >
-      <Text
-        variant="detail"
-        color={chosen ? 'onAccent' : isToday ? 'accent' : 'text'}
-        strong={chosen || isToday}
-        maxFontSizeMultiplier={1.5}
-        style={[styles.number, isToday && styles.today, chosen && styles.chosen]}
-      >
-        {Number(day.slice(8))}
-      </Text>
-      {marks && <Marks day={marks} discreet={discreet} />}
-    </Touchable>
-  );
+  return useTouchable({
+    'aria-label': marks ? dayInWords(day, marks, discreet) : formatDay(day, 'full'),
+    pressed: chosen,
+    onPress: () => onChoose(day),
+    style: styles.cell,
+    children: (
+      <>
+        <Text
+          variant="detail"
+          color={chosen ? 'onAccent' : isToday ? 'accent' : 'text'}
+          strong={chosen || isToday}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.number, isToday && styles.today, chosen && styles.chosen]}
+        >
+          {Number(day.slice(8))}
+        </Text>
+        {marks && <Marks day={marks} discreet={discreet} />}
+      </>
+    ),
+  });
 });
 
 const useStyles = makeStyles((colors) => ({
