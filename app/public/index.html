@@ -117,6 +117,7 @@
         flex: 1 1 0;
         width: 100%;
         min-height: 0;
+        border-radius: inherit;
         contain: size;
       }
       /* A layer already, or dimming it at a press would lay the page out again. */

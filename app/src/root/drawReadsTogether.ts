@@ -12,29 +12,25 @@ export function drawReadsTogether(cache: QueryClient): () => void {
   const queries = cache.getQueryCache();
   const reading = new Set<object>();
   const waiting: (() => void)[] = [];
-  let soon: ReturnType<typeof setTimeout> | undefined;
-  let atLatest: typeof soon;
+  let atLatest: ReturnType<typeof setTimeout> | undefined;
 
   function draw(): void {
-    clearTimeout(soon);
-    clearTimeout(atLatest);
-    soon = atLatest = undefined;
+    if (atLatest) clearTimeout(atLatest);
+    atLatest = undefined;
     for (const notify of waiting.splice(0)) notify();
   }
 
-  function plan(): void {
-    if (waiting.length === 0) return;
-    if (reading.size > 0) atLatest ??= setTimeout(draw, PATIENCE_MS);
-    else soon ??= setTimeout(draw);
+  function drawOrWait(): void {
+    if (reading.size === 0) draw();
+    else if (waiting.length > 0) atLatest ??= setTimeout(draw, PATIENCE_MS);
   }
 
   const stop = queries.subscribe(({ type, query }) => {
     if (type !== 'removed' && query.state.fetchStatus === 'fetching') reading.add(query);
-    else if (reading.delete(query)) plan();
+    else if (reading.delete(query) && reading.size === 0) void Promise.resolve().then(drawOrWait);
   });
   notifyManager.setScheduler((notify) => {
-    waiting.push(notify);
-    plan();
+    if (waiting.push(notify) === 1) void Promise.resolve().then(drawOrWait);
   });
   return () => {
     stop();

@@ -31,8 +31,8 @@ export const TITLE_LINE = {
   columnGap: space.sm,
 } as const;
 
-/** Cuts content off at the edge. With `hidden`, a browser would make each such box ready to scroll. */
-export const CLIPPED = { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden' };
+/** Keeps a text's background or a picture within round corners. A browser does so anyway, and pays for each clip. */
+export const CLIPPED = Platform.OS === 'web' ? {} : ({ overflow: 'hidden' } as const);
 
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.18)';
 

@@ -55,12 +55,13 @@ export function useReachForEnd(scroller: RefObject<ScrollView | null>): boolean 
 
     // Chrome drops part of a drag whenever the list's length changes, so the thumb can lag behind the pointer.
     function onMouseUp({ clientY, timeStamp }: MouseEvent): void {
+      if (heldAtY === null) return;
       const end = list.getBoundingClientRect().bottom - TRACK_END;
-      if (heldAtY !== null && heldAtY < end - TRACK_END && clientY >= end) {
+      if (heldAtY < end - TRACK_END && clientY >= end) {
         share = 1;
         list.scroll(0, list.scrollHeight);
       }
-      if (heldAtY !== null) settledAt = timeStamp + SETTLING_MS;
+      settledAt = timeStamp + SETTLING_MS;
       heldAtY = null;
     }
 

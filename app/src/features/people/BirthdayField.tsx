@@ -2,11 +2,12 @@ import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide/dist/esm/icons/chevron-down.mjs';
 import { useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { partsOf } from '@/domain/birthdayParts';
 import type { BirthdayParts } from '@/domain/birthdayParts';
 import { Button } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
@@ -48,7 +49,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
 
   return (
     <Field label={t`Birthday`} problem={problem} hint={t`The year is optional.`}>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Input label={t`Day of birth`} placeholder={t`Day`} maxLength={2} {...digits('day')} />
         <Touchable
           aria-label={chosenMonth ? t`Month of birth: ${chosenMonth}` : t`Month of birth`}
@@ -59,10 +60,10 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
           <Icon shape={ChevronDown} size={16} color="muted" />
         </Touchable>
         <Input label={t`Year of birth`} placeholder={t`Year`} maxLength={4} {...digits('year')} />
-      </View>
+      </Box>
       {choosing && (
         <Sheet title={t`Month`} onClose={() => setChoosing(false)}>
-          <View style={styles.row}>
+          <Box style={styles.row}>
             {MONTHS.map((month) => (
               <Button
                 key={month}
@@ -73,7 +74,7 @@ export function BirthdayField({ value, problem, onChange }: Props): ReactNode {
                 style={styles.choice}
               />
             ))}
-          </View>
+          </Box>
           <Button label={t`No birthday`} look="plain" onPress={() => choose(partsOf(null))} />
         </Sheet>
       )}

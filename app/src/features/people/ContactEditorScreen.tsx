@@ -5,6 +5,7 @@ import { BLANK_CONTACT } from '@/domain/records';
 import { findProfile, isNameTaken } from '@/journal/contacts/read';
 import { saveContact } from '@/journal/contacts/write';
 import type { ContactEntry } from '@/journal/contacts/write';
+import { loadPhoto } from '@/parts/person/usePhoto';
 import { randomId } from '@/platform/crypto/random';
 import { Field } from '@/ui/Field';
 import { Group } from '@/ui/Group';
@@ -111,9 +112,14 @@ export function ContactEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const route = routes.contactEditor(id);
   const title = id ? t`Edit contact` : t`New contact`;
-  const query = useJournalSnapshot<ContactEntry | null>(async (reader, now) =>
-    id ? findProfile(reader, id, now) : { ...BLANK_CONTACT, id: randomId(), photoIds: [] },
-  );
+  const query = useJournalSnapshot<ContactEntry | null>(async (reader, now, cache) => {
+    if (!id) return { ...BLANK_CONTACT, id: randomId(), photoIds: [] };
+    const profile = await findProfile(reader, id, now);
+    await Promise.all(
+      profile?.photoIds.map((photoId) => loadPhoto(reader, cache, photoId, 'thumbnail')) ?? [],
+    );
+    return profile;
+  });
   return (
     <LoadedPage query={query}>
       {(entry) =>

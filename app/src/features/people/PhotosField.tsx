@@ -6,10 +6,11 @@ import CircleUser from 'lucide/dist/esm/icons/circle-user.mjs';
 import ImagePlus from 'lucide/dist/esm/icons/image-plus.mjs';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { MOST_PHOTOS } from '@/domain/photos';
 import { hasCamera } from '@/platform/photos/pickPhotos';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { Notice } from '@/ui/states';
@@ -47,9 +48,9 @@ function PhotoActions({
   const moveTo = (place: number) => () => onChange([...others.slice(0, place), id, ...others.slice(place)]);
   return (
     <Sheet title={photoName(at, ids.length)} onClose={onClose}>
-      <View style={styles.preview}>
+      <Box style={styles.preview}>
         <StoredPhoto id={id} sharp fit="contain" />
-      </View>
+      </Box>
       {at > 1 && <Button label={t`Make it the first`} look="neutral" icon={CircleUser} onPress={moveTo(0)} />}
       {at > 0 && <Button label={t`Move earlier`} look="neutral" icon={ArrowLeft} onPress={moveTo(at - 1)} />}
       {at < others.length && (
@@ -77,21 +78,21 @@ export function PhotosField({ ids, onChange, picking }: Props & { picking: Photo
   return (
     <Field label={t`Photos`} problem={problem} hint={hintFor(ids.length)}>
       {ids.length > 0 && (
-        <View style={styles.wrap}>
+        <Box style={styles.wrap}>
           {ids.map((id, at) => (
             <Touchable key={id} aria-label={tileName(at + 1)} onPress={() => choose(at)} style={styles.tile}>
               <StoredPhoto id={id} />
             </Touchable>
           ))}
-        </View>
+        </Box>
       )}
       {ids.length < MOST_PHOTOS && (
-        <View style={styles.wrap}>
+        <Box style={styles.wrap}>
           <Button {...source} label={t`Add photos`} icon={ImagePlus} onPress={() => pick('library')} />
           {hasCamera() && (
             <Button {...source} label={t`Camera`} icon={Camera} onPress={() => pick('camera')} />
           )}
-        </View>
+        </Box>
       )}
       {denied && (
         <>

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import SearchX from 'lucide/dist/esm/icons/search-x.mjs';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Test } from '@/domain/records';
@@ -66,7 +66,7 @@ interface Props {
   onAllPeople: () => void;
 }
 
-export function ResultList({ results, onAllPeople }: Props): ReactNode {
+export const ResultList = memo(function ResultList({ results, onAllPeople }: Props): ReactNode {
   const { terms, number, nicknames } = results;
   const [allTests, setAllTests] = useState(false);
   const items = useMemo(() => itemsOf(results, allTests), [results, allTests]);
@@ -116,7 +116,7 @@ export function ResultList({ results, onAllPeople }: Props): ReactNode {
       contentContainerStyle={styles.list}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.xl },

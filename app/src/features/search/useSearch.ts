@@ -9,6 +9,7 @@ import type { Reader } from '@/journal/store/access';
 import { useLongList } from '@/parts/activity/paging/useLongList';
 import type { Listing } from '@/parts/activity/paging/useLongList';
 import { loadCovers } from '@/parts/person/usePhoto';
+import { useSteady } from '@/ui/useSteady';
 import { infectionName, methodName } from '@/wording/health';
 
 export interface Sought {
@@ -64,5 +65,5 @@ export function useSearch(
   const [unfolded, setUnfolded] = useState<string>();
   const words = sought.terms.join(' ');
   const list = useLongList(readResults, [sought, unfolded === words ? undefined : FIRST_PEOPLE]);
-  return { ...list, readAllPeople: () => setUnfolded(words) };
+  return { ...list, readAllPeople: useSteady(() => setUnfolded(words)) };
 }

@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import Backspace from 'lucide/dist/esm/icons/delete.mjs';
 import Fingerprint from 'lucide/dist/esm/icons/fingerprint-pattern.mjs';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -18,7 +20,7 @@ interface Props {
 const ROWS = ['123', '456', '789'];
 const TALL_WINDOW = 760;
 
-export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode {
+export const Keypad = memo(function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode {
   const styles = useStyles();
   const size = useWindowDimensions().height < TALL_WINDOW ? styles.low : styles.round;
   const key = (digit: string): ReactNode => (
@@ -29,13 +31,13 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
     </Touchable>
   );
   return (
-    <View role="group" aria-label={t`Keypad`} style={styles.pad}>
+    <Box role="group" aria-label={t`Keypad`} style={styles.pad}>
       {ROWS.map((row) => (
-        <View key={row} style={styles.row}>
+        <Box key={row} style={styles.row}>
           {[...row].map(key)}
-        </View>
+        </Box>
       ))}
-      <View style={styles.row}>
+      <Box style={styles.row}>
         {onBiometrics ? (
           <IconButton
             label={t`Use face or fingerprint`}
@@ -44,14 +46,14 @@ export function Keypad({ onDigit, onBackspace, onBiometrics }: Props): ReactNode
             style={size}
           />
         ) : (
-          <View style={size} />
+          <Box style={size} />
         )}
         {key('0')}
         <IconButton label={t`Backspace`} icon={Backspace} color="muted" onPress={onBackspace} style={size} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   pad: { gap: space.md },

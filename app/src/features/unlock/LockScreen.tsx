@@ -1,10 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { AppState, View } from 'react-native';
+import { AppState } from 'react-native';
 import type { TextInput } from 'react-native';
 import { plainDigits } from '@/domain/text';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Screen } from '@/ui/Screen';
 import { Notice } from '@/ui/states';
 import { Text } from '@/ui/Text';
@@ -12,6 +13,7 @@ import { Input } from '@/ui/TextField';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, typeScale } from '@/ui/tokens';
 import { useAnnounced } from '@/ui/useAnnounced';
+import { useSteady } from '@/ui/useSteady';
 import { ForgottenKey } from './ForgottenKey';
 import { Keypad } from './Keypad';
 import { SECRET_INPUT } from '@/parts/pin/PinField';
@@ -53,6 +55,10 @@ export function LockScreen(): ReactNode {
     input.current?.focus();
   }
 
+  const addDigit = useSteady((digit: string) => edit((before) => before + digit));
+  const takeDigit = useSteady(() => edit((before) => before.slice(0, -1)));
+  const askBiometrics = useSteady(() => submit(lock.unlockByBiometrics));
+
   function unlock(): void {
     // The second half of a double tap finds the field emptied, and must not replace the answer to the first.
     if (pin === '' && (failure || waiting)) return;
@@ -64,8 +70,8 @@ export function LockScreen(): ReactNode {
 
   return (
     <Screen>
-      <View style={styles.column}>
-        <View style={styles.top}>
+      <Box style={styles.column}>
+        <Box style={styles.top}>
           <Welcome title={t`Enter your PIN`} />
           <Input
             ref={input}
@@ -82,7 +88,7 @@ export function LockScreen(): ReactNode {
             onSubmitEditing={unlock}
             style={styles.pin}
           />
-          <View style={styles.messages}>
+          <Box style={styles.messages}>
             {failure && !waiting ? (
               <Text variant="detail" color="danger" centered role="alert" aria-live="assertive">
                 {failure}
@@ -90,21 +96,21 @@ export function LockScreen(): ReactNode {
             ) : null}
             <WaitNotice />
             {tries !== null && <Notice problem>{warning(tries)}</Notice>}
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Keypad
-          onDigit={(digit) => edit((before) => before + digit)}
-          onBackspace={() => edit((before) => before.slice(0, -1))}
-          onBiometrics={biometrics ? () => submit(lock.unlockByBiometrics) : undefined}
+          onDigit={addDigit}
+          onBackspace={takeDigit}
+          onBiometrics={biometrics ? askBiometrics : undefined}
         />
-        <View style={styles.actions}>
+        <Box style={styles.actions}>
           <Button label={t`Unlock`} look={waiting ? 'neutral' : 'primary'} busy={busy} onPress={unlock} />
           <ForgottenKey
             label={t`Forgot PIN?`}
             why={t`Your PIN is the key to your journal, so nobody can reset it.`}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Screen>
   );
 }

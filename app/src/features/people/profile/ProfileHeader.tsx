@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { formatBirthday } from '@/ui/dates';
 import { Box } from '@/ui/elements';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { ReadOn } from '@/ui/ReadOn';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -59,6 +60,7 @@ interface Props {
 export const ProfileHeader = memo(function ProfileHeader({ discreet, onReveal, ...props }: Props): ReactNode {
   const profile = discreet ? veiled(props.profile) : props.profile;
   const { name, nickname, photoIds, ratings } = profile;
+  const chart = <RatingsOverTime ratings={ratings} />;
   return (
     <Box style={styles.header}>
       {photoIds.length > 0 && (
@@ -82,7 +84,7 @@ export const ProfileHeader = memo(function ProfileHeader({ discreet, onReveal, .
       <ContactButtons contact={profile} />
       {discreet && <Button look="plain" icon={Eye} label={t`Show what Discreet hides`} onPress={onReveal} />}
       <Details profile={profile} />
-      <RatingsOverTime ratings={ratings} />
+      {photoIds.length > 0 ? <Later>{chart}</Later> : chart}
     </Box>
   );
 });
