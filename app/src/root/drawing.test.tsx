@@ -1,5 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BLANK_CONTACT } from '@/domain/records';
+import { deleteContact, saveContact } from '@/journal/contacts/write';
 import { ALL_LIVE } from '@/toolkit/queryKeys';
 import { drawnBy } from '@test/support/drawing';
 import { press, renderApp, setPin } from '@test/support/renderApp';
@@ -26,7 +28,7 @@ test('People, a profile and Trends are each drawn once, and covered screens stay
   const rows = screen.getAllByText(/last seen/);
   expect(['PersonRow', 'Picture'].map(people.times)).toEqual([rows.length, rows.length]);
   expect(['ActivityRow', 'ActivityIndicator'].map(people.times)).toEqual([0, 0]);
-  expect(people.renders).toBeLessThanOrEqual(1350);
+  expect(people.renders).toBeLessThanOrEqual(1200);
   expect(people.commits).toBeLessThanOrEqual(18);
 
   const profile = await arriving(() => act(async () => fireEvent.press(rows[0])), 'Plan a date');
@@ -50,4 +52,32 @@ test('by the time that a write is announced, nothing that was read before it cou
   });
   await act(() => journal.write(async () => undefined));
   expect(new Set(marks)).toEqual(new Set([true]));
+});
+
+test('a covered screen reads nothing after an addition, but catches up at once after a deletion', async () => {
+  await renderApp();
+  await setPin();
+  const { journal } = screen.UNSAFE_getByType(JournalProvider).props;
+  const add = (name) =>
+    drawnBy(() =>
+      act(() => saveContact(journal, { ...BLANK_CONTACT, id: name, name, photoIds: [] }, Date.now())),
+    );
+  const listed = () =>
+    ['Ada', 'Bea', 'Cy'].filter((name) => screen.queryByText(name, { includeHiddenElements: true }));
+  await add('Ada');
+  await arriving(() => press('People', 'tab'), 'Ada');
+  await arriving(() => press('Settings'), 'Back up');
+
+  await add('Bea');
+  expect(listed()).toEqual(['Ada']);
+
+  await drawnBy(() => act(() => deleteContact(journal, 'Ada')));
+  expect(listed()).toEqual(['Bea']);
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await add('Cy');
+  expect(listed()).toEqual(['Bea']);
+
+  await arriving(() => press('Back'), 'Cy');
+  expect(listed()).toEqual(['Bea', 'Cy']);
 });

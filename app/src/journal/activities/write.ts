@@ -3,6 +3,7 @@ import type { ActivityEntry, RatingValues } from '@/domain/records';
 import { randomId } from '@/platform/crypto/random';
 import { findRow } from '../findRow';
 import type { Journal, Undo } from '../journal';
+import { settleCurrency } from '../preferences';
 import { activityColumns, contactColumns, newRow, ratingColumns } from '../rows';
 import type { Rows } from '../tables';
 import type { Writer } from '../store/access';
@@ -60,7 +61,13 @@ async function setRating(
   if (changed) await writer.update('ratings', stored.id, columns);
 }
 
-export function saveActivity(journal: Journal, entry: ActivityEntry, now: number): Promise<void> {
+/** `currency` is the one that its cost was shown in. */
+export function saveActivity(
+  journal: Journal,
+  entry: ActivityEntry,
+  now: number,
+  currency?: string,
+): Promise<void> {
   return journal.write(async (writer) => {
     // An Undo may have brought a deleted person back while the editor was open.
     const back =
@@ -73,6 +80,7 @@ export function saveActivity(journal: Journal, entry: ActivityEntry, now: number
     await setPeople(writer, entry.id, [...entry.people, ...back], now);
     await setTags(writer, entry.id, entry.tagNames, now);
     await setRating(writer, entry, entry.rating, now);
+    if (currency && entry.cost !== null) await settleCurrency(writer, currency);
   });
 }
 

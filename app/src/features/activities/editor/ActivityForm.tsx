@@ -13,6 +13,7 @@ import { EditorPage } from '@/toolkit/editor/EditorPage';
 import { useEditor } from '@/toolkit/editor/useEditor';
 import { goBack } from '@/toolkit/routes';
 import type { EditorRoute } from '@/toolkit/routes';
+import { useCurrency } from '@/toolkit/useCurrency';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/confirm';
 import { Box } from '@/ui/elements';
@@ -42,6 +43,7 @@ interface Props {
 export function ActivityForm({ route, initial, stored, suggestions }: Props): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
+  const currency = useCurrency();
   const countScreens = useActivityScreens(initial.id);
   const deleteActivity = useDeleteActivity(initial.id);
   const backToList = (): void => (countScreens() > 1 ? router.dismiss(countScreens()) : goBack());
@@ -66,7 +68,7 @@ export function ActivityForm({ route, initial, stored, suggestions }: Props): Re
     async save(draft, journal) {
       if (!(await mayLose(draft))) return false;
       const entry = entryOf(draft, stored, Date.now());
-      await saveActivity(journal, entry, Date.now());
+      await saveActivity(journal, entry, Date.now(), currency);
       // Its row may be out of sight: on another day, behind a filter, or far down the list.
       const when = whenOf(entry, Date.now());
       toast({ message: t({ message: `Saved for ${when}`, comment: 'The day and time of an activity' }) });
