@@ -21,7 +21,7 @@ test('every icon in use is drawn whole, with its paths as one', () => {
     // Joining would lose any other attribute, and would shift a path whose first move is relative.
     expect(paths).toEqual(paths.map(({ d }) => ({ d })));
     expect(ownPaths.map(({ props }) => props.d).join('|')).toBe(
-      paths.map(({ d }) => (d.startsWith('M') ? d : `M0 0${d}`)).join(''),
+      paths.map(({ d }) => (d.startsWith('M') ? d : `M0,0${d}`)).join(''),
     );
   }
 });

@@ -10,13 +10,16 @@ export type IconShape = IconNode;
 
 const PARTS: Record<string, ElementType> = { circle: Circle, line: Line, polyline: Polyline, rect: Rect };
 
+/** A path's first move counts from the corner, even when it is written as relative. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- path commands
+const fromCorner = (path: string): string => path.replace(/^m/, 'M0,0m');
+
 const drawn = new WeakMap<IconShape, ReactNode>();
 
 /** Its paths become one, since each would be a view on a phone and an element in a browser. */
 function partsOf(shape: IconShape): ReactNode {
   if (!drawn.has(shape)) {
-    // A path's first move counts from the corner, even when it is written as relative.
-    const d = shape.map(([tag, { d }]) => (tag === 'path' ? `${d}`.replace(/^m/, 'M0 0m') : '')).join('');
+    const d = shape.map(([tag, { d }]) => (tag === 'path' ? fromCorner(`${d}`) : '')).join('');
     const others = shape.map(([tag, attributes], at) => {
       const Part = PARTS[tag];
       return Part && <Part key={at} {...attributes} />;

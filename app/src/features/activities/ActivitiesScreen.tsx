@@ -29,7 +29,7 @@ import { Timeline } from '@/parts/activity/Timeline';
 
 const NO_FILTER: ActivityFilter = {};
 
-export function ActivitiesScreen(): ReactNode {
+function Activities(): ReactNode {
   const journal = useJournal();
   const today = dayOf(useNow());
   const [view, setView] = useState('list');
@@ -46,7 +46,7 @@ export function ActivitiesScreen(): ReactNode {
   ];
 
   return (
-    <TabPage title={t`Activities`} scroll={false}>
+    <>
       <Box style={styles.controls}>
         <Box style={styles.views}>
           <Box style={styles.grow}>
@@ -121,6 +121,14 @@ export function ActivitiesScreen(): ReactNode {
           )
         }
       />
+    </>
+  );
+}
+
+export function ActivitiesScreen(): ReactNode {
+  return (
+    <TabPage title={t`Activities`} scroll={false}>
+      <Activities />
     </TabPage>
   );
 }

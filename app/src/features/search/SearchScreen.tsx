@@ -3,12 +3,12 @@ import Search from 'lucide/dist/esm/icons/search.mjs';
 import X from 'lucide/dist/esm/icons/x.mjs';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { TextInput } from 'react-native';
 import { numberOf, termsOf } from '@/domain/search';
 import { warmUpSearch } from '@/journal/search';
 import { IconButton } from '@/ui/Button';
 import { Chip, Chips } from '@/ui/Chip';
+import { Box } from '@/ui/elements';
 import { ClearOfKeyboard } from '@/ui/keyboard';
 import { EmptyState } from '@/ui/states';
 import { Input } from '@/ui/TextField';
@@ -36,7 +36,7 @@ function Found({ sought }: { sought: Sought }): ReactNode {
   );
 }
 
-export function SearchScreen(): ReactNode {
+function Searching(): ReactNode {
   const styles = useStyles();
   const journal = useJournal();
   const input = useRef<TextInput>(null);
@@ -56,8 +56,8 @@ export function SearchScreen(): ReactNode {
   }
 
   return (
-    <Page title={t`Search`} scroll={false}>
-      <View style={styles.bar}>
+    <>
+      <Box style={styles.bar}>
         <Input
           ref={input}
           label={t`Search`}
@@ -73,13 +73,13 @@ export function SearchScreen(): ReactNode {
         {typed ? (
           <IconButton label={t`Clear`} icon={X} color="muted" onPress={clear} style={styles.clear} />
         ) : null}
-      </View>
+      </Box>
       {anyWord !== null && (
-        <View style={styles.choice}>
+        <Box style={styles.choice}>
           <Chips>
             <Chip label={t`Any of these words`} pressed={anyWord} onPress={() => setAnyWord(!anyWord)} />
           </Chips>
-        </View>
+        </Box>
       )}
       <ClearOfKeyboard>
         {terms.length > 0 ? (
@@ -92,12 +92,20 @@ export function SearchScreen(): ReactNode {
           />
         )}
       </ClearOfKeyboard>
+    </>
+  );
+}
+
+export function SearchScreen(): ReactNode {
+  return (
+    <Page title={t`Search`} scroll={false}>
+      <Searching />
     </Page>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { justifyContent: 'center', marginHorizontal: space.lg, marginBottom: space.xs },
+  bar: { position: 'relative', justifyContent: 'center', marginHorizontal: space.lg, marginBottom: space.xs },
   choice: { marginHorizontal: space.lg },
   input: { paddingRight: TARGET, backgroundColor: colors.surface },
   clear: { position: 'absolute', right: 0 },
