@@ -44,12 +44,13 @@ export async function connect(
   }
 
   let last: Promise<unknown> = Promise.resolve();
-  let lastChange = last;
+  /** Null while no change is waiting or under way. */
+  let lastChange: Promise<unknown> | null = null;
   let closing: Promise<void> | undefined;
 
-  function after<T>(turn: Promise<unknown>, work: () => Promise<T>): Promise<T> {
+  function after<T>(turn: Promise<unknown> | null, work: () => Promise<T>): Promise<T> {
     if (closing) return Promise.reject(new Error('The database is closed'));
-    const result = turn.then(work);
+    const result = turn ? turn.then(work) : work();
     last = result.then(
       () => undefined,
       () => undefined,
@@ -59,7 +60,8 @@ export async function connect(
 
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
     const result = after(last, work);
-    lastChange = last;
+    const change: Promise<unknown> = last.then(() => lastChange === change && (lastChange = null));
+    lastChange = change;
     return result;
   }
 
