@@ -134,7 +134,9 @@ export function withLinesOf(text: string, other: string): string {
 }
 
 const ALL_FIELDS: Fields = { ...ACTIVITY, ...RATING };
-const LATER_NAMES = Object.keys(ALL_FIELDS).filter((name) => ALL_FIELDS[name]!.since > 2);
+const LATER_FIELDS = Object.entries(ALL_FIELDS).flatMap(([name, field]) =>
+  field.since > 2 ? { name, field, isOfRating: name in RATING } : [],
+);
 
 /**
  * The same text for two activities that are equal in everything, however their names are cased or ordered. Journals
@@ -163,9 +165,10 @@ export function meaningOf(activity: ActivityContent, notes = activity.notes): st
     scores,
     names,
   ];
-  for (const name of LATER_NAMES) {
-    const value = activity[name as keyof ActivityValues] ?? rating?.[name as keyof RatingValues];
-    if (!isBlank(value, ALL_FIELDS[name]!)) meaning.push([name, value]);
+  for (let at = 0; at < LATER_FIELDS.length; at++) {
+    const { name, field, isOfRating } = LATER_FIELDS[at]!;
+    const value = isOfRating ? rating?.[name as keyof RatingValues] : activity[name as keyof ActivityValues];
+    if (value !== field.blank && !isBlank(value, field)) meaning.push([name, value]);
   }
   return JSON.stringify(meaning);
 }

@@ -41,12 +41,17 @@ export function searchTextOf<T extends Table>(table: T, values: Values<T>): stri
   return lines.join('\n');
 }
 
-function stored<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
-  const row = toStored<(typeof TABLES)[T]['values']>(TABLES[table].values, values);
-  return Object.assign(row, { searchText: searchTextOf(table, values) });
+type WithText<T extends Table> = Stored<Values<T>> & { searchText: string };
+
+// Columns are set by name where rows come by the thousand. `Object.assign` is slow, and makes a wide row a table.
+
+function stored<T extends Table>(table: T, values: Values<T>): WithText<T> {
+  const row = toStored<(typeof TABLES)[T]['values']>(TABLES[table].values, values) as WithText<T>;
+  (row as { searchText: string }).searchText = searchTextOf(table, values);
+  return row;
 }
 
-function checked<T extends Table>(table: T, values: Values<T>): Stored<Values<T>> & { searchText: string } {
+function checked<T extends Table>(table: T, values: Values<T>): WithText<T> {
   refuseIf(checkFields<(typeof TABLES)[T]['values']>(TABLES[table].values, values));
   return stored(table, values);
 }
@@ -69,7 +74,10 @@ export function activityColumns(activity: ActivityValues, now: number): Columns<
   const isStray =
     !includesSex(activity.kind) && (activity.protection !== null || activity.methods.length > 0);
   const kept = isStray ? { ...activity, protection: null, methods: [] } : activity;
-  return Object.assign(stored('activities', kept), { localStart: localStartOf(activity), updatedAt: now });
+  const columns = stored('activities', kept) as Columns<'activities'>;
+  columns.localStart = localStartOf(activity);
+  columns.updatedAt = now;
+  return columns;
 }
 
 export function ratingColumns(
@@ -77,10 +85,12 @@ export function ratingColumns(
   activity: Pick<Rows['activities'], 'id' | 'kind' | 'startAt'>,
   now: number,
 ): Columns<'ratings'> {
-  const columns = checked('ratings', rating);
+  const columns = checked('ratings', rating) as Columns<'ratings'>;
   if (isPlanned(activity, now)) throw new Refusal({ code: 'ratedTooEarly' });
-  const satisfaction = includesSex(activity.kind) ? rating.satisfaction : null;
-  return Object.assign(columns, { satisfaction, activityId: activity.id, ratedAt: now });
+  if (!includesSex(activity.kind)) columns.satisfaction = null;
+  columns.activityId = activity.id;
+  columns.ratedAt = now;
+  return columns;
 }
 
 export const tagColumns = (tag: Omit<Tag, 'id'>, now: number): Columns<'tags'> => ({

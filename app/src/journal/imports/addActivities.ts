@@ -38,29 +38,26 @@ function creating(
   const people: Rows['activityPeople'][] = [];
   const tags: Rows['activityTags'][] = [];
   for (const activity of activities) {
-    const { identity, rating, kind, startAt } = activity;
+    const { identity, rating } = activity;
     // Each table has its own ids, so one serves for the activity, its rating and, with a number, its links.
     const fresh = nextId();
-    const id = identity?.id ?? fresh;
     const stamp = identity?.changedAt ?? now;
-    const fingerprint = marked(activity.fingerprint, Boolean(identity));
-    rows.push(
-      Object.assign(activityColumns(activity, now), {
-        id,
-        createdAt: stamp,
-        updatedAt: stamp,
-        importId,
-        fingerprint,
-      }),
-    );
-    if (rating)
-      ratings.push(
-        Object.assign(ratingColumns(rating, { id, kind, startAt }, now), { id: fresh, ratedAt: stamp }),
-      );
+    const row = activityColumns(activity, now) as Rows['activities'];
+    const activityId = (row.id = identity?.id ?? fresh);
+    row.createdAt = row.updatedAt = stamp;
+    row.importId = importId;
+    row.fingerprint = marked(activity.fingerprint, Boolean(identity));
+    rows.push(row);
+    if (rating) {
+      const rated = ratingColumns(rating, row, now) as Rows['ratings'];
+      rated.id = fresh;
+      rated.ratedAt = stamp;
+      ratings.push(rated);
+    }
     links
       .contactIdsOf(activity)
-      .forEach((contactId, at) => people.push({ id: fresh + at, activityId: id, contactId }));
-    links.tagIdsOf(activity).forEach((tagId, at) => tags.push({ id: fresh + at, activityId: id, tagId }));
+      .forEach((contactId, at) => people.push({ id: fresh + at, activityId, contactId }));
+    links.tagIdsOf(activity).forEach((tagId, at) => tags.push({ id: fresh + at, activityId, tagId }));
   }
   return [
     ...inserting('activities', rows),

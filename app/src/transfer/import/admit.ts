@@ -1,8 +1,8 @@
 import { includesSex, isPlanned } from '@/domain/activity';
 import { checkDuration, checkName, checkText, checkTypedTagName } from '@/domain/checks';
-import type { Problem } from '@/domain/failure';
+import type { MaybeProblem, Problem } from '@/domain/failure';
 import { checkFields } from '@/domain/fields';
-import type { ImportedActivity, NoteWords } from '@/domain/imported';
+import type { ImportedActivity, Named, NoteWords } from '@/domain/imported';
 import { BLANK_ACTIVITY, checkActivity, RATING } from '@/domain/records';
 import type { RatingValues } from '@/domain/records';
 import type { Marks } from '@/journal/imports/fingerprints';
@@ -69,6 +69,18 @@ function fitToDate(activity: ImportedActivity, { line }: NoteWords): void {
   activity.methods = [];
 }
 
+// Rows that name the same people or tags share one list.
+const fitLists = new WeakSet<object>();
+
+function firstProblemIn<T>(list: T[], check: (item: T) => MaybeProblem): MaybeProblem {
+  if (list.length === 0 || fitLists.has(list)) return undefined;
+  const problem = list.map(check).find(Boolean);
+  if (!problem) fitLists.add(list);
+  return problem;
+}
+
+const checkPerson = ({ name }: Named): MaybeProblem => checkName(name);
+
 function fitToJournal(activity: ImportedActivity, { now, words }: FilePass): void {
   const { durationMin, place, tags, rating } = activity;
   if (durationMin !== null && checkDuration(durationMin)) {
@@ -83,7 +95,7 @@ function fitToJournal(activity: ImportedActivity, { now, words }: FilePass): voi
     });
     activity.place = '';
   }
-  if (tags.some(checkTypedTagName)) {
+  if (firstProblemIn(tags, checkTypedTagName)) {
     for (const tag of tags.filter(checkTypedTagName))
       keepInNotes(activity, words.line('Tag', tag), {
         code: 'detailUnfit',
@@ -106,9 +118,10 @@ function fitToJournal(activity: ImportedActivity, { now, words }: FilePass): voi
 /** Adds an activity to the reading in the form that the journal stores, or reports why it cannot be. */
 export function admitActivity(pass: FilePass, activity: ImportedActivity): void {
   fitToJournal(activity, pass);
-  let cause =
-    checkActivity(activity, pass.now) ?? (activity.rating ? checkFields(RATING, activity.rating) : undefined);
-  for (const { name } of activity.people) cause ??= checkName(name);
+  const cause =
+    checkActivity(activity, pass.now) ??
+    (activity.rating ? checkFields(RATING, activity.rating) : undefined) ??
+    firstProblemIn(activity.people, checkPerson);
   if (cause) skip(pass, activity.line, { code: 'badRecord', record: activity.day, cause });
   else refuseIfMore(pass.reading.activities.push(activity), 'activities');
 }

@@ -36,7 +36,8 @@ function readStars(cursor: Cursor, field: StarField, rating: RatingValues): void
 /** Fills in the fields that have a column to themselves, and the rating. */
 function readFields(cursor: Cursor, activity: ImportedActivity): void {
   const { layout, aside } = cursor;
-  const rating = { ...BLANK_RATING, note: textOf(cursor, 'ratingNote') };
+  const rating = { ...BLANK_RATING };
+  rating.note = textOf(cursor, 'ratingNote');
   for (const { name, read } of layout.fields) {
     const value = valueOf(cursor, name, read, 'value');
     if (value !== undefined) Reflect.set(name in RATING ? rating : activity, name, value);
@@ -81,7 +82,7 @@ function sourceOf({ cells }: Row, { headings }: Layout): string {
 
 function finished(activity: ImportedActivity, notes = activity.notes): ImportedActivity {
   activity.meaning = meaningOf(activity, notes);
-  activity.anchor = `${activity.day} ${activity.time} ${activity.kind} ${keysOf(activity.people)}`;
+  activity.anchor = `${activity.day} ${activity.time} ${activity.kind} ${keysOf(activity.people).join()}`;
   return activity;
 }
 

@@ -24,11 +24,12 @@ export const isSolo = (cursor: Cursor): boolean =>
   isSoloWord(cellOf(cursor, 'kind')) ||
   chosenIn(cursor).some(isSoloWord);
 
+const isNone = (cell: string): boolean => isNothing(cell) || readTimes(cell) === 0;
+
 /** A row that was not chosen, a count of none, or a No under Sex with nobody and no place. */
 export function isNoActivity(cursor: Cursor): boolean {
   const { row, layout } = cursor;
   const { columns, rule } = layout;
-  const isNone = (cell: string): boolean => isNothing(cell) || readTimes(cell) === 0;
   if (rule.only && chosenIn(cursor).length === 0) return true;
   if (columns.count) return isNone(cellOf(cursor, 'count'));
   if (rule.only || !(columns.sex || (columns.solo && !columns.kind && rule.are === 'typed'))) return false;

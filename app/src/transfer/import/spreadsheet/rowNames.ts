@@ -30,17 +30,23 @@ function spelledReader(
   split: (cell: string) => string[],
 ): (cells: string[]) => string[] {
   const namesIn = listReader(cellsOf, (cells) => cells.flatMap(split));
+  const uses = new Map<string[], number>();
+  for (const row of table.rows) {
+    const names = namesIn(row);
+    uses.set(names, (uses.get(names) ?? 0) + 1);
+  }
   const counts = new Map<string, number>();
-  for (const row of table.rows)
-    for (const name of namesIn(row)) counts.set(name, (counts.get(name) ?? 0) + 1);
+  for (const [names, times] of uses)
+    for (const name of names) counts.set(name, (counts.get(name) ?? 0) + times);
   const spell = usualSpelling(counts);
   return (cells) => [...new Set(cells.flatMap(split).map(spell))];
 }
 
-const cellsUnder =
-  (columns: Column[] = []) =>
-  (row: Row): string[] =>
-    columns.map(({ index }) => row.cells[index] ?? '');
+function cellsUnder(columns: Column[] = []): (row: Row) => string[] {
+  const only = columns.length === 1 ? columns[0]!.index : undefined;
+  return ({ cells }) =>
+    only === undefined ? columns.map(({ index }) => cells[index] ?? '') : [cells[only] ?? ''];
+}
 
 export function tagReader(table: Table, columns: Column[] | undefined): (row: Row) => string[] {
   const cellsOf = cellsUnder(columns);
@@ -125,17 +131,19 @@ export function peopleReader(
   isOnePerson: boolean,
 ): (row: Row) => Named[] {
   const named = columns.people ?? columns.surname ?? [];
+  const namesOn = cellsUnder(named);
   if (table.isExport) {
     const marks = table.headings.indexOf(IDENTITY_HEADINGS.people);
     return listReader(
-      (row) => [row.cells[marks] ?? '', ...cellsUnder(named)(row)],
+      (row) => [row.cells[marks] ?? '', ...namesOn(row)],
       ([ids, ...cells]) => identified(cells.flatMap(exportedNames), ids!),
     );
   }
   const laterParts = columns.people ? [...(columns.middleName ?? []), ...(columns.surname ?? [])] : [];
   function ownCells(row: Row): string[] {
-    const cells = cellsUnder(named)(row);
-    for (const part of laterParts.length > 0 ? cellsUnder(laterParts)(row) : []) {
+    const cells = namesOn(row);
+    if (laterParts.length === 0) return cells;
+    for (const part of cellsUnder(laterParts)(row)) {
       if (!isNothing(part) && !cells[0]!.endsWith(` ${part}`)) cells[0] = `${cells[0]} ${part}`.trim();
     }
     return cells;

@@ -66,7 +66,10 @@ export function readStart(cursor: Cursor, column: Column): Start & { minutes: nu
     (isFirst ? valueOf(cursor, 'offset', readOffset, 'offset') : undefined) ??
     clock?.offset ??
     lastClock?.offset;
-  if (offset === undefined) return Object.assign(startOn(day, time), { minutes });
+  if (offset === undefined) {
+    const start = startOn(day, time);
+    return { startAt: start.startAt, day: start.day, time: start.time, minutes };
+  }
   const startAt = wallOf(day, time ?? '12:00') - offset * 60_000;
   // A stamp in UTC is nobody's clock, so the device's stands in.
   return clock?.isUtc
