@@ -1,3 +1,4 @@
+import { groupBy } from '../grouping';
 import type { Identified } from '../people';
 import type { ActivityValues, Contact, Day } from '../records';
 import { coverOf, COVERS, isBarrier } from './cover';
@@ -87,8 +88,11 @@ export function historyOf(
     isNew: !earlierIds.has(id),
     ...summaryOf(theirs),
   }));
-  const covers = groupedBy(encounters, (encounter) => [coverOf(encounter)]);
-  const methods = groupedBy(encounters, ({ methods }) => new Set(methods.filter((name) => !isBarrier(name))));
+  const covers = groupBy(encounters, coverOf);
+  const methods = groupedBy(
+    encounters.filter((encounter) => encounter.methods.length > 0),
+    (encounter) => new Set(encounter.methods.filter((name) => !isBarrier(name))),
+  );
   const unnamed = encounters.filter(isUnnamed);
   const all = timesOf(encounters);
   // "Someone else" is none of the contacts. An entry with nobody may have been with any of them.

@@ -26,9 +26,12 @@ async function readEncounters(reader: Reader, from: Day, now: number): Promise<E
     id,
     day,
     protection,
-    methods: JSON.parse(methods),
+    methods: methods === '[]' ? [] : JSON.parse(methods),
     someoneElse: Boolean(someoneElse),
-    partnerIds: [...new Set<string>([...JSON.parse(people), ...JSON.parse(deletedPeople)])],
+    partnerIds:
+      deletedPeople === '[]'
+        ? JSON.parse(people)
+        : [...new Set<string>([...JSON.parse(people), ...JSON.parse(deletedPeople)])],
   }));
 }
 
