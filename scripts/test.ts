@@ -21,11 +21,12 @@ interface Stage extends Job {
 }
 
 const REPORTS = '.cache/reports';
-const cores = availableParallelism();
+// More would add memory, and little speed.
+const cores = Math.min(8, availableParallelism());
 const isQuick = process.argv.includes('--quick');
 // The browser has half of the work. A further Jest worker loads everything again, so it pays only on idle cores.
-const browserCores = Math.min(4, Math.ceil(cores / 2));
-const jestCores = Math.min(4, Math.ceil(cores / (isQuick ? 2 : 4)));
+const browserCores = Math.ceil(cores / 2);
+const jestCores = Math.ceil(cores / (isQuick ? 2 : 4));
 
 function readReport<T>(name: string): T | undefined {
   const file = `${REPORTS}/${name}.json`;
