@@ -1,3 +1,8 @@
 const config = require('../../app/metro.config');
 
-module.exports = { ...config, transformerPath: require.resolve('./transformOnce') };
+module.exports = {
+  ...config,
+  transformerPath: require.resolve('./transformOnce'),
+  // A real build takes nothing from the cache that this one fills.
+  cacheVersion: `${config.cacheVersion}-check`,
+};
