@@ -3,7 +3,7 @@ import type { MaybeProblem, Problem } from './failure';
 import { firstNumberOf, plainPhone } from './phone';
 import type { Start } from './records';
 import { characterCount } from './text';
-import { isDay, isTimeOfDay, wallOf } from './time';
+import { DAY_MS, isDay, isTimeOfDay, wallOf } from './time';
 
 // A value's own limits. The editors, the importer and every write call these same checks. So does Restore, which
 // means that none may grow stricter: what an editor newly refuses is in a `checkTyped…`.
@@ -121,16 +121,21 @@ export const checkStars = (stars: number | null, score: CheckProblems['notStars'
 
 export const checkDay = (day: string): MaybeProblem => unless(isDay(day), 'notADay');
 
-export const checkDayAndTime = ({ day, time }: Pick<Start, 'day' | 'time'>): MaybeProblem =>
-  checkDay(day) ?? unless(time === null || isTimeOfDay(time), 'notATime');
+export function checkDayAndTime({ day, time }: Pick<Start, 'day' | 'time'>): MaybeProblem {
+  if (!isDay(day)) return { code: 'notADay' };
+  return time === null || isTimeOfDay(time) ? undefined : { code: 'notATime' };
+}
 
-export const checkStart = (start: Start, now: number): MaybeProblem =>
-  checkDayAndTime(start) ??
-  unless(start.day >= '1970' && start.startAt > 0, 'before1970') ??
-  unless(start.startAt <= now || start.startAt <= addYears(now, 2).getTime(), 'tooFarAhead');
+export function checkStart(start: Start, now: number): MaybeProblem {
+  const { day, startAt } = start;
+  const problem = checkDayAndTime(start);
+  if (problem) return problem;
+  if (!(day >= '1970' && startAt > 0)) return { code: 'before1970' };
+  return startAt <= now || startAt <= addYears(now, 2).getTime() ? undefined : { code: 'tooFarAhead' };
+}
 
 // Noon in UTC is at most this far from any moment of the same day anywhere. The list's queries rely on it.
 const FURTHEST_FROM_NOON_MS = 26 * 60 * 60 * 1000;
 
 export const checkSameDay = ({ day, startAt }: Start): MaybeProblem =>
-  unless(Math.abs(wallOf(day, '12:00') - startAt) <= FURTHEST_FROM_NOON_MS, 'startOffItsDay');
+  unless(Math.abs(wallOf(day) + DAY_MS / 2 - startAt) <= FURTHEST_FROM_NOON_MS, 'startOffItsDay');

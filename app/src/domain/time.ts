@@ -28,10 +28,9 @@ const partsOf = (day: Day): [year: number, month: number, date: number] => [
 ];
 
 /** A day and time as milliseconds on a clock that never changes: the instant that they would be in UTC. */
-export function wallOf(day: Day, time: TimeOfDay = '00:00'): number {
-  const parts = partsOf(day);
-  return midnight(parts[0], parts[1], parts[2]) + (+time.slice(0, 2) * 60 + +time.slice(3, 5)) * 60_000;
-}
+export const wallOf = (day: Day, time?: TimeOfDay): number =>
+  midnight(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) +
+  (time === undefined ? 0 : (+time.slice(0, 2) * 60 + +time.slice(3, 5)) * 60_000);
 
 export function dayAtWall(wall: number): Day {
   const date = new Date(wall);

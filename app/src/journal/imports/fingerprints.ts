@@ -48,7 +48,7 @@ export async function withMarks<T extends FromFile>(
   onProgress: OnProgress,
 ): Promise<(T & Marks)[]> {
   const seen = new Map<string, number>();
-  const onLine = new Map<number, number>();
+  const onLine: number[] = [];
   for (let from = 0; from < records.length; from += HASHES_AT_ONCE) {
     await onProgress(from / records.length);
     const batch = records.slice(from, from + HASHES_AT_ONCE) as (T & Marks)[];
@@ -57,9 +57,9 @@ export async function withMarks<T extends FromFile>(
     batch.forEach((record, index) => {
       const source = sources[index]!;
       const number = (seen.get(source) ?? 0) + 1;
-      const place = (onLine.get(record.line) ?? 0) + 1;
+      const place = (onLine[record.line] ?? 0) + 1;
       seen.set(source, number);
-      onLine.set(record.line, place);
+      onLine[record.line] = place;
       const parts = [`${source}-${number}`];
       if (record.meaning) parts.push(meanings[index]!);
       if (record.meaning && record.anchor) parts.push(digestOf(record.anchor));

@@ -141,14 +141,18 @@ export function valueOf<Value>(
   read: (cell: string, layout: Layout) => Value | undefined,
   expected: Expected,
 ): Value | undefined {
-  const cell = cursor.layout.columns[field] && cellOf(cursor, field);
+  const { layout, row } = cursor;
+  const columns = layout.columns[field];
+  if (!columns) return undefined;
+  const text = columns.length === 1 ? textAt(row, columns[0]!) : textOf(cursor, field);
+  if (!text) return undefined;
+  const known = (layout.values[field] ??= new Map());
+  const before = known.get(text) as Value | undefined;
+  if (before !== undefined) return before;
+  const cell = text.trim();
   if (!cell) return undefined;
-  const known = (cursor.layout.values[field] ??= new Map());
-  let value = known.get(cell) as Value | undefined;
-  if (value === undefined) {
-    value = read(cell, cursor.layout);
-    if (field !== 'end') known.set(cell, value);
-  }
+  const value = read(cell, layout);
+  if (field !== 'end') known.set(text, value);
   if (value === undefined && !isNothing(cell)) {
     const heading = headingOf(cursor, field);
     keepInNotes(cursor.aside, `${heading}: ${cell}`, {

@@ -18,17 +18,20 @@ import { readDuration, readNumber } from './times';
 import { readKind, readScore } from './words';
 
 const BLANK_RATING = blankOf(RATING);
+const WHOLE_STARS = [1, 2, 3, 4, 5];
+
+const durationIn = (cell: string, { mostHours }: Layout): number | undefined => readDuration(cell, mostHours);
 
 /** Sets whole stars out of 5, and keeps the score as it was written where that is something else. */
 function readStars(cursor: Cursor, field: StarField, rating: RatingValues): void {
   const score = valueOf(cursor, field, readScore, 'rating');
   if (!score) return;
   const { value, outOf = cursor.layout.scales[field] ?? 5 } = score;
+  if (outOf === 5 && WHOLE_STARS.includes(value)) return void (rating[field] = value);
   const heading = headingOf(cursor, field);
   if (value > outOf || value < (outOf === 5 ? 0.5 : 0))
     throw new Refusal({ code: 'offItsScale', heading, cell: excerpt(cellOf(cursor, field)), outOf });
   const stars = (rating[field] = Math.max(1, Math.round((value * 5) / outOf)));
-  if (outOf === 5 && stars === value) return;
   cursor.aside.remarks.push({ code: 'ratingRounded', heading, value, outOf, stars });
   rating.note = joinLines([rating.note, `${heading}: ${value}/${outOf}`]);
 }
@@ -120,9 +123,7 @@ export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
   const activity = started(cursor, layout.columns.date![0]!);
   const { kind, times, isSoloApart } = readKindAndTimes(cursor);
   activity.kind = kind;
-  activity.durationMin =
-    valueOf(cursor, 'duration', (cell) => readDuration(cell, layout.mostHours), 'duration') ??
-    activity.durationMin;
+  activity.durationMin = valueOf(cursor, 'duration', durationIn, 'duration') ?? activity.durationMin;
   readFields(cursor, activity);
   activity.solo ||= isSolo(cursor);
   activity.place = textOf(cursor, 'place');
@@ -146,6 +147,7 @@ export function readRow(cursor: Cursor, others: Column[]): ImportedActivity[] {
   const isTwo = isSoloApart && activity.solo;
   if (isTwo) activity.solo = false;
   const activities = [finished(activity, plain.notes)];
+  if (times === 1 && !isTwo) return activities;
   const another = (values: Partial<ImportedActivity>): number =>
     activities.push(
       finished({ ...activity, identity: undefined, remarks: [...activity.remarks], ...values }, plain.notes),

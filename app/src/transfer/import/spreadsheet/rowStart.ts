@@ -22,6 +22,14 @@ function timeIn(
   return time;
 }
 
+function endAfter(time: string | null, cursor: Cursor): string | undefined {
+  const endIn = (text: string, layout: Layout): string | undefined =>
+    time
+      ? ((layout.hasFractionTimes ? undefined : readEnd(text, time)) ?? timeIn(text, layout)?.time)
+      : undefined;
+  return valueOf(cursor, 'end', endIn, 'end');
+}
+
 export function whyNoDay(written: string): Problem {
   const cell = excerpt(written);
   if (!cell) return { code: 'rowHasNoDate' };
@@ -45,11 +53,7 @@ export function readStart(cursor: Cursor, column: Column): Start & { minutes: nu
   if (inDate && !clock) throw new Refusal({ code: 'timeInDateUnread', cell: excerpt(cell) });
   const time = clock?.time ?? null;
 
-  const endIn = (text: string): string | undefined =>
-    time
-      ? ((layout.hasFractionTimes ? undefined : readEnd(text, time)) ?? timeIn(text, layout)?.time)
-      : undefined;
-  const end = (isFirst ? valueOf(cursor, 'end', endIn, 'end') : undefined) ?? clock?.end;
+  const end = (isFirst && layout.columns.end ? endAfter(time, cursor) : undefined) ?? clock?.end;
   let minutes = time && end ? minutesBetween(time, end) || null : null;
   const lastClock = date.until && readTime(date.until.clock);
   if (date.until) {

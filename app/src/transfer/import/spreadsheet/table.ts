@@ -127,7 +127,9 @@ export async function tableIn(pass: FilePass, { name, rows }: Worksheet): Promis
   );
 
   const isHeaderAgain = ({ cells }: Row): boolean =>
-    index >= 0 && headings.every((heading, column) => heading === (cells[column] ?? ''));
+    index >= 0 &&
+    headings[0] === (cells[0] ?? '') &&
+    headings.every((heading, column) => heading === (cells[column] ?? ''));
   const isRuledLine = ({ cells }: Row): boolean => cells.every((cell) => /^[\s`:=_-]*$/.test(cell));
   const clean = remembering(isExport ? unescapeCell : tidy);
   const values: Row[] = [];
