@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { memo, useEffect } from 'react';
 import type { ReactNode } from 'react';
+import { readSuggestions } from '@/journal/activities/suggestions';
 import type { Journal } from '@/journal/journal';
 import { sweepDraftPhotos } from '@/journal/photos';
 import { prepareScreens, routeFiles } from '@/platform/screens/screens';
@@ -11,7 +12,12 @@ import { JournalProvider } from './JournalProvider';
 export const OpenJournal = memo(function OpenJournal({ journal }: { journal: Journal }): ReactNode {
   // What cannot be swept now is swept at the next opening.
   useEffect(() => void sweepDraftPhotos(journal).catch(() => undefined), [journal]);
-  useEffect(() => void prepareScreens().catch(() => undefined), []);
+  // Adding an activity is the likeliest first tap, and most of its read is decrypting pages for the first time.
+  useEffect(() => {
+    void prepareScreens()
+      .then(() => readSuggestions(journal, Date.now()))
+      .catch(() => undefined);
+  }, [journal]);
   return (
     <JournalProvider journal={journal}>
       <Router />

@@ -72,6 +72,8 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     getItemKey: useCallback((row: number) => (row ? keyExtractor(data[row - 1]!) : 0), [data, keyExtractor]),
     rangeExtractor: useCallback((range: Range) => rowsOf(range, kept), [kept]),
     overscan: AHEAD,
+    // A timer would end a scroll later, and might draw the list again under the screen that a tap has opened.
+    useScrollendEvent: true,
     // So the first rows are in the first frame.
     initialRect: { width: 0, height: window.innerHeight },
     estimateSize: (row) => (row ? ROW_HEIGHT : 0),

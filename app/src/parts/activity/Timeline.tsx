@@ -52,6 +52,8 @@ interface Props {
   empty: ReactNode;
   /** False leaves out "Upcoming" and the months. */
   headings?: boolean;
+  /** How many rows can be seen under a tall header. */
+  inSight?: number;
 }
 
 const readOutline = async (
@@ -63,8 +65,8 @@ const readOutline = async (
 });
 
 /** Activities in the journal's order, read a page at a time as the owner scrolls. */
-export function Timeline({ filter, header, empty, headings = true }: Props): ReactNode {
-  const { query, pages } = useLongList(readOutline, [filter]);
+export function Timeline({ filter, header, empty, headings = true, inSight }: Props): ReactNode {
+  const { query, pages } = useLongList(readOutline, [filter], inSight);
   const entries = query.error ? undefined : query.data?.outline.entries;
   const items = useMemo(() => itemsOf(entries ?? [], headings), [entries, headings]);
 

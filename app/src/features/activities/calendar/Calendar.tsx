@@ -64,6 +64,7 @@ export function Calendar({ filter, place, onMove }: Props): ReactNode {
     <Timeline
       filter={{ ...filter, ...(day ? { from: day, to: day } : daysOfMonth(month)) }}
       headings={false}
+      inSight={3}
       header={<Header query={query} place={place} onMove={onMove} />}
       empty={
         <Text variant="detail" color="muted" style={styles.empty}>

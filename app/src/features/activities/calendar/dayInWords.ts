@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@/domain/records';
 import type { DayMark, DayMarks } from '@/journal/activities/month';
@@ -26,6 +27,15 @@ function markInWords({ kind, planned, count }: DayMark): string {
     : plural(count, { 1: 'date with sex', other: '# dates with sex' });
 }
 
+const said = new Map<string, string>();
+
+/** A busy month repeats a handful of these a hundred times. */
+function rememberedWords(mark: DayMark): string {
+  const key = `${i18n.locale} ${mark.kind} ${mark.planned} ${mark.count}`;
+  if (!said.has(key)) said.set(key, markInWords(mark));
+  return said.get(key)!;
+}
+
 /** All that a day's cell shows, for a screen reader. */
 export function dayInWords(
   day: Day,
@@ -38,7 +48,7 @@ export function dayInWords(
     ...people.map(({ name }) => name),
     ...(discreet
       ? [count > 0 && plural(count, { one: '# activity', other: '# activities' })]
-      : marks.map(markInWords)),
+      : marks.map(rememberedWords)),
     ...birthdays.map(({ name }) => birthdayOf(name)),
     !discreet && testIds.length > 0 && healthTest(),
   ];

@@ -28,7 +28,8 @@ const readOutline = (reader: Reader, contactId: string, { count }: Listing): Pro
 
 type FollowedStory = ReturnType<typeof useLongList<[string], Story>>;
 
-export const useStory = (contactId: string): FollowedStory => useLongList(readOutline, [contactId]);
+// Its rows show no photos.
+export const useStory = (contactId: string): FollowedStory => useLongList(readOutline, [contactId], 0);
 
 const idOf = ({ id }: StoryItem): string => id;
 const typeOf = ({ type }: StoryItem): string => type;

@@ -9,6 +9,7 @@ import { readSources } from '@/journal/trends/sources';
 import type { Sources } from '@/journal/trends/sources';
 import { useCurrency } from '@/toolkit/useCurrency';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { EmptyState } from '@/ui/states';
 import { useFirstFew } from '@/ui/useFirstFew';
 import { scoreName } from '@/wording/activities';
@@ -51,6 +52,8 @@ function figuresOf(source: Source, scope: Scope, currency: string): Figure[] {
   ].filter((figure) => figure !== false);
 }
 
+const IN_SIGHT = 4;
+
 function SourceGroups({ sources, scope }: Sources): ReactNode {
   const currency = useCurrency();
   const [shown, more] = useFirstFew(sources, 8);
@@ -58,20 +61,22 @@ function SourceGroups({ sources, scope }: Sources): ReactNode {
     return (
       <EmptyState icon={Signpost} title={t`Nobody in this timeframe`} message={t`Try a longer timeframe.`} />
     );
+  const groupOf = (source: Source): ReactNode => (
+    <Group
+      key={source.name}
+      title={source.name || t({ message: 'Not recorded', context: 'how you met' })}
+      footer={source.name ? undefined : t`Add how you met to a person’s profile, and they are counted there.`}
+    >
+      <Figures of={source.name} figures={figuresOf(source, scope, currency)} />
+    </Group>
+  );
   return (
     <>
-      {shown.map((source) => (
-        <Group
-          key={source.name}
-          title={source.name || t({ message: 'Not recorded', context: 'how you met' })}
-          footer={
-            source.name ? undefined : t`Add how you met to a person’s profile, and they are counted there.`
-          }
-        >
-          <Figures of={source.name} figures={figuresOf(source, scope, currency)} />
-        </Group>
-      ))}
-      {more}
+      {shown.slice(0, IN_SIGHT).map(groupOf)}
+      <Later>
+        {shown.slice(IN_SIGHT).map(groupOf)}
+        {more}
+      </Later>
     </>
   );
 }

@@ -39,6 +39,8 @@ const asItIs = <T>(list: T): T => list;
 export function useLongList<Args extends unknown[], T extends ListOrder>(
   readOutline: ReadWith<Args, [Listing], T>,
   args: [...Args],
+  /** How many rows' photos can be seen at first, where that is few. */
+  inSight?: number,
 ): { query: UseQueryResult<LongList<T>>; pages: Pages } {
   const journal = useJournal();
   const cache = useQueryClient();
@@ -66,7 +68,7 @@ export function useLongList<Args extends unknown[], T extends ListOrder>(
       const entries = withinRange(outline.entries, range);
       const activities = await readActivitiesAt(journal, entries);
       const pictured = entries.flatMap(({ position }) => activities[position]?.people[0] ?? []);
-      if (range === FIRST_RANGE) await loadCovers(journal, cache, pictured);
+      if (range === FIRST_RANGE) await loadCovers(journal, cache, pictured.slice(0, inSight));
       return { outline, activities };
     },
     select: asItIs,
