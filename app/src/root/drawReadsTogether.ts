@@ -26,7 +26,8 @@ export function drawReadsTogether(cache: QueryClient): () => void {
   }
 
   const stop = queries.subscribe(({ type, query }) => {
-    if (type !== 'removed' && query.state.fetchStatus === 'fetching') reading.add(query);
+    if (type !== 'updated' && type !== 'removed') return;
+    if (type === 'updated' && query.state.fetchStatus === 'fetching') reading.add(query);
     else if (reading.delete(query) && reading.size === 0) void Promise.resolve().then(drawOrWait);
   });
   notifyManager.setScheduler((notify) => {
