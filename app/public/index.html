@@ -113,6 +113,15 @@
           display: none;
         }
       }
+      /* As wide as the window, so that the wheel works beside the app's column too. */
+      .scroller {
+        flex: 1 1 0;
+        margin: 0 calc(50% - 50vw);
+        padding: 0 calc(50vw - 50%);
+        overflow: hidden auto;
+        contain: strict;
+        will-change: scroll-position;
+      }
       .picture {
         flex: 1 1 0;
         width: 100%;

@@ -145,8 +145,11 @@ export async function searchActivities(
   terms: readonly string[],
   count: number,
   widening: Widening = {},
+  signal?: AbortSignal,
 ): Promise<Entry[]> {
   const conditions = await Promise.all(terms.map((term) => mentioning(reader, term, widening)));
+  // Quick typing must not queue a pass over all activities for each letter.
+  if (signal?.aborted) throw new Error('A later search took over');
   return reader.query<Entry>(
     sql`select a.rowid position ${picking([enoughOf(conditions, widening)], 'desc', count, BY_TEXT)}`,
   );

@@ -23,7 +23,8 @@ async function refresh(cache: QueryClient): Promise<void> {
   // At once, or a screen that comes back in the meantime would build on what is kept.
   void cache.invalidateQueries({ ...live, refetchType: 'none' });
   await cancelled;
-  await cache.invalidateQueries(live);
+  // Such a screen has begun its read by now, which need not begin again.
+  await cache.refetchQueries({ ...live, type: 'active', stale: true }, { cancelRefetch: false });
 }
 
 /** Gives screens the open journal, and a cache of what they read that lasts until the lock. */

@@ -1,15 +1,10 @@
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { StyleProp, View, ViewStyle } from 'react-native';
+import { Box } from './elements';
+import { RevealContext } from './reveal';
 import { Text } from './Text';
-
-export type Reveal = (field: View, problem: string) => void;
-
-export const announceOnly: Reveal = (_, problem) => AccessibilityInfo.announceForAccessibility(problem);
-
-/** How a field asks the screen around it to scroll it into view, and to have its problem read out. */
-export const RevealContext = createContext(announceOnly);
 
 /** Changes each time that a form is refused, so that a problem which was there already is shown again. */
 export const RefusalsContext = createContext(0);
@@ -40,7 +35,7 @@ export function Field({ label, problem, hint, inline, style, children }: Props):
   }, [wrong, refusals]);
 
   return (
-    <View ref={view} collapsable={false} style={[styles.field, inline && styles.inline, style]}>
+    <Box ref={view} collapsable={false} style={[styles.field, inline && styles.inline, style]}>
       <Text variant="detail" color="muted" strong>
         {label}
       </Text>
@@ -55,7 +50,7 @@ export function Field({ label, problem, hint, inline, style, children }: Props):
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

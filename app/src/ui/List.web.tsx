@@ -5,28 +5,19 @@ import {
   useVirtualizer,
 } from '@tanstack/react-virtual';
 import type { Range, VirtualItem } from '@tanstack/react-virtual';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useState,
-} from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { FULL_BLEED } from './fullBleed.web';
+import { afterFrame } from './afterFrame.web';
+import { Box } from './elements';
 import type { ListProps } from './List';
 import { ReachedForEndContext } from './reachForEnd';
-import { useScroller } from './topOfTab';
+import { useTopOfTab } from './topOfTab';
 import { useReachForEnd } from './useReachForEnd.web';
 
 /** A guess for a row that was never drawn. Too high, it costs a second pass. Too low, it costs rows out of sight. */
 const ROW_HEIGHT = 96;
 /** Rows drawn beyond each edge of the screen. */
 const AHEAD = 14;
-const NONE: VirtualItem[] = [];
 
 /** The header, and the row that has the focus with those that Tab could go to from it, are drawn wherever they are. */
 const keptRows = (focused: number): number[] => [0, ...[-2, -1, 0, 1, 2].map((step) => focused + step)];
@@ -60,8 +51,9 @@ const Cell = memo(function Cell<T>({ renderItem, ...row }: CellProps<T>): ReactN
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
  */
 export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
+  const scroller = useRef<HTMLDivElement>(null);
   // A glide to the top would be cut short by the rows that are measured on the way.
-  const scroller = useScroller(undefined, false);
+  useTopOfTab(() => scroller.current?.scroll(0, 0));
   const reached = useReachForEnd(scroller);
   const [kept, keep] = useState([0]);
 
@@ -77,9 +69,7 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     // So the first rows are in the first frame.
     initialRect: { width: 0, height: window.innerHeight },
     estimateSize: (row) => (row ? ROW_HEIGHT : 0),
-    getScrollElement: () => scroller.current?.getScrollableNode(),
-    // React Native Web puts a scrollTo of its own on the element, which would take this for "to the top".
-    scrollToFn: (offset, { adjustments = 0 }, list) => list.scrollElement?.scroll(0, offset + adjustments),
+    getScrollElement: () => scroller.current,
     // Under another screen everything measures nothing, and the list must not believe it.
     observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
     measureElement: (element, entry, list) =>
@@ -102,43 +92,50 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
 
   // The rows in sight are drawn at once, and those ahead when there is time. Scrolling leaves none.
   const near = rows.getVirtualItems();
-  const due = new Set(useDeferredValue(near, NONE).map(({ key }) => key));
+  const [due, setDue] = useState<ReadonlySet<VirtualItem['key']>>();
   const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
   const isThere = ({ index, key }: VirtualItem): boolean =>
     kept.includes(index) || Boolean(rows.elementsCache.get(key)?.isConnected);
   const isDue = ({ index, key }: VirtualItem): boolean =>
-    rows.isScrolling || (index >= startIndex && index <= endIndex) || due.has(key);
+    rows.isScrolling || (index >= startIndex && index <= endIndex) || Boolean(due?.has(key));
   const drawn = near.filter((row) => isThere(row) || (isHeaderKnown && isDue(row)));
+  const isWhole = drawn.length === near.length;
+  useEffect(
+    () => (isWhole ? undefined : afterFrame(() => setDue(new Set(near.map(({ key }) => key))))),
+    [isWhole, near],
+  );
 
   const isNearEnd = endIndex + 2 * AHEAD >= data.length;
   const reportEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => void (isNearEnd && reportEnd()), [isNearEnd, data.length]);
 
   return (
-    <ScrollView ref={scroller} style={FULL_BLEED} contentContainerStyle={props.contentContainerStyle}>
-      <div ref={rows.containerRef} style={CONTAINER}>
-        <ReachedForEndContext value={reached}>
-          {drawn.map(({ index, key }) => (
-            <div
-              key={key}
-              ref={rows.measureElement}
-              data-index={index}
-              onFocus={() => index > 0 && keep(keptRows(index))}
-              style={ROW}
-            >
-              {index > 0 ? (
-                <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
-              ) : (
-                <>
-                  {props.ListHeaderComponent}
-                  {data.length === 0 && props.ListEmptyComponent}
-                </>
-              )}
-            </div>
-          ))}
-        </ReachedForEndContext>
-      </div>
-    </ScrollView>
+    <div ref={scroller} className="box scroller">
+      <Box style={props.contentContainerStyle}>
+        <div ref={rows.containerRef} style={CONTAINER}>
+          <ReachedForEndContext value={reached}>
+            {drawn.map(({ index, key }) => (
+              <div
+                key={key}
+                ref={rows.measureElement}
+                data-index={index}
+                onFocus={() => index > 0 && keep(keptRows(index))}
+                style={ROW}
+              >
+                {index > 0 ? (
+                  <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
+                ) : (
+                  <>
+                    {props.ListHeaderComponent}
+                    {data.length === 0 && props.ListEmptyComponent}
+                  </>
+                )}
+              </div>
+            ))}
+          </ReachedForEndContext>
+        </div>
+      </Box>
+    </div>
   );
 }
 

@@ -1,17 +1,13 @@
 import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide/dist/esm/icons/chevron-left.mjs';
-import { useCallback, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Box } from './elements';
-import { RevealContext } from './Field';
-import type { Reveal } from './Field';
-import { AboveKeyboard, FormScrollView } from './keyboard';
+import { AboveKeyboard } from './keyboard';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, styleBy } from './theme';
 import { COLUMN, space, TARGET } from './tokens';
 
 export interface ScreenProps {
@@ -59,7 +55,7 @@ export function Screen({
           </Box>
         ) : null}
         {scroll ? (
-          <Scroller bottom={footer ? 0 : bottom}>{children}</Scroller>
+          <Scroller style={[styles.content, clearOf(footer ? 0 : bottom)]}>{children}</Scroller>
         ) : (
           <Box style={[styles.fill, !footer && { marginBottom: bottom }]}>{children}</Box>
         )}
@@ -73,34 +69,7 @@ export function Screen({
   );
 }
 
-function Scroller({ bottom, children }: { bottom: number; children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const revealing = useRef(false);
-
-  // Of the fields that go wrong together, the first is the one to show.
-  const reveal = useCallback<Reveal>((field, problem) => {
-    if (revealing.current || !content.current) return;
-    revealing.current = true;
-    queueMicrotask(() => (revealing.current = false));
-    AccessibilityInfo.announceForAccessibility(problem);
-    field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: Math.max(0, y - 120) }));
-  }, []);
-
-  return (
-    <FormScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grow}
-      tabIndex={0}
-    >
-      <View ref={content} collapsable={false} style={[styles.content, { paddingBottom: bottom + space.xl }]}>
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </View>
-    </FormScrollView>
-  );
-}
+const clearOf = styleBy((homeBar: number) => ({ paddingBottom: homeBar + space.xl }));
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
@@ -119,7 +88,6 @@ const useStyles = makeStyles((colors) => ({
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: TARGET, justifyContent: 'flex-end' },
   atEnd: { marginLeft: 'auto', flexWrap: 'wrap', maxWidth: '100%' },
   fill: { flex: 1, position: 'relative' },
-  grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.xl - space.xs, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: {
     gap: space.sm,

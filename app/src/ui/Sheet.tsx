@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { announceOnly, RevealContext } from './Field';
+import { announceOnly, RevealContext } from './reveal';
 import { ClearOfKeyboard } from './keyboard';
 import { Overlay } from './Overlay';
 import { SheetHeader } from './SheetHeader';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from './elements';
-import { announceOnly, RevealContext } from './Field';
+import { announceOnly, RevealContext } from './reveal';
 import { Overlay } from './Overlay';
 import { SheetHeader } from './SheetHeader';
 import type { SheetProps } from './SheetHeader';

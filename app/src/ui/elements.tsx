@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { AccessibilityProps, StyleProp, TextProps, ViewProps, ViewStyle } from 'react-native';
 import { isStrayTap } from './strayTap';
@@ -9,6 +9,9 @@ type Common = AccessibilityProps & Pick<ViewProps, 'children' | 'id' | 'testID' 
 export interface BoxProps extends Common {
   style?: StyleProp<ViewStyle>;
 }
+
+/** For a box whose place is asked for. In a browser the ref is a plain element. */
+export type Measurable = Pick<ViewProps, 'collapsable'> & { ref?: Ref<View> };
 
 export type WordsProps = Common &
   Pick<TextProps, 'style' | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier' | 'allowFontScaling'>;
@@ -21,10 +24,10 @@ export interface TouchableProps extends BoxProps {
 }
 
 /**
- * A View that only lays out: it has no ref, no onLayout and no gestures, and so costs a browser far less. To hold an
+ * A View that only lays out: it has no onLayout and no gestures, and so costs a browser far less. To hold an
  * absolute child, or to lie over one, it needs `position: 'relative'`.
  */
-export const Box: ComponentType<BoxProps> = View;
+export const Box: ComponentType<BoxProps & Measurable> = View;
 
 /** The element that `Text` draws. */
 export const useWords = (props: WordsProps): ReactElement => <Text {...props} />;

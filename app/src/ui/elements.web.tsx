@@ -3,7 +3,7 @@
 // public/index.html.
 import { createContext, use, useId } from 'react';
 import type { KeyboardEvent, MouseEvent, ElementType, ReactElement } from 'react';
-import type { BoxProps, TouchableProps, WordsProps } from './elements';
+import type { BoxProps, Measurable, TouchableProps, WordsProps } from './elements';
 import { resolveStyles } from './resolveStyles.web';
 import { isStrayTap } from './strayTap';
 
@@ -20,7 +20,13 @@ function element(Tag: ElementType, props: object, styles: unknown[]): ReactEleme
   return <Tag {...props} className={className} style={style} />;
 }
 
-export const Box = ({ style, accessible: _, testID, ...rest }: BoxProps): ReactElement =>
+export const Box = ({
+  style,
+  accessible: _,
+  collapsable: _kept,
+  testID,
+  ...rest
+}: BoxProps & Measurable): ReactElement =>
   element('div', testID ? { ...rest, 'data-testid': testID } : rest, [BOX, style]);
 
 const InWords = createContext(false);

@@ -6,7 +6,6 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScroller } from './topOfTab';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -15,10 +14,9 @@ const ROOM_FOR_FOOTER = 104;
 
 /** Scrolls the field in use clear of the keyboard. */
 export function FormScrollView({ ref, ...rest }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const scroller = useScroller(ref);
   return (
     <KeyboardAwareScrollView
-      ref={scroller as ComponentProps<typeof KeyboardAwareScrollView>['ref']}
+      ref={ref as ComponentProps<typeof KeyboardAwareScrollView>['ref']}
       bottomOffset={ROOM_FOR_FOOTER}
       {...rest}
     />

@@ -1,16 +1,16 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import type { ScrollViewProps } from 'react-native';
-import { FULL_BLEED } from './fullBleed.web';
-import { useScroller } from './topOfTab';
+import type { ScrollViewProps, ViewStyle } from 'react-native';
 
 // A browser keeps the field in use clear of its keyboard by itself.
 export { Fragment as AboveKeyboard, Fragment as ClearOfKeyboard, Fragment as KeyboardProvider } from 'react';
 
-export function FormScrollView({
-  ref,
-  style,
-  ...rest
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  return <ScrollView ref={useScroller(ref)} {...rest} style={[style, FULL_BLEED]} />;
+// As the class "scroller" in public/index.html.
+const FULL_BLEED = {
+  marginHorizontal: 'calc(50% - 50vw)',
+  paddingHorizontal: 'calc(50vw - 50%)',
+} as unknown as ViewStyle;
+
+export function FormScrollView({ style, ...rest }: ScrollViewProps): ReactNode {
+  return <ScrollView {...rest} style={[style, FULL_BLEED]} />;
 }

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import type { RefObject } from 'react';
-import type { ScrollView } from 'react-native';
 
 const AT_END = 0.995;
 /** The scrollbar's arrow and half of its thumb. */
@@ -17,11 +16,11 @@ const takesEndKey = (list: HTMLElement, { target }: KeyboardEvent): boolean =>
  * True once End was pressed or the scrollbar was taken hold of. The list may then grow many times longer, and until
  * the owner does something else it stays as far along as they put it.
  */
-export function useReachForEnd(scroller: RefObject<ScrollView | null>): boolean {
+export function useReachForEnd(scroller: RefObject<HTMLElement | null>): boolean {
   const [reached, setReached] = useState(false);
 
   useEffect(() => {
-    const list: HTMLElement = scroller.current!.getScrollableNode();
+    const list = scroller.current!;
     let range = 0;
     let share: number | null = null;
     let heldAtY: number | null = null;

@@ -46,14 +46,13 @@ async function readResults(
 ): Promise<Results> {
   const { terms } = sought;
   const widening = { ...sought, codes: codesOf(terms) };
-  const found = await searchPeople(reader, terms, limit, widening);
-  // Quick typing must not queue a pass over all activities for each letter.
-  if (signal.aborted) throw new Error('A later search took over');
-  const [entries, tests, nicknames] = await Promise.all([
-    searchActivities(reader, terms, count, widening),
+  const people = searchPeople(reader, terms, limit, widening);
+  const [found, entries, tests, nicknames] = await Promise.all([
+    people,
+    searchActivities(reader, terms, count, widening, signal),
     searchTests(reader, terms, widening),
     searchNicknames(reader, terms),
-    loadCovers(reader, cache, found.people),
+    people.then((first) => loadCovers(reader, cache, first.people)),
   ]);
   return { ...sought, ...found, tests, entries, nicknames };
 }

@@ -17,11 +17,11 @@ import { Chip } from '@/ui/Chip';
 import { Later } from '@/ui/Later';
 import { Answers } from './Answers';
 import { Charts } from './chart/Charts';
-import { useTrendsQuery } from './choices';
 import { Compatibility } from './Compatibility';
 import { Controls } from './Controls';
 import { FurtherPages } from './FurtherPages';
 import { NotEnoughData } from './NotEnoughData';
+import { useScopedRead } from './useScopedRead';
 
 function NothingYet({ filtered }: { filtered: boolean }): ReactNode {
   const solo = useJournalQuery(readEnds, [{ solo: true }]).data?.lastDays.sex;
@@ -53,7 +53,7 @@ const Results = memo(function Results({ trends, matches }: { trends: ScopedTrend
 });
 
 function ReadResults(): ReactNode {
-  const trendsQuery = useJournalQuery(readTrends, [useTrendsQuery()], { keepPrevious: true });
+  const trendsQuery = useScopedRead(readTrends);
   const matchesQuery = useJournalQuery(readMatches, []);
   return (
     <Loaded query={trendsQuery}>

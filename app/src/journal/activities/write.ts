@@ -9,7 +9,7 @@ import type { Rows } from '../tables';
 import type { Writer } from '../store/access';
 import { ensureTags } from '../tagsByName';
 
-async function setPeople(
+async function addPeople(
   writer: Writer,
   activityId: string,
   people: ActivityEntry['people'],
@@ -26,15 +26,13 @@ async function setPeople(
         ...contactColumns({ ...BLANK_CONTACT, name, howMet }, now),
       })),
   );
-  await writer.destroy('activityPeople', { activityId });
   await writer.create(
     'activityPeople',
     ids.map((contactId) => ({ id: randomId(), activityId, contactId })),
   );
 }
 
-async function setTags(writer: Writer, activityId: string, names: string[], now: number): Promise<void> {
-  await writer.destroy('activityTags', { activityId });
+async function addTags(writer: Writer, activityId: string, names: string[], now: number): Promise<void> {
   if (names.length === 0) return;
   const ids = new Set(names.map(await ensureTags(writer, names, now)));
   await writer.create(
@@ -74,12 +72,16 @@ export function saveActivity(
       entry.deletedPeople.length > 0 ? await writer.select('contacts', { id: entry.deletedPeople }) : [];
     const deletedPeople = entry.deletedPeople.filter((id) => !back.some((contact) => contact.id === id));
     const columns = activityColumns({ ...entry, deletedPeople }, now);
-    if (!(await writer.update('activities', entry.id, columns))) {
+    const wasStored = await writer.update('activities', entry.id, columns);
+    if (wasStored) {
+      await writer.destroy('activityPeople', { activityId: entry.id });
+      await writer.destroy('activityTags', { activityId: entry.id });
+    } else {
       await writer.create('activities', [{ ...newRow(now, entry.id), ...columns }]);
     }
-    await setPeople(writer, entry.id, [...entry.people, ...back], now);
-    await setTags(writer, entry.id, entry.tagNames, now);
-    await setRating(writer, entry, entry.rating, now);
+    await addPeople(writer, entry.id, [...entry.people, ...back], now);
+    await addTags(writer, entry.id, entry.tagNames, now);
+    if (wasStored || entry.rating) await setRating(writer, entry, entry.rating, now);
     if (currency && entry.cost !== null) await settleCurrency(writer, currency);
   });
 }

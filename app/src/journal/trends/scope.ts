@@ -18,6 +18,8 @@ export interface TrendsQuery {
   timeframe: Timeframe;
   weekStartsOn: Weekday;
   filter?: Whose;
+  /** Of that filter, where they have been read already. */
+  ends?: Ends;
 }
 
 /** The activities that some figures are taken over. As a filter, it lists exactly those. */
@@ -69,9 +71,10 @@ export async function readEnds(reader: Reader, whose: Whose, now: number): Promi
 
 export async function readFrame(
   reader: Reader,
-  { timeframe, weekStartsOn, filter = {} }: TrendsQuery,
+  { timeframe, weekStartsOn, filter = {}, ends }: TrendsQuery,
   now: number,
 ): Promise<{ frame: Frame; scope: Scope }> {
-  const frame = frameOf(timeframe, await readEnds(reader, filter, now), { today: dayOf(now), weekStartsOn });
+  ends ??= await readEnds(reader, filter, now);
+  const frame = frameOf(timeframe, ends, { today: dayOf(now), weekStartsOn });
   return { frame, scope: scopeOf(filter, frame.span, now) };
 }

@@ -1,15 +1,13 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import type { Reader } from '@/journal/store/access';
-import type { TrendsQuery } from '@/journal/trends/scope';
 import { Loaded } from '@/toolkit/Loaded';
 import { Page } from '@/toolkit/Page';
-import { useJournalQuery } from '@/toolkit/useJournalQuery';
-import { useTrendsQuery } from '../choices';
 import { Controls } from '../Controls';
+import { useScopedRead } from '../useScopedRead';
+import type { ScopedRead } from '../useScopedRead';
 
 interface Props<T> {
-  read: (reader: Reader, query: TrendsQuery, now: number) => Promise<T>;
+  read: ScopedRead<T>;
   children: (found: T) => ReactNode;
 }
 
@@ -19,7 +17,7 @@ const Found = memo(function Found({ found, draw }: { found: unknown; draw: (foun
 });
 
 function Read<T>({ read, children }: Props<T>): ReactNode {
-  const query = useJournalQuery(read, [useTrendsQuery()], { keepPrevious: true });
+  const query = useScopedRead(read);
   return <Loaded query={query}>{(found) => <Found found={found} draw={children} />}</Loaded>;
 }
 

@@ -10,6 +10,7 @@ import { useJournal } from '@/toolkit/useJournal';
 import { loadCovers } from '../../person/usePhoto';
 import type { Pages } from './Listed';
 import { ALL, FIRST_RANGE, followRows, withinRange } from './readRange';
+import { keptOrRead } from '@/toolkit/keptOrRead';
 import { liveKey } from '@/toolkit/queryKeys';
 
 /** The order of a list's first activities, with whatever else belongs to that reading of it. */
@@ -51,20 +52,19 @@ export function useLongList<Args extends unknown[], T extends ListOrder>(
   const range = whole ? { ...near, count: ALL } : near;
   const [noteDrawn] = useState(() => followRows(setNear));
 
-  async function currentOutline(signal: AbortSignal): Promise<T> {
-    const { count } = range;
-    const kept = cache.getQueryState<{ count: number; outline: T }>(key);
-    if (kept?.data?.count === count && !kept.isInvalidated) return kept.data.outline;
-    const outline = await readOutline(journal, ...([...args, { count, signal, cache }] as never));
-    // A write calls off the reads that it overtook.
-    if (!signal.aborted) cache.setQueryData(key, { count, outline });
-    return outline;
-  }
-
   const query = useQuery({
     queryKey: [...key, range],
     async queryFn({ signal }): Promise<LongList<T>> {
-      const outline = await currentOutline(signal);
+      const { count } = range;
+      const { outline } = await keptOrRead(
+        { client: cache, signal },
+        key,
+        async () => ({
+          count,
+          outline: await readOutline(journal, ...([...args, { count, signal, cache }] as never)),
+        }),
+        (kept) => kept.count === count,
+      );
       const entries = withinRange(outline.entries, range);
       const activities = await readActivitiesAt(journal, entries);
       const pictured = entries.flatMap(({ position }) => activities[position]?.people[0] ?? []);
