@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, QueryObserver } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BLANK_CONTACT } from '@/domain/records';
 import { deleteContact, saveContact } from '@/journal/contacts/write';
@@ -80,4 +80,20 @@ test('a covered screen reads nothing after an addition, but catches up at once a
 
   await arriving(() => press('Back'), 'Cy');
   expect(listed()).toEqual(['Bea', 'Cy']);
+});
+
+test('a screen that comes back as a write is announced, as after Save, is read once', async () => {
+  await renderApp();
+  await setPin();
+  await screen.findByText(/No activities yet/);
+  const { journal } = screen.UNSAFE_getByType(JournalProvider).props;
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  const queryFn = jest.fn(async () => (await journal.select('contacts')).map(({ name }) => name));
+  const beneath = new QueryObserver(client, { queryKey: [...ALL_LIVE, 'beneath'], queryFn, initialData: [] });
+  journal.subscribe(() => beneath.subscribe(() => undefined));
+
+  const ada = { ...BLANK_CONTACT, id: 'Ada', name: 'Ada', photoIds: [] };
+  await drawnBy(() => act(() => saveContact(journal, ada, Date.now())));
+  expect(beneath.getCurrentResult().data).toEqual(['Ada']);
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

@@ -143,3 +143,18 @@ test('[platform] with no mail account a picture goes to the share sheet, and wit
   await screen.findByText(/set up a mail account/);
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
 });
+
+test('timeframes share the day on which the journal begins, until a write moves it', async () => {
+  await openTrendsWith([both('2026-01-05', 'Sam', 3), ...THREE_WEEKS]);
+  const { journal } = screen.UNSAFE_getByType(JournalProvider).props;
+  const plotted = (months) => waitFor(() => expect(datesChart().props['aria-valuemax']).toBe(months - 1));
+  const queries = jest.spyOn(journal, 'query');
+  await press('1Y');
+  await plotted(11);
+  expect(queries).toHaveBeenCalledTimes(2);
+
+  await press('Activities', 'tab');
+  await act(() => addActivity(journal, both('2025-12-05', 'Sam', 3)));
+  await press('Trends', 'tab');
+  await plotted(12);
+});

@@ -78,7 +78,6 @@ export async function readActivitiesAt(
   reader: Reader,
   entries: readonly Entry[],
 ): Promise<Record<number, Activity>> {
-  if (entries.length === 0) return {};
   const activities = await selectWhole(
     reader,
     among(entries.map(({ position }) => position)),

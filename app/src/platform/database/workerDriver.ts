@@ -59,6 +59,7 @@ function startWorker(): Remote {
 
 /** Started ahead of need, so that unlocking does not wait for SQLite to load. */
 let spare: Remote | undefined;
+let hasOpenedAny = false;
 
 export function prepareWorker(): void {
   spare ??= startWorker();
@@ -104,7 +105,9 @@ export async function openInWorker(...where: [path: string, key: DatabaseKey] | 
     await close().catch(() => undefined);
     throw error;
   }
-  prepareWorker();
+  // The first is the keyring, which a journal soon follows. Starting one more would only slow the unlocking.
+  if (!hasOpenedAny) prepareWorker();
+  hasOpenedAny = true;
   return {
     keepsOrder: true,
     all: <T>(sql: string, args: readonly SqlValue[] = []) => remote.call('all', sql, args) as Promise<T[]>,

@@ -11,6 +11,7 @@ import { useJournalQuery } from '@/toolkit/useJournalQuery';
 import { useNow } from '@/toolkit/useNow';
 import { Button } from '@/ui/Button';
 import { Group } from '@/ui/Group';
+import { Later } from '@/ui/Later';
 import { Row } from '@/ui/Row';
 import { Notice } from '@/ui/states';
 import { kindName } from '@/wording/activities';
@@ -28,6 +29,7 @@ const plannedTitle = (kind: Kind): string =>
 function Shown({ activity, notEnded, reminders }: WholePage): ReactNode {
   const { id, kind, people } = activity;
   const state = stateOf(activity, useNow());
+  const actions = <ActivityActions activity={activity} state={state} />;
   return (
     <Page
       title={state === 'planned' ? plannedTitle(kind) : kindName(kind)}
@@ -55,7 +57,7 @@ function Shown({ activity, notEnded, reminders }: WholePage): ReactNode {
           ))}
         </Group>
       )}
-      <ActivityActions activity={activity} state={state} />
+      {reminders.some(({ last }) => last) ? <Later>{actions}</Later> : actions}
     </Page>
   );
 }

@@ -66,7 +66,7 @@ export function useLongList<Args extends unknown[], T extends ListOrder>(
         (kept) => kept.count === count,
       );
       const entries = withinRange(outline.entries, range);
-      const activities = await readActivitiesAt(journal, entries);
+      const activities = entries.length > 0 ? await readActivitiesAt(journal, entries) : {};
       const pictured = entries.flatMap(({ position }) => activities[position]?.people[0] ?? []);
       if (range === FIRST_RANGE) await loadCovers(journal, cache, pictured.slice(0, inSight));
       return { outline, activities };
