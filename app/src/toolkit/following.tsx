@@ -40,42 +40,32 @@ export function useIsFollowing(): () => boolean {
 
 /** Long enough for a screen to draw what it read, and to ask for more, as a filter does after a merge. */
 const QUIET_MS = 200;
-/** Long enough for the screen that a write leads to, to ask for its own reads. */
-const HEAD_START_MS = 30;
-
-/** Runs `work` once no read is under way, a while after the last `start`. */
-function whenQuiet(cache: QueryClient, ms: number, work: () => void): { start(): void; stop(): void } {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const stop = (): void => clearTimeout(timer);
-  function start(): void {
-    stop();
-    timer = setTimeout(() => (cache.isFetching() ? start() : work()), ms);
-  }
-  return { start, stop };
-}
 
 /**
  * A screen out of sight keeps its last result, and shows it for a moment when it is back. What was deleted must not
- * be seen again, so after a deletion, a merge or a rename every screen reads, straight after the one in view, and
- * what no screen holds is forgotten. Returns how to stop.
+ * be seen again, so after a deletion, a merge or a rename every screen reads at once, and what no screen holds is
+ * forgotten. Returns how to stop.
  */
 export function catchUpAfterLosses(journal: Journal, cache: QueryClient): () => void {
-  const ending = whenQuiet(cache, QUIET_MS, () => catchingUp.delete(journal));
-  const beginning = whenQuiet(cache, HEAD_START_MS, () => {
-    catchingUp.add(journal);
-    void cache.refetchQueries(
-      { queryKey: ALL_LIVE, type: 'active', predicate: ({ state }) => state.isInvalidated },
-      { cancelRefetch: false },
-    );
-    ending.start();
-  });
+  const queries = cache.getQueryCache();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function endWhenQuiet(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => (cache.isFetching() ? endWhenQuiet() : catchingUp.delete(journal)), QUIET_MS);
+  }
 
   function catchUp(): void {
+    catchingUp.add(journal);
     cache.removeQueries({
       queryKey: ALL_LIVE,
       predicate: (query) => query.getObserversCount() === 0 && query.state.fetchStatus === 'idle',
     });
-    beginning.start();
+    void cache.refetchQueries(
+      { queryKey: ALL_LIVE, type: 'active', predicate: ({ state }) => state.isInvalidated },
+      { cancelRefetch: false },
+    );
+    endWhenQuiet();
   }
 
   const count = (): Promise<RecordCounts | null> => countRecords(journal).catch(() => null);
@@ -85,11 +75,8 @@ export function catchUpAfterLosses(journal: Journal, cache: QueryClient): () => 
       const [before, after] = await Promise.all([last, (last = count())]);
       if (!before || !after || anythingWent(before, after)) catchUp();
     }),
-    cache
-      .getQueryCache()
-      .subscribe(({ type }) => type === 'updated' && catchingUp.has(journal) && ending.start()),
-    beginning.stop,
-    ending.stop,
+    queries.subscribe(({ type }) => type === 'updated' && catchingUp.has(journal) && endWhenQuiet()),
+    () => clearTimeout(timer),
   ];
   return () => stops.forEach((stop) => stop());
 }
