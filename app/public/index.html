@@ -122,12 +122,32 @@
         contain: strict;
         will-change: scroll-position;
       }
+      .rows {
+        position: relative;
+        flex-shrink: 0;
+      }
+      .rows > [data-index] {
+        position: absolute;
+        left: 0;
+        right: 0;
+        display: flex;
+        flex-direction: column;
+      }
+      /* Icons and stars. They keep within their box, and each clip costs. */
+      svg[viewBox$=' 24'] {
+        flex-shrink: 0;
+        overflow: visible;
+      }
       .picture {
         flex: 1 1 0;
         width: 100%;
         min-height: 0;
         border-radius: inherit;
         contain: size;
+        object-fit: cover;
+      }
+      .picture[data-fit='contain'] {
+        object-fit: contain;
       }
       /* A layer already, or dimming it at a press would lay the page out again. */
       :where(.touchable) {

@@ -50,12 +50,9 @@ export const Icon = memo(function Icon({ shape, size = 22, color = 'text', fille
       strokeWidth={1.9}
       strokeLinecap="round"
       strokeLinejoin="round"
-      style={FIXED}
       aria-hidden
     >
       {partsOf(shape)}
     </Svg>
   );
 });
-
-const FIXED = { flexShrink: 0 };

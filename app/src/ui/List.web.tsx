@@ -49,6 +49,7 @@ const Cell = memo(function Cell<T>({ renderItem, ...row }: CellProps<T>): ReactN
 /**
  * FlashList reuses rows out of order, and a browser's Tab key and screen readers follow the page's order.
  * The keyboard is never dismissed: any scroll, even the list's own, would take the focus from a field.
+ * The classes are in public/index.html.
  */
 export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props }: ListProps<T>): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
@@ -112,7 +113,7 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
   return (
     <div ref={scroller} className="box scroller">
       <Box style={props.contentContainerStyle}>
-        <div ref={rows.containerRef} style={CONTAINER}>
+        <div ref={rows.containerRef} className="rows">
           <ReachedForEndContext value={reached}>
             {drawn.map(({ index, key }) => (
               <div
@@ -120,7 +121,6 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
                 ref={rows.measureElement}
                 data-index={index}
                 onFocus={() => index > 0 && keep(keptRows(index))}
-                style={ROW}
               >
                 {index > 0 ? (
                   <Cell item={data[index - 1]!} index={index - 1} renderItem={renderItem} />
@@ -138,6 +138,3 @@ export function List<T>({ data, renderItem, keyExtractor, onEndReached, ...props
     </div>
   );
 }
-
-const CONTAINER = { position: 'relative', flexShrink: 0 } as const;
-const ROW = { position: 'absolute', left: 0, right: 0, display: 'flex', flexDirection: 'column' } as const;
